@@ -1,0 +1,90 @@
+import type { UnitId } from '@/data/units';
+import type { Basis } from '@/types/basis';
+import type { DecimalMark, Entry, UnitSystem } from '@/types/measure';
+
+export interface Preset {
+  label: string;
+  entry: Entry;
+}
+
+interface FieldBase {
+  key: string;
+  /** The visible label, which is also the control's accessible name. */
+  label: string;
+  /** The entry until the user makes one. Write decimals in it with `typedText`. */
+  initial?: string | ((basis: Basis) => Entry | undefined);
+  /** May be left empty, which reads as 0; a typed 0 is accepted too. */
+  optional?: boolean;
+  /** The last entry becomes the default for new work. Its key must mean the same in every calculator. */
+  remember?: boolean;
+  /** Chips under the field that fill it in. */
+  presets?: Preset[];
+  help?: string;
+  /** The title of the card that holds the field. Neighbours with the same section share a card. */
+  section?: string;
+}
+
+/** A length, area, volume or mass, read in base units: m, m², m³, kg. */
+export interface MeasureField extends FieldBase {
+  kind: 'measure';
+  /** What the unit toggle steps through. The first of each system is its default. */
+  units: Record<UnitSystem, readonly UnitId[]>;
+  /** In base units. A size outside this range is computed, with a hint to check its unit. */
+  likely?: readonly [min: number, max: number];
+}
+
+/** A whole number from 1 to 10,000. */
+export interface CountField extends FieldBase {
+  kind: 'count';
+}
+
+export interface NumberField extends FieldBase {
+  kind: 'number';
+  suffix?: string;
+  /** Inclusive. With no `min`, the number must be above 0. */
+  min?: number;
+  max?: number;
+}
+
+export interface ChoiceField extends FieldBase {
+  kind: 'choice';
+  /** The first is the default, unless `initial` names another. */
+  options: readonly { value: string; label: string }[];
+  /** Chips unless said otherwise. `list` opens a picker from a row. */
+  control?: 'segments' | 'list';
+}
+
+export interface TextField extends FieldBase {
+  kind: 'text';
+  maxLength: number;
+  multiline?: boolean;
+  placeholder?: string;
+  /** Shows a number pad, with these extra keys. */
+  keys?: readonly string[];
+  /** The message for text that is not acceptable. */
+  check?: (text: string, mark: DecimalMark) => string | undefined;
+}
+
+export type Field = MeasureField | CountField | NumberField | ChoiceField | TextField;
+
+export interface FieldReading {
+  /** The entry as shown, with the defaults filled in. */
+  entry: Entry;
+  error?: string;
+  /** What was understood, where the text is more than a plain number. */
+  understood?: string;
+  /** Set for a legal but unlikely size. */
+  hint?: string;
+}
+
+export interface Reading {
+  fields: Record<string, FieldReading>;
+  /** Each number that could be read, measures in base units. */
+  values: Record<string, number>;
+  /** Each choice's value and each text, trimmed. */
+  texts: Record<string, string>;
+  /** The labels of the required fields that are still empty. */
+  missing: string[];
+  /** Nothing is missing and no field has an error. */
+  valid: boolean;
+}

@@ -1,0 +1,3 @@
+import type { Calculator } from '@/calculators/types';
+
+export const STEEL_CALCULATORS: Calculator[] = [];

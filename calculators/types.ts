@@ -1,0 +1,72 @@
+import type { Tone } from '@/constants/theme';
+import type { Basis } from '@/types/basis';
+import type { Drawing } from '@/types/drawing';
+import type { Result } from '@/types/result';
+import type { MaterialLine } from '@/types/takeoff';
+import type { Field, Reading } from './fields/types';
+
+export const GROUPS = [
+  'Concrete',
+  'Steel',
+  'Feet-Inches',
+  'Area & Volume',
+  'Converter',
+  'Structures',
+  'House Cost',
+  'My Custom Calcs',
+] as const;
+
+export type Group = (typeof GROUPS)[number];
+
+export interface Tile {
+  /** Stored with each saved calculation, so it never changes. */
+  key: string;
+  title: string;
+  group: Group;
+  /** An Ionicons name. A calculator with a drawing shows that on its tile instead. */
+  icon: string;
+  tone?: Tone;
+  /** The trade's words for it, for search. */
+  keywords: string;
+}
+
+/** One result. `text` is `value` as shown, without its unit. */
+export interface Figure {
+  key: string;
+  label: string;
+  value: number;
+  text: string;
+  unit: string;
+  /** A smaller line beside it, such as the exact figure behind a rounded one. */
+  note?: string;
+}
+
+export interface Outcome {
+  headline: Figure;
+  figures: Figure[];
+  lines?: MaterialLine[];
+  /** Shown as a donut with a legend. */
+  slices?: Figure[];
+  notices?: { tone: 'success' | 'warning' | 'info'; text: string }[];
+}
+
+/** A calculator that runs on the shared screen. Its `basis.unitSystem` is the screen's own. */
+export interface FormCalculator extends Tile {
+  screen: 'form';
+  /** `chosen` gives a choice's current value, or undefined while it is at its default. */
+  fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
+  /** Called only with a valid reading. */
+  compute: (reading: Reading, basis: Basis) => Result<Outcome>;
+  /** Called with any reading, so sizes may be absent. */
+  draw?: (reading: Reading, basis: Basis) => Drawing;
+  /** The headline's label while there is no result. */
+  resultLabel: string;
+}
+
+/** A calculator with a screen of its own. */
+export interface OwnScreenCalculator extends Tile {
+  screen: 'pour' | 'schedule' | 'tape';
+  thumbnail?: () => Drawing;
+}
+
+export type Calculator = FormCalculator | OwnScreenCalculator;

@@ -1,0 +1,34 @@
+const moduleNameMapper = { '\\.css$': '<rootDir>/tests/support/empty.js', '^@/(.*)$': '<rootDir>/$1' };
+
+const UNCOMPILED = [
+  '.*react-native',
+  '@?expo',
+  'nativewind',
+  'sonner-native',
+  '@gorhom',
+  'standard-navigation',
+  'nanoid',
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneMocks.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
+  moduleNameMapper,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      moduleNameMapper,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

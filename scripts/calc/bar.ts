@@ -1,0 +1,3 @@
+import type { Handlers } from './job';
+
+export const barJobs: Handlers = {};

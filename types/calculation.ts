@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+import { basisSchema } from './basis';
+import { formStateSchema } from './form';
+import { quantitySchema } from './measure';
+import { pourStateSchema } from './pour';
+import { bbsBarSchema, scheduleStateSchema } from './schedule';
+import { tapeStateSchema } from './tape';
+
+/** Everything typed into a calculator. With a basis, it is enough to recompute the results. */
+export const calculatorStateSchema = z.discriminatedUnion('kind', [
+  formStateSchema,
+  pourStateSchema,
+  scheduleStateSchema,
+  tapeStateSchema,
+]);
+export type CalculatorState = z.infer<typeof calculatorStateSchema>;
+
+export const calculationSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  calculatorKey: z.string(),
+  title: z.string(),
+  /** The main result as one line, for lists. */
+  summary: z.string(),
+  inputs: z.record(z.string(), quantitySchema),
+  outputs: z.record(z.string(), quantitySchema),
+  state: calculatorStateSchema,
+  basis: basisSchema,
+  bars: z.optional(z.array(bbsBarSchema)),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Calculation = z.infer<typeof calculationSchema>;

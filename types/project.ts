@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+import { LIMITS } from '@/constants/limits';
+
+export const boqItemSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  calculationId: z.optional(z.string()),
+  /** Which of its calculation's material lines this is, so that adding it again updates it. */
+  lineKey: z.optional(z.string()),
+  materialId: z.optional(z.string()),
+  description: z.string(),
+  quantity: z.number().check(z.gte(0)),
+  unit: z.string(),
+  rate: z.number().check(z.gte(0)),
+  sortOrder: z.int(),
+});
+export type BoqItem = z.infer<typeof boqItemSchema>;
+
+/** A project is saved whole, with its bill of quantities. */
+export const projectSchema = z.object({
+  id: z.string(),
+  name: z.string().check(z.minLength(1), z.maxLength(LIMITS.name)),
+  client: z.optional(z.string()),
+  location: z.optional(z.string()),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  taxPct: z.number().check(z.gte(0), z.lte(100)),
+  items: z.array(boqItemSchema),
+});
+export type Project = z.infer<typeof projectSchema>;
+
+/** What the list shows of a project, known without reading its contents. */
+export type ProjectSummary = Pick<Project, 'id' | 'name' | 'client' | 'location' | 'updatedAt'>;
