@@ -37,6 +37,8 @@ export interface Figure {
   value: number;
   text: string;
   unit: string;
+  /** Set where `text` already holds the unit, as 8' 5" and $114.00 do. */
+  unitInText?: boolean;
   /** A smaller line beside it, such as the exact figure behind a rounded one. */
   note?: string;
 }

@@ -21,6 +21,7 @@ export const colors = {
   errorTint: '#FEF2F2',
   gravel: '#065F46',
   shade: '#8FBCE8',
+  highlight: '#B33C0A',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -9,7 +9,12 @@ export const decimalMarkSchema = z.enum(['.', ',']);
 export type DecimalMark = z.infer<typeof decimalMarkSchema>;
 
 /** What the user put in one field, exactly as typed. A choice keeps its option's value in `text`. */
-export const entrySchema = z.object({ text: z.string(), unit: z.optional(z.string()) });
+export const entrySchema = z.object({
+  text: z.string(),
+  unit: z.optional(z.string()),
+  /** The size in base units, where the app wrote `text` by converting it and had to round. Typing drops it. */
+  exact: z.optional(z.number()),
+});
 export type Entry = z.infer<typeof entrySchema>;
 
 /** Entries by field key. A field that was never touched has none, and takes its default. */

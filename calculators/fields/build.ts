@@ -1,0 +1,46 @@
+import type { ChoiceField, CountField, MeasureField, NumberField } from './types';
+
+type Extras<F> = Partial<Omit<F, 'kind' | 'key' | 'label'>>;
+
+/** A length that starts in metres or feet. */
+export const length = (key: string, label: string, extras?: Extras<MeasureField>): MeasureField => ({
+  kind: 'measure',
+  key,
+  label,
+  units: { metric: ['m', 'cm', 'mm'], imperial: ['ft', 'in'] },
+  ...extras,
+});
+
+/** A length that starts in millimetres or inches. */
+export const shortLength = (key: string, label: string, extras?: Extras<MeasureField>): MeasureField =>
+  length(key, label, { units: { metric: ['mm', 'cm', 'm'], imperial: ['in', 'ft'] }, ...extras });
+
+export const count = (key: string, label: string, extras?: Extras<CountField>): CountField => ({
+  kind: 'count',
+  key,
+  label,
+  ...extras,
+});
+
+export const number = (key: string, label: string, extras?: Extras<NumberField>): NumberField => ({
+  kind: 'number',
+  key,
+  label,
+  ...extras,
+});
+
+export const percent = (key: string, label: string, extras?: Extras<NumberField>): NumberField =>
+  number(key, label, { suffix: '%', min: 0, max: 100, optional: true, ...extras });
+
+export const choice = (
+  key: string,
+  label: string,
+  options: ChoiceField['options'],
+  extras?: Extras<ChoiceField>,
+): ChoiceField => ({
+  kind: 'choice',
+  key,
+  label,
+  options,
+  ...extras,
+});
