@@ -1,0 +1,93 @@
+import { formatNumber } from '@/functions/measure/format';
+import { roundTo } from '@/functions/measure/rounding';
+import type { DecimalMark } from '@/types/measure';
+
+/** An amount rounded to the cent, as plain digits: "1234.50". Text stays exact where a number would not. */
+export type Money = string;
+
+export interface PricedLine {
+  quantity: number;
+  rate: number;
+}
+
+export interface BillTotals {
+  amounts: Money[];
+  subtotal: Money;
+  tax: Money;
+  total: Money;
+}
+
+/** The 15 digits that a number is sure of, as a whole number and its power of ten. */
+function decimalOf(value: number): [digits: bigint, power: number] {
+  const [digits, power] = value.toExponential(14).split('e');
+  return [BigInt(digits.replace('.', '')), Number(power) - 14];
+}
+
+function roundHalfUp(digits: bigint, power: number): bigint {
+  const scale = BigInt('1'.padEnd(Math.abs(power) + 1, '0'));
+  return power >= 0 ? digits * scale : (digits + scale / 2n) / scale;
+}
+
+function centsOf({ quantity, rate }: PricedLine): bigint {
+  // Floating point decides all but large amounts and those near half a cent.
+  const rough = quantity * rate * 100;
+  if (rough < 1e10 && Math.abs((rough % 1) - 0.5) > 0.001) return BigInt(Math.round(rough));
+  const [[quantityDigits, quantityPower], [rateDigits, ratePower]] = [decimalOf(quantity), decimalOf(rate)];
+  return roundHalfUp(quantityDigits * rateDigits, quantityPower + ratePower + 2);
+}
+
+function moneyOf(cents: bigint): Money {
+  const digits = cents.toString().padStart(3, '0');
+  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+/** Quantity × rate, rounded half up as decimal arithmetic would. Neither may be negative. */
+export const lineAmount = (line: PricedLine): Money => moneyOf(centsOf(line));
+
+/** The subtotal is the sum of the amounts as they are shown, and tax is rounded once. */
+export function billTotals(lines: readonly PricedLine[], taxPct: number): BillTotals {
+  const amounts = lines.map(centsOf);
+  const subtotal = amounts.reduce((sum, amount) => sum + amount, 0n);
+  const [taxDigits, taxPower] = decimalOf(taxPct);
+  const tax = roundHalfUp(subtotal * taxDigits, taxPower - 2);
+  return {
+    amounts: amounts.map(moneyOf),
+    subtotal: moneyOf(subtotal),
+    tax: moneyOf(tax),
+    total: moneyOf(subtotal + tax),
+  };
+}
+
+const isRupee = (currency: string): boolean => /^(₹|₨|रु|(rs|inr)\.?$)/i.test(currency.trim());
+
+/** Plain digits, grouped as the currency groups them (1,234,567.00 or 12,34,567.00), with no symbol. */
+export function formatAmount(digits: Money, currency: string, mark: DecimalMark): string {
+  const [whole, decimals] = digits.split('.');
+  const groups = isRupee(currency) ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
+  return whole.replace(groups, mark === '.' ? ',' : '\u00a0') + mark + decimals;
+}
+
+function withSymbol(figure: string, currency: string): string {
+  const symbol = currency.trim();
+  return /(^|[$£¥₨₹€₦₱₩₫₪₺₽৳฿])$/.test(symbol) ? symbol + figure : `${symbol}\u00a0${figure}`;
+}
+
+/** "$1,234.50", "₹12,34,567.00", "AED 1,234.50". A number is rounded to the cent first. */
+export function formatMoney(amount: Money | number, currency: string, mark: DecimalMark): string {
+  const digits = typeof amount === 'number' ? lineAmount({ quantity: 1, rate: Math.abs(amount) }) : amount;
+  const sign = Number(amount) < 0 && digits !== '0.00' ? '-' : '';
+  return sign + withSymbol(formatAmount(digits, currency, mark), currency);
+}
+
+/** A rate's plain digits: two to four decimals, and more only where quantity × rate would not give the amount shown. */
+export function rateDigits(line: PricedLine): string {
+  const cents = centsOf(line);
+  let decimals = 4;
+  while (decimals < 10 && centsOf({ quantity: line.quantity, rate: roundTo(line.rate, decimals) }) !== cents)
+    decimals++;
+  return formatNumber(line.rate, '.', decimals, 2).replace(/,/g, '');
+}
+
+/** A line's rate with its symbol: "$9.50", "$0.0585". */
+export const formatRate = (line: PricedLine, currency: string, mark: DecimalMark): string =>
+  withSymbol(formatAmount(rateDigits(line), currency, mark), currency);
