@@ -1,0 +1,154 @@
+import { create } from 'zustand';
+import { newId } from '@/functions/newId';
+import { timestampAfter } from '@/functions/timestamp';
+import { repository } from '@/services/storage';
+import { summaryOf } from '@/services/storage/projectIndex';
+import type { Calculation } from '@/types/calculation';
+import type { Note } from '@/types/note';
+import type { Project, ProjectSummary } from '@/types/project';
+import type { Result } from '@/types/result';
+import { including, newestFirst, without } from './lists';
+import { inTurn, Refusal, save } from './queue';
+
+export interface OpenProject {
+  project: Project;
+  calculations: Calculation[];
+  notes: Note[];
+}
+
+type Change = (project: Project) => Project;
+
+/** Every list is newest first. `open` has the contents of the projects that `openProject` has loaded. */
+export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<string, OpenProject> }>(() => ({
+  summaries: [],
+  open: {},
+}));
+
+const NOT_FOUND = 'This project was deleted, or cannot be read.';
+
+async function storedProject(id: string): Promise<Project> {
+  const project = await repository.get('project', id);
+  if (project) return project;
+  forget(id);
+  await repository.listProjects();
+  throw new Refusal(NOT_FOUND);
+}
+
+async function changed(id: string, change: Change = (project) => project): Promise<Project> {
+  const before = await storedProject(id);
+  return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt) };
+}
+
+function show(project: Project, change?: (contents: OpenProject) => Partial<OpenProject>): void {
+  useProjects.setState(({ summaries, open }) => {
+    const contents = open[project.id];
+    return {
+      summaries: newestFirst(including(summaries, summaryOf(project))),
+      open: contents ? { ...open, [project.id]: { ...contents, ...change?.(contents), project } } : open,
+    };
+  });
+}
+
+function forget(id: string): void {
+  useProjects.setState(({ summaries, open: { [id]: _gone, ...open } }) => ({
+    summaries: without(summaries, id),
+    open,
+  }));
+}
+
+async function loadContents(project: Project): Promise<OpenProject> {
+  const calculations = newestFirst(await repository.getAll('calculation', project.id));
+  const contents = { project, calculations, notes: newestFirst(await repository.getAll('note', project.id)) };
+  useProjects.setState(({ open }) => ({ open: { ...open, [project.id]: contents } }));
+  return contents;
+}
+
+/** Reads the list, and again any project that is open. */
+export async function loadProjects(): Promise<void> {
+  useProjects.setState({ summaries: newestFirst(await repository.listProjects()) });
+  for (const id of Object.keys(useProjects.getState().open)) {
+    const project = await repository.get('project', id);
+    if (project) await loadContents(project);
+    else forget(id);
+  }
+}
+
+export const openProject = (id: string): Promise<Result<OpenProject>> =>
+  inTurn(async () => useProjects.getState().open[id] ?? loadContents(await storedProject(id)), NOT_FOUND);
+
+/** A form that passes its own `id` makes one project however often it is submitted. */
+export function createProject(
+  fields: Pick<Project, 'name'> & Partial<Pick<Project, 'id' | 'client' | 'location' | 'taxPct'>>,
+): Promise<Result<Project>> {
+  return inTurn(async () => {
+    const { id = newId(), taxPct = 0 } = fields;
+    const existing = await repository.get('project', id);
+    if (existing) return existing;
+    const now = timestampAfter(useProjects.getState().summaries[0]?.updatedAt);
+    const project = { ...fields, id, taxPct, items: [], createdAt: now, updatedAt: now };
+    await save({ kind: 'project', data: project });
+    useProjects.setState(({ open }) => ({ open: { ...open, [id]: { project, calculations: [], notes: [] } } }));
+    show(project);
+    return project;
+  });
+}
+
+export function changeProject(id: string, change: Change): Promise<Result<Project>> {
+  return inTurn(async () => {
+    const project = await changed(id, change);
+    await save({ kind: 'project', data: project });
+    show(project);
+    return project;
+  });
+}
+
+export function deleteProject(id: string): Promise<Result<void>> {
+  return inTurn(async () => {
+    await repository.deleteProject(id);
+    forget(id);
+  });
+}
+
+/** With `change`, the calculation and the project's BOQ are saved together or not at all. */
+export function saveCalculation(edited: Calculation, change?: Change): Promise<Result<Calculation>> {
+  return inTurn(async () => {
+    const project = await changed(edited.projectId, change);
+    const calculation = { ...edited, updatedAt: project.updatedAt };
+    await save({ kind: 'calculation', data: calculation }, { kind: 'project', data: project });
+    show(project, ({ calculations }) => ({ calculations: newestFirst(including(calculations, calculation)) }));
+    return calculation;
+  });
+}
+
+/** Its BOQ lines stay, as if they had been typed. */
+export function deleteCalculation(projectId: string, id: string): Promise<Result<void>> {
+  return inTurn(async () => {
+    const project = await changed(projectId, (before) => ({
+      ...before,
+      items: before.items.map((item) =>
+        item.calculationId === id ? { ...item, calculationId: undefined, lineKey: undefined } : item,
+      ),
+    }));
+    await repository.delete('calculation', projectId, id);
+    await save({ kind: 'project', data: project });
+    show(project, ({ calculations }) => ({ calculations: without(calculations, id) }));
+  });
+}
+
+export function saveNote(edited: Omit<Note, 'updatedAt'> | Note): Promise<Result<Note>> {
+  return inTurn(async () => {
+    const project = await changed(edited.projectId);
+    const note = { ...edited, updatedAt: project.updatedAt };
+    await save({ kind: 'note', data: note }, { kind: 'project', data: project });
+    show(project, ({ notes }) => ({ notes: newestFirst(including(notes, note)) }));
+    return note;
+  });
+}
+
+export function deleteNote(projectId: string, id: string): Promise<Result<void>> {
+  return inTurn(async () => {
+    const project = await storedProject(projectId);
+    await repository.delete('note', projectId, id);
+    show(project, ({ notes }) => ({ notes: without(notes, id) }));
+  });
+}

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { DEFAULT_SETTINGS } from '@/data/defaults';
+import { timestampAfter } from '@/functions/timestamp';
+import { repository } from '@/services/storage';
+import type { Result } from '@/types/result';
+import type { Settings } from '@/types/settings';
+import { inTurn, save } from './queue';
+
+export const useSettings = create<{ settings: Settings }>(() => ({ settings: DEFAULT_SETTINGS }));
+
+const storedSettings = async (): Promise<Settings> => (await repository.get('settings')) ?? DEFAULT_SETTINGS;
+
+export async function loadSettings(): Promise<void> {
+  useSettings.setState({ settings: await storedSettings() });
+}
+
+export function updateSettings(
+  patch: Partial<Settings> | ((settings: Settings) => Partial<Settings>),
+): Promise<Result<Settings>> {
+  return inTurn(async () => {
+    const before = await storedSettings();
+    const changes = typeof patch === 'function' ? patch(before) : patch;
+    const settings = { ...before, ...changes, updatedAt: timestampAfter(before.updatedAt) };
+    await save({ kind: 'settings', data: settings });
+    useSettings.setState({ settings });
+    return settings;
+  });
+}
