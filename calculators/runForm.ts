@@ -29,11 +29,12 @@ export function runForm(
   const basis = state.system ? { ...base, unitSystem: state.system } : base;
   const fields = calculator.fields((key) => (state.entries[key] ?? basis.remembered[key])?.text, basis);
   const reading = readFields(fields, state.entries, basis);
-  if (!reading.valid) {
+  const fault = calculator.check?.(reading, basis);
+  if (!fault && !reading.valid) {
     const faulty = fields.some(({ key }) => reading.fields[key].error);
     return { basis, fields, reading, faulty, problem: problemOf(fields, reading) };
   }
-  const result = calculator.compute(reading, basis);
+  const result = fault ?? calculator.compute(reading, basis);
   if (result.ok) return { basis, fields, reading, faulty: false, outcome: result.value };
   if (result.field && reading.fields[result.field]) reading.fields[result.field].error = result.error;
   return { basis, fields, reading, faulty: true, problem: result.error };
@@ -48,7 +49,7 @@ export function formTakeoff(
     ({ kind, key }) => (kind === 'measure' && sizeText(reading, key, basis.decimalMark)) || [],
   );
   return {
-    title: `${calculator.title} ${sizes.slice(0, 2).join(' × ')}`.trim(),
+    title: outcome.title ?? `${calculator.title} ${sizes.slice(0, 2).join(' × ')}`.trim(),
     summary: `${outcome.headline.label} ${figureText(outcome.headline)}`,
     inputs: inputsOf(fields, reading),
     outputs: outputsOf([outcome.headline, ...outcome.figures, ...(outcome.slices ?? [])]),

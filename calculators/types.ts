@@ -1,7 +1,7 @@
 import type { Tone } from '@/constants/theme';
 import type { Basis } from '@/types/basis';
 import type { Drawing } from '@/types/drawing';
-import type { Result } from '@/types/result';
+import type { Failure, Result } from '@/types/result';
 import type { MaterialLine } from '@/types/takeoff';
 import type { Field, Reading } from './fields/types';
 
@@ -44,6 +44,8 @@ export interface Figure {
 }
 
 export interface Outcome {
+  /** The title offered when it is saved, where the calculator's name and first sizes would not do. */
+  title?: string;
   headline: Figure;
   figures: Figure[];
   lines?: MaterialLine[];
@@ -57,6 +59,8 @@ export interface FormCalculator extends Tile {
   screen: 'form';
   /** `chosen` gives a choice's current value, or undefined while it is at its default. */
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
+  /** A fault to show even while other fields are still empty. */
+  check?: (reading: Reading, basis: Basis) => Failure | undefined;
   /** Called only with a valid reading. */
   compute: (reading: Reading, basis: Basis) => Result<Outcome>;
   /** Called with any reading, so sizes may be absent. */

@@ -20,6 +20,7 @@ interface FieldBase {
   /** Chips under the field that fill it in. */
   presets?: Preset[];
   help?: string;
+  placeholder?: string;
   /** The title of the card that holds the field. Neighbours with the same section share a card. */
   section?: string;
 }
@@ -58,7 +59,8 @@ export interface TextField extends FieldBase {
   kind: 'text';
   maxLength: number;
   multiline?: boolean;
-  placeholder?: string;
+  /** No capitals or corrections from the keyboard, as for a unit or a formula. */
+  literal?: boolean;
   /** Shows a number pad, with these extra keys. */
   keys?: readonly string[];
   /** The message for text that is not acceptable. */
