@@ -1,13 +1,18 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/constants/limits';
+import { materialLineSchema } from './takeoff';
 
 export const boqItemSchema = z.object({
   id: z.string(),
   projectId: z.string(),
   calculationId: z.optional(z.string()),
-  /** Which of its calculation's material lines this is, so that adding it again updates it. */
-  lineKey: z.optional(z.string()),
+  /** The calculation's material line as it was last billed, so that adding it again updates this item. */
+  source: z.optional(materialLineSchema),
+  /** Which of its calculation's billings the item came from. */
+  billingKey: z.optional(z.string()),
   materialId: z.optional(z.string()),
+  /** The material's density in kg/m³, copied in as its rate is. */
+  density: z.optional(z.number().check(z.positive())),
   description: z.string(),
   quantity: z.number().check(z.gte(0)),
   unit: z.string(),

@@ -1,27 +1,43 @@
+import * as z from 'zod/mini';
 import type { Calculation } from './calculation';
 import type { BbsBar } from './schedule';
 
-export type MaterialKind =
-  'cement' | 'sand' | 'gravel' | 'readyMix' | 'premix' | 'formwork' | 'steel' | 'masonry' | 'paint' | 'tile' | 'other';
+const size = z.optional(z.number().check(z.positive()));
 
 /** One material that a calculation needs, before it is priced. */
-export interface MaterialLine {
+export const materialLineSchema = z.object({
   /** Unique within its calculation, and the same after an edit: `cement`, `steel:16 mm`. */
-  key: string;
-  kind: MaterialKind;
-  description: string;
-  quantity: number;
+  key: z.string(),
+  kind: z.enum([
+    'cement',
+    'sand',
+    'gravel',
+    'readyMix',
+    'premix',
+    'formwork',
+    'steel',
+    'masonry',
+    'paint',
+    'tile',
+    'other',
+  ]),
+  description: z.string(),
+  quantity: z.number(),
   /** A unit's symbol (`m³`, `kg`), or a word for things that are counted (`bag`, `bar`, `nos`). */
-  unit: string;
+  unit: z.string(),
   /** The mass of one bag or bar, so that the line can be priced by weight. */
-  kgEach?: number;
+  kgEach: size,
+  /** The length of one bar, so that a bar of another length never prices it. */
+  metresEach: size,
   /** The bulk density in kg/m³, so that the line can be priced by volume or by weight. */
-  density?: number;
+  density: size,
   /** A bar size (`16 mm`, `#5`), so that a material of that size prices it. */
-  size?: string;
+  size: z.optional(z.string()),
   /** A price per unit that the calculator itself was given. */
-  rate?: number;
-}
+  rate: z.optional(z.number()),
+});
+export type MaterialLine = z.infer<typeof materialLineSchema>;
+export type MaterialKind = MaterialLine['kind'];
 
 /** One way to bill a calculation. Where there are several, Add to BOQ offers them by label. */
 export interface Billing {

@@ -1,0 +1,29 @@
+import { percent } from '@/calculators/fields/build';
+import type { Field, NumberField, Reading, TextField } from '@/calculators/fields/types';
+import { LIMITS } from '@/constants/limits';
+import type { Entries } from '@/types/measure';
+import type { Project } from '@/types/project';
+
+export type ProjectDetails = Pick<Project, 'name' | 'client' | 'location'>;
+
+export const PROJECT_NAME: TextField = { kind: 'text', key: 'name', label: 'Project name', maxLength: LIMITS.name };
+
+export const PROJECT_FIELDS: Field[] = [
+  PROJECT_NAME,
+  { kind: 'text', key: 'client', label: 'Client', maxLength: LIMITS.name, optional: true },
+  { kind: 'text', key: 'location', label: 'Location', maxLength: LIMITS.name, optional: true },
+];
+
+export const TAX: NumberField = percent('taxPct', 'Tax');
+
+export const projectEntries = ({ name, client = '', location = '' }: ProjectDetails): Entries => ({
+  name: { text: name },
+  client: { text: client },
+  location: { text: location },
+});
+
+export const projectDetails = ({ texts }: Reading): ProjectDetails => ({
+  name: texts.name,
+  client: texts.client || undefined,
+  location: texts.location || undefined,
+});

@@ -1,0 +1,67 @@
+import { UNITS, type UnitId } from '@/data/units';
+import type { UnitSystem } from '@/types/measure';
+
+/** How the trade writes each unit, beyond its symbol and name, without spaces, stops or a plural s. */
+const SPELLINGS: Partial<Record<UnitId, string>> = {
+  m: 'meter mtr rm rmt lm runningmetre runningmeter linearmetre linearmeter',
+  ft: "' feet rft lf lft linft runningfoot runningfeet linearfoot linearfeet",
+  m2: 'sqm smt sqmt sqmtr sqmetre sqmeter squaremeter',
+  ft2: 'sqft sft sf sqfeet squarefeet',
+  yd2: 'sqyd sy sqyard',
+  L: 'liter ltr lt lit',
+  m3: 'cum cbm cmt cumt cumtr cubicm cubicmeter',
+  ft3: 'cft cuft cf cubicfoot cubicfeet cubicft',
+  yd3: 'cy cuyd cyd cuyard cubicyd',
+  boardFoot: 'bf fbm boardfeet',
+  kg: 'kilo kilogramme',
+  lb: '#',
+  tonne: 't mt mton metricton metrictonne',
+  shortTon: 'uston',
+};
+
+/** Drops what spelling varies in: case, spaces, stops, raised digits and a plural s. */
+export const spellingKey = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/[\s.^-]/g, '')
+    .replace('²', '2')
+    .replace('³', '3')
+    .replace(/([^s])s$/, '$1');
+
+const UNIT_BY_SPELLING = new Map(
+  (Object.keys(UNITS) as UnitId[]).flatMap((id) =>
+    [UNITS[id].symbol, UNITS[id].name, ...(SPELLINGS[id]?.split(' ') ?? [])].map(
+      (spelling) => [spellingKey(spelling), id] as const,
+    ),
+  ),
+);
+
+/** The unit that a spelling names. `assumed` is set where it could name two: a bare ton follows the unit system. */
+export function unitNamed(text: string, system: UnitSystem): { id: UnitId; assumed?: boolean } | undefined {
+  const key = spellingKey(text);
+  if (key === 'ton') return { id: system === 'metric' ? 'tonne' : 'shortTon', assumed: true };
+  if (key === 'gal' || key === 'gallon') return { id: 'usGal', assumed: true };
+  const id = UNIT_BY_SPELLING.get(key);
+  return id && { id };
+}
+
+/** The noun of a unit that does not say what it counts. */
+export const EACH = 'each';
+
+const NOUNS = new Map(
+  Object.entries({
+    [EACH]: ['', 'each', 'ea', 'no', 'nr', 'number', 'pc', 'pce', 'piece', 'unit', 'item'],
+    bag: ['bag', 'sack', 'bg'],
+    bar: ['bar', 'rod', 'length', 'stick'],
+    brick: ['brick'],
+    block: ['block'],
+    tile: ['tile'],
+  }).flatMap(([noun, spellings]) => spellings.map((spelling) => [spelling, noun] as const)),
+);
+
+/** What a counted unit counts. A word that is not known (day, load) counts only itself. */
+export const nounNamed = (text: string): string => NOUNS.get(spellingKey(text)) ?? spellingKey(text);
+
+/** "nos" counts bags or bricks, but not boxes or days. */
+export const countAlike = (a: string, b: string): boolean =>
+  a === b || (a === EACH && NOUNS.has(b)) || (b === EACH && NOUNS.has(a));
