@@ -1,0 +1,45 @@
+import { number, shortLength } from '@/calculators/fields/build';
+import type { MeasureField, NumberField, Preset } from '@/calculators/fields/types';
+import { COVERS, LAPS } from '@/data/lapsAndCovers';
+import { DEFAULT_SETTINGS } from '@/data/defaults';
+import { formatMeasure, typedText } from '@/functions/measure/format';
+import type { Basis } from '@/types/basis';
+import type { UnitSystem } from '@/types/measure';
+
+export const SHORT_UNIT = { metric: 'mm', imperial: 'in' } as const;
+
+/** A cover, a gap or a lap, in millimetres or inches. */
+export const shortText = (metres: number, { unitSystem, decimalMark }: Basis): string =>
+  formatMeasure(metres, SHORT_UNIT[unitSystem], decimalMark);
+
+const ownFirst = (system: UnitSystem): UnitSystem[] => [system, system === 'metric' ? 'imperial' : 'metric'];
+
+const lapPreset = ([name, multiplier]: readonly [string, number]): Preset => ({
+  label: `${multiplier}d · ${name}`,
+  entry: { text: String(multiplier) },
+});
+
+export const lapField = (system: UnitSystem, section?: string): NumberField =>
+  number('lapMultiplier', 'Lap multiplier', {
+    section,
+    suffix: '× d',
+    min: 1,
+    max: 200,
+    initial: ({ lapMultiplier, decimalMark }) => ({ text: typedText(lapMultiplier, decimalMark) }),
+    presets: [
+      lapPreset(['Customary', DEFAULT_SETTINGS.lapMultiplier]),
+      ...ownFirst(system).flatMap((code) => LAPS[code].map(lapPreset)),
+    ],
+  });
+
+export const coverField = (system: UnitSystem, extras: Partial<MeasureField>): MeasureField =>
+  shortLength('cover', 'Cover', {
+    likely: [0.01, 0.15],
+    presets: ownFirst(system).flatMap((code) =>
+      COVERS[code].map(([name, text]) => ({
+        label: `${text} ${SHORT_UNIT[code]} · ${name}`,
+        entry: { text, unit: SHORT_UNIT[code] },
+      })),
+    ),
+    ...extras,
+  });
