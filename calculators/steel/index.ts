@@ -1,3 +1,5 @@
 import type { Calculator } from '@/calculators/types';
+import { BAR_WEIGHT } from './barWeight';
+import { LAP_SPACING } from './lapSpacing';
 
-export const STEEL_CALCULATORS: Calculator[] = [];
+export const STEEL_CALCULATORS: Calculator[] = [BAR_WEIGHT, LAP_SPACING];

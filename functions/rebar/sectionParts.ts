@@ -1,5 +1,5 @@
 import { arc, rectangle } from '@/functions/drawing/shapes';
-import type { Outline, Point } from '@/types/drawing';
+import type { Ink, Outline, Point } from '@/types/drawing';
 
 /** More bars than this in a row would only paint a solid line. */
 const MOST_DRAWN = 40;
@@ -9,6 +9,8 @@ export function spread(from: number, to: number, count: number): number[] {
   const drawn = Math.min(count, MOST_DRAWN);
   return Array.from({ length: drawn }, (_, at) => from + (to - from) * (drawn > 1 ? at / (drawn - 1) : 0.5));
 }
+
+export const line = (ink: Ink, key: string | undefined, ...points: Point[]): Outline => ({ ink, key, points });
 
 /** A bar seen end on. */
 export const barEnd = (centre: Point, diameter: number, key: string): Outline => ({
