@@ -4,23 +4,17 @@ import { settle } from '@/functions/measure/rounding';
 import { newId } from '@/functions/newId';
 import type { UnitSystem } from '@/types/measure';
 import type { BoqItem, Project } from '@/types/project';
-import { fail, ok, type Result } from '@/types/result';
 import { isUnpriced, itemUnit, type ItemFigures } from './items';
 import { readUnit, sameThing, unitRatio } from './priceUnit';
 import { lineUnit, quantityIn, type BilledLine } from './pricing';
 
-export const BOQ_FULL = `A BOQ holds at most ${formatNumber(LIMITS.boqLines, '.')} lines. Delete some, or start another project.`;
-
-const withItems = (project: Project, items: BoqItem[]): Result<Project> =>
-  items.length > LIMITS.boqLines
-    ? fail(BOQ_FULL)
-    : ok({
-        ...project,
-        items: items.map((item, sortOrder) => (item.sortOrder === sortOrder ? item : { ...item, sortOrder })),
-      });
+const withItems = (project: Project, items: BoqItem[]): Project => ({
+  ...project,
+  items: items.map((item, sortOrder) => (item.sortOrder === sortOrder ? item : { ...item, sortOrder })),
+});
 
 /** Replaces the item with this id, or adds it at the end. */
-export function putItem(project: Project, id: string, figures: ItemFigures): Result<Project> {
+export function putItem(project: Project, id: string, figures: ItemFigures): Project {
   const items = [...project.items];
   const found = items.findIndex((item) => item.id === id);
   const sortOrder = found < 0 ? items.length : found;
@@ -56,6 +50,12 @@ function updated(item: BoqItem, line: BilledLine, system: UnitSystem): ItemFigur
   return { ...line, ...kept, description };
 }
 
+/** Why these lines cannot enter a BOQ, if they cannot. */
+export function refusalOf(lines: readonly BilledLine[]): string | undefined {
+  const faulty = lines.find(({ quantity }) => !(quantity >= 0 && quantity <= LIMITS.quantity));
+  return faulty && `${faulty.description}: a quantity must be from 0 to ${formatNumber(LIMITS.quantity, '.')}`;
+}
+
 /**
  * Brings a calculation's lines into a BOQ. Its earlier items are updated in place and keep their rates, those that it
  * no longer yields are dropped, and new ones follow the last of its own.
@@ -65,10 +65,7 @@ export function mergeLines(
   origin: Required<Pick<BoqItem, 'calculationId' | 'billingKey'>>,
   lines: readonly BilledLine[],
   system: UnitSystem,
-): Result<Project> {
-  const tooLarge = lines.find(({ quantity }) => !(quantity >= 0 && quantity <= LIMITS.quantity));
-  if (tooLarge)
-    return fail(`${tooLarge.description}: a quantity must be from 0 to ${formatNumber(LIMITS.quantity, '.')}`);
+): Project {
   const waiting = new Map(lines.map((line) => [line.source.key, line]));
   const placed = (figures: ItemFigures, id = newId()): BoqItem => ({
     ...figures,

@@ -24,8 +24,12 @@ export function itemUnit({ source, description }: ItemFigures, label: string, sy
   return sameThing(own, unit) ? withContents(unit, own.holds) : unit;
 }
 
-const ratioTo = (item: ItemFigures, unit: string, system: UnitSystem): number | undefined =>
-  unitRatio(itemUnit(item, item.unit, system), itemUnit(item, unit, system), item.density ?? item.source?.density);
+function ratioTo(item: ItemFigures, unit: string, system: UnitSystem): number | undefined {
+  // A quantity typed before its unit is already in that unit.
+  if (!item.unit || !unit) return undefined;
+  const density = item.density ?? item.source?.density;
+  return unitRatio(itemUnit(item, item.unit, system), itemUnit(item, unit, system), density);
+}
 
 /** The same goods at the same price in another unit, or undefined where the two units do not convert. */
 export function changeUnit(item: ItemFigures, unit: string, system: UnitSystem): ItemFigures | undefined {

@@ -48,11 +48,13 @@ export function quantityIn(
   return whole ? roundUp(line.quantity * ratio) : roundTo(line.quantity * ratio, QUANTITY_DECIMALS);
 }
 
+const byWeight = ({ noun, holds }: PriceUnit): boolean => noun === undefined && holds.mass !== undefined;
+
 /** The line as one material prices it, or undefined where their units do not convert. */
 export function priceWith(source: MaterialLine, material: Material, system: UnitSystem): BilledLine | undefined {
   const [from, to] = [lineUnit(source, system), materialUnit(material, system)];
   const counted = to.noun !== undefined;
-  if (counted && source.kind === 'steel' && specFit(source, material) === 'other') return undefined;
+  if (source.kind === 'steel' && !byWeight(to) && specFit(source, material) === 'other') return undefined;
   const quantity = quantityIn(source, to, system, material.density);
   if (quantity === undefined) return undefined;
   const priced = { source, quantity, rate: material.unitPrice, materialId: material.id, density: material.density };
@@ -68,9 +70,10 @@ function fitsUnasked(line: MaterialLine, material: Material, system: UnitSystem)
   if (!isOfKind(material, line.kind)) return false;
   const spec = specFit(line, material);
   if (spec === 'other') return false;
-  const counted = materialUnit(material, system).noun !== undefined;
-  // A price per bar holds for one size only, and a price per bag is not one for a truckload.
-  if (line.kind === 'steel') return !counted || spec === 'same';
+  const unit = materialUnit(material, system);
+  // A price per bar or per metre holds for one size only, and a price per bag is not one for a truckload.
+  if (line.kind === 'steel') return byWeight(unit) || spec === 'same';
+  const counted = unit.noun !== undefined;
   return line.kind === 'readyMix' || line.kind === 'premix' ? counted === (line.kind === 'premix') : true;
 }
 
