@@ -25,7 +25,7 @@ export function saveCustomCalc(edited: Omit<CustomCalc, 'updatedAt'> | CustomCal
 
 export function deleteCustomCalc(id: string): Promise<Result<void>> {
   return inTurn(async () => {
-    await repository.delete('customCalc', id);
+    await repository.delete('customCalc', [id]);
     useCustomCalcs.setState(({ customCalcs }) => ({ customCalcs: without(customCalcs, id) }));
   });
 }

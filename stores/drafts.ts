@@ -22,5 +22,5 @@ export function keepDraft(key: string, state: CalculatorState, onFailure?: (mess
 
 export function dropDraft(key: string): Promise<Result<void>> {
   cancelPending(pendingKey(key));
-  return inTurn(() => repository.delete('draft', key));
+  return inTurn(() => repository.delete('draft', [key]));
 }

@@ -34,7 +34,7 @@ export function saveMaterial(edited: Material): Promise<Result<Material>> {
 /** BOQ lines that it priced stay as they are: each has its own copy of the rate. */
 export function deleteMaterial(id: string): Promise<Result<void>> {
   return inTurn(async () => {
-    await repository.delete('material', id);
+    await repository.delete('material', [id]);
     useMaterials.setState(({ materials }) => ({ materials: withBuiltIns(without(materials, id)) }));
   });
 }

@@ -120,17 +120,22 @@ export function saveCalculation(edited: Calculation, change?: Change): Promise<R
   });
 }
 
+const unlinkedFrom =
+  (calculationId: string): Change =>
+  (project) => ({
+    ...project,
+    items: project.items.map((item) =>
+      item.calculationId === calculationId ? { ...item, calculationId: undefined, lineKey: undefined } : item,
+    ),
+  });
+
 /** Its BOQ lines stay, as if they had been typed. */
 export function deleteCalculation(projectId: string, id: string): Promise<Result<void>> {
   return inTurn(async () => {
-    const project = await changed(projectId, (before) => ({
-      ...before,
-      items: before.items.map((item) =>
-        item.calculationId === id ? { ...item, calculationId: undefined, lineKey: undefined } : item,
-      ),
-    }));
-    await repository.delete('calculation', projectId, id);
-    await save({ kind: 'project', data: project });
+    const before = await storedProject(projectId);
+    const billed = before.items.some((item) => item.calculationId === id);
+    const project = billed ? await changed(projectId, unlinkedFrom(id)) : before;
+    await repository.delete('calculation', [projectId, id], billed ? [{ kind: 'project', data: project }] : []);
     show(project, ({ calculations }) => ({ calculations: without(calculations, id) }));
   });
 }
@@ -148,7 +153,7 @@ export function saveNote(edited: Omit<Note, 'updatedAt'> | Note): Promise<Result
 export function deleteNote(projectId: string, id: string): Promise<Result<void>> {
   return inTurn(async () => {
     const project = await storedProject(projectId);
-    await repository.delete('note', projectId, id);
+    await repository.delete('note', [projectId, id]);
     show(project, ({ notes }) => ({ notes: without(notes, id) }));
   });
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
+import { parseJson } from '@/functions/parseJson';
 import { projectSchema, type ProjectSummary } from '@/types/project';
-import { parseJson } from './json';
+import { attempt } from './keyValue';
 import type { TextStore } from './textStore';
 
 /** What the project list shows. It is only a shortcut: a project that it lacks is read and added. */
@@ -19,8 +20,8 @@ export const summaryOf = ({ id, name, client, location, updatedAt }: ProjectSumm
 });
 
 export async function readIndex(texts: TextStore): Promise<Map<string, ProjectSummary>> {
-  const text = await texts.read(INDEX).catch(() => null);
-  const summaries = indexSchema.safeParse(parseJson(text ?? '')).data ?? [];
+  const stored = await attempt(texts.read(INDEX));
+  const summaries = indexSchema.safeParse(parseJson(stored?.text ?? '')).data ?? [];
   return new Map(summaries.map((summary) => [summary.id, summary]));
 }
 

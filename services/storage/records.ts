@@ -1,62 +1,76 @@
 import * as z from 'zod/mini';
-import {
-  FORMAT_VERSION,
-  recordSchemas,
-  type RecordKind,
-  type RecordOf,
-  type StoredRecord,
-  type Unreadable,
-} from '@/types/stored';
-import { parseJson } from './json';
-import { beside, keyOf, pathOf, projectIdOf } from './keys';
+import { parseJson } from '@/functions/parseJson';
+import { FORMAT_VERSION, type RecordKind, type RecordOf, type StoredRecord, type Unreadable } from '@/types/stored';
+import { checked, spotChecked } from './checks';
+import { beside, isUnder, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
+import { attempt } from './keyValue';
+import type { StoredText } from './parts';
 import type { TextStore } from './textStore';
 
 const envelopeSchema = z.object({ version: z.int().check(z.gte(1)), data: z.optional(z.unknown()) });
 
-export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
-
-function decode(kind: RecordKind, text: string): StoredRecord | Unreadable['cause'] {
+function decode(kind: RecordKind, { text, whole }: StoredText): StoredRecord | Unreadable['cause'] {
   const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-  if (!envelope) return 'damaged';
+  if (!envelope || whole === false) return 'damaged';
   if (envelope.version > FORMAT_VERSION) return 'newer';
-  const data = recordSchemas[kind].safeParse(envelope.data).data;
-  return data ? ({ kind, data } as StoredRecord) : 'damaged';
+  return (whole ? spotChecked : checked)(kind, envelope.data) ?? 'damaged';
 }
 
-/** Reads records, and keeps a list of those that it could not. */
-export class RecordReader {
+/** Turns stored texts into records and back, and keeps a list of those that cannot be read. */
+export class Records {
   readonly unreadable = new Map<string, Unreadable>();
-  /** The latest record of each kind. An edit then need not check it again, and its unchanged rows stay the same objects. */
+  /** Keys that have been read since the start. If one fails now, the fault is a passing one. */
+  private readonly proven = new Set<string>();
+  private displaced = new Set<string>();
+  /** The latest record of each kind. An edit need not parse it again, and its unchanged rows stay the same objects. */
   private readonly latest = new Map<RecordKind, { text: string; record: StoredRecord }>();
 
   constructor(private readonly texts: TextStore) {}
 
-  /** The record, if there is one, and the key at which it is safe to write it. */
+  async start(): Promise<void> {
+    this.unreadable.clear();
+    this.proven.clear();
+    this.displaced = new Set((await attempt(this.texts.keys()))?.filter((key) => key !== ownKey(key)));
+  }
+
+  async keysUnder(kind: RecordKind, path: Path): Promise<string[]> {
+    const prefix = keyOf(kind, path);
+    const keys = await attempt(this.texts.keys());
+    this.note(kind, `${prefix}:`, keys ? undefined : 'failedRead');
+    return (keys ?? []).filter((key) => isUnder(key, prefix));
+  }
+
+  /** The record, if there is one, and the key at which it is safe to write it. Throws if there is no such key. */
   async find<Kind extends RecordKind>(kind: Kind, own: string): Promise<{ key: string; data?: RecordOf<Kind> }> {
     let failedReads = 0;
     for (let key = own; ; key = beside(key)) {
-      const found = await this.texts.read(key).then(
-        (text) => (text === null ? undefined : this.check(kind, own, text)),
-        () => 'failedRead' as const,
-      );
-      if (typeof found !== 'string') {
-        this.unreadable.delete(key);
-        return { key, data: found?.data as RecordOf<Kind> | undefined };
-      }
-      if (found === 'failedRead' && ++failedReads > 1) throw new Error('The store cannot be read');
-      this.unreadable.set(key, { key, kind, projectId: projectIdOf(key), cause: found });
+      const stored = await attempt(this.texts.read(key));
+      if (stored === undefined && failedReads++ > 0) throw new Error('The store cannot be read');
+      const found = stored === undefined ? 'failedRead' : stored && this.recordIn(kind, own, stored);
+      this.note(kind, key, typeof found === 'string' ? found : undefined);
+      if (found === 'failedRead' && this.proven.has(key)) throw new Error('The store cannot be read just now');
+      if (typeof found === 'string' || this.displaced.has(beside(key))) continue;
+      this.proven.add(key);
+      return { key, data: found?.data as RecordOf<Kind> | undefined };
     }
   }
 
-  remember(text: string, record: StoredRecord): void {
+  encode(record: StoredRecord): string {
+    const text = JSON.stringify({ version: FORMAT_VERSION, data: record.data });
     this.latest.set(record.kind, { text, record });
+    return text;
   }
 
-  private check(kind: RecordKind, own: string, text: string): StoredRecord | Unreadable['cause'] {
+  private recordIn(kind: RecordKind, own: string, stored: StoredText): StoredRecord | Unreadable['cause'] {
     const known = this.latest.get(kind);
-    const record = known?.text === text ? known.record : decode(kind, text);
+    const record = known?.text === stored.text ? known.record : decode(kind, stored);
     if (typeof record === 'string') return record;
-    this.remember(text, record);
-    return keyOf(kind, pathOf(record)) === own ? record : 'damaged';
+    this.latest.set(kind, { text: stored.text, record });
+    return keyOfRecord(record) === own ? record : 'damaged';
+  }
+
+  private note(kind: RecordKind, key: string, cause: Unreadable['cause'] | undefined): void {
+    if (cause) this.unreadable.set(key, { key, kind, projectId: projectIdOf(key), cause });
+    else this.unreadable.delete(key);
   }
 }

@@ -1,10 +1,13 @@
 import type { ProjectSummary } from '@/types/project';
-import { recordSchemas, type RecordKind, type RecordOf, type StoredRecord, type Unreadable } from '@/types/stored';
+import type { RecordKind, RecordOf, StoredRecord, Unreadable } from '@/types/stored';
+import { isWritable } from './checks';
+import { childIdOf, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
 import { attempt, type KeyValueStore } from './keyValue';
-import { isUnder, keyOf, ownKey, pathOf, projectIdOf, type Path } from './keys';
 import { INDEX, readIndex, summaryOf, writeIndex } from './projectIndex';
-import { encode, RecordReader } from './records';
-import { TextStore, type Texts } from './textStore';
+import { Records } from './records';
+import { TextStore, type Change, type OnProgress } from './textStore';
+
+const READS_AT_ONCE = 25;
 
 /**
  * Every record of the app, over the phone's store or an in-memory one. A record that cannot be read is left out and
@@ -12,109 +15,123 @@ import { TextStore, type Texts } from './textStore';
  */
 export class Repository {
   private readonly texts: TextStore;
-  private readonly reader: RecordReader;
+  private readonly records: Records;
 
   constructor(store: KeyValueStore) {
     this.texts = new TextStore(store);
-    this.reader = new RecordReader(this.texts);
+    this.records = new Records(this.texts);
   }
 
   get unreadable(): Unreadable[] {
-    return [...this.reader.unreadable.values()];
+    return [...this.records.unreadable.values()];
   }
 
-  /** Finishes whatever was under way when the app last stopped. */
+  /** Finishes or drops whatever was under way when the app last stopped. */
   async start(): Promise<void> {
-    this.reader.unreadable.clear();
     await attempt(this.texts.recover());
-    await attempt(this.sweep());
+    await this.records.start();
   }
 
   async get<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<RecordOf<Kind> | undefined> {
-    return (await this.reader.find(kind, keyOf(kind, path))).data;
+    return (await this.records.find(kind, keyOf(kind, path))).data;
   }
 
   /** All of a kind, or all of a project's. */
   async getAll<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<RecordOf<Kind>[]> {
-    const prefix = keyOf(kind, path);
-    const keys = new Set((await this.texts.keys()).filter((key) => isUnder(key, prefix)).map(ownKey));
-    const found = await Promise.all([...keys].map((key) => this.reader.find(kind, key)));
-    return found.flatMap(({ data }) => (data ? [data] : []));
+    const all: RecordOf<Kind>[] = [];
+    await this.each(kind, path, (data) => void all.push(data));
+    return all;
   }
 
-  /** Saves all of the records or none. `onStep` is awaited after each of several. */
-  async put(records: StoredRecord[], onStep?: () => Promise<void>): Promise<void> {
-    const texts: Texts = [];
-    for (const record of records) {
-      recordSchemas[record.kind].parse(record.data);
-      const { key } = await this.reader.find(record.kind, keyOf(record.kind, pathOf(record)));
-      texts.push([key, () => this.encoded(record)]);
+  /** Like `getAll`, holding only a few records at a time. */
+  async each<Kind extends RecordKind>(
+    kind: Kind,
+    path: Path,
+    visit: (data: RecordOf<Kind>) => void | Promise<void>,
+  ): Promise<void> {
+    const keys = [...new Set((await this.records.keysUnder(kind, path)).map(ownKey))].sort();
+    for (let start = 0; start < keys.length; start += READS_AT_ONCE) {
+      const batch = keys.slice(start, start + READS_AT_ONCE).map((key) => attempt(this.records.find(kind, key)));
+      for (const found of await Promise.all(batch)) if (found?.data) await visit(found.data);
     }
-    const projects = records.flatMap(({ kind, data }) => (kind === 'project' ? [data] : []));
-    if (projects.length === 0) return this.texts.write(texts, onStep);
-
-    // The index is away while projects change, so that a stop in between leaves nothing stale.
-    const index = await readIndex(this.texts);
-    await this.texts.remove([INDEX]);
-    await this.texts.write(texts, onStep);
-    for (const project of projects) index.set(project.id, summaryOf(project));
-    await attempt(writeIndex(this.texts, index.values()));
   }
 
-  async delete(kind: Exclude<RecordKind, 'project'>, ...path: Path): Promise<void> {
-    const { key } = await this.reader.find(kind, keyOf(kind, path));
-    await this.texts.remove([key]);
+  /** Saves all of the records or none. */
+  put(records: StoredRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.write(records, [], onProgress);
   }
 
-  /** The project goes first, with its BOQ. Its calculations, their bars and its notes follow now or at the next start. */
+  /** `along` is saved in the same step. A calculation takes its draft with it. */
+  async delete(kind: Exclude<RecordKind, 'project'>, path: Path, along: StoredRecord[] = []): Promise<void> {
+    const { key } = await this.records.find(kind, keyOf(kind, path));
+    const keys = [key, ...(kind === 'calculation' ? await this.draftsOf([key]) : [])];
+    await (along.length > 0 ? this.write(along, keys) : this.texts.remove(keys));
+  }
+
+  /** With its BOQ, its calculations, their bars and drafts, and its notes. */
   async deleteProject(id: string): Promise<void> {
-    const { key } = await this.reader.find('project', keyOf('project', [id]));
-    const children = (await this.texts.keys()).filter(
-      (other) => projectIdOf(other) === id && !isUnder(other, 'project'),
-    );
-    await this.texts.remove([key, ...children]);
-    for (const child of children) this.reader.unreadable.delete(child);
-    await attempt(this.listProjects());
+    const own = keyOf('project', [id]);
+    const { key } = await this.records.find('project', own);
+    const children = (await this.texts.keys()).filter((other) => projectIdOf(other) === id && ownKey(other) !== own);
+    await this.texts.remove([key, ...children, ...(await this.draftsOf(children))]);
+    for (const child of children) this.records.unreadable.delete(child);
+    await this.listProjects();
   }
 
-  /** From the index, reading a project only if the index lacks it or it has since proved unreadable. */
+  /** From the index. A project is read only if the index lacks it, or if it has an unreadable copy. */
   async listProjects(): Promise<ProjectSummary[]> {
     const index = await readIndex(this.texts);
+    const keys = await this.records.keysUnder('project', []);
+    const suspect = new Set(keys.filter((key) => key !== ownKey(key) || this.records.unreadable.has(key)).map(ownKey));
     const summaries: ProjectSummary[] = [];
     let stale = false;
-    for (const [id, suspect] of await this.projectIds()) {
-      const indexed = suspect ? undefined : index.get(id);
-      const summary = indexed ?? (await this.get('project', id));
+    for (const key of new Set(keys.map(ownKey))) {
+      const indexed = suspect.has(key) ? undefined : index.get(projectIdOf(key) ?? '');
+      const summary = indexed ?? (await attempt(this.records.find('project', key)))?.data;
       if (summary) summaries.push(summaryOf(summary));
-      if (summary && !indexed) stale = true;
+      stale ||= summary !== indexed;
     }
     if (stale || summaries.length !== index.size) await attempt(writeIndex(this.texts, summaries));
     return summaries;
   }
 
-  /** Each project's id, and whether it has an unreadable copy. */
-  private async projectIds(): Promise<Map<string, boolean>> {
-    const ids = new Map<string, boolean>();
-    for (const key of await this.texts.keys()) {
-      const id = isUnder(key, 'project') ? projectIdOf(key) : undefined;
-      if (id !== undefined) ids.set(id, ids.get(id) || key !== ownKey(key) || this.reader.unreadable.has(key));
+  /** How many records there are, without reading any. Throws if the store cannot be listed. */
+  async count(): Promise<number> {
+    return (await this.texts.keys()).filter((key) => key !== INDEX).length;
+  }
+
+  /** The stored text of every unreadable record met so far, by key. */
+  salvage(): Promise<Record<string, string | null>> {
+    return this.texts.salvage([...this.records.unreadable.keys()]);
+  }
+
+  private async draftsOf(keys: string[]): Promise<string[]> {
+    const drafts = new Set(keys.map((key) => keyOf('draft', [childIdOf(key)])));
+    return (await this.texts.keys()).filter((key) => drafts.has(key));
+  }
+
+  private async write(records: StoredRecord[], removed: string[], onProgress?: OnProgress): Promise<void> {
+    const changes = removed.map((key): Change => [key, null]);
+    for (const record of records) {
+      const { key } = await this.records.find(record.kind, keyOfRecord(record));
+      changes.push([key, () => this.textFor(record)]);
     }
-    return ids;
+    const projects = records.flatMap(({ kind, data }) => (kind === 'project' ? [data] : []));
+    if (projects.length === 0) return this.texts.write(changes, onProgress);
+
+    // The index is away while projects change, so that a stop in between leaves nothing stale.
+    const index = await readIndex(this.texts);
+    await this.texts.remove([INDEX]);
+    try {
+      await this.texts.write(changes, onProgress);
+      for (const project of projects) index.set(project.id, summaryOf(project));
+    } finally {
+      await attempt(writeIndex(this.texts, index.values()));
+    }
   }
 
-  /** Only a project whose key is gone loses its children, never one that is unreadable. */
-  private async sweep(): Promise<void> {
-    const projects = await this.projectIds();
-    const orphans = (await this.texts.keys()).filter((key) => {
-      const id = projectIdOf(key);
-      return id !== undefined && !projects.has(id);
-    });
-    await (orphans.length > 0 ? this.texts.remove(orphans) : this.texts.sweep());
-  }
-
-  private encoded(record: StoredRecord): string {
-    const text = encode(record.data);
-    this.reader.remember(text, record);
-    return text;
+  private textFor(record: StoredRecord): string {
+    if (!isWritable(record)) throw new Error(`This ${record.kind} could not be read back`);
+    return this.records.encode(record);
   }
 }

@@ -1,18 +1,24 @@
 import * as z from 'zod/mini';
-import { parseJson } from './json';
-import { attempt, type KeyValueStore } from './keyValue';
-import { ownerOf, PART_LENGTH, partsOf, stageParts, textOf } from './parts';
+import { parseJson } from '@/functions/parseJson';
+import { attempt, type KeyValueStore, type Pair } from './keyValue';
+import { ownerOf, PART_LENGTH, partsOf, split, textOf, type StoredText } from './parts';
 
-/** Present while a write of several steps is under way. Once it names the new values, that write has happened. */
+/** Present while a write of several steps is under way. Once it lists the new values, that write has happened. */
 const COMMIT = 'commit';
-const commitSchema = z.array(z.tuple([z.string(), z.string()]));
+const commitSchema = z.array(z.tuple([z.string(), z.nullable(z.string())]));
 
-export type Texts = [key: string, text: () => string][];
+const PARTS_A_BATCH = 25;
 
-/** Texts of any length, written several at a time, all or none. Calls must not overlap a write. */
+/** A key's new text, or null to remove it. A text is made only when its turn comes, so they are never all in memory. */
+export type Change = [key: string, text: (() => string) | null];
+
+/** Told how many of how many steps are done. It is awaited, so that it can let the screen draw. */
+export type OnProgress = (done: number, total: number) => Promise<void>;
+
+/** Texts of any length, changed several at a time, all or none. Calls must not overlap a write. */
 export class TextStore {
   /** Values that are committed but may not be under their own keys yet. */
-  private committed = new Map<string, string>();
+  private committed = new Map<string, string | null>();
   private settled = false;
 
   constructor(private readonly store: KeyValueStore) {}
@@ -20,78 +26,97 @@ export class TextStore {
   /** Finishes or drops a write that was interrupted. */
   async recover(): Promise<void> {
     this.settled = false;
-    const head = await this.store.get(COMMIT);
-    const commit = head === null ? [] : parseJson(await textOf(this.store, COMMIT, head));
+    const value = await this.store.get(COMMIT);
+    const commit = value === null ? [] : parseJson((await textOf(this.store, COMMIT, value)).text);
     this.committed = new Map(commitSchema.safeParse(commit).data);
-    if (head === null) this.settled = true;
+    if (value === null) this.settled = true;
     else await this.finish(() => this.unusedParts());
   }
 
   async keys(): Promise<string[]> {
     const keys = new Set([...(await this.store.keys()), ...this.committed.keys()]);
-    return [...keys].filter((key) => key !== COMMIT && !ownerOf(key));
+    return [...keys].filter((key) => key !== COMMIT && !ownerOf(key) && this.committed.get(key) !== null);
   }
 
-  async read(key: string): Promise<string | null> {
-    const head = this.committed.get(key) ?? (await this.store.get(key));
-    return head === null ? null : textOf(this.store, key, head);
+  async read(key: string): Promise<StoredText | null> {
+    const value = this.committed.has(key) ? this.committed.get(key) : await this.store.get(key);
+    return typeof value === 'string' ? textOf(this.store, key, value) : null;
   }
 
-  /** Each text is made only when its turn comes, so that a restore never holds them all at once. */
-  async write(texts: Texts, onStaged?: () => Promise<void>): Promise<void> {
-    if (!this.settled) await this.recover();
-    const replaced: string[] = [];
-    for (const [key] of texts) replaced.push(...partsOf(key, await this.store.get(key)));
-
-    const only = texts.length === 1 ? texts[0][1]() : undefined;
-    if (only !== undefined && only.length <= PART_LENGTH && replaced.length === 0) {
-      return this.store.set(texts[0][0], only);
+  /** Whatever can still be read of these keys and their parts, exactly as stored. */
+  async salvage(owners: string[]): Promise<Record<string, string | null>> {
+    const found: Record<string, string | null> = {};
+    for (const key of await this.store.keys()) {
+      if (owners.includes(ownerOf(key) ?? key)) found[key] = (await attempt(this.store.get(key))) ?? null;
     }
-    await this.commit(only === undefined ? texts : [[texts[0][0], () => only]], onStaged);
+    return found;
+  }
+
+  async write(changes: Change[], onProgress?: OnProgress): Promise<void> {
+    if (!this.settled) await this.recover();
+    const replaced = await this.partsUnder(changes.map(([key]) => key));
+    const only = changes.length === 1 ? changes[0][1]?.() : undefined;
+    if (only !== undefined && only.length <= PART_LENGTH && replaced.length === 0) {
+      return this.store.set(changes[0][0], only);
+    }
+    await this.commit(only === undefined ? changes : [[changes[0][0], () => only]], onProgress);
     await attempt(this.finish(async () => replaced));
   }
 
-  /** Needs no free space, so that a full store can be emptied. The first key goes first; the rest follow if they can. */
-  async remove([first, ...rest]: string[]): Promise<void> {
+  /** A store that is too full to take a commit can still be emptied: then the first key goes first. */
+  async remove(keys: string[]): Promise<void> {
     if (!this.settled) await attempt(this.recover());
-    if (this.committed.has(first)) throw new Error('The last write is not finished');
-    await this.store.remove([first]);
-    await attempt(this.store.remove(rest).then(() => this.sweep()));
+    const rest = [...keys.slice(1), ...(await this.partsUnder(keys))];
+    if (rest.length > 0 && (await attempt(this.write(keys.map((key) => [key, null])).then(() => true)))) return;
+    if (keys.some((key) => this.committed.has(key))) throw new Error('The last write is not finished');
+    await this.store.remove([keys[0]]);
+    await attempt(this.store.remove(rest));
   }
 
-  /** Removes the parts of keys that are gone. */
-  async sweep(): Promise<void> {
-    const keys = await this.store.keys();
-    const owners = new Set([...keys, ...this.committed.keys()]);
-    await this.store.remove(keys.filter((key) => !owners.has(ownerOf(key) ?? key)));
+  private async partsUnder(keys: string[]): Promise<string[]> {
+    return (await Promise.all(keys.map(async (key) => partsOf(key, await attempt(this.store.get(key)))))).flat();
   }
 
-  private async commit(texts: Texts, onStaged?: () => Promise<void>): Promise<void> {
+  private async commit(changes: Change[], onProgress?: OnProgress): Promise<void> {
     this.settled = false;
-    const heads = new Map<string, string>();
+    const values = new Map<string, string | null>();
+    const stage = (key: string, text: string, batch: Pair[]): string => {
+      const { pointer, parts } = split(key, text);
+      batch.push(...parts);
+      return pointer;
+    };
     try {
       await this.store.set(COMMIT, '[]');
-      for (const [key, text] of texts) {
-        heads.set(key, await stageParts(this.store, key, text()));
-        await onStaged?.();
+      for (let done = 0; done < changes.length;) {
+        const batch: Pair[] = [];
+        for (; done < changes.length && batch.length < PARTS_A_BATCH; done++) {
+          const [key, text] = changes[done];
+          values.set(key, text && stage(key, text(), batch));
+        }
+        await this.store.setMany(batch);
+        await onProgress?.(done, changes.length);
       }
-      const commit = JSON.stringify([...heads]);
-      await this.store.set(COMMIT, commit.length > PART_LENGTH ? await stageParts(this.store, COMMIT, commit) : commit);
+      const list = JSON.stringify([...values]);
+      const batch: Pair[] = [];
+      const commit = list.length > PART_LENGTH ? stage(COMMIT, list, batch) : list;
+      await this.store.setMany(batch);
+      await this.store.set(COMMIT, commit);
     } catch (error) {
       await attempt(this.recover());
       throw error;
     }
-    this.committed = heads;
+    this.committed = values;
   }
 
-  private async finish(unused: () => Promise<string[]>): Promise<void> {
-    for (const [key, head] of this.committed) await this.store.set(key, head);
-    await this.store.remove(await unused());
-    const commitParts = partsOf(COMMIT, await this.store.get(COMMIT));
+  /** Every step can be repeated, and the commit key goes last. */
+  private async finish(unusedParts: () => Promise<string[]>): Promise<void> {
+    const values = [...this.committed];
+    await this.store.remove(values.filter(([, value]) => value === null).map(([key]) => key));
+    await this.store.setMany(values.filter((pair): pair is Pair => pair[1] !== null));
+    await this.store.remove([...(await unusedParts()), ...(await this.partsUnder([COMMIT]))]);
     await this.store.remove([COMMIT]);
     this.committed = new Map();
     this.settled = true;
-    await this.store.remove(commitParts);
   }
 
   /** Parts that their key no longer points to. Those of a key that cannot be read are kept. */
@@ -99,10 +124,10 @@ export class TextStore {
     const unused: string[] = [];
     for (const key of await this.store.keys()) {
       const owner = ownerOf(key);
-      const head = owner && (await this.store.get(owner).catch(() => undefined));
-      if (!owner || head === undefined) continue;
-      const used = partsOf(owner, head);
-      if (head === null || (used.length > 0 ? !used.includes(key) : parseJson(head) !== undefined)) unused.push(key);
+      const value = owner && (await attempt(this.store.get(owner)));
+      if (!owner || value === undefined) continue;
+      const used = partsOf(owner, value);
+      if (value === null || (used.length > 0 ? !used.includes(key) : parseJson(value) !== undefined)) unused.push(key);
     }
     return unused;
   }
