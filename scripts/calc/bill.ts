@@ -1,13 +1,11 @@
 import { FRESH_BASIS } from '@/calculators/basis';
-import { number, percent } from '@/calculators/fields/build';
 import { problemOf, readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
+import { QUANTITY, RATE } from '@/calculators/records/boqLine';
+import { TAX } from '@/calculators/records/project';
 import { billTotals, type PricedLine } from '@/functions/billing/money';
 import { fail, ok, type Result } from '@/types/result';
 import type { Handlers } from './job';
-
-const LINE_FIELDS = [number('quantity', 'Quantity', { min: 0 }), number('rate', 'Rate', { min: 0 })];
-const TAX = percent('tax', 'Tax');
 
 function read(fields: Field[], typed: (number | string)[]): Result<number[]> {
   const entries = Object.fromEntries(fields.map(({ key }, at) => [key, { text: String(typed[at]) }]));
@@ -20,7 +18,7 @@ export const billJobs: Handlers = {
   bill: (job: { lines: (number | string)[][]; taxPct?: number | string }) => {
     const lines: PricedLine[] = [];
     for (const typed of job.lines) {
-      const line = read(LINE_FIELDS, typed);
+      const line = read([QUANTITY, RATE], typed);
       if (!line.ok) return line;
       lines.push({ quantity: line.value[0], rate: line.value[1] });
     }

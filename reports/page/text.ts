@@ -1,0 +1,92 @@
+import { markup, type Html } from '@/reports/html';
+
+/** A style of text. Sizes are in CSS pixels. */
+export interface Type {
+  size: number;
+  leading: number;
+  bold?: boolean;
+}
+
+export const TYPES = {
+  title: { size: 22, leading: 28, bold: true },
+  figure: { size: 18, leading: 24, bold: true },
+  section: { size: 14, leading: 20, bold: true },
+  strong: { size: 12, leading: 16, bold: true },
+  body: { size: 12, leading: 16 },
+  label: { size: 10, leading: 14, bold: true },
+  small: { size: 10, leading: 14 },
+} satisfies Record<string, Type>;
+
+export type TypeName = keyof typeof TYPES;
+
+// In ems, a little over what Helvetica, Arial and Roboto need, so that text never takes more room than was kept for it.
+const WIDTH_CLASSES: [letters: string, width: number][] = [
+  ["ijl'|", 0.26],
+  [' \u00a0.,:;!I', 0.29],
+  ['ftr()[]-"²³', 0.37],
+  ['/\\cksvxyz', 0.53],
+  ['0123456789$£€₹abdeghnopqu?_', 0.58],
+  ['ABEFJKLPSTVXYZ#+<=>×', 0.68],
+  ['mw%M', 0.9],
+  ['W@', 1.02],
+];
+const WIDTHS = new Map(
+  WIDTH_CLASSES.flatMap(([letters, width]) => Array.from(letters, (letter) => [letter.charCodeAt(0), width] as const)),
+);
+const BOLDER = 1.1;
+
+function emsOf(code: number): number {
+  if (code < 0x180) return WIDTHS.get(code) ?? 0.8;
+  // An emoji is two of these.
+  if (code >= 0xd800 && code <= 0xdfff) return 0.7;
+  return WIDTHS.get(code) ?? (code < 0xb00 ? 0.9 : 1.4);
+}
+
+export function textWidth(text: string, type: TypeName): number {
+  const { size, bold }: Type = TYPES[type];
+  let ems = 0;
+  for (let at = 0; at < text.length; at++) ems += emsOf(text.charCodeAt(at));
+  return Math.ceil(ems * size * (bold ? BOLDER : 1));
+}
+
+function lineCount(text: string, type: TypeName, width: number): number {
+  if (textWidth(text, type) <= width) return 1;
+  const space = textWidth(' ', type);
+  // A word that is broken can leave up to a letter's room empty on each line.
+  const brokenWidth = Math.max(width - TYPES[type].size, width / 2);
+  let lines = 0;
+  let left = 0;
+  for (const word of text.split(/[ \t\r\n]+/)) {
+    const needed = textWidth(word, type);
+    if (lines && space + needed <= left) {
+      left -= space + needed;
+    } else {
+      const taken = needed <= width ? 1 : Math.ceil(needed / brokenWidth);
+      lines += taken;
+      left = taken === 1 ? width - needed : taken * brokenWidth - needed;
+    }
+  }
+  return lines;
+}
+
+/** Markup with the most height that it can take. */
+export interface Piece {
+  html: Html;
+  height: number;
+}
+
+/** Text that wraps in `width`. It takes its direction from its own first letter, and leaves its neighbours' alone. */
+export function paragraph(text: string | undefined, type: TypeName, width: number): Piece {
+  if (!text) return { html: markup``, height: 0 };
+  return {
+    html: markup`<p class="${type}"><bdi>${text}</bdi></p>`,
+    height: lineCount(text, type, width) * TYPES[type].leading,
+  };
+}
+
+export const stacked = (pieces: Piece[]): Piece => ({
+  html: markup`${pieces.map(({ html }) => html)}`,
+  height: pieces.reduce((sum, { height }) => sum + height, 0),
+});
+
+export const tallest = (pieces: Piece[]): number => pieces.reduce((most, { height }) => Math.max(most, height), 0);
