@@ -1,0 +1,3 @@
+export { ScreenStack as default } from '@/components/shell/ScreenStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,1 @@
+export { TileRoute as default } from '@/components/calculator/TileRoute';

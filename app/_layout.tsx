@@ -1,0 +1,6 @@
+import '@/global.css';
+import { Crashed } from '@/components/shell/Crashed';
+
+export { AppRoot as default } from '@/components/shell/AppRoot';
+
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: Crashed };

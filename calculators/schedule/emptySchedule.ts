@@ -1,0 +1,3 @@
+import type { ScheduleState } from '@/types/schedule';
+
+export const EMPTY_SCHEDULE = { kind: 'schedule', entries: {}, marks: [] } as ScheduleState;

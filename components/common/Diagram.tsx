@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { fonts } from '@/constants/theme';
+import { layOut, type Box } from '@/functions/drawing/layout';
+import type { Drawing } from '@/types/drawing';
+
+/** A drawing at a fixed size, as on a tile or in a row. */
+export function Sketch({
+  drawing,
+  fontSize = 12,
+  ...size
+}: Omit<Box, 'fontSize'> & { drawing: Drawing; fontSize?: number }): ReactElement {
+  const { strokes, captions } = layOut(drawing, { ...size, fontSize });
+  return (
+    <Svg width={size.width} height={size.height}>
+      {strokes.map(({ d, fill, stroke, width, dash }, at) => (
+        <Path
+          key={at}
+          d={d}
+          fill={fill}
+          stroke={stroke}
+          strokeWidth={width}
+          strokeDasharray={dash}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        />
+      ))}
+      {captions.map(({ text, x, y, color, active }, at) => (
+        <SvgText
+          key={at}
+          x={x}
+          y={y}
+          fill={color}
+          fontSize={fontSize}
+          fontFamily={active ? fonts.bold : fonts.medium}
+          textAnchor="middle"
+        >
+          {text}
+        </SvgText>
+      ))}
+    </Svg>
+  );
+}
+
+interface Props {
+  drawing: Drawing;
+  /** What it shows, for a screen reader. */
+  label: string;
+  /** The key of the field being edited. */
+  active?: string;
+  height?: number;
+}
+
+/** The live drawing in its tinted card, as wide as there is room. */
+export function Diagram({ drawing, label, active, height = 136 }: Props): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={label}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
+      className="items-center justify-center rounded-lg border border-tintLine bg-tint"
+      style={{ height }}
+    >
+      {width > 0 && <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />}
+    </View>
+  );
+}

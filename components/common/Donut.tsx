@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { series } from '@/constants/theme';
+import { Text } from './Text';
+import type { Total } from './TotalBanner';
+
+const SIZE = 200;
+const RING = SIZE * 0.2;
+const RADIUS = (SIZE - RING) / 2;
+const ROUND = 2 * Math.PI * RADIUS;
+
+/** Shares of a total, with the figures in a legend below. */
+export function Donut({
+  total,
+  slices,
+}: {
+  total: Total;
+  slices: readonly (Total & { value: number })[];
+}): ReactElement {
+  const sum = (some: typeof slices): number => some.reduce((soFar, { value }) => soFar + value, 0);
+  const whole = sum(slices) || 1;
+  const gap = slices.length > 1 ? 2 : 0;
+  return (
+    <View className="gap-2">
+      <View className="items-center justify-center">
+        <Svg width={SIZE} height={SIZE}>
+          {slices.map(({ value }, at) => (
+            <Circle
+              key={at}
+              cx={SIZE / 2}
+              cy={SIZE / 2}
+              r={RADIUS}
+              fill="none"
+              stroke={series[at % series.length]}
+              strokeWidth={RING}
+              strokeDasharray={[Math.max(0, (value / whole) * ROUND - gap), ROUND]}
+              transform={`rotate(${(sum(slices.slice(0, at)) / whole) * 360 - 90} ${SIZE / 2} ${SIZE / 2})`}
+            />
+          ))}
+        </Svg>
+        <View className="absolute items-center" style={{ width: SIZE - 2 * RING - 8 }}>
+          <Text variant="caption" maxFontSizeMultiplier={1} className="text-center">
+            {total.label}
+          </Text>
+          <Text
+            variant={total.text.length > 10 ? 'chip' : 'figure'}
+            maxFontSizeMultiplier={1}
+            className="max-w-full text-center"
+          >
+            {total.text}
+          </Text>
+        </View>
+      </View>
+      {slices.map(({ label, text, note }, at) => (
+        <View key={at} className="flex-row items-center gap-2 border-t border-line pt-2">
+          <View className="h-3 w-3 rounded-full" style={{ backgroundColor: series[at % series.length] }} />
+          <View className="flex-1">
+            <Text>{label}</Text>
+            {note ? <Text variant="caption">{note}</Text> : null}
+          </View>
+          <Text variant="figure" className="max-w-[60%] text-right">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
+import { tapFeedback } from '@/services/haptics';
+import { Text } from './Text';
+
+interface Typing {
+  /** Tells one field's offer from the next one's. */
+  owner: object;
+  keys: readonly string[];
+  insert: (key: string) => void;
+}
+
+const useTyping = create<{ typing?: Typing }>(() => ({}));
+
+/** Shows a focused field's extra keys. The returned function takes them away. */
+export function offerKeys(typing: Typing): () => void {
+  useTyping.setState({ typing });
+  return () => useTyping.setState((now) => (now.typing?.owner === typing.owner ? { typing: undefined } : now));
+}
+
+/** In a browser, pressing a control would take the focus from the field that is being typed in. */
+export const KEEP_FOCUS: object =
+  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
+
+const NAMES: Record<string, string> = { "'": 'ft', '"': 'in', ' ': 'space' };
+
+/** The keys that a phone's number pad lacks, docked on top of it. */
+export function KeyBar(): ReactElement | null {
+  const { typing } = useTyping();
+  const onThisScreen = useIsFocused();
+  const keyboardUp = useKeyboardState(({ isVisible }) => isVisible);
+  if (!typing || !onThisScreen) return null;
+  const bar = (
+    <View {...KEEP_FOCUS} className="flex-row justify-center gap-1 border-t border-line bg-well p-1">
+      {typing.keys.map((key) => (
+        <Pressable
+          key={key}
+          role="button"
+          aria-label={NAMES[key] ?? key}
+          onPress={() => {
+            tapFeedback();
+            typing.insert(key);
+          }}
+          className="min-h-12 min-w-12 max-w-32 grow items-center justify-center rounded-sm border border-line bg-card active:bg-tint"
+        >
+          <Text variant="cardTitle">{NAMES[key] ? `${NAMES[key]} ${key}`.trim() : key}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+  if (Platform.OS === 'web') return bar;
+  return keyboardUp ? (
+    <KeyboardStickyView style={{ position: 'absolute', left: 0, right: 0, bottom: 0, zIndex: 1 }}>
+      {bar}
+    </KeyboardStickyView>
+  ) : null;
+}

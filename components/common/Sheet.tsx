@@ -1,0 +1,107 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+export const InSheet = createContext(false);
+
+const WIDEST = 560;
+const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
+
+// The library's own parts announce themselves as sliders, and would hide the content from a screen reader.
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+  />
+);
+const Surface = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, SURFACE, { pointerEvents: 'none' }]} />
+);
+const Handle = (): ReactElement => <View className="my-2 h-1 w-10 self-center rounded-full bg-fieldLine" />;
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered: `{open && <Sheet …>}`. Its content scrolls.
+ * The content is drawn at the root of the app, so it navigates with `router` and not with a screen's hooks.
+ */
+export function Sheet({ title, subtitle, onClose, children }: Props): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  const rendered = useRef(true);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // The library also reports the dismissal that follows unmounting, which would close the next sheet.
+  const close = useStableCallback(() => rendered.current && onClose());
+
+  useEffect(() => {
+    rendered.current = true;
+    Keyboard.dismiss();
+    sheet.current?.present();
+    const back =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => (close(), true)) : undefined;
+    return () => {
+      rendered.current = false;
+      back?.remove();
+    };
+  }, [close]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={close}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - 24}
+      keyboardBlurBehavior="restore"
+      enableContentPanningGesture={Platform.OS !== 'web'}
+      style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Surface}
+      handleComponent={Handle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          className="gap-3 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+            </View>
+            <IconButton icon="close" label="Close" onPress={close} />
+          </View>
+          <InSheet value>{children}</InSheet>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

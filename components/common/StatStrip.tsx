@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import type { Total } from './TotalBanner';
+
+/** Two or three centred figures split by hairlines. */
+export function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement {
+  return (
+    <View className="flex-row rounded-md bg-page py-2">
+      {stats.map(({ label, text, note }, at) => (
+        <View key={label} className={clsx('shrink grow items-center border-line px-1', at > 0 && 'border-l')}>
+          <Text variant="caption" className="text-center">
+            {label}
+          </Text>
+          <Text variant="figure" className="max-w-full text-center">
+            {text}
+          </Text>
+          {note ? (
+            <Text variant="caption" className="text-center">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Figures one under another, labels at the left. */
+export function StatList({ stats }: { stats: readonly Total[] }): ReactElement {
+  return (
+    <View>
+      {stats.map(({ label, text, note }, at) => (
+        <View key={at} className={clsx('flex-row items-center gap-3 border-line py-2', at > 0 && 'border-t')}>
+          <View className="flex-1">
+            <Text>{label}</Text>
+            {note ? <Text variant="caption">{note}</Text> : null}
+          </View>
+          <Text variant="figure" className="max-w-[65%] text-right">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

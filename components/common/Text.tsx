@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { colors, fonts, type ColorName } from '@/constants/theme';
+
+const type = (fontFamily: string, fontSize: number, lineHeight: number, color: ColorName): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color: colors[color],
+});
+
+// Inter's tabular set also widens hyphens and colons, so only the variants for figures take it.
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+const VARIANTS = {
+  headline: { ...type(fonts.bold, 30, 36, 'heading'), ...TABULAR },
+  tabTitle: type(fonts.bold, 22, 28, 'heading'),
+  title: type(fonts.bold, 18, 22, 'heading'),
+  cardTitle: type(fonts.bold, 16, 22, 'heading'),
+  figure: { ...type(fonts.bold, 16, 22, 'heading'), ...TABULAR },
+  label: type(fonts.medium, 14, 20, 'body'),
+  body: type(fonts.regular, 14, 20, 'body'),
+  chip: type(fonts.medium, 13, 18, 'body'),
+  caption: type(fonts.regular, 13, 18, 'secondary'),
+  eyebrow: { ...type(fonts.bold, 12, 16, 'secondary'), textTransform: 'uppercase', letterSpacing: 0.5 },
+} satisfies Record<string, TextStyle>;
+
+/** The system's text size is followed up to this factor. */
+export const MAX_FONT_SCALE = 1.6;
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[VARIANTS[variant], color && { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

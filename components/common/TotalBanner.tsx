@@ -1,0 +1,83 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export interface Total {
+  label: string;
+  /** With its unit. */
+  text: string;
+  note?: string;
+}
+
+interface Props {
+  label: string;
+  /** The figure with its unit. Without one, the banner shows `problem`. */
+  text?: string;
+  note?: string;
+  /** Up to two smaller figures at the right. */
+  aside?: readonly Total[];
+  problem?: string;
+  /** The problem is a fault, and not just an empty field. */
+  faulty?: boolean;
+}
+
+/** The main result. It keeps its height while there is none, so that the form does not jump under the thumb. */
+export function TotalBanner({ label, text, note, aside = [], problem, faulty }: Props): ReactElement {
+  const box = 'min-h-[76px] rounded-lg border px-4 py-2';
+  if (text === undefined) {
+    return (
+      <View
+        testID="total"
+        className={clsx(box, 'justify-center', faulty ? 'border-error bg-errorTint' : 'border-tintLine bg-tint')}
+      >
+        <Text variant="eyebrow" color={faulty ? 'error' : 'deep'}>
+          {label}
+        </Text>
+        <Text variant="label" color={faulty ? 'error' : 'deep'} aria-live="polite" numberOfLines={3}>
+          {problem}
+        </Text>
+      </View>
+    );
+  }
+  const long = text.length > (aside.length ? 11 : 16);
+  return (
+    <View
+      testID="total"
+      className={clsx(
+        box,
+        'flex-row flex-wrap content-center items-center justify-between gap-x-3 border-deep bg-deep',
+      )}
+    >
+      <View className="shrink">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="eyebrow" color="tint">
+            {label}
+          </Text>
+          {note ? (
+            <Text variant="caption" color="tint">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="headline" color="card" aria-live="polite" style={long && { fontSize: 22, lineHeight: 30 }}>
+          {text}
+        </Text>
+      </View>
+      {aside.length > 0 && (
+        <View className="grow items-end">
+          {aside.map((figure) => (
+            <View key={figure.label} className="flex-row items-baseline gap-1.5">
+              <Text variant="caption" color="tint">
+                {figure.label}
+              </Text>
+              <Text variant="label" color="card">
+                {figure.text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

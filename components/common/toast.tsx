@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast as sonner, Toaster } from 'sonner-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+let showing: string | number | undefined;
+
+/** Takes the toast away, as when its Undo no longer applies. */
+export function dismissToast(): void {
+  if (showing !== undefined) sonner.dismiss(showing);
+  showing = undefined;
+}
+
+function show(failed: boolean, text: string, action?: Action): void {
+  dismissToast();
+  const act = (): void => {
+    dismissToast();
+    action?.onPress();
+  };
+  showing = sonner.custom(
+    <View role={failed ? 'alert' : 'status'} className="w-full max-w-[560px] self-center px-4">
+      <View className={`min-h-12 flex-row items-center gap-2 rounded-md pl-3 ${failed ? 'bg-error' : 'bg-heading'}`}>
+        <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} color="card" />
+        <Text variant="label" color="card" className="flex-1 py-2 pr-3">
+          {text}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            onPress={act}
+            className="min-h-12 min-w-12 justify-center px-4 active:opacity-70"
+          >
+            <Text variant="label" color="tintLine">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>,
+    { duration: failed || action ? 6000 : 2500 },
+  );
+}
+
+export const toast = {
+  done: (text: string, action?: Action): void => show(false, text, action),
+  error: (text: string): void => show(true, text),
+};
+
+/** Toasts stand clear of the footer and the tab bar. */
+export function Toasts(): ReactElement {
+  return <Toaster position="bottom-center" theme="light" offset={useSafeAreaInsets().bottom + 80} />;
+}

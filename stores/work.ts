@@ -1,0 +1,51 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Calculation, CalculatorState } from '@/types/calculation';
+import { dropDraft, keepDraft } from './drafts';
+
+export interface WorkStore<S extends CalculatorState> {
+  state: S;
+  /** The record that this work was opened from, or last saved as. */
+  saved?: Calculation;
+  update: (change: (state: S) => S) => void;
+  /** Call once `calculation` is stored. Work that is saved is no longer unfinished, so its draft goes. */
+  markSaved: (calculation: Calculation) => void;
+  /** Goes back to the reopened record, or to an empty calculator. The returned function undoes that. */
+  reset: () => () => void;
+}
+
+export interface Opening<S extends CalculatorState> {
+  draftKey: string;
+  fresh: S;
+  draft?: S;
+  reopened?: Calculation;
+  onDraftFailure: (message: string) => void;
+}
+
+/** The inputs of one open calculator. Every change is also kept as a draft. */
+export function openWork<S extends CalculatorState>({
+  draftKey,
+  fresh,
+  draft,
+  reopened,
+  onDraftFailure,
+}: Opening<S>): StoreApi<WorkStore<S>> {
+  return createStore<WorkStore<S>>((set, get) => {
+    const put = (state: S, saved?: Calculation): void => {
+      set({ state, saved });
+      if (state === (saved?.state ?? fresh)) void dropDraft(draftKey);
+      else keepDraft(draftKey, state, onDraftFailure);
+    };
+    return {
+      state: draft ?? (reopened?.state as S | undefined) ?? fresh,
+      saved: reopened,
+      update: (change) => put(change(get().state), get().saved),
+      markSaved: (calculation) => put(get().state, calculation),
+      reset: () => {
+        const { state, saved } = get();
+        if (reopened && saved) put(saved.state as S, saved);
+        else put(fresh);
+        return () => put(state, saved);
+      },
+    };
+  });
+}

@@ -1,0 +1,114 @@
+// Serves dist/ on loopback and drives it in Chromium. Any console error, or request to another host, fails the run.
+import assert from 'node:assert/strict';
+import { existsSync, mkdirSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import sirv from 'sirv';
+
+export const SCREENS = {
+  small: { width: 360, height: 640 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
+
+/** Screenshots and reports land here, for a person to look at. */
+export const OUTPUT = 'test-output';
+
+const QUIET = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+function findChromium() {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const found =
+    process.env.CHROMIUM ??
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap((folder) => names.map((name) => join(folder, name)))
+      .find(existsSync);
+  assert.ok(found, 'Install chromium, or set CHROMIUM to its path.');
+  return found;
+}
+
+export const launchChromium = () => chromium.launch({ executablePath: findChromium(), args: QUIET });
+
+function drive(page, origin) {
+  const named = (role, name) => page.getByRole(role, { name, exact: true });
+  const app = {
+    page,
+    origin,
+    /** The control of this name that is on top: a sheet or dialog comes after the screen under it. */
+    control: (name) =>
+      ['button', 'tab', 'radio', 'checkbox']
+        .map((role) => named(role, name))
+        .reduce((all, one) => all.or(one))
+        .last(),
+    field: (label) => named('textbox', label).last(),
+    press: (name) => app.control(name).click(),
+    /** Types into fields by label: `fill({ Length: '4' })`. */
+    async fill(texts) {
+      for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
+    },
+    /** Taps one of the units of a field's toggle. */
+    unit: (label, symbol) =>
+      named('radiogroup', `${label} unit`).last().getByRole('radio', { name: symbol, exact: true }).click(),
+    /** Waits until this text is on show. */
+    see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    /** The pinned result or grand total. */
+    total: () => page.getByTestId('total').filter({ visible: true }).last(),
+    async open(path = '/') {
+      await page.goto(origin + path);
+      await page.getByRole('heading').first().waitFor();
+    },
+    async shot(name) {
+      await page.waitForTimeout(500);
+      mkdirSync(OUTPUT, { recursive: true });
+      await page.screenshot({ path: join(OUTPUT, `${name}.png`) });
+    },
+  };
+  return app;
+}
+
+/** Runs `job` on a fresh install of the web build. `options` go to the browser context. */
+export async function withApp(job, options = {}) {
+  const folder = process.env.DIST ?? 'dist';
+  assert.ok(existsSync(join(folder, 'index.html')), 'Run "npm run build" first.');
+  const server = createServer(sirv(folder, { single: true }));
+  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
+  const origin = `http://127.0.0.1:${server.address().port}`;
+  const browser = await launchChromium();
+  const faults = [];
+  let app;
+  try {
+    const context = await browser.newContext({ viewport: SCREENS.small, locale: 'en-US', ...options });
+    context.setDefaultTimeout(20_000);
+    await context.route(
+      (url) => url.protocol.startsWith('http') && url.origin !== origin,
+      (route) => {
+        faults.push(`request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    const page = await context.newPage();
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('pageerror', (error) => faults.push(String(error)));
+    app = drive(page, origin);
+    await app.open();
+    const result = await job(app);
+    assert.deepEqual(faults, []);
+    return result;
+  } catch (error) {
+    await app?.shot('failure').catch(() => undefined);
+    if (faults.length) console.error(faults);
+    throw error;
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
