@@ -125,7 +125,7 @@ const unlinkedFrom =
   (project) => ({
     ...project,
     items: project.items.map((item) =>
-      item.calculationId === calculationId ? { ...item, calculationId: undefined, lineKey: undefined } : item,
+      item.calculationId === calculationId ? { ...item, calculationId: undefined, billingKey: undefined } : item,
     ),
   });
 

@@ -26,6 +26,9 @@ export type StoredRecord = { [Kind in RecordKind]: { kind: Kind; data: RecordOf<
 
 export const RECORD_KINDS = Object.keys(recordSchemas) as RecordKind[];
 
+/** The draft of unsaved edits to a saved calculation. It is deleted with the calculation. */
+export const savedDraftId = (calculationId: string): string => `saved:${calculationId}`;
+
 /** A record that is in the store but cannot be shown. */
 export interface Unreadable {
   key: string;
