@@ -1,0 +1,75 @@
+import { number, shortLength, choice } from '@/calculators/fields/build';
+import type { Field, Reading } from '@/calculators/fields/types';
+import { LIMITS } from '@/constants/limits';
+import { findShape, FREE_SHAPE, SHAPES } from '@/data/shapeCodes';
+import type { ShapeCode } from '@/data/shapeCodes/notation';
+import { linkHookKey } from '@/functions/rebar/path';
+import type { Entries } from '@/types/measure';
+
+/** The legs that code 99 can have. */
+const FREE_LEGS = [...'ABCDEFGHIJKLMNOP'];
+
+const LEG_COUNT = choice(
+  'legs',
+  'Legs',
+  FREE_LEGS.slice(1).map((_, at) => ({ value: String(at + 2), label: String(at + 2) })),
+  { initial: '3' },
+);
+
+const HANDS = [
+  { value: 'left', label: 'Left' },
+  { value: 'right', label: 'Right' },
+];
+
+export const chosenShape = (entries: Entries): ShapeCode => findShape(entries.code?.text) ?? SHAPES[0];
+
+/** Whether a field's key is one of a shape's letters. */
+export const isLetter = (key: string): boolean => key.length === 1;
+
+function meaningOf(shape: ShapeCode, letter: string): string | undefined {
+  if (letter === linkHookKey(shape)) return 'hook';
+  if (shape.meanings?.[letter] || shape.legs.includes(letter)) return shape.meanings?.[letter];
+  const { slope, width } = shape.turns.find(
+    (turn) => letter === turn.slope?.rise || letter === turn.width || letter === turn.radius,
+  )!;
+  return slope ? `rise of ${slope.leg}` : width ? 'width of loop' : 'inside radius';
+}
+
+function letterField(shape: ShapeCode, letter: string): Field {
+  const meaning = meaningOf(shape, letter);
+  const label = meaning ? `${letter} (${meaning})` : letter;
+  if (meaning === 'turns') return number(letter, label, { max: LIMITS.count });
+  if (meaning === 'hook')
+    return shortLength(letter, label, { optional: true, help: 'Leave empty for a standard hook.' });
+  return shortLength(letter, label, { likely: [0.02, shape.form === 'arc' ? 500 : 100] });
+}
+
+function freeFields(entries: Entries): Field[] {
+  const count = Number(LEG_COUNT.options.find(({ value }) => value === entries.legs?.text)?.value ?? LEG_COUNT.initial);
+  const legs = FREE_LEGS.slice(0, count).flatMap((letter, at): Field[] => {
+    const leg = shortLength(letter, letter, { likely: [0.02, 100] });
+    if (at === 0) return [leg];
+    const corner = `${FREE_LEGS[at - 1]} to ${letter}`;
+    return [
+      number(`turn${at}`, `Turn from ${corner}`, { suffix: '°', max: 180, initial: '90' }),
+      choice(`hand${at}`, `Hand from ${corner}`, HANDS, { control: 'segments' }),
+      leg,
+    ];
+  });
+  return [LEG_COUNT, ...legs];
+}
+
+/** The fields that size a shape. */
+export const shapeFields = (shape: ShapeCode, entries: Entries): Field[] =>
+  shape === FREE_SHAPE ? freeFields(entries) : Object.keys(shape.sample).map((letter) => letterField(shape, letter));
+
+/** The shape that a mark has. Code 99 takes its path from what is typed. */
+export function shapeOf({ texts, values }: Reading): ShapeCode {
+  const shape = findShape(texts.code)!;
+  if (shape !== FREE_SHAPE) return shape;
+  const legs = FREE_LEGS.slice(0, Number(texts.legs));
+  const turns = legs.slice(1).map((_, at) => ({
+    degrees: (values[`turn${at + 1}`] ?? 90) * (texts[`hand${at + 1}`] === 'left' ? 1 : -1),
+  }));
+  return { ...shape, legs, turns, sample: Object.fromEntries(legs.map((leg, at) => [leg, 600 + 100 * at])) };
+}

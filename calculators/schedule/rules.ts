@@ -1,0 +1,117 @@
+import { choice, length, number } from '@/calculators/fields/build';
+import { problemOf, readFields } from '@/calculators/fields/read';
+import { WASTAGE } from '@/calculators/fields/shared';
+import type { Field, MeasureField, TextField } from '@/calculators/fields/types';
+import { LIMITS } from '@/constants/limits';
+import type { LengthUnit } from '@/data/units';
+import { toBase } from '@/functions/measure/convert';
+import { typedText } from '@/functions/measure/format';
+import type { Method } from '@/functions/rebar/types';
+import type { Basis } from '@/types/basis';
+import type { ScheduleState } from '@/types/schedule';
+
+export const METHOD_NAMES: Record<Method, string> = {
+  site: 'Site rule',
+  bs8666: 'BS 8666:2020',
+  exact: 'Exact geometry',
+};
+
+const METHOD_HELP: Record<Method, string> = {
+  site: 'The sum of the legs, less 2d a 90° bend and 1d a 45° bend, plus hooks.',
+  bs8666: 'The formula of each shape code, rounded up to 25 mm. Metric bars only.',
+  exact: 'The length of the centreline, with true diameters and bend radii.',
+};
+
+const STEPS: Record<string, number> = {
+  None: 0,
+  '5 mm': 0.005,
+  '10 mm': 0.01,
+  '25 mm': 0.025,
+  '50 mm': 0.05,
+  '1/4"': toBase(0.25, 'in'),
+  '1/2"': toBase(0.5, 'in'),
+  '1"': toBase(1, 'in'),
+};
+
+const stockOf = (text: string, unit: LengthUnit): NonNullable<Field['presets']>[number] => ({
+  label: `${text} ${unit}`,
+  entry: { text, unit },
+});
+
+export const STOCK: MeasureField = length('stock', 'Stock length', {
+  initial: ({ unitSystem }) => (unitSystem === 'metric' ? stockOf('12', 'm') : stockOf('40', 'ft')).entry,
+  presets: [stockOf('12', 'm'), stockOf('6', 'm'), stockOf('20', 'ft'), stockOf('40', 'ft'), stockOf('60', 'ft')],
+  likely: [3, 25],
+});
+
+const LAP = number('lap', 'Lap', {
+  suffix: '× d',
+  max: 200,
+  initial: ({ lapMultiplier, decimalMark }) => ({ text: typedText(lapMultiplier, decimalMark) }),
+  help: 'Used when a bar longer than stock is split.',
+});
+
+const headField = (key: string, label: string): TextField => ({
+  kind: 'text',
+  key,
+  label,
+  maxLength: LIMITS.name,
+  optional: true,
+  section: 'On the print',
+});
+
+export const HEAD_FIELDS: readonly TextField[] = [
+  headField('project', 'Project'),
+  headField('reference', 'Schedule reference'),
+  headField('revision', 'Revision'),
+  headField('preparedBy', 'Prepared by'),
+  headField('checkedBy', 'Checked by'),
+];
+
+/** What holds for every mark of a schedule. */
+export function settingFields({ entries }: Pick<ScheduleState, 'entries'>): Field[] {
+  const methods = Object.keys(METHOD_NAMES) as Method[];
+  const method = methods.find((one) => one === entries.method?.text) ?? 'site';
+  const section = 'Cut length';
+  const methodOptions = methods.map((value) => ({ value, label: METHOD_NAMES[value] }));
+  const stepOptions = Object.keys(STEPS).map((value) => ({ value, label: value }));
+  return [
+    choice('method', 'Method', methodOptions, { section, help: METHOD_HELP[method] }),
+    ...(method === 'bs8666' ? [] : [choice('step', 'Round up to', stepOptions, { section })]),
+    ...[WASTAGE, STOCK, LAP].map((field) => ({ ...field, section: 'Buying' })),
+    ...HEAD_FIELDS,
+  ];
+}
+
+export interface ScheduleRules {
+  /** With the schedule's own unit system. */
+  basis: Basis;
+  method: Method;
+  /** In metres, or 0 for no rounding. */
+  step: number;
+  /** In metres; infinite while the typed one cannot be read. */
+  stock: number;
+  lapMultiplier: number;
+  wastagePct: number;
+  /** Each setting's text, the head of the print among them. */
+  texts: Record<string, string>;
+  /** A setting that cannot be read. */
+  problem?: string;
+}
+
+export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, base: Basis): ScheduleRules {
+  const basis = state.system ? { ...base, unitSystem: state.system } : base;
+  const fields = settingFields(state);
+  const reading = readFields(fields, state.entries, basis);
+  const { texts, values } = reading;
+  return {
+    basis,
+    method: texts.method as Method,
+    step: STEPS[texts.step] ?? 0,
+    stock: values.stock ?? Infinity,
+    lapMultiplier: values.lap ?? basis.lapMultiplier,
+    wastagePct: values.wastage ?? 0,
+    texts,
+    problem: problemOf(fields, reading),
+  };
+}

@@ -1,0 +1,37 @@
+import type { UnitId } from '@/data/units';
+import { fromBase } from '@/functions/measure/convert';
+import { formatMeasure, formatNumber } from '@/functions/measure/format';
+import type { Basis } from '@/types/basis';
+import type { UnitSystem } from '@/types/measure';
+
+type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;
+
+/** The units of a schedule: for one bar, for a run of bars, for a weight and for tonnage. */
+export const SCHEDULE_UNITS: Record<UnitSystem, Record<'bar' | 'run' | 'weight' | 'tonnage', UnitId>> = {
+  metric: { bar: 'mm', run: 'm', weight: 'kg', tonnage: 'tonne' },
+  imperial: { bar: 'ft', run: 'ft', weight: 'lb', tonnage: 'shortTon' },
+};
+
+/** A leg or a cut length: 1,320 mm, 4' 3 1/2". */
+export const showLength = (metres: number, { unitSystem, decimalMark }: Display): string =>
+  formatMeasure(metres, SCHEDULE_UNITS[unitSystem].bar, decimalMark);
+
+/** The same on a sketch or in a column, where millimetres go without saying. */
+export const showBare = (metres: number, display: Display): string =>
+  display.unitSystem === 'metric' ? formatNumber(metres * 1000, display.decimalMark, 0) : showLength(metres, display);
+
+export function showRun(metres: number, { unitSystem, decimalMark }: Display): string {
+  const { run } = SCHEDULE_UNITS[unitSystem];
+  return `${formatNumber(fromBase(metres, run), decimalMark, 2)} ${run}`;
+}
+
+export function showWeight(kg: number, { unitSystem, decimalMark }: Display): string {
+  const { weight } = SCHEDULE_UNITS[unitSystem];
+  const value = fromBase(kg, weight);
+  return `${formatNumber(value, decimalMark, value < 10 ? 2 : 1)} ${weight}`;
+}
+
+export function showTonnage(kg: number, { unitSystem, decimalMark }: Display): string {
+  const value = formatNumber(fromBase(kg, SCHEDULE_UNITS[unitSystem].tonnage), decimalMark, 3, 3);
+  return `${value} ${unitSystem === 'metric' ? 'tonnes' : 'short tons'}`;
+}
