@@ -1,0 +1,56 @@
+import type { Reading } from '@/calculators/fields/types';
+import { barSizeOf } from '@/calculators/schedule/barSizeField';
+import { shortText } from '@/calculators/steel/fields';
+import { checkFit } from '@/calculators/steel/fit';
+import { barsInSpan } from '@/functions/rebar/barCount';
+import { fitInRow, hasRoom } from '@/functions/rebar/spacing';
+import type { Basis } from '@/types/basis';
+import { fail, ok, type Failure, type Result } from '@/types/result';
+import type { BarSet, BarShape } from './types';
+
+export const ENDS = { straight: 'Straight', hook90: '90° hooks', hook180: '180° hooks' };
+
+export const hookOf = (ends: string): string | undefined => /^hook(\d+)$/.exec(ends)?.[1];
+
+/** A bar that runs from cover to cover. With `bent` ends it is a U, whose two legs are `leg` long. */
+export const throughBar = (run: number, ends: string, leg = 0): BarShape =>
+  ends === 'bent'
+    ? { code: '21', legs: { A: leg, B: run, C: leg } }
+    : { code: '00', legs: { A: run }, hooks: hookOf(ends) };
+
+/** What is left of one of the member's sizes between its two covers. */
+export const insideCovers = ({ values }: Reading, key: string): number => values[key] - 2 * values.cover;
+
+/** Refuses a size that cannot hold `steel` between its covers. */
+export function checkInside(reading: Reading, key: string, steel: number, basis: Basis): Failure | undefined {
+  if (hasRoom(insideCovers(reading, key), steel)) return undefined;
+  const needed = shortText(steel + 2 * reading.values.cover, basis);
+  return fail(`The bars do not fit: with their covers they need a ${key} of at least ${needed}.`, key);
+}
+
+export type Layer = Omit<BarSet, keyof BarShape> & { run: number };
+
+/** One layer of a mat: bars that run `along` one side, at the spacing in `<name>Spacing` across the other. */
+export function layerOf(
+  reading: Reading,
+  { name, role, along, across }: Record<'name' | 'role' | 'along' | 'across', string>,
+  basis: Basis,
+): Result<Layer> {
+  const { values } = reading;
+  const size = barSizeOf(reading, `${name}Size`);
+  const { diameter } = size;
+  const cramped = checkInside(reading, along, diameter, basis) ?? checkInside(reading, across, 2 * diameter, basis);
+  if (cramped) return cramped;
+  const field = `${name}Spacing`;
+  const each = barsInSpan(insideCovers(reading, across), values[field]);
+  const row = { width: values[across], cover: values.cover, link: 0, diameter, count: each };
+  const fit = checkFit(fitInRow(row), field, basis);
+  if (!fit.ok) return fit;
+  return ok({
+    role: `${role} at ${shortText(values[field], basis)}`,
+    size,
+    each,
+    field: along,
+    run: insideCovers(reading, along),
+  });
+}

@@ -1,0 +1,41 @@
+import type { Field, Reading } from '@/calculators/fields/types';
+import type { BarSize } from '@/data/barSizes';
+import type { Basis } from '@/types/basis';
+import type { Drawing } from '@/types/drawing';
+import type { Result } from '@/types/result';
+
+export interface BarShape {
+  code: string;
+  /** In metres, by the code's letters. */
+  legs: Record<string, number>;
+  /** A helix's number of turns. */
+  turns?: number;
+  /** The angle of a standard hook at both ends. */
+  hooks?: string;
+}
+
+/** Like bars in one member. They become one mark, or several where they have to be lapped. */
+export interface BarSet extends BarShape {
+  /** What the bars are, for the mark's note. */
+  role: string;
+  size: BarSize;
+  each: number;
+  /** The field to correct if such a bar cannot be made. */
+  field: string;
+}
+
+export type TemplateKey = 'slab' | 'footing' | 'stripFooting' | 'beam' | 'column' | 'roundColumn';
+
+/** A kind of member, as it is described on a drawing. */
+export interface MemberTemplate {
+  key: TemplateKey;
+  title: string;
+  /** Its own fields, without the name, count and lap that every template has. */
+  fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
+  /** Called only with a valid reading. */
+  bars: (reading: Reading, basis: Basis) => Result<BarSet[]>;
+  /** What can be built, but deserves a second look. Called only where `bars` succeeded. */
+  warning?: (reading: Reading, basis: Basis) => string | undefined;
+  /** Called with any reading, so sizes may be absent. */
+  draw: (reading: Reading, basis: Basis) => Drawing;
+}
