@@ -6,9 +6,9 @@ const filter = new FilterXSS({
   whiteList: Object.fromEntries(PLAIN_TAGS.map((tag) => [tag, []])),
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style', 'title', 'template'],
-  // A checklist is a list with `data-checklist`, whose ticked items have `data-done`. No value of theirs is kept.
-  onIgnoreTagAttr: (tag, name) =>
-    (tag === 'ul' && name === 'data-checklist') || (tag === 'li' && name === 'data-done') ? `${name}=""` : undefined,
+  // The one attribute that a note has: a checklist's item is <li data-tick="open"> or <li data-tick="done">.
+  onIgnoreTagAttr: (tag, name, value) =>
+    tag === 'li' && name === 'data-tick' ? `data-tick="${value === 'done' ? 'done' : 'open'}"` : undefined,
 });
 
 /** Keeps a note's text, headings, bold, lists and ticks, and drops all that could run or fetch. */
