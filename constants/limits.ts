@@ -4,6 +4,7 @@ export const LIMITS = {
   count: 10_000,
   pourMembers: 500,
   scheduleMarks: 2_000,
+  lappedPieces: 1_000,
   boqLines: 2_000,
   quantity: 1e9,
   rate: 1e9,

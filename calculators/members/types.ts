@@ -34,8 +34,6 @@ export interface MemberTemplate {
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
   /** Called only with a valid reading. */
   bars: (reading: Reading, basis: Basis) => Result<BarSet[]>;
-  /** What can be built, but deserves a second look. Called only where `bars` succeeded. */
-  warning?: (reading: Reading, basis: Basis) => string | undefined;
   /** Called with any reading, so sizes may be absent. */
   draw: (reading: Reading, basis: Basis) => Drawing;
 }
