@@ -1,0 +1,19 @@
+import type { ShapeKey } from '@/types/pour';
+import { FOOTING, SLOPED_FOOTING } from './footings';
+import { BEAM, COLUMN, ROUND_COLUMN } from './frame';
+import { CIRCULAR_SLAB, LANDING, SLAB } from './slabs';
+import { SOLID_STEPS, STAIR } from './stairs';
+import type { ConcreteShape } from './types';
+
+export const SHAPES: Record<ShapeKey, ConcreteShape> = {
+  slab: SLAB,
+  footing: FOOTING,
+  column: COLUMN,
+  beam: BEAM,
+  stair: STAIR,
+  circularSlab: CIRCULAR_SLAB,
+  roundColumn: ROUND_COLUMN,
+  slopedFooting: SLOPED_FOOTING,
+  solidSteps: SOLID_STEPS,
+  landing: LANDING,
+};
