@@ -18,7 +18,7 @@ export const RESULT_UNITS = {
 } as const satisfies Record<UnitSystem, Record<string, UnitId>>;
 
 /** Ready-mix steps and truck loads, in the system's volume unit. The first of each is the default. */
-export const READY_MIX = {
+export const READY_MIX_TERMS = {
   metric: { steps: [0.5, 0.25, 0.2, 0.1], trucks: [6, 4, 8] },
   imperial: { steps: [0.25, 0.5, 1], trucks: [10, 9, 8] },
 } as const;

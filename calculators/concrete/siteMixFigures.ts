@@ -1,21 +1,21 @@
 import type { Reading } from '@/calculators/fields/types';
-import { figureText, measureFigure, wholeFigure } from '@/calculators/figures';
+import { measureFigure, wholeFigure } from '@/calculators/figures';
 import type { Figure, Outcome } from '@/calculators/types';
-import { RESULT_UNITS } from '@/data/concreteSupply';
 import { UNITS } from '@/data/units';
 import { ingredientsOf, type Ingredients } from '@/functions/concrete/siteMix';
 import type { Basis } from '@/types/basis';
 import type { MaterialLine } from '@/types/takeoff';
 import { buyingUnitOf, mixingOf, mixOf } from './mixFields';
+import { writerFor } from './writer';
 
 /** The concrete in place. In cubic yards it carries the cubic feet beside it. */
-export function wetFigure(wetM3: number, { unitSystem, decimalMark }: Basis): Figure {
-  const { volume, fine } = RESULT_UNITS[unitSystem];
-  const note = fine === volume ? undefined : figureText(measureFigure('', '', wetM3, fine, decimalMark));
-  return { ...measureFigure('wet', 'Wet volume', wetM3, volume, decimalMark), note };
+export function wetFigure(wetM3: number, basis: Basis): Figure {
+  const { units, shown } = writerFor(basis);
+  const note = units.fine === units.volume ? undefined : shown(wetM3, units.fine);
+  return { ...measureFigure('wet', 'Wet volume', wetM3, units.volume, basis.decimalMark), note };
 }
 
-export interface SiteMixFigures {
+interface SiteMixFigures {
   /** Cement, sand and gravel, as they are bought. */
   toBuy: Figure[];
   /** Figures that are not bought. */
@@ -25,14 +25,14 @@ export interface SiteMixFigures {
 
 export function siteMixFigures(total: Ingredients, reading: Reading, basis: Basis): SiteMixFigures {
   const { decimalMark: mark, densities } = basis;
-  const units = RESULT_UNITS[basis.unitSystem];
+  const { units, shown } = writerFor(basis);
   const unit = buyingUnitOf(reading, basis);
 
   // Bulking adds volume and no sand, so the weight comes from the dry volume.
   function aggregate(kind: 'sand' | 'gravel', label: string, dryM3: number, looseM3: number): [Figure, MaterialLine] {
     const kg = dryM3 * densities[kind];
     const figure = measureFigure(kind, label, UNITS[unit].dimension === 'mass' ? kg : looseM3, unit, mark);
-    const note = unit === units.volume ? undefined : figureText(measureFigure('', '', looseM3, units.volume, mark));
+    const note = unit === units.volume ? undefined : shown(looseM3);
     const density = densities[kind] * (dryM3 / looseM3);
     return [
       { ...figure, note },

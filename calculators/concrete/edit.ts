@@ -1,0 +1,76 @@
+import { switchSystem } from '@/calculators/fields/entries';
+import { LIMITS } from '@/constants/limits';
+import { newId } from '@/functions/newId';
+import type { Basis } from '@/types/basis';
+import type { Entries, UnitSystem } from '@/types/measure';
+import type { Member, PourState, ShapeKey } from '@/types/pour';
+import { fail, ok, type Result } from '@/types/result';
+import { editingIndex } from './runPour';
+import { SHAPES } from './shapes';
+
+export const newPour = (shape: ShapeKey): PourState => ({
+  kind: 'pour',
+  members: [{ id: newId(), shape, entries: {} }],
+  entries: {},
+});
+
+/** Changes the member being edited. The others stay the same objects, so they are not read again. */
+export function changeMember(state: PourState, change: (member: Member) => Member): PourState {
+  const index = editingIndex(state);
+  const members = [...state.members];
+  members[index] = change(members[index]);
+  return { ...state, members };
+}
+
+/** Puts a member into the list and starts editing it. */
+export function insertMember(state: PourState, member: Member, index: number): Result<PourState> {
+  if (state.members.length >= LIMITS.pourMembers)
+    return fail(`A pour holds at most ${LIMITS.pourMembers} members. Save this one and start another.`);
+  const members = [...state.members.slice(0, index), member, ...state.members.slice(index)];
+  return ok({ ...state, members, editing: member.id });
+}
+
+/** A new member at the end, of the shape that was last worked on. */
+export function addMember(state: PourState): Result<PourState> {
+  const { shape } = state.members[editingIndex(state)];
+  return insertMember(state, { id: newId(), shape, entries: {} }, state.members.length);
+}
+
+/** What an opening has in common with the member that it passes through. */
+const SHARED_WITH_VOID = ['thickness', 'mix', 'grade', 'support'];
+
+/** A void right after the member being edited, in that member's mix and thickness. */
+export function addVoid(state: PourState): Result<PourState> {
+  const index = editingIndex(state);
+  const { shape, entries: own } = state.members[index];
+  const entries: Entries = { role: { text: 'void' } };
+  for (const key of SHARED_WITH_VOID) if (own[key]) entries[key] = own[key];
+  return insertMember(state, { id: newId(), shape, entries }, index + 1);
+}
+
+export function duplicateMember(state: PourState): Result<PourState> {
+  const index = editingIndex(state);
+  const { shape, entries } = state.members[index];
+  const name = entries.name?.text.trim();
+  const copy = name ? { ...entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : entries;
+  return insertMember(state, { id: newId(), shape, entries: copy }, index + 1);
+}
+
+/** A pour always keeps one member. */
+export function removeMember(state: PourState, id: string): PourState {
+  const index = state.members.findIndex((member) => member.id === id);
+  if (index < 0 || state.members.length === 1) return state;
+  const members = state.members.filter((member) => member.id !== id);
+  const wasEditing = index === editingIndex(state);
+  return { ...state, members, editing: wasEditing ? members[Math.max(0, index - 1)].id : state.editing };
+}
+
+/** Keeps every member's physical sizes. `basis` has the system that is being left. */
+export const switchPour = (state: PourState, basis: Basis, system: UnitSystem): PourState => ({
+  ...state,
+  system,
+  members: state.members.map((member) => ({
+    ...member,
+    entries: switchSystem(SHAPES[member.shape].fields, member.entries, basis, system),
+  })),
+});

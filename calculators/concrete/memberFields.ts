@@ -1,0 +1,27 @@
+import { choice, count } from '@/calculators/fields/build';
+import type { ChoiceField, CountField, TextField } from '@/calculators/fields/types';
+import { LIMITS } from '@/constants/limits';
+
+export const NAME: TextField = { kind: 'text', key: 'name', label: 'Name', maxLength: LIMITS.name, optional: true };
+
+export const COUNT: CountField = count('count', 'Count', { initial: '1' });
+
+export const ROLE: ChoiceField = choice(
+  'role',
+  'Counts as',
+  [
+    { value: 'concrete', label: 'Concrete' },
+    { value: 'void', label: 'Void (deduct)' },
+  ],
+  { control: 'segments' },
+);
+
+export const SUPPORT: ChoiceField = choice(
+  'support',
+  'Formed as',
+  [
+    { value: 'ground', label: 'On the ground' },
+    { value: 'suspended', label: 'Suspended' },
+  ],
+  { control: 'segments' },
+);

@@ -1,0 +1,89 @@
+import { sizeText } from '@/calculators/fields/labels';
+import { problemOf, readFields } from '@/calculators/fields/read';
+import type { Field, Reading } from '@/calculators/fields/types';
+import { counted } from '@/functions/measure/format';
+import type { DecimalMark } from '@/types/measure';
+import type { Member } from '@/types/pour';
+import { COUNT, NAME, ROLE, SUPPORT } from './memberFields';
+import type { PourOptions } from './options';
+import { SHAPES } from './shapes';
+import type { ConcreteShape } from './shapes/types';
+import type { Grade } from './supplies/types';
+
+export interface MemberRun {
+  member: Member;
+  shape: ConcreteShape;
+  /** Its sizes and count, and what its formwork needs. */
+  sizeFields: Field[];
+  /** What tells it from the other members. */
+  detailFields: Field[];
+  reading: Reading;
+  isVoid: boolean;
+  /** Set where it has a mix or grade of its own. */
+  grade?: Grade;
+  /** For its whole count. All are positive, also for a void. Absent while there is a problem. */
+  amounts?: { m3: number; sidesM2: number; soffitM2: number };
+  problem?: string;
+  /** The problem is a fault in what was typed, and not just an empty field. */
+  faulty: boolean;
+}
+
+function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
+  const shape = SHAPES[member.shape];
+  const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
+  const sizeFields = [...shape.fields, COUNT, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
+  const detailFields = [NAME, ROLE, ...(ownGrade ? [ownGrade] : [])];
+  const fields = [...sizeFields, ...detailFields];
+  const reading = readFields(fields, member.entries, basis);
+  const { values, texts } = reading;
+  const misfit = reading.valid ? shape.check?.(values) : undefined;
+  if (misfit?.field) {
+    reading.fields[misfit.field].error = misfit.error;
+    reading.valid = false;
+  }
+  const run: MemberRun = {
+    member,
+    shape,
+    sizeFields,
+    detailFields,
+    reading,
+    isVoid: texts.role === 'void',
+    grade: supply.gradeOf(reading, basis.decimalMark),
+    problem: problemOf(fields, reading),
+    faulty: fields.some(({ key }) => reading.fields[key].error),
+  };
+  if (!reading.valid) return run;
+  const soffit = shape.mayRest && texts.support !== 'suspended' ? undefined : shape.soffit;
+  const amounts = {
+    m3: values.count * shape.volume.of(values),
+    sidesM2: values.count * shape.sides.of(values),
+    soffitM2: values.count * (soffit?.of(values) ?? 0),
+  };
+  return { ...run, amounts };
+}
+
+const runs = new WeakMap<Member, { context: string; run: MemberRun }>();
+
+/** Reads each member. One that is the same object as before, read in the same way, gives the same run again. */
+export function readMembers(members: readonly Member[], options: PourOptions): MemberRun[] {
+  const { basis, supply, withFormwork } = options;
+  const context = [basis.unitSystem, basis.decimalMark, supply.label, withFormwork].join();
+  return members.map((member) => {
+    const known = runs.get(member);
+    if (known?.context === context) return known.run;
+    const run = read(member, options);
+    runs.set(member, { context, run });
+    return run;
+  });
+}
+
+/** The user's name for a member, or one from its shape and its place in the list. */
+export const nameOf = ({ reading, shape, isVoid }: MemberRun, index: number): string =>
+  reading.texts.name || `${isVoid ? 'Void' : shape.title} ${index + 1}`;
+
+/** "4 m × 3 m × 0.15 m", from the sizes that can be read. */
+export function sizesOf({ shape, reading }: MemberRun, mark: DecimalMark): string {
+  const sizes = shape.fields.flatMap(({ kind, key }) => (kind === 'measure' && sizeText(reading, key, mark)) || []);
+  const { steps } = reading.values;
+  return [sizes.join(' × '), steps && counted(steps, 'step', mark)].filter(Boolean).join(', ');
+}

@@ -1,0 +1,151 @@
+import { wetFigure } from '@/calculators/concrete/siteMixFigures';
+import { sumOf, writerFor } from '@/calculators/concrete/writer';
+import { WASTAGE } from '@/calculators/fields/shared';
+import type { MeasureField, Reading, TextField } from '@/calculators/fields/types';
+import { measureFigure } from '@/calculators/figures';
+import type { Figure } from '@/calculators/types';
+import { LIMITS } from '@/constants/limits';
+import { READY_MIX_TERMS, RESULT_UNITS } from '@/data/concreteSupply';
+import { UNITS, type UnitId } from '@/data/units';
+import { gradeOf, parseMix, ratioText } from '@/functions/concrete/mix';
+import { deliveryOf, type Delivery } from '@/functions/concrete/readyMix';
+import { fromBase } from '@/functions/measure/convert';
+import { counted, formatNumber, typedText } from '@/functions/measure/format';
+import { settle } from '@/functions/measure/rounding';
+import type { Basis } from '@/types/basis';
+import type { DecimalMark, Entries } from '@/types/measure';
+import type { Portion, Supply } from './types';
+
+/** A fact about the supplier. Each unit system remembers its own. */
+function supplierField(kind: 'steps' | 'trucks', label: string, { unitSystem, decimalMark }: Basis): MeasureField {
+  const unit = RESULT_UNITS[unitSystem].volume;
+  const presets = READY_MIX_TERMS[unitSystem][kind].map((size) => {
+    const text = typedText(size, decimalMark);
+    return { label: `${text} ${UNITS[unit].symbol}`, entry: { text, unit } };
+  });
+  return {
+    kind: 'measure',
+    key: `${kind}:${unitSystem}`,
+    label,
+    units: { metric: ['m3', 'yd3'], imperial: ['yd3', 'm3'] },
+    initial: () => presets[0].entry,
+    remember: true,
+    presets,
+  };
+}
+
+export const stepField = (basis: Basis): MeasureField => supplierField('steps', 'Order in steps of', basis);
+
+const truckField = (basis: Basis): MeasureField => supplierField('trucks', 'Truck load', basis);
+
+/** It starts as the site mix that was chosen, so that a change of supply keeps different concretes apart. */
+function gradeField(label: string, placeholder: string, entries: Entries, mark: DecimalMark): TextField {
+  const mix = parseMix(entries.mix?.text ?? '', mark);
+  const initial = mix.ok ? (gradeOf(mix.value) ?? ratioText(mix.value, mark)) : '';
+  return { kind: 'text', key: 'grade', label, placeholder, initial, optional: true, maxLength: LIMITS.typedText };
+}
+
+interface Terms {
+  /** The supplier's own unit, which the order is written in. */
+  unit: UnitId;
+  stepM3: number;
+  truckM3: number;
+  deliveries: Delivery[];
+}
+
+/** Each grade comes in its own trucks, so each is rounded up to the step. */
+function termsOf(portions: Portion[], { values, fields }: Reading, basis: Basis): Terms {
+  const step = stepField(basis).key;
+  const [stepM3, truckM3] = [values[step], values[truckField(basis).key]];
+  const deliveries = portions.map(({ wetM3 }) => deliveryOf(wetM3, values.wastage, stepM3, truckM3));
+  return { unit: fields[step].entry.unit as UnitId, stepM3, truckM3, deliveries };
+}
+
+function orderFigure(orderM3: number, unit: UnitId, mark: DecimalMark): Figure {
+  const value = settle(fromBase(orderM3, unit));
+  return { key: 'order', label: 'Order', value, text: formatNumber(value, mark, 3), unit: UNITS[unit].symbol };
+}
+
+export const READY_MIX: Supply = {
+  label: 'Ready-mix',
+  resultLabel: 'Order',
+  fields: (entries, basis) => [
+    WASTAGE,
+    stepField(basis),
+    truckField(basis),
+    gradeField('Grade', 'Such as M25 or 4000 psi', entries, basis.decimalMark),
+  ],
+  fineFields: [],
+  ownGradeField: (entries, mark) => gradeField('Own grade', 'As the pour', entries, mark),
+  gradeOf: ({ texts: { grade } }) => (grade ? { key: grade.toLowerCase().replace(/\s/g, ''), name: grade } : undefined),
+  order(portions, reading, basis) {
+    const mark = basis.decimalMark;
+    const { unit, deliveries } = termsOf(portions, reading, basis);
+    const each = deliveries.map(({ orderM3 }) => orderFigure(orderM3, unit, mark));
+    const trucks = sumOf(deliveries, (one) => one.trucks);
+    return {
+      headline: orderFigure(
+        sumOf(deliveries, (one) => one.orderM3),
+        unit,
+        mark,
+      ),
+      stats: [
+        wetFigure(
+          sumOf(portions, (one) => one.wetM3),
+          basis,
+        ),
+        measureFigure(
+          'needed',
+          'With wastage',
+          sumOf(deliveries, (one) => one.neededM3),
+          unit,
+          mark,
+        ),
+        {
+          key: 'trucks',
+          label: 'Delivery',
+          value: trucks,
+          text: formatNumber(trucks, mark),
+          unit: trucks === 1 ? 'truck' : 'trucks',
+        },
+      ],
+      details: [],
+      shares: each.map((one, at) => `Order ${one.text} ${one.unit}, ${counted(deliveries[at].trucks, 'truck', mark)}`),
+      lines: portions.map(({ key, name }, at) => ({
+        // A lone grade keeps its key when it is renamed, so that its BOQ line is updated in place.
+        key: portions.length > 1 ? `readyMix:${key}` : 'readyMix',
+        kind: 'readyMix',
+        description: `Ready-mix concrete ${name}`.trim(),
+        quantity: each[at].value,
+        unit: each[at].unit,
+      })),
+    };
+  },
+  working(portions, reading, basis) {
+    const { unit, stepM3, truckM3, deliveries } = termsOf(portions, reading, basis);
+    const { number, exact, plus } = writerFor(basis);
+    return deliveries.map(({ neededM3, orderM3, trucks }, at) => ({
+      title: `Ready-mix ${portions[at].name}`.trim(),
+      steps: [
+        {
+          label: 'With wastage',
+          formula: 'wet volume × (1 + wastage)',
+          sum: `${exact(portions[at].wetM3, unit)} × ${plus(reading.values.wastage)}`,
+          result: exact(neededM3, unit),
+        },
+        {
+          label: 'Order',
+          formula: 'rounded up to the step',
+          sum: `${exact(neededM3, unit)} in steps of ${exact(stepM3, unit)}`,
+          result: exact(orderM3, unit),
+        },
+        {
+          label: 'Delivery',
+          formula: 'order ÷ truck load, rounded up',
+          sum: `${exact(orderM3, unit)} ÷ ${exact(truckM3, unit)} = ${number(orderM3 / truckM3)}`,
+          result: counted(trucks, 'truck', basis.decimalMark),
+        },
+      ],
+    }));
+  },
+};
