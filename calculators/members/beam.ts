@@ -40,7 +40,6 @@ function mainBars(reading: Reading, basis: Basis): Result<BarSet[]> {
 }
 
 export const BEAM: MemberTemplate = {
-  key: 'beam',
   title: 'Beam',
   fields: (chosen, { unitSystem }) => [
     { ...longSide('length', 'Length'), help: 'Overall, with its supports' },

@@ -53,7 +53,6 @@ function withMainBars(links: Result<BarSet>, reading: Reading, basis: Basis): Re
 }
 
 export const COLUMN: MemberTemplate = {
-  key: 'column',
   title: 'Column',
   fields: (chosen, { unitSystem }) => [
     shortSide('width', 'Width'),
@@ -99,7 +98,6 @@ function ringsOf(reading: Reading, basis: Basis): Result<BarSet> {
 }
 
 export const ROUND_COLUMN: MemberTemplate = {
-  key: 'roundColumn',
   title: 'Round column',
   fields: (chosen, { unitSystem, decimalMark }) => [
     shortSide('diameter', 'Diameter'),

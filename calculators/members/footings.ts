@@ -9,7 +9,6 @@ import { CROSS, layerFields, matFields, matOf } from './mat';
 import type { BarSet, MemberTemplate } from './types';
 
 export const FOOTING: MemberTemplate = {
-  key: 'footing',
   title: 'Footing',
   fields: (_, { unitSystem }) => [
     longSide('length', 'Length'),
@@ -42,7 +41,6 @@ export const FOOTING: MemberTemplate = {
 const ALONG = 'Bars along the length';
 
 export const STRIP_FOOTING: MemberTemplate = {
-  key: 'stripFooting',
   title: 'Strip footing',
   fields: (chosen, { unitSystem }) => [
     longSide('length', 'Length'),

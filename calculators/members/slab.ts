@@ -32,7 +32,6 @@ function cranked(layer: Layer, under: number, reading: Reading, basis: Basis): R
 }
 
 export const SLAB: MemberTemplate = {
-  key: 'slab',
   title: 'Slab',
   fields: (chosen, { unitSystem }) => [
     longSide('length', 'Length'),

@@ -4,7 +4,6 @@ import { FOOTING, STRIP_FOOTING } from './footings';
 import { SLAB } from './slab';
 import type { MemberTemplate, TemplateKey } from './types';
 
-/** In the order of building. */
 export const TEMPLATES: Record<TemplateKey, MemberTemplate> = {
   footing: FOOTING,
   stripFooting: STRIP_FOOTING,

@@ -24,11 +24,13 @@ export interface BarSet extends BarShape {
   field: string;
 }
 
-export type TemplateKey = 'slab' | 'footing' | 'stripFooting' | 'beam' | 'column' | 'roundColumn';
+/** In the order of building. */
+export const TEMPLATE_KEYS = ['footing', 'stripFooting', 'column', 'roundColumn', 'beam', 'slab'] as const;
+
+export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
 
 /** A kind of member, as it is described on a drawing. */
 export interface MemberTemplate {
-  key: TemplateKey;
   title: string;
   /** Its own fields, without the name, count and lap that every template has. */
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];

@@ -1,0 +1,1 @@
+export { ReinforceScreen as default } from '@/components/members/ReinforceScreen';
