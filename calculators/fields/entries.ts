@@ -15,15 +15,25 @@ export function entryFor(base: number, unit: UnitId, mark: DecimalMark): Entry {
   return roundTo(value, decimals) === value ? { text, unit } : { text, unit, exact: base };
 }
 
-/** Rewrites each readable size in another system's units, keeping its physical size, defaults included. */
-export function switchSystem(fields: readonly Field[], entries: Entries, basis: Basis, to: UnitSystem): Entries {
+/**
+ * Rewrites each readable size in another system's units, keeping its physical size. Once work is `begun`, that holds
+ * for defaults too; before, they give way to the other system's own.
+ */
+export function switchSystem(
+  fields: readonly Field[],
+  entries: Entries,
+  basis: Basis,
+  to: UnitSystem,
+  begun = fields.some(({ kind, key }) => kind === 'measure' && entries[key]?.text),
+): Entries {
   const reading = readFields(fields, entries, basis);
   const switched = { ...entries };
   for (const field of fields) {
-    if (field.kind !== 'measure') continue;
     const { entry } = reading.fields[field.key];
+    if (!entry.text.trim() || !(begun || entries[field.key])) continue;
+    if (field.kind === 'choice' && field.pinned) switched[field.key] = entry;
+    if (field.kind !== 'measure') continue;
     const value = reading.values[field.key];
-    if (!entry.text.trim()) continue;
     const stays = value === undefined || field.units[to].includes(entry.unit as UnitId);
     switched[field.key] = stays ? entry : entryFor(value, field.units[to][0], basis.decimalMark);
   }

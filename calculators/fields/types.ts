@@ -53,6 +53,8 @@ export interface ChoiceField extends FieldBase {
   options: readonly { value: string; label: string }[];
   /** Chips unless said otherwise. `list` opens a picker from a row. */
   control?: 'segments' | 'list';
+  /** Its default follows the unit system but is a physical thing, such as a bar size, so a switch of system keeps it. */
+  pinned?: boolean;
 }
 
 export interface TextField extends FieldBase {

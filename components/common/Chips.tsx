@@ -37,7 +37,8 @@ export function Chips<T extends string>({
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent: { layout } }) =>
-              chosen && layout.x > 200 && scroller.current?.scrollTo({ x: layout.x - 96, animated: false })
+              chosen &&
+              scroller.current?.scrollTo({ x: layout.x + layout.width > 280 ? layout.x - 96 : 0, animated: false })
             }
             className={clsx(
               'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',

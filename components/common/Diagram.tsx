@@ -35,6 +35,7 @@ export function Sketch({
           fontSize={fontSize}
           fontFamily={active ? fonts.bold : fonts.medium}
           textAnchor="middle"
+          wordSpacing={text.includes('/') ? 2 : 0}
         >
           {text}
         </SvgText>

@@ -12,6 +12,9 @@ const type = (fontFamily: string, fontSize: number, lineHeight: number, color: C
 // Inter's tabular set also widens hyphens and colons, so only the variants for figures take it.
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** With Inter's narrow space, 1 1/2 would read as 11/2. */
+const WIDE_SPACES: TextStyle = { ...TABULAR, letterSpacing: 0.3 };
+
 const VARIANTS = {
   headline: { ...type(fonts.bold, 30, 36, 'heading'), ...TABULAR },
   tabTitle: type(fonts.bold, 22, 28, 'heading'),
@@ -34,10 +37,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+  const fraction = typeof props.children === 'string' && /\d \d+\//.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[VARIANTS[variant], color && { color: colors[color] }, style]}
+      style={[VARIANTS[variant], fraction && WIDE_SPACES, color && { color: colors[color] }, style]}
       {...props}
     />
   );

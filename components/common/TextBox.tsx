@@ -13,6 +13,7 @@ const STYLE: TextStyle = {
   paddingVertical: 12,
   fontFamily: fonts.medium,
   fontSize: 16,
+  fontVariant: ['tabular-nums'],
   color: colors.heading,
   // The box around it shows the focus.
   outlineStyle: 'solid',

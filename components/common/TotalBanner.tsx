@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Text } from './Text';
 
 export interface Total {
@@ -20,10 +20,12 @@ interface Props {
   problem?: string;
   /** The problem is a fault, and not just an empty field. */
   faulty?: boolean;
+  /** Leads to the fault. */
+  onProblem?: () => void;
 }
 
 /** The main result. It keeps its height while there is none, so that the form does not jump under the thumb. */
-export function TotalBanner({ label, text, note, aside = [], problem, faulty }: Props): ReactElement {
+export function TotalBanner({ label, text, note, aside = [], problem, faulty, onProblem }: Props): ReactElement {
   const box = 'min-h-[76px] rounded-lg border px-4 py-2';
   if (text === undefined) {
     return (
@@ -34,9 +36,12 @@ export function TotalBanner({ label, text, note, aside = [], problem, faulty }: 
         <Text variant="eyebrow" color={faulty ? 'error' : 'deep'}>
           {label}
         </Text>
-        <Text variant="label" color={faulty ? 'error' : 'deep'} aria-live="polite" numberOfLines={3}>
+        <Text variant="label" color={faulty ? 'error' : 'deep'} aria-live="polite">
           {problem}
         </Text>
+        {onProblem && (
+          <Pressable role="button" aria-label="Show the problem" onPress={onProblem} className="absolute inset-0" />
+        )}
       </View>
     );
   }

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 import type { ChoiceField, Field } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { offerKeys } from '@/components/common/KeyBar';
@@ -40,7 +40,11 @@ function keysOf(field: TypedField, unit?: string): readonly string[] {
 function keyboardOf(field: TypedField): TextInputProps {
   const literal = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
   if (field.kind !== 'text' || field.keys)
-    return { ...literal, inputMode: field.kind === 'count' ? 'numeric' : 'decimal', selectTextOnFocus: true };
+    return {
+      ...literal,
+      inputMode: field.kind === 'count' ? 'numeric' : 'decimal',
+      selectTextOnFocus: Platform.OS !== 'web',
+    };
   if (field.multiline)
     return {
       multiline: true,
@@ -89,7 +93,7 @@ export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
         </Text>
         {understood !== undefined && (
           <Text variant="chip" color="deep">
-            = {understood}
+            {`= ${understood}`}
           </Text>
         )}
       </View>
@@ -114,7 +118,11 @@ export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
           onChangeText={(typed) => onChange(key, { text: typed, unit })}
           onSelectionChange={({ nativeEvent: { selection } }) => (caret.current = selection.end)}
           onSubmitEditing={field.kind === 'text' && field.multiline ? undefined : () => onNext(key)}
-          onFocus={() => focus(true)}
+          onFocus={({ target }) => {
+            // The web's selectTextOnFocus acts on a timer, and can swallow the first key.
+            if (Platform.OS === 'web' && field.kind !== 'text') (target as unknown as HTMLInputElement).select();
+            focus(true);
+          }}
           onBlur={() => focus(false)}
         />
         {field.kind === 'measure' && <UnitToggle field={field} unit={unit} onChange={changeUnit} />}

@@ -5,27 +5,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { flushPending } from '@/stores/pending';
 
-// The router's testing library sets a mock of its own, whose shared values the bottom sheet cannot use.
-jest.mock('react-native-reanimated', () => {
-  const makeMutable = (value) => {
-    const mutable = {
-      value,
-      get: () => mutable.value,
-      set: (next) => void (mutable.value = typeof next === 'function' ? next(mutable.value) : next),
-      modify: (change) => mutable.set(change ?? mutable.value),
-    };
-    return mutable;
-  };
-  const useSharedValue = (value) => jest.requireActual('react').useState(() => makeMutable(value))[0];
-  return {
-    ...jest.requireActual('react-native-reanimated/mock'),
-    makeMutable,
-    useSharedValue,
-    useReducedMotion: () => false,
-    isSharedValue: (value) => Boolean(value?.get),
-  };
-});
-
 export { screen, within };
 
 /** Lets writes, pauses in typing and animations finish. */

@@ -11,3 +11,25 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ decimalSeparator: '.' }]) }));
+
+// The router's testing library installs this mock, whose shared values the bottom sheet cannot use as they come.
+jest.mock('react-native-reanimated/mock', () => {
+  const makeMutable = (value) => {
+    const mutable = {
+      value,
+      get: () => mutable.value,
+      set: (next) => void (mutable.value = typeof next === 'function' ? next(mutable.value) : next),
+      modify: (change) => mutable.set(change ?? mutable.value),
+    };
+    return mutable;
+  };
+  const { useState } = jest.requireActual('react');
+  return {
+    ...jest.requireActual('react-native-reanimated/mock'),
+    makeMutable,
+    useSharedValue: (value) => useState(() => makeMutable(value))[0],
+    useReducedMotion: () => false,
+    isSharedValue: (value) => Boolean(value?.get),
+  };
+});
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
