@@ -1,10 +1,11 @@
+import { dimensioner } from '@/calculators/concrete/drawings/dimension';
 import type { Reading } from '@/calculators/fields/types';
 import { arc, proportions } from '@/functions/drawing/shapes';
 import { barEnd, barRow, closedLink, concreteFace, line, moved, spread } from '@/functions/rebar/sectionParts';
 import { fitInRectangle } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import type { Drawing, Outline, Point } from '@/types/drawing';
-import { dimension, drawnCover, drawnDiameter } from './sketching';
+import { drawnCover, drawnDiameter } from './sketching';
 
 /** Where links are drawn between `from` and `to`: enough of them to show whether the ends are closer. */
 function linkStations({ texts }: Reading, from: number, to: number): [at: number, key: string][] {
@@ -41,8 +42,8 @@ function boxSection(
       ...bars(width, depth, cover + least / 30),
     ],
     dimensions: [
-      dimension(reading, basis, 'width', [0, 0], [width, 0], 'right'),
-      dimension(reading, basis, 'depth', [0, 0], [0, depth], 'left'),
+      dimensioner(reading, basis.decimalMark)('width', [0, 0], [width, 0], 'right'),
+      dimensioner(reading, basis.decimalMark)('depth', [0, 0], [0, depth], 'left'),
     ],
   };
 }
@@ -75,7 +76,10 @@ export function drawBeam(reading: Reading, basis: Basis): Drawing {
   ];
   return {
     outlines: [...section.outlines, ...moved(elevation, x)],
-    dimensions: [...section.dimensions, dimension(reading, basis, 'length', [x, 0], [x + long, 0], 'right')],
+    dimensions: [
+      ...section.dimensions,
+      dimensioner(reading, basis.decimalMark)('length', [x, 0], [x + long, 0], 'right'),
+    ],
   };
 }
 
@@ -96,7 +100,10 @@ function withElevation(section: Section, reading: Reading, basis: Basis): Drawin
   const elevation = [concreteFace(wide, high), ...links, upright(edge, -wide / 2), upright(wide - edge, wide / 2)];
   return {
     outlines: [...section.outlines, ...moved(elevation, x)],
-    dimensions: [...section.dimensions, dimension(reading, basis, 'height', [x + wide, 0], [x + wide, high], 'right')],
+    dimensions: [
+      ...section.dimensions,
+      dimensioner(reading, basis.decimalMark)('height', [x + wide, 0], [x + wide, high], 'right'),
+    ],
   };
 }
 
@@ -130,6 +137,6 @@ export function drawRoundColumn(reading: Reading, basis: Basis): Drawing {
     line('thinBar', 'linkSpacing', ...arc(centre, hoop)),
     ...bars,
   ];
-  const dimensions = [dimension(reading, basis, 'diameter', [0, 0], [size, 0], 'right')];
+  const dimensions = [dimensioner(reading, basis.decimalMark)('diameter', [0, 0], [size, 0], 'right')];
   return withElevation({ width: size, depth: size, outlines, dimensions }, reading, basis);
 }

@@ -1,10 +1,11 @@
+import { dimensioner } from '@/calculators/concrete/drawings/dimension';
 import type { Reading } from '@/calculators/fields/types';
 import { arc, proportions, rectangle } from '@/functions/drawing/shapes';
 import { barsInSpan } from '@/functions/rebar/barCount';
 import { barRow, concreteFace, line, moved, spread } from '@/functions/rebar/sectionParts';
 import type { Basis } from '@/types/basis';
 import type { Drawing, Outline, Point } from '@/types/drawing';
-import { dimension, drawnCover, drawnDiameter } from './sketching';
+import { drawnCover, drawnDiameter } from './sketching';
 
 /** The bars of a layer, or a few to stand for them until their sizes are typed. */
 function barsAcross({ values }: Reading, across: string, spacingKey: string): number {
@@ -67,6 +68,7 @@ function drawMat(
       line('thinBar', 'crossSpacing', [x, edge / 2], [x, high - edge / 2]),
     ),
   ];
+  const dimension = dimensioner(reading, basis.decimalMark);
   const planX = width * 1.12;
   return {
     outlines: [
@@ -77,9 +79,9 @@ function drawMat(
       ...moved(plan, planX),
     ],
     dimensions: [
-      dimension(reading, basis, 'width', [0, 0], [width, 0], 'right'),
-      dimension(reading, basis, depthKey, [0, 0], [0, depth], 'left'),
-      dimension(reading, basis, 'length', [planX, 0], [planX + long, 0], 'right'),
+      dimension('width', [0, 0], [width, 0], 'right'),
+      dimension(depthKey, [0, 0], [0, depth], 'left'),
+      dimension('length', [planX, 0], [planX + long, 0], 'right'),
     ],
   };
 }

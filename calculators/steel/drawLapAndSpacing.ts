@@ -1,4 +1,4 @@
-import { sizeText } from '@/calculators/fields/labels';
+import { dimensioner } from '@/calculators/concrete/drawings/dimension';
 import type { Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
 import { findBarSize } from '@/data/barSizes';
@@ -34,7 +34,7 @@ export function drawLapAndSpacing(reading: Reading, basis: Basis): Drawing {
   const besideX = lapX + width * 0.05;
   const { lapMultiplier } = reading.values;
   const lap = lapMultiplier ? shortText(lapLength(barSizeOf(reading, 'size'), lapMultiplier), basis) : 'Lap';
-  const label = (key: string, name: string): string => sizeText(reading, key, basis.decimalMark) ?? name;
+  const dimension = dimensioner(reading, basis.decimalMark);
   return {
     outlines: [
       concreteFace(width, height),
@@ -44,8 +44,8 @@ export function drawLapAndSpacing(reading: Reading, basis: Basis): Drawing {
       line('bar', 'lapMultiplier', [besideX, lapFrom], [besideX, height]),
     ],
     dimensions: [
-      { key: 'width', label: label('width', 'Width'), from: [0, 0], to: [width, 0], side: 'right' },
-      { key: 'cover', label: label('cover', 'Cover'), from: [0, 0], to: [0, cover], side: 'left' },
+      dimension('width', [0, 0], [width, 0], 'right'),
+      dimension('cover', [0, 0], [0, cover], 'left'),
       { key: 'lapMultiplier', label: lap, from: [besideX, lapFrom], to: [besideX, lapTo], side: 'right' },
     ],
   };

@@ -31,6 +31,8 @@ function sizesAs(shape: ShapeCode, legs: number[], corners: Corner[], hand: numb
     if (slope) sizes[slope.rise] = roundTo(rise / grain, 0) * grain;
   });
   const isSame = (turn: Turn, at: number): boolean =>
+    // A slope that stands upright is a right angle, whose own code deducts for it.
+    !(turn.slope && corners[at].degrees % 90 === 0) &&
     !turn.width === !corners[at].width &&
     !turn.radius === !corners[at].radius &&
     Math.abs(turnOf(turn, sizes) - hand * corners[at].degrees) < SAME_TURN;

@@ -1,0 +1,162 @@
+import { describe, expect, it } from '@jest/globals';
+import fc from 'fast-check';
+import { FRESH_BASIS } from '@/calculators/basis';
+import { splitMark } from '@/calculators/members/splitMark';
+import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { SHAPES } from '@/data/shapeCodes';
+import { IMPERIAL, inches, mm, typed } from './support';
+
+const scheduleOf = (texts, settings = {}) => ({
+  kind: 'schedule',
+  entries: typed(settings),
+  marks: [{ id: 'long', entries: typed({ mark: '07', member: 'B1', size: '16 mm', each: 1, ...texts }) }],
+});
+
+function split(texts, settings = {}, basis = FRESH_BASIS) {
+  const next = splitMark(scheduleOf(texts, settings), 'long', basis);
+  return next.ok ? readSchedule(next.value, basis).totals.bars : next.error;
+}
+
+const shapes = (bars) => bars.map(({ code, count, cutLength }) => [code, count, mm(cutLength)]);
+
+describe('splitting a bar longer than stock', () => {
+  it('takes 3 pieces for 24 m, and states the lap', () => {
+    const bars = split({ A: '24 m', each: 5, members: 2, note: 'Top' });
+    expect(bars.map(({ mark, member, each, note, cutLength }) => [mark, member, each, note, mm(cutLength)])).toEqual([
+      ['07a', 'B1', 10, 'Pieces 1–2 of 3, lap 640 mm. Top', 12_000],
+      ['07b', 'B1', 5, 'Piece 3 of 3, lap 640 mm. Top', 2 * 640],
+    ]);
+  });
+
+  it('counts hooks toward the length, and leaves no piece that is all lap', () => {
+    expect(shapes(split({ A: 11_700, hookStart: 90, hookEnd: 180 }))).toEqual([
+      ['00', 1, 208 + 11_700 - 640],
+      ['00', 1, 2 * 640 + 144],
+    ]);
+  });
+
+  it('keeps a U bar’s legs on its two ends', () => {
+    const bars = split({ code: '21', A: 300, B: 15_000, C: 500 });
+    expect(bars.map(({ code, spec }) => [code, mm(spec.sizes.A), mm(spec.sizes.B)])).toEqual([
+      ['11', 300, 12_000 - 300 + 32],
+      ['11', 15_000 - 11_732 + 640, 500],
+    ]);
+  });
+
+  it('names a piece with opposite right angles a Z, not a crank', () => {
+    expect(split({ code: '23', A: 15_000, B: 400, C: 500 }).map(({ code }) => code)).toEqual(['00', '23']);
+  });
+
+  it('makes two cranks of a double crank', () => {
+    const bars = split({ code: '46', A: 2000, B: 283, C: 14_000, D: 200, E: 1500 });
+    expect(bars.map(({ code, spec }) => [code, mm(spec.sizes.B), mm(spec.sizes.D)])).toEqual([
+      ['26', 283, 200],
+      ['26', 283, 200],
+    ]);
+  });
+
+  it('allows for the rounding step, the schedule’s lap and its stock', () => {
+    // 20 ft is 6096, of which 50 mm steps can use 6050.
+    expect(shapes(split({ A: 9000 }, { stock: '20 ft', step: '50 mm', lap: 50 }))).toEqual([
+      ['00', 1, 6050],
+      ['00', 1, 9000 + 800 - 6050],
+    ]);
+  });
+
+  it('works in feet and inches', () => {
+    const bars = split({ size: '#5', A: `50' 6 1/2"` }, {}, IMPERIAL);
+    expect(bars.map(({ cutLength }) => inches(cutLength))).toEqual([480, 606.5 + 25 - 480]);
+  });
+
+  it('makes equal arcs of a ring, with a lap at every joint', () => {
+    // π × (8000 − 16) = 25083, in 3 arcs of 8361 and a lap.
+    expect(shapes(split({ code: '75', A: 8000, B: 500 }))).toEqual([['67', 3, 8361 + 640]]);
+  });
+
+  it('keeps a count by spacing, and starts a new mark before a count passes 10,000', () => {
+    const bars = split({ A: '40 m', countBy: 'spacing', span: 400, spacing: 100 });
+    expect(bars.map(({ each }) => each)).toEqual([2 * 4001, 4001, 4001]);
+  });
+
+  it.each([
+    [{ code: '52', A: 3000, B: 4000 }, {}, /Mark 07 cannot be split. Shape 52 \(Stirrup\) is bent from one piece/],
+    [{ code: '98', A: 9000, B: 2000, C: 300, D: 300 }, {}, /Shape 98/],
+    [{ A: '30 m' }, { stock: 1 }, /lap of 640 mm is more than half a stock bar/],
+    [{ code: '41', A: 600, B: 600, C: 600, D: 600, E: 600 }, { stock: 2 }, /No straight leg/],
+    [{ A: '90000 m' }, {}, /too many pieces/],
+    [{ A: '12 m' }, {}, /needs no lap/],
+    [{ A: '' }, {}, /Finish this mark/],
+    [{ A: '30 m' }, { stock: 'x' }, /Stock length/],
+  ])('refuses %j with %j', (texts, settings, message) => expect(split(texts, settings)).toMatch(message));
+
+  it('refuses to take a schedule past 2,000 marks', () => {
+    const full = scheduleOf({ A: '20 m' });
+    for (let at = 1; at < 2000; at++)
+      full.marks.push({ id: `${at}`, entries: typed({ mark: `m${at}`, A: 900, each: 1 }) });
+    expect(splitMark(full, 'long', FRESH_BASIS).error).toMatch(/at most 2,000 marks/);
+  });
+});
+
+describe('for any open shape, method, step and stock', () => {
+  const OPEN = SHAPES.filter(({ form, link, code }) => form === 'bent' && !link && code !== '98');
+  const hook = fc.constantFrom(0, 90, 135, 180);
+  const cases = fc.record({
+    shape: fc.constantFrom(...OPEN),
+    extra: fc.array(fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 30_000 })), { minLength: 7, maxLength: 7 }),
+    bar: fc.record({ size: fc.constantFrom('10 mm', '16 mm', '25 mm', '#5', '#9'), hookStart: hook, hookEnd: hook }),
+    settings: fc.record({
+      method: fc.constantFrom('site', 'exact', 'bs8666'),
+      step: fc.constantFrom('None', '10 mm', '50 mm', '1"'),
+      stock: fc.constantFrom('6 m', '12 m', '20 ft', '60 ft', `30' 1"`),
+      lap: fc.constantFrom(40, 57),
+    }),
+    basis: fc.constantFrom(FRESH_BASIS, IMPERIAL, { ...FRESH_BASIS, decimalMark: ',' }),
+  });
+  const sum = (values) => values.reduce((total, value) => total + value, 0);
+  const turns = (bars) => bars.flatMap(({ cut }) => cut.path.bends.map(({ turn }) => Math.abs(turn)));
+
+  it('the pieces fit the stock, and lap back into the same bar', () => {
+    let tried = 0;
+    const check = ({ shape, extra, bar, settings, basis }) => {
+      const sizes = { ...shape.sample };
+      [...new Set(shape.legs)].forEach((letter, at) => (sizes[letter] += extra[at]));
+      const legs = Object.fromEntries(Object.entries(sizes).map(([letter, size]) => [letter, `${size} mm`]));
+      const texts = { ...bar, ...legs, code: shape.code, legs: 4, turn1: 60, turn2: 100, hand2: 'right', turn3: 70 };
+      const { totals, rules } = readSchedule(scheduleOf(texts, settings), basis);
+      const whole = totals?.bars[0];
+      if (!whole || mm(whole.cutLength) <= mm(rules.stock)) return;
+      const marks = split(texts, settings, basis);
+      if (typeof marks === 'string') return void expect(marks).toMatch(/No straight leg/);
+      tried++;
+
+      const pieces = marks.flatMap((mark) => Array(mark.each).fill(mark));
+      const joints = pieces.length - 1;
+      for (const { cutLength } of pieces) expect(mm(cutLength)).toBeLessThanOrEqual(Math.floor(mm(rules.stock)));
+      const inner = Array(2 * joints).fill(0);
+      expect(pieces.flatMap(({ spec }) => spec.hooks)).toEqual([bar.hookStart, ...inner, bar.hookEnd]);
+      expect(turns(pieces)).toHaveLength(turns([whole]).length);
+      turns(pieces).forEach((turn, at) => expect(turn).toBeCloseTo(turns([whole])[at], 0));
+
+      const lap = (sum(pieces.map(({ cut }) => cut.legs)) - whole.cut.legs) / joints;
+      const over = mm(lap - settings.lap * whole.size.diameter);
+      expect(over >= 0 && over < 1.6).toBe(true);
+      // BS 8666's formulas each round their bends differently, so a piece's need not add up to the whole's.
+      const slack = settings.method === 'bs8666' ? 2 * whole.size.diameter : 0.001;
+      const steel = sum(pieces.map(({ cut }) => cut.unrounded));
+      expect(Math.abs(steel - whole.cut.unrounded - joints * lap)).toBeLessThan(slack);
+    };
+    fc.assert(fc.property(cases, check), { seed: 11, numRuns: 1200 });
+    expect(tried).toBeGreaterThan(500);
+  });
+
+  it('a straight run takes ceil((run − lap) ÷ (stock − lap)) pieces', () => {
+    const check = (run, stock) => {
+      const bars = split({ A: run }, { stock: `${stock} mm` });
+      const pieces = Math.ceil((run - 640) / (stock - 640));
+      expect(sum(bars.map(({ count }) => count))).toBe(pieces);
+      expect(mm(sum(bars.map(({ totalLength }) => totalLength)))).toBe(run + (pieces - 1) * 640);
+    };
+    const runs = fc.oneof(fc.integer({ min: 12_001, max: 200_000 }), fc.constantFrom(12_001, 23_360, 23_361));
+    fc.assert(fc.property(runs, fc.constantFrom(6000, 12_000), check), { seed: 3, numRuns: 200 });
+  });
+});
