@@ -63,6 +63,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
       layer === 'constants'
         ? 'off'
         : ['error', { selector: 'Literal[value=/^#[0-9a-fA-F]{6}$/]', message: 'Colours live in constants/theme.ts.' }],
+    'import/no-cycle': ['error', { ignoreExternal: true }],
     'no-eval': 'error',
     'no-new-func': 'error',
     '@typescript-eslint/no-explicit-any': 'error',
