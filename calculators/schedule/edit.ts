@@ -7,8 +7,6 @@ import type { Mark, ScheduleState } from '@/types/schedule';
 import { MARK_LENGTH } from './markFields';
 import { markKey } from './readSchedule';
 
-export const EMPTY_SCHEDULE: ScheduleState = { kind: 'schedule', entries: {}, marks: [] };
-
 export const SCHEDULE_FULL = `A schedule holds at most ${formatNumber(LIMITS.scheduleMarks, '.')} marks. Save this one and start another.`;
 
 export const memberOf = ({ entries }: Mark): string => entries.member?.text.trim() ?? '';
@@ -122,3 +120,11 @@ export function moveMember(state: ScheduleState, member: string, by: 1 | -1): Sc
     ).flat(),
   };
 }
+
+export const renameMember = (state: ScheduleState, member: string, text: string): ScheduleState =>
+  withMarks(
+    state,
+    state.marks.map((mark) =>
+      memberOf(mark) === member ? { ...mark, entries: { ...mark.entries, member: { text } } } : mark,
+    ),
+  );

@@ -1,3 +1,3 @@
 import type { ScheduleState } from '@/types/schedule';
 
-export const EMPTY_SCHEDULE = { kind: 'schedule', entries: {}, marks: [] } as ScheduleState;
+export const EMPTY_SCHEDULE: ScheduleState = { kind: 'schedule', entries: {}, marks: [] };

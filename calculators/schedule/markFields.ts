@@ -70,11 +70,9 @@ const BY_SPACING = [
   MEMBERS,
 ];
 
-const NAMING = [
-  text('member', 'Member', LIMITS.name, { optional: true, placeholder: 'Beam B1' }),
-  text('mark', 'Mark', MARK_LENGTH),
-  text('note', 'Note', LIMITS.description, { optional: true }),
-];
+export const MEMBER = text('member', 'Member', LIMITS.name, { optional: true, placeholder: 'Such as Beam B1' });
+const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true });
+const NOTE = text('note', 'Note', LIMITS.description, { optional: true });
 
 /** A mark's fields, in the groups that its editor shows. */
 export interface MarkFields {
@@ -83,7 +81,9 @@ export interface MarkFields {
   legs: Field[];
   count: Field[];
   hooks: Field[];
-  naming: Field[];
+  member: Field;
+  mark: Field;
+  note: Field;
 }
 
 export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRules, 'basis' | 'method'>): MarkFields {
@@ -94,6 +94,10 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
     legs: shapeFields(shape, entries),
     count: entries.countBy?.text === 'spacing' ? BY_SPACING : BY_NUMBER,
     hooks: hookFields(shape, entries, method === 'site'),
-    naming: NAMING,
+    member: MEMBER,
+    mark: MARK,
+    note: NOTE,
   };
 }
+
+export const listOf = (groups: MarkFields): Field[] => Object.values(groups).flat();

@@ -26,6 +26,9 @@ export const chosenShape = (entries: Entries): ShapeCode => findShape(entries.co
 /** Whether a field's key is one of a shape's letters. */
 export const isLetter = (key: string): boolean => key.length === 1;
 
+/** A helix's C is a number, and every other letter a length. */
+export const isTurnCount = ({ form }: ShapeCode, letter: string): boolean => form === 'helix' && letter === 'C';
+
 function meaningOf(shape: ShapeCode, letter: string): string | undefined {
   if (letter === linkHookKey(shape)) return 'hook';
   if (shape.meanings?.[letter] || shape.legs.includes(letter)) return shape.meanings?.[letter];
@@ -38,7 +41,7 @@ function meaningOf(shape: ShapeCode, letter: string): string | undefined {
 function letterField(shape: ShapeCode, letter: string): Field {
   const meaning = meaningOf(shape, letter);
   const label = meaning ? `${letter} (${meaning})` : letter;
-  if (meaning === 'turns') return number(letter, label, { max: LIMITS.count });
+  if (isTurnCount(shape, letter)) return number(letter, label, { max: LIMITS.count });
   if (meaning === 'hook')
     return shortLength(letter, label, { optional: true, help: 'Leave empty for a standard hook.' });
   return shortLength(letter, label, { likely: [0.02, shape.form === 'arc' ? 500 : 100] });

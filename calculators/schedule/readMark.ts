@@ -7,7 +7,7 @@ import { cutBar } from '@/functions/rebar/cutLength';
 import type { BarSpec, Cut } from '@/functions/rebar/types';
 import type { Entries } from '@/types/measure';
 import { barSizeOf } from './barSizeField';
-import { markFields, type MarkFields } from './markFields';
+import { listOf, markFields, type MarkFields } from './markFields';
 import { shapeOf } from './markShape';
 import type { ScheduleRules } from './rules';
 import { showLength } from './show';
@@ -93,7 +93,7 @@ function barOf({ texts, values }: Reading, spec: BarSpec, cut: Cut, flags: strin
 /** Reads what was typed for one mark and, as far as that allows, cuts and counts its bar. */
 export function readMark(entries: Entries, rules: MarkRules): MarkReading {
   const groups = markFields(entries, rules);
-  const fields = [groups.code, groups.size, ...groups.legs, ...groups.hooks, ...groups.count, ...groups.naming];
+  const fields = listOf(groups);
   const reading = readFields(fields, entries, rules.basis);
   const spec = specOf(reading);
   const read: MarkReading = { groups, fields, reading, spec, flags: [], faulty: false };

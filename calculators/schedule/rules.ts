@@ -1,11 +1,11 @@
-import { choice, length, number } from '@/calculators/fields/build';
+import { choice, length } from '@/calculators/fields/build';
 import { problemOf, readFields } from '@/calculators/fields/read';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { Field, MeasureField, TextField } from '@/calculators/fields/types';
+import { lapField } from '@/calculators/steel/fields';
 import { LIMITS } from '@/constants/limits';
 import type { LengthUnit } from '@/data/units';
 import { toBase } from '@/functions/measure/convert';
-import { typedText } from '@/functions/measure/format';
 import type { Method } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
 import type { ScheduleState } from '@/types/schedule';
@@ -44,13 +44,6 @@ export const STOCK: MeasureField = length('stock', 'Stock length', {
   likely: [3, 25],
 });
 
-const LAP = number('lap', 'Lap', {
-  suffix: '× d',
-  max: 200,
-  initial: ({ lapMultiplier, decimalMark }) => ({ text: typedText(lapMultiplier, decimalMark) }),
-  help: 'Used when a bar longer than stock is split.',
-});
-
 const headField = (key: string, label: string): TextField => ({
   kind: 'text',
   key,
@@ -69,16 +62,17 @@ export const HEAD_FIELDS: readonly TextField[] = [
 ];
 
 /** What holds for every mark of a schedule. */
-export function settingFields({ entries }: Pick<ScheduleState, 'entries'>): Field[] {
+export function settingFields({ entries }: Pick<ScheduleState, 'entries'>, { unitSystem }: Basis): Field[] {
   const methods = Object.keys(METHOD_NAMES) as Method[];
   const method = methods.find((one) => one === entries.method?.text) ?? 'site';
   const section = 'Cut length';
+  const lap = { ...lapField(unitSystem), key: 'lap', help: 'Used where a bar longer than stock is split.' };
   const methodOptions = methods.map((value) => ({ value, label: METHOD_NAMES[value] }));
   const stepOptions = Object.keys(STEPS).map((value) => ({ value, label: value }));
   return [
     choice('method', 'Method', methodOptions, { section, help: METHOD_HELP[method] }),
     ...(method === 'bs8666' ? [] : [choice('step', 'Round up to', stepOptions, { section })]),
-    ...[WASTAGE, STOCK, LAP].map((field) => ({ ...field, section: 'Buying' })),
+    ...[WASTAGE, STOCK, lap].map((field) => ({ ...field, section: 'Buying' })),
     ...HEAD_FIELDS,
   ];
 }
@@ -101,7 +95,7 @@ export interface ScheduleRules {
 
 export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, base: Basis): ScheduleRules {
   const basis = state.system ? { ...base, unitSystem: state.system } : base;
-  const fields = settingFields(state);
+  const fields = settingFields(state, basis);
   const reading = readFields(fields, state.entries, basis);
   const { texts, values } = reading;
   return {

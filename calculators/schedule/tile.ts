@@ -1,4 +1,6 @@
 import type { OwnScreenCalculator } from '@/calculators/types';
+import { findShape } from '@/data/shapeCodes';
+import { sketchShape } from '@/functions/rebar/sketch';
 
 export const SCHEDULE: OwnScreenCalculator = {
   key: 'schedule',
@@ -9,4 +11,5 @@ export const SCHEDULE: OwnScreenCalculator = {
   keywords:
     'bbs bar bending schedule rebar reinforcement tmt shape code cut length stirrup link tonnage cutting plan lap',
   screen: 'schedule',
+  thumbnail: () => sketchShape(findShape('52')!),
 };

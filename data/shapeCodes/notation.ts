@@ -26,6 +26,8 @@ export interface ShapeCode {
   level?: number;
   /** By how many gaps the sketch lengthens each leg, so that legs which lie on each other show apart. */
   spread?: number[];
+  /** The letters whose labels have no room outside the shape. */
+  inside?: string;
   /** What a letter measures, where the path does not say. */
   meanings?: Record<string, string>;
 }

@@ -1,0 +1,48 @@
+import { FREE_SHAPE } from '@/data/shapeCodes';
+import type { ShapeCode } from '@/data/shapeCodes/notation';
+import { counted, formatNumber } from '@/functions/measure/format';
+import { linkHookKey } from '@/functions/rebar/path';
+import { sketchBar } from '@/functions/rebar/sketch';
+import type { BarSpec } from '@/functions/rebar/types';
+import type { Basis } from '@/types/basis';
+import type { Drawing } from '@/types/drawing';
+import { isTurnCount } from './markShape';
+import type { ScheduledBar } from './readMark';
+import { showBare } from './show';
+
+export const shapeTitle = ({ name, code }: ShapeCode): string => `${name} (${code})`;
+
+export const memberTitle = (member: string): string => member || 'No member';
+
+/** A letter's size, or undefined until it is typed. */
+export function letterText({ shape, sizes }: BarSpec, letter: string, basis: Basis): string | undefined {
+  if (!sizes[letter]) return undefined;
+  return isTurnCount(shape, letter)
+    ? counted(sizes[letter], 'turn', basis.decimalMark)
+    : showBare(sizes[letter], basis);
+}
+
+/** The sketch with each leg's letter. */
+export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (letter) => letter);
+
+/** The sketch with each leg's size. `lettered` puts its letter in front, where there is room for both. */
+export function dimensionedSketch(spec: BarSpec, basis: Basis, lettered = false): Drawing {
+  return sketchBar(spec, (letter) => {
+    const size = letterText(spec, letter, basis);
+    if (lettered) return size ? `${letter} ${size}` : letter;
+    return size ?? (letter === linkHookKey(spec.shape) ? undefined : letter);
+  });
+}
+
+/** What a bender needs that the letters do not say: the hooks, and the turns of code 99. */
+export function bendingNotes({ spec, cut }: ScheduledBar, basis: Basis): string[] {
+  const degrees = (turn: number): string => `${formatNumber(Math.abs(turn), basis.decimalMark, 1)}°`;
+  const [start, end] = cut.path.hooks.map(
+    (hook) => hook && `${degrees(hook.turn)}, tail ${showBare(hook.tail, basis)}`,
+  );
+  const hooks =
+    start === end ? [start && `Hooks ${start}`] : [start && `Start hook ${start}`, end && `End hook ${end}`];
+  const turns = cut.path.bends.map(({ turn }) => `${degrees(turn)} ${turn > 0 ? 'left' : 'right'}`);
+  const free = spec.shape.code === FREE_SHAPE.code;
+  return [...hooks, free && `Turns ${turns.join(', ')}`].flatMap((note) => note || []);
+}

@@ -1,0 +1,83 @@
+import { UNITS } from '@/data/units';
+import { fromBase } from '@/functions/measure/convert';
+import { counted, formatNumber } from '@/functions/measure/format';
+import { roundTo } from '@/functions/measure/rounding';
+import { sum } from '@/functions/rebar/cutLength';
+import type { Quantity } from '@/types/measure';
+import type { Billing, Takeoff } from '@/types/takeoff';
+import type { ScheduleTotals } from './readSchedule';
+import type { ScheduleRules } from './rules';
+import { SCHEDULE_UNITS, showTonnage } from './show';
+import { SCHEDULE } from './tile';
+
+const mm = (metres: number): number => roundTo(metres * 1000, 3);
+
+function recordOf({
+  id,
+  mark,
+  code,
+  size,
+  count,
+  cut,
+}: ScheduleTotals['bars'][number]): NonNullable<Takeoff['bars']>[number] {
+  return {
+    id,
+    mark,
+    shapeCode: code,
+    ...(size.system === 'imperial' ? { barSize: size.number } : { diameterMm: size.number }),
+    count,
+    segments: cut.path.legs.length ? cut.path.legs.map(({ length }) => mm(length)) : [mm(cut.legs)],
+    bendDeduction: mm(cut.legs + sum(cut.allowances) - cut.unrounded),
+    cutLength: mm(cut.length),
+  };
+}
+
+export const wastageText = ({ wastagePct, basis }: ScheduleRules): string =>
+  `${formatNumber(wastagePct, basis.decimalMark)}% wastage`;
+
+/** One line a size. */
+function weightBilling(
+  key: string,
+  label: string,
+  { bySize }: ScheduleTotals,
+  { basis }: ScheduleRules,
+  wastagePct: number,
+): Billing {
+  const unit = SCHEDULE_UNITS[basis.unitSystem].weight;
+  const lines = bySize.map(({ size, kg }): Billing['lines'][number] => ({
+    key: `steel:${size.id}`,
+    kind: 'steel',
+    description: `Rebar ${size.label}`,
+    quantity: fromBase(kg * (1 + wastagePct / 100), unit),
+    unit,
+    size: size.id,
+  }));
+  return { key, label, lines };
+}
+
+/** Its reference if it has one, or else its first members. */
+export function scheduleTitle({ byMember }: ScheduleTotals, { texts }: ScheduleRules): string {
+  const members = byMember.flatMap(({ member }) => member || []);
+  const named =
+    texts.reference || members.slice(0, 2).join(', ') + (members.length > 2 ? ` +${members.length - 2}` : '');
+  return `${SCHEDULE.title} ${named}`.trim();
+}
+
+export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules): Takeoff {
+  const { basis, wastagePct } = rules;
+  const units = SCHEDULE_UNITS[basis.unitSystem];
+  const mass = (kg: number, unit = units.weight): Quantity => ({ value: fromBase(kg, unit), unit: UNITS[unit].symbol });
+  const gross = weightBilling('gross', `Weight with ${wastageText(rules)}`, totals, rules, wastagePct);
+  return {
+    title: scheduleTitle(totals, rules),
+    summary: `${showTonnage(totals.netKg, basis)} net, ${counted(totals.bars.length, 'mark', basis.decimalMark)}`,
+    inputs: { wastage: { value: wastagePct, unit: '%' } },
+    outputs: {
+      netWeight: mass(totals.netKg),
+      weight: mass(totals.grossKg),
+      tonnage: mass(totals.netKg, units.tonnage),
+    },
+    bars: totals.bars.map(recordOf),
+    billings: [...(wastagePct ? [gross] : []), weightBilling('net', 'Net weight', totals, rules, 0)],
+  };
+}
