@@ -21,4 +21,5 @@ export const LIMITS = {
   currency: 8,
   paragraph: 400,
   noteHtml: 200_000,
+  backupBytes: 250_000_000,
 } as const;

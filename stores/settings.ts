@@ -8,7 +8,7 @@ import { inTurn, save } from './queue';
 
 export const useSettings = create<{ settings: Settings }>(() => ({ settings: DEFAULT_SETTINGS }));
 
-const storedSettings = async (): Promise<Settings> => (await repository.get('settings')) ?? DEFAULT_SETTINGS;
+export const storedSettings = async (): Promise<Settings> => (await repository.get('settings')) ?? DEFAULT_SETTINGS;
 
 export async function loadSettings(): Promise<void> {
   useSettings.setState({ settings: await storedSettings() });
@@ -20,7 +20,8 @@ export function updateSettings(
   return inTurn(async () => {
     const before = await storedSettings();
     const changes = typeof patch === 'function' ? patch(before) : patch;
-    const settings = { ...before, ...changes, updatedAt: timestampAfter(before.updatedAt) };
+    const updatedAt = timestampAfter(before.updatedAt);
+    const settings = { createdAt: updatedAt, ...before, ...changes, updatedAt };
     await save({ kind: 'settings', data: settings });
     useSettings.setState({ settings });
     return settings;

@@ -20,6 +20,8 @@ export const settingsSchema = z.object({
   /** The id of the material that last priced each kind of line. */
   lastMaterials: z.record(z.string(), z.string()),
   lastBackupAt: z.optional(z.string()),
+  /** When these settings were first saved. It tells a restore whether two copies share a history. */
+  createdAt: z.optional(z.string()),
   updatedAt: z.optional(z.string()),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -28,6 +28,7 @@ export const RECORD_KINDS = Object.keys(recordSchemas) as RecordKind[];
 
 /** The draft of unsaved edits to a saved calculation. It is deleted with the calculation. */
 export const savedDraftId = (calculationId: string): string => `saved:${calculationId}`;
+export const isSavedDraftId = (id: string): boolean => id.startsWith(savedDraftId(''));
 
 /** A record that is in the store but cannot be shown. */
 export interface Unreadable {
