@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { openWork, type Opening, type WorkStore } from '@/stores/work';
+import { holdWork, openWork, type Opening, type WorkStore } from '@/stores/work';
 import type { Basis } from '@/types/basis';
 import type { CalculatorState } from '@/types/calculation';
 import { useBasis } from './useBasis';
@@ -19,7 +19,8 @@ export interface Work<S extends CalculatorState = CalculatorState> extends Omit<
 }
 
 export function useWork<S extends CalculatorState>(calculatorKey: string, opening: Opening<S>): Work<S> {
-  const [{ store, fresh, reopened }] = useState(() => ({ ...opening, store: openWork(opening) }));
+  const [{ store, draftKey, fresh, reopened }] = useState(() => ({ ...opening, store: openWork(opening) }));
+  useEffect(() => holdWork({ draftKey, store }), [draftKey, store]);
   const current = useBasis();
   const held = useStore(store);
   const basis = reopened?.basis ?? current;

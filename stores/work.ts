@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Calculation, CalculatorState } from '@/types/calculation';
-import { dropDraft, keepDraft } from './drafts';
+import { dropDraft, keepDraft, loadDraft } from './drafts';
 
 export interface WorkStore<S extends CalculatorState> {
   state: S;
@@ -48,4 +48,30 @@ export function openWork<S extends CalculatorState>({
       },
     };
   });
+}
+
+interface OnScreen {
+  draftKey: string;
+  store: { getState(): { state: CalculatorState; update(change: () => CalculatorState): void } };
+}
+
+const onScreen = new Set<OnScreen>();
+
+/** Notes that a screen holds this work, until the returned function is called. */
+export function holdWork(work: OnScreen): () => void {
+  onScreen.add(work);
+  return () => void onScreen.delete(work);
+}
+
+const holders = (key: string): OnScreen[] => [...onScreen].filter(({ draftKey }) => draftKey === key);
+
+/** Another calculator's unfinished work, whether its screen is open in some tab or not. */
+export const findWork = async (draftKey: string): Promise<CalculatorState | undefined> =>
+  holders(draftKey).at(-1)?.store.getState().state ?? loadDraft(draftKey);
+
+/** Changes that work. An open screen must take the change itself, or its next edit would write over it. */
+export function replaceWork(draftKey: string, state: CalculatorState, onFailure: (message: string) => void): void {
+  const open = holders(draftKey);
+  if (open.length === 0) keepDraft(draftKey, state, onFailure);
+  for (const { store } of open) store.getState().update(() => state);
 }

@@ -7,14 +7,14 @@ import { Screen } from '@/components/common/Screen';
 import { goBack, StackHeader } from '@/components/common/StackHeader';
 import { toast } from '@/components/common/toast';
 import { useBasis } from '@/hooks/useBasis';
-import { keepDraft, loadDraft } from '@/stores/drafts';
+import { findWork, replaceWork } from '@/stores/work';
 import type { ScheduleState } from '@/types/schedule';
 import { MemberTemplates } from './MemberTemplates';
 
-const openSchedule = (): void => router.push(`/calculator/${SCHEDULE.key}`, { withAnchor: true });
+const openSchedule = (): void => router.navigate(`/calculator/${SCHEDULE.key}`, { withAnchor: true });
 
 function add(next: ScheduleState, member: string): void {
-  keepDraft(SCHEDULE.key, next, toast.error);
+  replaceWork(SCHEDULE.key, next, toast.error);
   goBack();
   toast.done(`${member} is in the bar schedule`, { label: 'View', onPress: openSchedule });
 }
@@ -26,7 +26,7 @@ export function ReinforceScreen(): ReactElement {
   const basis = useBasis();
   const [found, setFound] = useState<ScheduleState>();
   useEffect(() => {
-    void loadDraft(SCHEDULE.key).then((draft) => setFound(draft?.kind === 'schedule' ? draft : EMPTY_SCHEDULE));
+    void findWork(SCHEDULE.key).then((draft) => setFound(draft?.kind === 'schedule' ? draft : EMPTY_SCHEDULE));
   }, []);
   // A schedule with no marks yet takes the member's units.
   const system = prefill?.system;
