@@ -1,5 +1,7 @@
 // Finds what a person would call broken on the screen that is showing: clipped or overlapping text, small targets, and axe's serious faults.
+import assert from 'node:assert/strict';
 import { source as axeSource } from 'axe-core';
+import { SCREENS } from './browser';
 
 /** Runs in the page. Text grows by `scale`, as it does with a phone's text size setting, and is put back afterwards. */
 function findLayoutFaults(scale) {
@@ -89,4 +91,19 @@ export async function accessFaults(page): Promise<string[]> {
       ({ id, nodes }) =>
         `${id} (${nodes.length}): ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
     );
+}
+
+/** Checks the showing screen on a small phone, a usual one and a tablet, with usual and large text. */
+export async function assertTidy({ page }): Promise<void> {
+  const original = page.viewportSize();
+  const faults = [];
+  for (const [name, size] of Object.entries(SCREENS)) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(400);
+    for (const scale of [1, 1.3])
+      faults.push(...(await layoutFaults(page, scale)).map((fault) => `${name}, text × ${scale}: ${fault}`));
+  }
+  await page.setViewportSize(original);
+  await page.waitForTimeout(400);
+  assert.deepEqual([...faults, ...(await accessFaults(page))], [], page.url());
 }
