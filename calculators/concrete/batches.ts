@@ -11,7 +11,7 @@ export interface Batch {
   mix: string;
   /** The size of a gauge box, which is that of a bag. */
   box: string;
-  parts: { label: string; amount: string; note?: string }[];
+  parts: { label: string; text: string; note?: string }[];
 }
 
 /** One for each site mix. Other supplies have none. */
@@ -25,9 +25,9 @@ export function batchesOf({ total, options: { reading, basis } }: SolvedPour): B
     const { cementM3, bulkedSandM3, gravelM3, waterM3 } = batchOf(mix, mixingOf(reading, basis));
     const gauged = (label: string, m3: number): Batch['parts'][number] => {
       const boxes = formatNumber(m3 / cementM3, mark);
-      return { label, amount: `${boxes} ${boxes === '1' ? 'box' : 'boxes'}`, note: rough(m3, units.box) };
+      return { label, text: `${boxes} ${boxes === '1' ? 'box' : 'boxes'}`, note: rough(m3, units.box) };
     };
-    const water = { label: 'Water', amount: rough(waterM3, units.water) };
+    const water = { label: 'Water', text: rough(waterM3, units.water) };
     return [
       {
         mix: name,

@@ -3,16 +3,10 @@ import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
 import type { Basis } from '@/types/basis';
 import type { Entries, UnitSystem } from '@/types/measure';
-import type { Member, PourState, ShapeKey } from '@/types/pour';
+import type { Member, PourState } from '@/types/pour';
 import { fail, ok, type Result } from '@/types/result';
 import { editingIndex } from './runPour';
 import { SHAPES } from './shapes';
-
-export const newPour = (shape: ShapeKey): PourState => ({
-  kind: 'pour',
-  members: [{ id: newId(), shape, entries: {} }],
-  entries: {},
-});
 
 /** Changes the member being edited. The others stay the same objects, so they are not read again. */
 export function changeMember(state: PourState, change: (member: Member) => Member): PourState {

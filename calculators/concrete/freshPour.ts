@@ -1,4 +1,8 @@
-import type { PourState } from '@/types/pour';
+import { SHAPE_KEYS, type PourState } from '@/types/pour';
 
-export const freshPour = (shape: string): PourState =>
-  ({ kind: 'pour', members: [{ id: 'first', shape, entries: {} }], entries: {} }) as PourState;
+/** An empty pour for a tile, whose key is that of its shape. */
+export const freshPour = (tileKey: string): PourState => ({
+  kind: 'pour',
+  members: [{ id: 'first', shape: SHAPE_KEYS.find((key) => key === tileKey) ?? 'slab', entries: {} }],
+  entries: {},
+});

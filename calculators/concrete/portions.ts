@@ -23,7 +23,7 @@ function voidFault(portion: Portion, several: boolean, options: PourOptions): st
   const concrete = several && portion.name ? `${portion.name} concrete` : 'concrete';
   if (several && !portion.grossM3)
     return `There is no ${concrete} to take this void from. Give it the mix of its member.`;
-  return `Voids of ${shown(portion.voidM3)} are larger than the ${concrete}, ${shown(portion.grossM3)}`;
+  return `Voids (${shown(portion.voidM3)}) are larger than the ${concrete} (${shown(portion.grossM3)})`;
 }
 
 /** Adds up valid members by grade. A void comes out of its own grade. */

@@ -1,7 +1,7 @@
 import { sizeText } from '@/calculators/fields/labels';
 import { problemOf, readFields } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
-import { counted } from '@/functions/measure/format';
+import { counted, formatNumber } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import type { Member } from '@/types/pour';
 import { COUNT, NAME, ROLE, SUPPORT } from './memberFields';
@@ -86,4 +86,12 @@ export function sizesOf({ shape, reading }: MemberRun, mark: DecimalMark): strin
   const sizes = shape.fields.flatMap(({ kind, key }) => (kind === 'measure' && sizeText(reading, key, mark)) || []);
   const { steps } = reading.values;
   return [sizes.join(' × '), steps && counted(steps, 'step', mark)].filter(Boolean).join(', ');
+}
+
+/** Its sizes, with its count and its own mix where it has them. */
+export function describeMember(run: MemberRun, mark: DecimalMark): string {
+  const { count } = run.reading.values;
+  return [count > 1 && `${formatNumber(count, mark)} of`, sizesOf(run, mark), run.grade && `· ${run.grade.name}`]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,0 +1,108 @@
+import { batchesOf } from '@/calculators/concrete/batches';
+import { pourGrade } from '@/calculators/concrete/portions';
+import { nameOf, sizesOf } from '@/calculators/concrete/readMember';
+import type { SolvedPour } from '@/calculators/concrete/runPour';
+import { workingOf } from '@/calculators/concrete/working';
+import { writerFor } from '@/calculators/concrete/writer';
+import { figureText } from '@/calculators/figures';
+import type { Figure } from '@/calculators/types';
+import { formatNumber } from '@/functions/measure/format';
+import type { Block, Cell, Report, Stats, Table } from './types';
+
+/** A longer pour is listed without drawings, which would triple its pages. */
+const MOST_DRAWN = 12;
+
+const statsOf = (figures: Figure[]): Stats['stats'] =>
+  figures.map((figure) => ({ label: figure.label, value: figureText(figure), note: figure.note }));
+
+function membersTable({ members, options, total }: SolvedPour): Table {
+  const { shown } = writerFor(options.basis);
+  const mark = options.basis.decimalMark;
+  const usual = pourGrade(options);
+  const drawn = members.length <= MOST_DRAWN;
+  const graded = total.portions.some(({ name }) => name);
+  const rows = members.map((run, index): Cell[] => [
+    String(index + 1),
+    { text: nameOf(run, index), note: run.isVoid ? `${run.shape.title}, deducted` : run.shape.title, strong: true },
+    ...(drawn ? [{ drawing: run.shape.draw(run.reading, mark), height: 76 }] : []),
+    sizesOf(run, mark),
+    ...(graded ? [(run.grade ?? usual).name] : []),
+    formatNumber(run.reading.values.count, mark),
+    shown(run.isVoid ? -run.amounts!.m3 : run.amounts!.m3),
+  ]);
+  const columns: Table['columns'] = [
+    { label: 'No' },
+    { label: 'Member', grow: 1 },
+    ...(drawn ? [{ label: 'Sketch', width: 190 }] : []),
+    { label: 'Sizes', grow: drawn ? 1 : 2 },
+    ...(graded ? [{ label: 'Mix' }] : []),
+    { label: 'Count', align: 'right' },
+    { label: 'Volume', align: 'right' },
+  ];
+  const sums = ['', 'Wet volume', ...Array<string>(columns.length - 3).fill(''), shown(total.wetM3)];
+  return { kind: 'table', title: 'Members', columns, rows: [...rows, { sums }] };
+}
+
+function mixesTable({ total, options }: SolvedPour): Table[] {
+  if (total.portions.length < 2) return [];
+  const { shown } = writerFor(options.basis);
+  return [
+    {
+      kind: 'table',
+      title: 'By mix',
+      columns: [{ label: 'Mix' }, { label: 'Takes', grow: 1 }, { label: 'Wet volume', align: 'right' }],
+      rows: total.portions.map(({ name, wetM3 }, at) => [name, total.shares[at], shown(wetM3)]),
+    },
+  ];
+}
+
+function batchTable(pour: SolvedPour): Table[] {
+  const batches = batchesOf(pour);
+  if (batches.length === 0) return [];
+  const [{ box, parts }] = batches;
+  return [
+    {
+      kind: 'table',
+      title: `At the mixer: one bag of cement, with a gauge box of ${box}`,
+      columns: ['Mix', ...parts.map(({ label }) => label)].map((label) => ({ label, grow: 1 })),
+      rows: batches.map((batch) => [batch.mix, ...batch.parts.map(({ text, note }) => ({ text, note, strong: true }))]),
+    },
+  ];
+}
+
+const workingTable = (pour: SolvedPour): Table => ({
+  kind: 'table',
+  title: 'Working',
+  columns: [
+    { label: 'Step', grow: 1 },
+    { label: 'Sum', grow: 8 },
+    { label: 'Result', align: 'right' },
+  ],
+  rows: workingOf(pour).flatMap(({ title, steps }) => [
+    { heading: title },
+    ...steps.map(({ label, formula, sum, result }): Cell[] => [
+      label,
+      sum ? { text: sum, note: formula } : formula,
+      { text: result, strong: true },
+    ]),
+  ]),
+});
+
+/** For the site and the checking engineer, so it carries no prices. */
+export function pourSheet(pour: SolvedPour, subject: string): Report {
+  const { total, options } = pour;
+  const blocks: Block[] = [
+    { kind: 'stats', title: 'Quantities', stats: statsOf([total.headline, ...total.stats]) },
+    ...(total.details.length ? [{ kind: 'stats' as const, stats: statsOf(total.details) }] : []),
+    membersTable(pour),
+    ...mixesTable(pour),
+    ...batchTable(pour),
+    workingTable(pour),
+  ];
+  const facts = [
+    { label: 'Pour', value: subject },
+    { label: 'Supply', value: options.supply.label },
+    { label: 'Wastage', value: `${formatNumber(options.reading.values.wastage, options.basis.decimalMark, 4)}%` },
+  ];
+  return { title: 'Pour sheet', subject, facts, blocks };
+}
