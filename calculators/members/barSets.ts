@@ -1,9 +1,11 @@
 import type { Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
+import type { ScheduledBar } from '@/calculators/schedule/readMark';
 import { shortText } from '@/calculators/steel/fields';
 import { checkFit } from '@/calculators/steel/fit';
 import { barsInSpan } from '@/functions/rebar/barCount';
-import { fitInRow, hasRoom } from '@/functions/rebar/spacing';
+import { isUnder } from '@/functions/rebar/checks';
+import { fitInRow } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import { fail, ok, type Failure, type Result } from '@/types/result';
 import type { BarSet, BarShape } from './types';
@@ -18,12 +20,21 @@ export const throughBar = (run: number, ends: string, leg = 0): BarShape =>
     ? { code: '21', legs: { A: leg, B: run, C: leg } }
     : { code: '00', legs: { A: run }, hooks: hookOf(ends) };
 
+/** Ends that stand taller than the member can still be fixed, so they are a warning and not an error. */
+export function endWarning({ code, legs, headroom }: BarSet, { cut }: ScheduledBar, basis: Basis): string | undefined {
+  const [hook] = cut.path.hooks;
+  const curve = hook ? hook.radius + cut.gauge.d : 0;
+  const height = code === '21' ? legs.A : curve + (hook?.turn === 90 ? hook.tail : curve);
+  if (headroom === undefined || !isUnder(headroom, height)) return undefined;
+  return `Its ends stand ${shortText(height, basis)}, with ${shortText(headroom, basis)} between the covers. Lay them over or turn them into a support.`;
+}
+
 /** What is left of one of the member's sizes between its two covers. */
 export const insideCovers = ({ values }: Reading, key: string): number => values[key] - 2 * values.cover;
 
 /** Refuses a size that cannot hold `steel` between its covers. */
 export function checkInside(reading: Reading, key: string, steel: number, basis: Basis): Failure | undefined {
-  if (hasRoom(insideCovers(reading, key), steel)) return undefined;
+  if (!isUnder(insideCovers(reading, key), steel)) return undefined;
   const needed = shortText(steel + 2 * reading.values.cover, basis);
   return fail(`The bars do not fit: with their covers they need a ${key} of at least ${needed}.`, key);
 }

@@ -11,7 +11,7 @@ import { barSize, cover, longSide, oneOf, shortSide, usual } from './fields';
 import { closedLinkOf, linkHooks, linkSize, linksOf, linkSpacingFields } from './links';
 import type { BarSet, MemberTemplate } from './types';
 
-const [BOTTOM, TOP, ANCHORAGE] = ['Bottom bars', 'Top bars', 'Ends'];
+const MAIN = 'Main bars';
 
 /** Each row of main bars: its count's field, its size's field and its note. */
 const ROWS = [
@@ -23,7 +23,8 @@ const ROWS = [
 function mainBars(reading: Reading, basis: Basis): Result<BarSet[]> {
   const { values, texts } = reading;
   const link = barSizeOf(reading, 'linkSize').diameter;
-  const shape = throughBar(insideCovers(reading, 'length'), texts.ends, values.leg);
+  const headroom = insideCovers(reading, 'depth');
+  const shape = { ...throughBar(insideCovers(reading, 'length'), texts.ends, values.leg), headroom };
   const sets: BarSet[] = [];
   for (const [countKey, sizeKey, role] of ROWS) {
     const size = barSizeOf(reading, sizeKey);
@@ -46,14 +47,14 @@ export const BEAM: MemberTemplate = {
     shortSide('width', 'Width'),
     shortSide('depth', 'Depth'),
     cover(unitSystem, '25', '1 1/2'),
-    count('bottomCount', 'Bottom bars', { section: BOTTOM, initial: '3' }),
-    barSize('bottomSize', 'Bottom bar size', unitSystem, BOTTOM, ['16 mm', '#5']),
-    count('secondCount', 'Bars in a second layer', { section: BOTTOM, optional: true }),
-    count('topCount', 'Top bars', { section: TOP, initial: '2' }),
-    barSize('topSize', 'Top bar size', unitSystem, TOP, ['12 mm', '#4']),
-    { ...oneOf('ends', 'Bar ends', ANCHORAGE, { ...ENDS, bent: 'Bent legs' }), initial: 'hook90' },
+    count('bottomCount', 'Bottom bars', { section: MAIN, initial: '3' }),
+    barSize('bottomSize', 'Bottom bar size', unitSystem, MAIN, ['16 mm', '#5']),
+    count('secondCount', 'Bottom bars in a second layer', { section: MAIN, optional: true, placeholder: 'None' }),
+    count('topCount', 'Top bars', { section: MAIN, initial: '2' }),
+    barSize('topSize', 'Top bar size', unitSystem, MAIN, ['12 mm', '#4']),
+    { ...oneOf('ends', 'Bar ends', MAIN, { ...ENDS, bent: 'Bent legs' }), initial: 'hook90' },
     ...(chosen('ends') === 'bent'
-      ? [shortLength('leg', 'Leg length', { section: ANCHORAGE, initial: usual('300', '12'), likely: [0.05, 3] })]
+      ? [shortLength('leg', 'Leg length', { section: MAIN, initial: usual('300', '12'), likely: [0.05, 3] })]
       : []),
     linkSize('Stirrup', 'Stirrups', unitSystem),
     ...linkSpacingFields('Stirrup', chosen('zones')),

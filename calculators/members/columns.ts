@@ -21,11 +21,16 @@ const [MAIN, HOOPS] = ['Main bars', 'Rings or helix'];
 const mainFields = (system: UnitSystem, bars: string): Field[] => [
   longSide('height', 'Height'),
   cover(system, '40', '1 1/2'),
-  count('mainCount', 'Main bars', { section: MAIN, initial: bars }),
+  count('mainCount', 'Number of bars', { section: MAIN, initial: bars }),
   barSize('mainSize', 'Main bar size', system, MAIN, ['16 mm', '#6']),
   oneOf('top', 'At the top', MAIN, { lap: 'Run on for a lap', stop: 'Stop at the cover' }),
-  shortLength('below', 'Length in the footing', { section: MAIN, optional: true, likely: [0.05, 5] }),
-  shortLength('foot', 'Bent foot', { section: MAIN, optional: true, likely: [0.05, 3] }),
+  shortLength('below', 'Length in the footing', {
+    section: MAIN,
+    optional: true,
+    placeholder: 'None',
+    likely: [0.05, 5],
+  }),
+  shortLength('foot', 'Bent foot', { section: MAIN, optional: true, placeholder: 'None', likely: [0.05, 3] }),
 ];
 
 const rowOf = (reading: Reading, widthKey: string): BarRow => ({

@@ -10,7 +10,7 @@ import { drawnCover, drawnDiameter } from './sketching';
 /** The bars of a layer, or a few to stand for them until their sizes are typed. */
 function barsAcross({ values }: Reading, across: string, spacingKey: string): number {
   const span = values[across] - 2 * (values.cover ?? 0);
-  return span > 0 && values[spacingKey] ? Math.min(barsInSpan(span, values[spacingKey]), 16) : 6;
+  return span > 0 && values[spacingKey] ? Math.min(barsInSpan(span, values[spacingKey]), 12) : 6;
 }
 
 /** The left end of a bar that lies at `[x, y]` and may rise by `room`. */
@@ -36,9 +36,9 @@ function drawMat(
 ): Drawing {
   const sizes = proportions(reading.values, samples, 1000);
   const { width } = sizes;
-  const depth = Math.min(Math.max(sizes[depthKey], width / 4), width);
+  const depth = Math.min(Math.max(sizes[depthKey], width / 5), width);
   const cover = drawnCover(reading, depth);
-  const diameter = drawnDiameter(reading, 'longSize', depth);
+  const diameter = Math.max(drawnDiameter(reading, 'longSize', depth), width / 60);
   const { ends, cranks } = reading.texts;
   const room = depth - 2 * cover;
   const crossBar = (half: Point[]): Outline =>
@@ -55,7 +55,7 @@ function drawMat(
   const topBars = cranks === 'long' || cranks === 'both' ? Math.floor(longBars / 2) : 0;
   const row = { width, inset: cover + diameter, diameter };
 
-  // The plan is as tall as half the section is wide, whatever its true size.
+  // The plan has a scale of its own, to stand beside the section.
   const high = Math.max(depth, width / 2);
   const long = high * Math.min(Math.max(sizes.length / width, 0.6), 1.8);
   const edge = high / 12;

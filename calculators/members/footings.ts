@@ -72,8 +72,8 @@ export const STRIP_FOOTING: MemberTemplate = {
     const run = throughBar(insideCovers(reading, 'length'), 'straight');
     const sets: BarSet[] = [{ role: 'Lengthwise', size, each: row.count, field: 'length', ...run }];
     if (cross) {
-      const shape = throughBar(cross.value.run, texts.ends, insideCovers(reading, 'depth'));
-      sets.push({ ...cross.value, ...shape, field: 'ends' });
+      const headroom = insideCovers(reading, 'depth');
+      sets.push({ ...cross.value, ...throughBar(cross.value.run, texts.ends, headroom), headroom, field: 'ends' });
     }
     return ok(sets);
   },

@@ -1,12 +1,9 @@
 import { entryFor } from '@/calculators/fields/entries';
-import { fromBase, toBase } from '@/functions/measure/convert';
+import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
-import type { Entry, UnitSystem } from '@/types/measure';
-
-/** The smallest length that is measured out. */
-export const GRAIN: Record<UnitSystem, number> = { metric: toBase(1, 'mm'), imperial: toBase(1 / 16, 'in') };
+import type { Entry } from '@/types/measure';
 
 /** A leg as a detailer would type it: 2950, or 9' 8 1/2". */
 export function legEntry(metres: number, { unitSystem, decimalMark }: Basis): Entry {

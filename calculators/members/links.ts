@@ -3,7 +3,8 @@ import type { Field, Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
 import { shortText } from '@/calculators/steel/fields';
 import { linksInZones } from '@/functions/rebar/barCount';
-import { hasRoom, minimumGap } from '@/functions/rebar/spacing';
+import { isUnder } from '@/functions/rebar/checks';
+import { minimumGap } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import type { UnitSystem } from '@/types/measure';
 import { fail, ok, type Failure, type Result } from '@/types/result';
@@ -12,7 +13,7 @@ import { barSize, oneOf, spacing, usual } from './fields';
 import type { BarSet, BarShape } from './types';
 
 /** Stirrups in a beam, ties or rings in a column. */
-export type LinkNoun = 'Stirrup' | 'Tie' | 'Ring';
+type LinkNoun = 'Stirrup' | 'Tie' | 'Ring';
 
 export const linkSize = (noun: string, section: string, system: UnitSystem): Field =>
   barSize('linkSize', `${noun} size`, system, section, ['8 mm', '#3']);
@@ -35,7 +36,7 @@ export function linkSpacingFields(noun: LinkNoun, zones: string | undefined, sec
 export function checkPitch(reading: Reading, key: string, basis: Basis): Failure | undefined {
   const { diameter } = barSizeOf(reading, 'linkSize');
   const least = diameter + minimumGap(diameter);
-  if (reading.values[key] === undefined || hasRoom(reading.values[key], least)) return undefined;
+  if (reading.values[key] === undefined || !isUnder(reading.values[key], least)) return undefined;
   return fail(`The bars do not fit: they need at least ${shortText(least, basis)} from centre to centre.`, key);
 }
 
@@ -61,7 +62,7 @@ export function linksOf(
     checkPitch(reading, 'endSpacing', basis);
   if (fault) return fault;
   const zone = endZone ? { length: endZone, spacing: endSpacing } : undefined;
-  if (zone && !hasRoom(linkSpacing, endSpacing))
+  if (zone && isUnder(linkSpacing, endSpacing))
     return fail(`Must be at most the ${noun.toLowerCase()} spacing, ${shortText(linkSpacing, basis)}`, 'endSpacing');
   const ends = zone ? `, ends at ${shortText(endSpacing, basis)}` : '';
   return ok({

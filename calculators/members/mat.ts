@@ -2,7 +2,7 @@ import type { Field, Reading } from '@/calculators/fields/types';
 import type { Basis } from '@/types/basis';
 import type { UnitSystem } from '@/types/measure';
 import { ok, type Result } from '@/types/result';
-import { checkInside, layerOf, type Layer } from './barSets';
+import { checkInside, insideCovers, layerOf, type Layer } from './barSets';
 import { barSize, spacing } from './fields';
 
 const LONG = { name: 'long', role: 'Lengthwise', along: 'length', across: 'width' };
@@ -31,5 +31,7 @@ export function matOf(reading: Reading, depthKey: string, basis: Basis): Result<
   const cross = layerOf(reading, CROSS, basis);
   if (!cross.ok) return cross;
   const steel = long.value.size.diameter + cross.value.size.diameter;
-  return checkInside(reading, depthKey, steel, basis) ?? ok({ long: long.value, cross: cross.value });
+  const headroom = insideCovers(reading, depthKey);
+  const layers = { long: { ...long.value, headroom }, cross: { ...cross.value, headroom } };
+  return checkInside(reading, depthKey, steel, basis) ?? ok(layers);
 }

@@ -8,12 +8,13 @@ import { lapField } from '@/calculators/steel/fields';
 import { lapWarning } from '@/calculators/steel/fit';
 import { LIMITS } from '@/constants/limits';
 import { formatNumber, typedText } from '@/functions/measure/format';
-import { roundDownTo } from '@/functions/rebar/splitBar';
+import { GRAIN, roundDownTo } from '@/functions/rebar/grain';
 import type { Basis } from '@/types/basis';
 import type { Entries } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
+import { endWarning } from './barSets';
 import { SIZES } from './fields';
-import { GRAIN, legEntry } from './legEntry';
+import { legEntry } from './legEntry';
 import { lappedMarks } from './splitMark';
 import type { BarSet, MemberTemplate } from './types';
 
@@ -24,12 +25,12 @@ export interface MemberMark {
   warnings: string[];
 }
 
-export interface TemplateRun {
+interface TemplateRun {
   /** With the schedule's lap as the default. */
   basis: Basis;
   fields: Field[];
   reading: Reading;
-  member?: { name: string; marks: MemberMark[]; kg: number };
+  member?: { name: string; marks: MemberMark[]; kg: number; summary: string };
   /** Why there is no member. */
   problem?: string;
   /** The problem is a fault in what was typed, and not just an empty field. */
@@ -82,12 +83,12 @@ function marksOf(set: BarSet, member: Entries, rules: ScheduleRules): Result<Mem
   const lapped = isOverStock(bar, rules) ? lappedMarks(whole, bar, rules) : undefined;
   // A link cannot be lapped, and goes in whole with its warning: longer stock cures that.
   if (lapped && !lapped.ok && !bar.spec.shape.link) return refuse(lapped.error);
-  const barred = lapped?.ok ? lapWarning(set.size) : undefined;
+  const own = [lapped?.ok && lapWarning(set.size), endWarning(set, bar, rules.basis)].flatMap((text) => text || []);
   return ok(
     (lapped?.ok ? lapped.value : [whole]).map((marked): MemberMark => {
       const read = readMark(marked, rules);
       const { mark: _, ...entries } = marked;
-      return { entries, bar: read.bar!, warnings: [...warningsOf(read, rules), ...(barred ? [barred] : [])] };
+      return { entries, bar: read.bar!, warnings: [...warningsOf(read, rules), ...own] };
     }),
   );
 }
@@ -108,7 +109,8 @@ function memberOf(
     if (!made.ok) return made;
     marks.push(...made.value);
   }
-  return ok({ name, marks, kg: marks.reduce((total, { bar }) => total + bar.kg, 0) });
+  const summary = sets.value.map(({ each, size, role }) => `${each} × ${size.id} ${role.toLowerCase()}`).join(' · ');
+  return ok({ name, marks, summary, kg: marks.reduce((total, { bar }) => total + bar.kg, 0) });
 }
 
 /** The first of "Beam 1", "Beam 2" and so on that no mark has as its member. */

@@ -8,6 +8,7 @@ import { LIMITS } from '@/constants/limits';
 import { FREE_SHAPE } from '@/data/shapeCodes';
 import { typedText } from '@/functions/measure/format';
 import { roundUp } from '@/functions/measure/rounding';
+import { GRAIN } from '@/functions/rebar/grain';
 import { lapLength } from '@/functions/rebar/laps';
 import { splitBar } from '@/functions/rebar/splitBar';
 import type { BarSpec } from '@/functions/rebar/types';
@@ -15,7 +16,7 @@ import type { Basis } from '@/types/basis';
 import type { Entries } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import type { ScheduleState } from '@/types/schedule';
-import { GRAIN, legEntry } from './legEntry';
+import { legEntry } from './legEntry';
 
 /** What every piece keeps of its bar. */
 const SHARED = ['member', 'size', 'members', 'countBy', 'each', 'span', 'spacing'];

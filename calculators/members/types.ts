@@ -20,12 +20,13 @@ export interface BarSet extends BarShape {
   role: string;
   size: BarSize;
   each: number;
+  /** The depth between the covers, in which its hooks or bent ends have to stand. */
+  headroom?: number;
   /** The field to correct if such a bar cannot be made. */
   field: string;
 }
 
-/** In the order of building. */
-export const TEMPLATE_KEYS = ['footing', 'stripFooting', 'column', 'roundColumn', 'beam', 'slab'] as const;
+export const TEMPLATE_KEYS = ['slab', 'beam', 'column', 'footing', 'stripFooting', 'roundColumn'] as const;
 
 export type TemplateKey = (typeof TEMPLATE_KEYS)[number];
 

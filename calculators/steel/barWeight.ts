@@ -3,6 +3,7 @@ import { sizeText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { measureFigure } from '@/calculators/figures';
 import { barSizeField, barSizeOf } from '@/calculators/schedule/barSizeField';
+import { SCHEDULE_UNITS } from '@/calculators/schedule/show';
 import type { Figure, FormCalculator } from '@/calculators/types';
 import type { BarSize } from '@/data/barSizes';
 import { UNITS } from '@/data/units';
@@ -13,12 +14,11 @@ import { line, spread } from '@/functions/rebar/sectionParts';
 import type { Basis } from '@/types/basis';
 import type { Drawing } from '@/types/drawing';
 import { ok } from '@/types/result';
-import { WEIGHT_UNITS } from './fields';
 
 function unitWeight({ kgPerM }: BarSize, { unitSystem, decimalMark }: Basis): Figure {
-  const { mass, run } = WEIGHT_UNITS[unitSystem];
-  const value = fromBase(kgPerM * toBase(1, run), mass);
-  const unit = `${UNITS[mass].symbol}/${UNITS[run].symbol}`;
+  const { weight, run } = SCHEDULE_UNITS[unitSystem];
+  const value = fromBase(kgPerM * toBase(1, run), weight);
+  const unit = `${UNITS[weight].symbol}/${UNITS[run].symbol}`;
   return { key: 'unitWeight', label: 'Unit weight', value, unit, text: formatNumber(value, decimalMark, 3, 3) };
 }
 
@@ -55,15 +55,15 @@ export const BAR_WEIGHT: FormCalculator = {
   compute: (reading, basis) => {
     const { values } = reading;
     const size = barSizeOf(reading, 'size');
-    const { mass, bulk, run } = WEIGHT_UNITS[basis.unitSystem];
+    const { weight, tonnage, run } = SCHEDULE_UNITS[basis.unitSystem];
     const mark = basis.decimalMark;
     const kg = size.kgPerM * values.length * values.count;
     return ok({
       title: `${values.count} × ${size.id} bar, ${sizeText(reading, 'length', mark)}`,
-      headline: measureFigure('weight', 'Total weight', kg, mass, mark),
+      headline: measureFigure('weight', 'Total weight', kg, weight, mark),
       figures: [
-        measureFigure('tonnage', 'Tonnage', kg, bulk, mark),
-        measureFigure('each', 'One bar', kg / values.count, mass, mark),
+        measureFigure('tonnage', 'Tonnage', kg, tonnage, mark),
+        measureFigure('each', 'One bar', kg / values.count, weight, mark),
         measureFigure('totalLength', 'Total length', values.length * values.count, run, mark),
         unitWeight(size, basis),
       ],
@@ -71,10 +71,10 @@ export const BAR_WEIGHT: FormCalculator = {
         {
           key: `steel:${size.id}`,
           kind: 'steel',
-          description: `Steel ${size.id}`,
+          description: `Rebar ${size.label}`,
           size: size.id,
-          quantity: fromBase(kg, mass),
-          unit: UNITS[mass].symbol,
+          quantity: fromBase(kg, weight),
+          unit: UNITS[weight].symbol,
         },
       ],
     });

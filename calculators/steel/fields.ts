@@ -43,8 +43,3 @@ export const coverField = (system: UnitSystem, extras: Partial<MeasureField>): M
     ),
     ...extras,
   });
-
-export const WEIGHT_UNITS = {
-  metric: { mass: 'kg', bulk: 'tonne', run: 'm' },
-  imperial: { mass: 'lb', bulk: 'shortTon', run: 'ft' },
-} as const;

@@ -1,6 +1,7 @@
 import { NEVER_LAPPED } from '@/data/lapsAndCovers';
 import type { BarSize } from '@/data/barSizes';
 import { counted } from '@/functions/measure/format';
+import { GRAIN, roundDownTo } from '@/functions/rebar/grain';
 import { fitInRow, type BarRow, type Fit } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import { fail, ok, type Result } from '@/types/result';
@@ -10,9 +11,11 @@ import { shortText } from './fields';
 export function checkFit<F extends Fit>(fit: F, field: string, basis: Basis): Result<F> {
   if (fit.fits) return ok(fit);
   const { gap, minimum, most } = fit;
+  // Rounded down, so that a gap just short of the minimum does not read as equal to it.
+  const shown = roundDownTo(gap, basis.unitSystem === 'metric' ? GRAIN.metric / 10 : GRAIN.imperial);
   const room = most ? `There is room for ${counted(most, 'bar', basis.decimalMark)}` : 'There is no room for them';
   return fail(
-    `The bars do not fit: the clear gap is ${shortText(gap, basis)} and the minimum is ${shortText(minimum, basis)}. ${room}.`,
+    `The bars do not fit: the clear gap is ${shortText(shown, basis)} and the minimum is ${shortText(minimum, basis)}. ${room}.`,
     field,
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MemberMark } from '@/calculators/members/runTemplate';
+import { dimensionedSketch } from '@/calculators/schedule/describe';
 import { showLength, showWeight } from '@/calculators/schedule/show';
 import { Card } from '@/components/common/Card';
+import { Sketch } from '@/components/common/Diagram';
+import { Notice } from '@/components/common/Notice';
 import { Hairline } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { counted, formatNumber } from '@/functions/measure/format';
@@ -15,20 +18,19 @@ function PreviewRow({ mark: { bar, warnings }, basis }: { mark: MemberMark; basi
   return (
     <View className="gap-2">
       <Hairline />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2">
+        <Sketch drawing={dimensionedSketch(bar.spec, basis)} width={116} height={68} fontSize={11} weight={0.7} />
         <View className="flex-1">
           <Text variant="label" color="heading">
             {`${formatNumber(bar.count, basis.decimalMark)} × ${bar.size.id}, cut ${showLength(bar.cutLength, basis)}`}
           </Text>
           <Text variant="caption">{bar.note}</Text>
-          {warnings.map((warning) => (
-            <Text key={warning} variant="caption" color="warning">
-              {warning}
-            </Text>
-          ))}
+          <Text variant="figure">{showWeight(bar.kg, basis)}</Text>
         </View>
-        <Text variant="figure">{showWeight(bar.kg, basis)}</Text>
       </View>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Prefill } from '@/calculators/members/fromConcrete';
 import { freeName, runTemplate } from '@/calculators/members/runTemplate';
 import { TEMPLATES } from '@/calculators/members/templates';
@@ -13,6 +14,7 @@ import { Diagram } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { counted } from '@/functions/measure/format';
@@ -49,6 +51,7 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
     rules,
     freeName(template.title, names),
   );
+  const flagged = member?.marks.filter(({ warnings }) => warnings.length > 0).length;
 
   const add = (): void => {
     if (added.current) return;
@@ -87,11 +90,22 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
           label="Steel"
           text={member && showWeight(member.kg, basis)}
           note={member && counted(member.marks.length, 'mark', basis.decimalMark)}
+          aside={flagged ? [{ label: 'To check', text: counted(flagged, 'mark', basis.decimalMark) }] : undefined}
           problem={problem}
           faulty={faulty}
         />
       }
-      footer={<Button label="Add to schedule" icon="add" kind="brand" grow disabled={faulty} onPress={add} />}
+      footer={
+        <View className="flex-1 gap-1.5">
+          {/* The bars start at defaults further down the form, so they are named beside the button. */}
+          {member && (
+            <Text variant="caption" numberOfLines={2}>
+              {member.summary}
+            </Text>
+          )}
+          <Button label="Add to schedule" icon="add" kind="brand" disabled={faulty} onPress={add} />
+        </View>
+      }
     >
       <ScrollBody>
         <Chips label="Kind of member" options={OPTIONS} value={form.template} onChange={form.choose} />
@@ -106,7 +120,6 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
             <>
               {!wide && diagram}
               <FieldList
-                key={form.template}
                 fields={fields}
                 reading={reading}
                 showMissing={showMissing}
@@ -131,5 +144,5 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
 export function MemberTemplates(props: Props): ReactElement {
   const form = useMemberForm(props.prefill);
   if (!form) return <Screen header={<StackHeader title={TITLE} onBack={props.onClose} />}>{null}</Screen>;
-  return <TemplateForm {...props} form={form} />;
+  return <TemplateForm key={form.template} {...props} form={form} />;
 }

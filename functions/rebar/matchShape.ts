@@ -15,12 +15,20 @@ export interface Corner {
 /** A chair is not flat, so no run of legs and turns is ever one. */
 export const CHAIR = '98';
 
-const OPEN_SHAPES = SHAPES.filter((one) => one.form === 'bent' && !one.link && one !== FREE_SHAPE && one.code !== CHAIR);
+const OPEN_SHAPES = SHAPES.filter(
+  (one) => one.form === 'bent' && !one.link && one !== FREE_SHAPE && one.code !== CHAIR,
+);
 
 /** How far, in degrees, a turn may move when its rise is rounded to a size that can be measured. */
 const SAME_TURN = 0.05;
 
-function sizesAs(shape: ShapeCode, legs: number[], corners: Corner[], hand: number, grain: number): BarSpec['sizes'] | undefined {
+function sizesAs(
+  shape: ShapeCode,
+  legs: number[],
+  corners: Corner[],
+  hand: number,
+  grain: number,
+): BarSpec['sizes'] | undefined {
   const sizes: Record<string, number> = {};
   shape.legs.forEach((letter, at) => (sizes[letter] = legs[at]));
   shape.turns.forEach(({ degrees, slope, width, radius }, at) => {

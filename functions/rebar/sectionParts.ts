@@ -23,7 +23,8 @@ export const barEnd = (centre: Point, diameter: number, key: string): Outline =>
 export const barRow = (
   { width, inset, y, diameter, count }: Record<'width' | 'inset' | 'y' | 'diameter' | 'count', number>,
   key: string,
-): Outline[] => spread(inset + diameter / 2, width - inset - diameter / 2, count).map((x) => barEnd([x, y], diameter, key));
+): Outline[] =>
+  spread(inset + diameter / 2, width - inset - diameter / 2, count).map((x) => barEnd([x, y], diameter, key));
 
 export const concreteFace = (width: number, height: number): Outline => ({
   ink: 'front',

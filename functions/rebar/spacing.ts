@@ -1,4 +1,5 @@
-import { roundDown, roundTo } from '@/functions/measure/rounding';
+import { roundDown } from '@/functions/measure/rounding';
+import { isUnder } from './checks';
 
 /** A row of bars across a member, in metres. */
 export interface BarRow {
@@ -22,16 +23,12 @@ export interface Fit {
 /** Concrete has to pass between bars: one diameter, and never under 25 mm (ACI 318, IS 456). */
 export const minimumGap = (diameter: number): number => Math.max(diameter, 0.025);
 
-/** Compared to the nanometre, so that bars at exactly the minimum fit. */
-export const hasRoom = (room: number, needed: number): boolean => roundTo(room - needed, 9) >= 0;
-
 const fitOf = (gap: number, diameter: number, most: number): Fit => {
   const minimum = minimumGap(diameter);
-  return { gap, minimum, most, fits: hasRoom(gap, minimum) };
+  return { gap, minimum, most, fits: !isUnder(gap, minimum) };
 };
 
-export const roomInside = ({ width, cover, link }: Pick<BarRow, 'width' | 'cover' | 'link'>): number =>
-  width - 2 * (cover + link);
+const roomInside = ({ width, cover, link }: BarRow): number => width - 2 * (cover + link);
 
 /** The clear spacing of two or more bars in a row. */
 export function fitInRow(row: BarRow): Fit {

@@ -1,15 +1,16 @@
 import { LIMITS } from '@/constants/limits';
 import { findShape } from '@/data/shapeCodes';
-import { roundDown, roundUp, settle } from '@/functions/measure/rounding';
+import { roundUp, settle } from '@/functions/measure/rounding';
 import { fail, ok, type Result } from '@/types/result';
 import { setback } from './bending';
 import { isUnder, type ShowLength } from './checks';
 import { BS_STEP, cutBar } from './cutLength';
+import { roundDownTo } from './grain';
 import { spliceRun } from './laps';
 import { CHAIR, matchShape, type Corner } from './matchShape';
 import type { BarSpec, Cut, Method } from './types';
 
-export interface Lapping {
+interface Lapping {
   method: Method;
   step: number;
   stock: number;
@@ -18,8 +19,6 @@ export interface Lapping {
   grain: number;
   show: ShowLength;
 }
-
-export const roundDownTo = (length: number, step: number): number => settle(roundDown(length / step) * step);
 
 /** The longest piece that is still within stock once its cut length has been rounded up. */
 function longestPiece({ stock, method, step }: Lapping): number {
@@ -38,7 +37,11 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
   const longest = longestPiece(lapping);
   const legs = shape.form === 'arc' ? [sizes.A] : path.legs.map(({ length }) => length);
   const last = legs.length - 1;
-  const corners = shape.turns.map(({ width = '', radius = '' }, at): Corner => ({ degrees: path.bends[at].turn, width: sizes[width], radius: sizes[radius] }));
+  const corners = shape.turns.map(({ width = '', radius = '' }, at): Corner => ({
+    degrees: path.bends[at].turn,
+    width: sizes[width],
+    radius: sizes[radius],
+  }));
   const curves = [path.hooks[0], ...path.bends, path.hooks[1]].map((bend) => (bend ? setback(bend, gauge.d) : 0));
   // The last piece should be more than its lap.
   curves[last + 1] = Math.max(curves[last + 1], Math.min(lap, longest / 4));
@@ -49,7 +52,9 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
     const [starts, ends] = [first === 0 && from === 0, final === last && to === legs[last]].map(Number);
     return {
       ...spec,
-      ...(shape.form === 'arc' ? { sizes: { ...sizes, A: own[0] } } : matchShape(own, corners.slice(first, final), grain)),
+      ...(shape.form === 'arc'
+        ? { sizes: { ...sizes, A: own[0] } }
+        : matchShape(own, corners.slice(first, final), grain)),
       hooks: [spec.hooks[0] * starts, spec.hooks[1] * ends],
       allowances: [spec.allowances[0] * starts, spec.allowances[1] * ends],
     };
@@ -73,7 +78,7 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
   };
 
   const pieces: BarSpec[] = [];
-  for (let start: Place = [0, 0]; ; ) {
+  for (let start: Place = [0, 0]; ;) {
     const rest = pieceOf(start, [last, legs[last]]);
     if (!isUnder(0, excessOf(rest))) return ok([...pieces, rest]);
     const end = furthestEnd(start);
@@ -111,6 +116,7 @@ export function splitBar(spec: BarSpec, cut: Cut, lapping: Lapping): Result<BarS
   const longest = longestPiece(lapping);
   if (isUnder(longest, 2 * lapping.lap))
     return fail(`A lap of ${lapping.show(lapping.lap)} is more than half a stock bar. Choose longer stock.`);
-  if (cut.unrounded / (longest - lapping.lap) > LIMITS.lappedPieces) return fail('This bar would take too many pieces. Check its length and the stock length.');
+  if (cut.unrounded / (longest - lapping.lap) > LIMITS.lappedPieces)
+    return fail('This bar would take too many pieces. Check its length and the stock length.');
   return { bent: splitLegs, arc: splitLegs, helix: splitHelix, ring: splitRing }[form](spec, cut, lapping);
 }

@@ -52,6 +52,7 @@ describe('lap, cover and spacing', () => {
       'The bars do not fit: the clear gap is 2.4 mm and the minimum is 25.4 mm. There is room for 4 bars.',
     ],
     [{ count: 9 }, 'the clear gap is -1.1 mm'],
+    [{ count: 2, width: 156.19 }, 'the clear gap is 25.3 mm and the minimum is 25.4 mm'],
     [{ count: 2, cover: 150 }, 'There is no room'],
     [{ count: 1 }, 'at least 2 bars'],
     [{ count: 0 }, 'at least 2 bars'],

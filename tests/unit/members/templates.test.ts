@@ -59,6 +59,13 @@ describe('a beam', () => {
     ]);
   });
 
+  it('warns of hooks that stand taller than it', () => {
+    // A 90° hook stands r + d + 12d: 240 for 16 mm and 180 for 12 mm, in 230 − 50.
+    const [bottom, top] = run('beam', { ...BEAM, depth: 230 }).member.marks;
+    expect(bottom.warnings).toEqual([expect.stringContaining('stand 240 mm, with 180 mm between the covers')]);
+    expect(top.warnings).toEqual([]);
+  });
+
   it('in feet and inches', () => {
     const beam = run('beam', { length: `20' 6"`, width: 12, depth: 20, ends: 'straight' }, {}, IMPERIAL);
     // 243 in between covers of 1 1/2; 243 ÷ 8 = 30.4. A #3 stirrup's hook: 135° × 2.5d − 3d + 3 in = 10.9d, so 11d.
