@@ -14,7 +14,7 @@ export const barSizeField = (
   label: string,
   system: UnitSystem,
   usual: Record<UnitSystem, string> = { metric: '12 mm', imperial: '#4' },
-): ChoiceField => choice(key, label, OPTIONS[system], { initial: usual[system] });
+): ChoiceField => choice(key, label, OPTIONS[system], { initial: usual[system], pinned: true });
 
 /** The size chosen in a `barSizeField`. A choice always reads as one of its options. */
 export const barSizeOf = (reading: Reading, key: string): BarSize => findBarSize(reading.texts[key])!;

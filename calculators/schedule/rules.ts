@@ -1,5 +1,5 @@
 import { choice, length } from '@/calculators/fields/build';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { entryOf, problemOf, readFields } from '@/calculators/fields/read';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { Field, MeasureField, TextField } from '@/calculators/fields/types';
 import { lapField } from '@/calculators/steel/fields';
@@ -8,6 +8,7 @@ import type { LengthUnit } from '@/data/units';
 import { toBase } from '@/functions/measure/convert';
 import type { Method } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
+import type { UnitSystem } from '@/types/measure';
 import type { ScheduleState } from '@/types/schedule';
 
 export const METHOD_NAMES: Record<Method, string> = {
@@ -108,4 +109,10 @@ export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, 
     texts,
     problem: problemOf(fields, reading),
   };
+}
+
+/** Shows the schedule in other units. Legs keep their own, and once there are marks the stock keeps its length. */
+export function withSystem(state: ScheduleState, basis: Basis, system: UnitSystem): ScheduleState {
+  const stock = state.marks.length ? { stock: entryOf(STOCK, state.entries, basis) } : undefined;
+  return { ...state, system, entries: { ...state.entries, ...stock } };
 }

@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { bendingNotes, dimensionedSketch, shapeTitle } from '@/calculators/schedule/describe';
+import { isOverStock, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
+import type { ListedMark } from '@/calculators/schedule/readSchedule';
+import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { showLength, showRun, showWeight } from '@/calculators/schedule/show';
+import { Button, IconButton } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Sketch } from '@/components/common/Diagram';
+import { Notice } from '@/components/common/Notice';
+import { StatStrip } from '@/components/common/StatStrip';
+import { Text } from '@/components/common/Text';
+import { counted } from '@/functions/measure/format';
+import type { Basis } from '@/types/basis';
+
+interface Props {
+  listed: ListedMark;
+  rules: ScheduleRules;
+  onOpen: (id: string) => void;
+  onMenu: (id: string) => void;
+  onSplit: (id: string) => void;
+}
+
+const countText = ({ members, each, count }: ScheduledBar, { decimalMark }: Basis): string =>
+  `${members > 1 ? `${members} × ${each} = ` : ''}${counted(count, 'bar', decimalMark)}`;
+
+export const MarkCard = memo(function MarkCard({
+  listed: { id, read },
+  rules,
+  onOpen,
+  onMenu,
+  onSplit,
+}: Props): ReactElement {
+  const { basis } = rules;
+  const { bar, spec, problem } = read;
+  const title = `Mark ${read.reading.texts.mark}`.trim();
+  const steel = bar ? `${countText(bar, basis)} of ${spec.size.label}` : spec.size.label;
+  const notes = bar ? [...bendingNotes(bar, basis), bar.note].filter(Boolean).join(' · ') : '';
+  const warnings = warningsOf(read, rules);
+  return (
+    <Card flush>
+      <Pressable
+        role="button"
+        aria-label={title}
+        accessibilityHint={`${shapeTitle(spec.shape)}, ${steel}, ${bar ? showLength(bar.cutLength, basis) : problem}`}
+        onPress={() => onOpen(id)}
+        className="gap-2 p-3 active:bg-well"
+      >
+        <View className="flex-row gap-3">
+          <View className="self-start rounded-md bg-tint">
+            <Sketch drawing={dimensionedSketch(spec, basis)} width={132} height={76} fontSize={11} weight={0.7} />
+          </View>
+          <View className="flex-1">
+            <Text variant="cardTitle" className="pr-8">
+              {title}
+            </Text>
+            <Text variant="caption" className="pr-8">
+              {shapeTitle(spec.shape)}
+            </Text>
+            <Text variant="label">{steel}</Text>
+          </View>
+        </View>
+        {notes ? <Text variant="caption">{notes}</Text> : null}
+        {bar ? (
+          <StatStrip
+            stats={[
+              { label: 'Cut length', text: showLength(bar.cutLength, basis) },
+              { label: 'Total length', text: showRun(bar.totalLength, basis) },
+              { label: 'Weight', text: showWeight(bar.kg, basis) },
+            ]}
+          />
+        ) : (
+          <Notice tone="error" text={problem ?? ''} />
+        )}
+      </Pressable>
+      {warnings.length > 0 && (
+        <View className="px-3 pb-3">
+          <Notice tone="warning" text={warnings.join('\n')}>
+            {bar && isOverStock(bar, rules) && (
+              <Button icon="cut-outline" label="Split with laps" onPress={() => onSplit(id)} />
+            )}
+          </Notice>
+        </View>
+      )}
+      <View className="absolute right-0 top-0">
+        <IconButton kind="bare" icon="ellipsis-vertical" label={`${title} actions`} onPress={() => onMenu(id)} />
+      </View>
+    </Card>
+  );
+});

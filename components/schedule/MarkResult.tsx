@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { dimensionedSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
+import { warningsOf, type MarkReading } from '@/calculators/schedule/readMark';
+import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { showLength, showWeight } from '@/calculators/schedule/show';
+import { workingOf } from '@/calculators/schedule/working';
+import { ResultBanner } from '@/components/calculator/ResultBanner';
+import { Card, Disclosure } from '@/components/common/Card';
+import { Diagram, Sketch } from '@/components/common/Diagram';
+import { Notice } from '@/components/common/Notice';
+import { useIsWide } from '@/components/common/Screen';
+import { StatList } from '@/components/common/StatStrip';
+
+interface Props {
+  read: MarkReading;
+  rules: ScheduleRules;
+  /** The key of the field being edited. */
+  active?: string;
+}
+
+/** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
+export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElement {
+  const { cut, bar, faulty } = read;
+  const wide = useIsWide();
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <ResultBanner
+          label="Cut length"
+          text={cut && !faulty ? showLength(cut.length, basis) : undefined}
+          note={bar && showWeight(bar.kg, basis)}
+          problem={read.problem}
+          faulty={faulty}
+        />
+      </View>
+      {!wide && (
+        <View
+          role="img"
+          accessible
+          aria-label={`${shapeTitle(read.spec.shape)} sketch`}
+          className="justify-center rounded-lg border border-tintLine bg-tint"
+        >
+          <Sketch
+            drawing={letteredSketch(read.spec)}
+            width={112}
+            height={74}
+            fontSize={11}
+            weight={0.75}
+            active={active}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MarkWarnings({ read, rules }: Props): ReactElement | null {
+  const warnings = warningsOf(read, rules);
+  return warnings.length ? <Notice tone="warning" text={warnings.join('\n')} /> : null;
+}
+
+function Working({ read, rules, active }: Props): ReactElement {
+  const drawing = dimensionedSketch(read.spec, rules.basis, true);
+  return (
+    <>
+      <Diagram drawing={drawing} label="Sketch with sizes" active={active} height={useIsWide() ? 260 : 170} />
+      <StatList stats={workingOf(read, rules)} />
+    </>
+  );
+}
+
+/** On a phone it is out of sight below the fields, so it is worked out only once opened. */
+export function MarkWorking(props: Props): ReactElement {
+  const Frame = useIsWide() ? Card : Disclosure;
+  return (
+    <Frame title="Working">
+      <Working {...props} />
+    </Frame>
+  );
+}

@@ -1,0 +1,126 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { withSystem } from '@/calculators/schedule/rules';
+import { showTonnage, showWeight } from '@/calculators/schedule/show';
+import { scheduleTakeoff } from '@/calculators/schedule/takeoff';
+import { SCHEDULE } from '@/calculators/schedule/tile';
+import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
+import { SteelTabs } from '@/components/calculator/SteelTabs';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen, ScrollBody } from '@/components/common/Screen';
+import { Segments } from '@/components/common/Segments';
+import { TotalBanner } from '@/components/common/TotalBanner';
+import { SaveFooter } from '@/components/saving/SaveFooter';
+import type { Work } from '@/hooks/useWork';
+import type { ScheduleState } from '@/types/schedule';
+import { MarkActions, MemberActions } from './ActionSheets';
+import { MarkList } from './MarkList';
+import { TotalsView } from './TotalsView';
+import type { MarkEditing } from './useMarkEditing';
+
+const VIEWS = [
+  { value: 'marks', label: 'Marks' },
+  { value: 'totals', label: 'Totals' },
+] as const;
+
+interface Props {
+  work: Work<ScheduleState>;
+  editing: MarkEditing;
+  onPanel: (panel: 'settings' | 'templates') => void;
+}
+
+export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElement {
+  const { entries, system, marks } = work.state;
+  const schedule = useMemo(
+    () => readSchedule({ entries, system, marks }, work.basis),
+    [entries, system, marks, work.basis],
+  );
+  const { rules, totals } = schedule;
+  const { basis } = rules;
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('marks');
+  const [markMenu, setMarkMenu] = useState<string>();
+  const [memberMenu, setMemberMenu] = useState<string>();
+  const tabs = !work.reopened && <SteelTabs current={SCHEDULE.key} />;
+  const fromMember = (): void => onPanel('templates');
+  const settings = (): void => onPanel('settings');
+
+  if (marks.length === 0)
+    return (
+      <Screen
+        header={
+          <CalculatorHeader
+            title={SCHEDULE.title}
+            work={work}
+            system={basis.unitSystem}
+            onSystem={(to) => work.update((now) => withSystem(now, basis, to))}
+          />
+        }
+      >
+        <ScrollBody>
+          {tabs}
+          <EmptyState
+            icon="list"
+            title="No bar marks yet"
+            text="Add bars by shape, or let a slab, footing, beam or column make its own."
+          >
+            <Button kind="brand" icon="add" label="Add mark" onPress={editing.add} />
+            <Button icon="cube-outline" label="From a member" onPress={fromMember} />
+            <Button kind="plain" icon="options-outline" label="Schedule settings" onPress={settings} />
+          </EmptyState>
+        </ScrollBody>
+      </Screen>
+    );
+
+  const firstFault = (): void =>
+    rules.problem ? settings() : editing.open(schedule.marks.find(({ read }) => !read.bar)!.id);
+  return (
+    <Screen
+      header={<CalculatorHeader title={SCHEDULE.title} work={work} />}
+      pinned={
+        <TotalBanner
+          label="Net weight"
+          text={totals && showWeight(totals.netKg, basis)}
+          note={totals && showTonnage(totals.netKg, basis)}
+          problem={schedule.problem}
+          onProblem={firstFault}
+          faulty
+        />
+      }
+      footer={<SaveFooter work={work} takeoff={totals && (() => scheduleTakeoff(totals, rules))} />}
+    >
+      <View className="flex-1">
+        {view === 'totals' && totals ? (
+          <TotalsView totals={totals} rules={rules} />
+        ) : (
+          <MarkList
+            schedule={schedule}
+            rules={rules}
+            editing={editing}
+            onMarkMenu={setMarkMenu}
+            onMemberMenu={setMemberMenu}
+          >
+            {tabs}
+            <View className="flex-row gap-3">
+              <Button grow icon="cube-outline" label="From a member" onPress={fromMember} />
+              <Button grow icon="options-outline" label="Settings" onPress={settings} />
+            </View>
+          </MarkList>
+        )}
+      </View>
+      <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
+        <View className="flex-1">
+          <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+        </View>
+        <Button icon="add" label="Add mark" onPress={editing.add} />
+      </View>
+      {markMenu !== undefined && (
+        <MarkActions id={markMenu} work={work} editing={editing} onClose={() => setMarkMenu(undefined)} />
+      )}
+      {memberMenu !== undefined && (
+        <MemberActions member={memberMenu} work={work} editing={editing} onClose={() => setMemberMenu(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import { memo, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { shapeTitle } from '@/calculators/schedule/describe';
+import { Sketch } from '@/components/common/Diagram';
+import { Icon } from '@/components/common/Icon';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { COMMON_SHAPES, OTHER_SHAPES } from '@/data/shapeCodes';
+import type { ShapeCode } from '@/data/shapeCodes/notation';
+import { sketchShape } from '@/functions/rebar/sketch';
+
+interface Props {
+  shape: ShapeCode;
+  onChange: (code: string) => void;
+}
+
+function ShapeGrid({
+  title,
+  shapes,
+  shape,
+  onChange,
+}: Props & { title: string; shapes: readonly ShapeCode[] }): ReactElement {
+  return (
+    <View className="gap-1">
+      <Text variant="eyebrow">{title}</Text>
+      <View role="radiogroup" aria-label={title} className="-mx-1 flex-row flex-wrap">
+        {shapes.map((one) => (
+          <Pressable
+            key={one.code}
+            role="radio"
+            aria-label={shapeTitle(one)}
+            aria-checked={one === shape}
+            onPress={() => onChange(one.code)}
+            className="w-1/3 p-1 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'grow items-center rounded-md border-[1.5px] p-1',
+                one === shape ? 'border-deep bg-tint' : 'border-line bg-card',
+              )}
+            >
+              <Sketch drawing={sketchShape(one)} width={80} height={52} weight={0.75} />
+              <Text variant="chip" className="text-center">
+                {shapeTitle(one)}
+              </Text>
+            </View>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The chosen shape, which opens the grid of all of them. */
+export const ShapePicker = memo(function ShapePicker({ shape, onChange }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const choose = (code: string): void => {
+    setOpen(false);
+    onChange(code);
+  };
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Shape"
+        accessibilityHint={shapeTitle(shape)}
+        onPress={() => setOpen(true)}
+        className="min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] border-fieldLine px-3 active:bg-well"
+      >
+        <Sketch drawing={sketchShape(shape)} width={56} height={40} weight={0.7} />
+        <View className="flex-1 py-1">
+          <Text variant="caption">Shape</Text>
+          <Text variant="cardTitle">{shapeTitle(shape)}</Text>
+        </View>
+        <Icon name="chevron-down" />
+      </Pressable>
+      {open && (
+        <Sheet title="Shape" subtitle="With its BS 8666:2020 code" onClose={() => setOpen(false)}>
+          <ShapeGrid title="Most used" shapes={COMMON_SHAPES} shape={shape} onChange={choose} />
+          <ShapeGrid title="Other shapes" shapes={OTHER_SHAPES} shape={shape} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+});
