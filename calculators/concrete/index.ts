@@ -2,6 +2,7 @@ import { FRESH_BASIS } from '@/calculators/basis';
 import { readFields } from '@/calculators/fields/read';
 import type { Calculator } from '@/calculators/types';
 import type { ShapeKey } from '@/types/pour';
+import { SECTION } from './drawings/columns';
 import { SHAPES } from './shapes';
 
 /** Each tile's shape, and the shapes without a tile that a search for them should lead to it. */
@@ -25,6 +26,9 @@ export const CONCRETE_CALCULATORS: Calculator[] = TILES.map((keys) => {
     icon: 'cube-outline',
     keywords: [...keys.map((key) => SHAPES[key].keywords), SHARED_WORDS].join(' '),
     screen: 'pour',
-    thumbnail: () => draw(readFields(fields, {}, FRESH_BASIS), FRESH_BASIS.decimalMark),
+    thumbnail() {
+      const { outlines } = draw(readFields(fields, {}, FRESH_BASIS), FRESH_BASIS.decimalMark);
+      return { outlines: outlines.filter(({ key }) => key !== SECTION), dimensions: [] };
+    },
   };
 });

@@ -36,8 +36,8 @@ export function drawSlopedFooting(reading: Reading, mark: DecimalMark): Drawing 
       dimension('width', [length, 0], recede([length, 0], width), 'right'),
       dimension('baseDepth', [0, 0], [0, baseDepth], 'left'),
       dimension('slopeDepth', [0, baseDepth], [0, height], 'left'),
-      dimension('topLength', top[3], top[2], 'left'),
-      dimension('topWidth', top[1], top[2], 'right'),
+      dimension('topLength', top[0], top[1], 'right'),
+      dimension('topWidth', top[0], top[3], 'left'),
     ],
   };
 }

@@ -6,7 +6,8 @@ import type { DecimalMark } from '@/types/measure';
 import { dimensioner } from './dimension';
 
 /** More steps than this would be too small to dimension, so the label gives their number. */
-const MOST_DRAWN = 4;
+const MOST_DRAWN = 12;
+const SAMPLE_STEPS = 4;
 
 const SAMPLES = { rise: 0.17, tread: 0.27, width: 0.7, waist: 0.15 };
 
@@ -14,21 +15,23 @@ const SAMPLES = { rise: 0.17, tread: 0.27, width: 0.7, waist: 0.15 };
 function flight(reading: Reading, mark: DecimalMark, solid: boolean): Drawing {
   const { width: typedWidth, ...section } = reading.values;
   const { width: sampleWidth, ...sectionSamples } = SAMPLES;
-  const { rise, tread, waist } = proportions(section, sectionSamples, 3);
-  const width = Math.min(Math.max(typedWidth || (sampleWidth * tread) / SAMPLES.tread, tread), 6 * tread);
-  const steps = Math.min(section.steps ?? MOST_DRAWN, MOST_DRAWN);
+  const { rise, tread, waist: typedWaist } = proportions(section, sectionSamples, 3);
+  const width = Math.min(Math.max(typedWidth || (sampleWidth * tread) / SAMPLES.tread, tread), 8 * tread);
+  const steps = Math.min(section.steps ?? SAMPLE_STEPS, MOST_DRAWN);
   const [run, height] = [steps * tread, steps * rise];
   const nosings = Array.from({ length: steps }, (_, step): Point[] => [
     [-step * tread, (step + 1) * rise],
     [-(step + 1) * tread, (step + 1) * rise],
   ]).flat();
   const slope = Math.hypot(rise, tread);
-  const under = ([x, y]: Point): Point => [x - (waist * rise) / slope, y - (waist * tread) / slope];
+  // The soffit meets the ground, so a very short flight cannot show all of a thick waist.
+  const waist = Math.min(typedWaist, (0.8 * height * slope) / tread);
+  const underHead: Point = [-run - (waist * rise) / slope, height - (waist * tread) / slope];
   const [foot, head]: Point[] = [
     [0, 0],
     [-run, height],
   ];
-  const underside: Point[] = solid ? [[-run, 0]] : [under(head), under(foot)];
+  const underside: Point[] = solid ? [[-run, 0]] : [underHead, [(-waist * slope) / rise, 0]];
   const dimension = dimensioner(reading, mark);
   const stepsLine: DimensionLine = {
     key: 'steps',
@@ -44,7 +47,7 @@ function flight(reading: Reading, mark: DecimalMark, solid: boolean): Drawing {
       dimension('rise', recede(foot, width), recede([0, rise], width), 'right'),
       dimension('tread', recede(head, width), recede([tread - run, height], width), 'left'),
       dimension('width', foot, recede(foot, width), 'right'),
-      ...(solid ? [] : [dimension('waist', under(head), head, 'left')]),
+      ...(solid ? [] : [dimension('waist', underHead, head, 'left')]),
       stepsLine,
     ],
   };

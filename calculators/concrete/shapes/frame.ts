@@ -1,5 +1,5 @@
-import { drawBeam, drawColumn } from '@/calculators/concrete/drawings/boxes';
-import { drawRoundColumn } from '@/calculators/concrete/drawings/rounds';
+import { drawBeam } from '@/calculators/concrete/drawings/boxes';
+import { drawColumn, drawRoundColumn } from '@/calculators/concrete/drawings/columns';
 import { FOOTING } from './footings';
 import { section, span } from './sizes';
 import type { ConcreteShape } from './types';

@@ -1,5 +1,5 @@
 import { drawLanding, drawSlab } from '@/calculators/concrete/drawings/boxes';
-import { drawCircularSlab } from '@/calculators/concrete/drawings/rounds';
+import { drawCircularSlab } from '@/calculators/concrete/drawings/circularSlab';
 import { layer, span } from './sizes';
 import type { ConcreteShape } from './types';
 

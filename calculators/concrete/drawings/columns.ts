@@ -1,0 +1,46 @@
+// A column is too slender to carry its own plan sizes, so its section stands beside it, enlarged.
+import type { Reading } from '@/calculators/fields/types';
+import { arc, cylinder, prism, proportions, rectangle } from '@/functions/drawing/shapes';
+import type { Drawing } from '@/types/drawing';
+import type { DecimalMark } from '@/types/measure';
+import { dimensioner } from './dimension';
+
+/** The key of the enlarged section's outline. */
+export const SECTION = 'section';
+
+/** The section's longer side and its distance from the column, as shares of the column's largest size. */
+const SECTION_SIZE = 0.62;
+const SECTION_GAP = 0.55;
+
+export function drawColumn(reading: Reading, mark: DecimalMark): Drawing {
+  const { width, depth, height } = proportions(reading.values, { width: 0.5, depth: 0.55, height: 1.8 });
+  const plan = proportions(reading.values, { width: 1, depth: 1 }, 6);
+  const largest = Math.max(width, depth, height);
+  const scale = (SECTION_SIZE * largest) / Math.max(plan.width, plan.depth);
+  const [across, up] = [plan.width * scale, plan.depth * scale];
+  const section = rectangle(width + depth / 2 + SECTION_GAP * largest, Math.max(0, height - up), across, up);
+  const dimension = dimensioner(reading, mark);
+  return {
+    outlines: [...prism(rectangle(0, 0, width, height), depth), { ink: 'top', points: section, key: SECTION }],
+    dimensions: [
+      dimension('height', [0, 0], [0, height], 'left'),
+      dimension('width', section[0], section[1], 'right'),
+      dimension('depth', section[1], section[2], 'right'),
+    ],
+  };
+}
+
+export function drawRoundColumn(reading: Reading, mark: DecimalMark): Drawing {
+  const { diameter, height } = proportions(reading.values, { diameter: 0.5, height: 1.8 });
+  const largest = Math.max(diameter, height);
+  const radius = (SECTION_SIZE * largest) / 2;
+  const [x, foot] = [diameter / 2 + SECTION_GAP * largest + radius, Math.max(0, height - 2 * radius)];
+  const dimension = dimensioner(reading, mark);
+  return {
+    outlines: [...cylinder(diameter, height), { ink: 'top', points: arc([x, foot + radius], radius), key: SECTION }],
+    dimensions: [
+      dimension('height', [-diameter / 2, 0], [-diameter / 2, height], 'left'),
+      dimension('diameter', [x - radius, foot], [x + radius, foot], 'right'),
+    ],
+  };
+}
