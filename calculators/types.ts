@@ -65,6 +65,8 @@ export interface FormCalculator extends Tile {
   compute: (reading: Reading, basis: Basis) => Result<Outcome>;
   /** Called with any reading, so sizes may be absent. */
   draw?: (reading: Reading, basis: Basis) => Drawing;
+  /** False where it never yields a material, which hides Add to BOQ. */
+  billable?: boolean;
   /** The headline's label while there is no result. */
   resultLabel: string;
 }

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/constants/theme';
@@ -53,15 +53,18 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
   // The library also reports the dismissal that follows unmounting, which would close the next sheet.
   const close = useStableCallback(() => rendered.current && onClose());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = sheet.current;
     rendered.current = true;
     Keyboard.dismiss();
-    sheet.current?.present();
+    modal?.present();
     const back =
       Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => (close(), true)) : undefined;
     return () => {
       rendered.current = false;
       back?.remove();
+      // Unmounted before it has begun to open, the library would leave its content on the screen.
+      modal?.dismiss();
     };
   }, [close]);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { Icon } from './Icon';
@@ -20,6 +20,8 @@ export function dismissToast(): void {
 
 function show(failed: boolean, text: string, action?: Action): void {
   dismissToast();
+  // The keyboard would cover it.
+  if (failed) Keyboard.dismiss();
   const act = (): void => {
     dismissToast();
     action?.onPress();
