@@ -71,7 +71,7 @@ export function settingFields({ entries }: Pick<ScheduleState, 'entries'>, { uni
   const methodOptions = methods.map((value) => ({ value, label: METHOD_NAMES[value] }));
   const stepOptions = Object.keys(STEPS).map((value) => ({ value, label: value }));
   return [
-    choice('method', 'Method', methodOptions, { section, help: METHOD_HELP[method] }),
+    choice('method', 'Method', methodOptions, { section, help: METHOD_HELP[method], control: 'segments' }),
     ...(method === 'bs8666' ? [] : [choice('step', 'Round up to', stepOptions, { section })]),
     ...[WASTAGE, STOCK, lap].map((field) => ({ ...field, section: 'Buying' })),
     ...HEAD_FIELDS,

@@ -35,7 +35,6 @@ export const MarkCard = memo(function MarkCard({
   const { basis } = rules;
   const { bar, spec, problem } = read;
   const title = `Mark ${read.reading.texts.mark}`.trim();
-  const steel = bar ? `${countText(bar, basis)} of ${spec.size.label}` : spec.size.label;
   const notes = bar ? [...bendingNotes(bar, basis), bar.note].filter(Boolean).join(' · ') : '';
   const warnings = warningsOf(read, rules);
   return (
@@ -43,7 +42,7 @@ export const MarkCard = memo(function MarkCard({
       <Pressable
         role="button"
         aria-label={title}
-        accessibilityHint={`${shapeTitle(spec.shape)}, ${steel}, ${bar ? showLength(bar.cutLength, basis) : problem}`}
+        accessibilityHint={`${shapeTitle(spec.shape)}, ${spec.size.label}, ${bar ? showLength(bar.cutLength, basis) : problem}`}
         onPress={() => onOpen(id)}
         className="gap-2 p-3 active:bg-well"
       >
@@ -55,10 +54,11 @@ export const MarkCard = memo(function MarkCard({
             <Text variant="cardTitle" className="pr-8">
               {title}
             </Text>
-            <Text variant="caption" className="pr-8">
-              {shapeTitle(spec.shape)}
+            <Text variant="label" className="pr-8">
+              {spec.size.label}
             </Text>
-            <Text variant="label">{steel}</Text>
+            <Text variant="caption">{shapeTitle(spec.shape)}</Text>
+            {bar && <Text variant="caption">{countText(bar, basis)}</Text>}
           </View>
         </View>
         {notes ? <Text variant="caption">{notes}</Text> : null}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { memberTitle } from '@/calculators/schedule/describe';
 import type { ScheduleTotals, Subtotal } from '@/calculators/schedule/readSchedule';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { METHOD_NAMES, type ScheduleRules } from '@/calculators/schedule/rules';
 import { showRun, showTonnage, showWeight } from '@/calculators/schedule/show';
 import { wastageText } from '@/calculators/schedule/takeoff';
 import { Card } from '@/components/common/Card';
@@ -11,7 +11,7 @@ import { Row } from '@/components/common/Row';
 import { BODY, Columns } from '@/components/common/Screen';
 import { StatList } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
-import { counted } from '@/functions/measure/format';
+import { counted, formatNumber } from '@/functions/measure/format';
 
 export function TotalsView({ totals, rules }: { totals: ScheduleTotals; rules: ScheduleRules }): ReactElement {
   const { basis, wastagePct } = rules;
@@ -21,7 +21,14 @@ export function TotalsView({ totals, rules }: { totals: ScheduleTotals; rules: S
     `${counted(count, 'bar', basis.decimalMark)}, ${showRun(length, basis)}`;
   const stats = [
     { label: 'Net weight', text: weight(netKg), note: showTonnage(netKg, basis) },
-    { label: `With ${wastageText(rules)}`, text: weight(grossKg), note: showTonnage(grossKg, basis) },
+    ...(wastagePct
+      ? [{ label: `With ${wastageText(rules)}`, text: weight(grossKg), note: showTonnage(grossKg, basis) }]
+      : []),
+    {
+      label: 'Bars',
+      text: formatNumber(totals.count, basis.decimalMark),
+      note: `${counted(totals.bars.length, 'mark', basis.decimalMark)}, ${METHOD_NAMES[rules.method]}`,
+    },
   ];
   const slices = totals.bySize.map((size) => ({
     label: size.size.label,

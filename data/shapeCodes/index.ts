@@ -9,6 +9,7 @@ export const COMMON_SHAPES: readonly ShapeCode[] = [
   shape('11', 'L bar', 'A +90 B', 'A + B − 0.5r − d', { A: 1500, B: 600 }),
   shape('21', 'U bar', 'A +90 B +90 C', 'A + B + C − r − 2d', { A: 600, B: 1400, C: 600 }, { level: 1 }),
   shape('26', 'Crank', 'A +D/B B -D/B C', 'A + B + C', { A: 800, B: 600, C: 800, D: 420 }),
+  // The formula deducts nothing for the four bends, so past about 50° it runs over the centreline by more than 3d.
   shape('46', 'Double crank', 'A -D/B B +D/B C +D/B B -D/B E', 'A + 2B + C + E',
     { A: 600, B: 700, C: 1000, D: 500, E: 600 }),
   shape('52', 'Stirrup', 'C +135 B +90 A +90 B +90 A +135 C', '2A + 2B + 2C − 1.5r − 3d',
@@ -59,6 +60,7 @@ export const OTHER_SHAPES: readonly ShapeCode[] = [
     { A: 400, B: 650, C: 1300, D: 650, E: 400 }, { level: 2 }),
   shape('44', 'Top hat', 'A -90 B +90 C +90 D -90 E', 'A + B + C + D + E − 2r − 4d',
     { A: 450, B: 600, C: 800, D: 600, E: 450 }),
+  // The tabled hook width q is rounded up, so the formula can run over the centreline by 3d and twice that rounding.
   shape('47', 'U link, 180° hooks', 'C +180 A +90 B +90 A +180 C', '2A + B + 2C + 2q − 3r − 6d',
     { A: 550, B: 750, C: 200 }, { link, level: 2 }),
   shape('48', 'U link, 135° hooks', 'C +135 A +90 B +90 A +135 C', '2A + B + 2C − r − 2d',
