@@ -84,6 +84,7 @@ export const LAP_SPACING: FormCalculator = {
   keywords: 'rebar reinforcement steel splice overlap lap length clear gap concrete cover stirrup',
   screen: 'form',
   resultLabel: 'Lap and spacing',
+  billable: false,
   fields: (_, { unitSystem }) => fieldsIn(unitSystem),
   compute,
   draw: drawLapAndSpacing,
