@@ -58,7 +58,8 @@ export function layerOf(
   const fit = checkFit(fitInRow(row), field, basis);
   if (!fit.ok) return fit;
   return ok({
-    role: `${role} at ${shortText(values[field], basis)}`,
+    role,
+    spacing: values[field],
     size,
     each,
     field: along,

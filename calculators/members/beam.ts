@@ -16,7 +16,7 @@ const MAIN = 'Main bars';
 /** Each row of main bars: its count's field, its size's field and its note. */
 const ROWS = [
   ['bottomCount', 'bottomSize', 'Bottom'],
-  ['secondCount', 'bottomSize', 'Bottom, second layer'],
+  ['secondCount', 'bottomSize', 'Second layer'],
   ['topCount', 'topSize', 'Top'],
 ];
 

@@ -47,8 +47,8 @@ function withMainBars(links: Result<BarSet>, reading: Reading, basis: Basis): Re
   const size = barSizeOf(reading, 'mainSize');
   const lap = texts.top === 'lap' ? lapLength(size, values.lapMultiplier) : 0;
   const upright = values.below + values.height + (lap || -values.cover);
-  const role = lap ? `Main, with ${shortText(lap, basis)} to lap above` : 'Main';
-  const main = { role, size, each: values.mainCount };
+  const detail = lap ? `with ${shortText(lap, basis)} to lap above` : undefined;
+  const main = { role: 'Main', detail, size, each: values.mainCount };
   return ok([
     values.foot
       ? { ...main, code: '11', legs: { A: values.foot, B: upright }, field: 'foot' }
@@ -82,6 +82,7 @@ function helixOf(reading: Reading, basis: Basis): Result<BarSet> {
   if (fault) return fault;
   return ok({
     role: 'Helix',
+    spacing: pitch,
     size: barSizeOf(reading, 'linkSize'),
     each: 1,
     field: 'pitch',

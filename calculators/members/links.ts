@@ -64,10 +64,11 @@ export function linksOf(
   const zone = endZone ? { length: endZone, spacing: endSpacing } : undefined;
   if (zone && isUnder(linkSpacing, endSpacing))
     return fail(`Must be at most the ${noun.toLowerCase()} spacing, ${shortText(linkSpacing, basis)}`, 'endSpacing');
-  const ends = zone ? `, ends at ${shortText(endSpacing, basis)}` : '';
   return ok({
     ...shape,
-    role: `${noun}s at ${shortText(linkSpacing, basis)}${ends}`,
+    role: `${noun}s`,
+    spacing: linkSpacing,
+    detail: zone && `at ${shortText(endSpacing, basis)} for ${shortText(endZone, basis)} each end`,
     size,
     each: linksInZones(insideCovers(reading, along), linkSpacing, zone),
     field: 'linkSize',

@@ -13,6 +13,7 @@ import type { Basis } from '@/types/basis';
 import type { Entries } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import { endWarning } from './barSets';
+import { noteOf, summaryOf } from './describe';
 import { SIZES } from './fields';
 import { legEntry } from './legEntry';
 import { lappedMarks } from './splitMark';
@@ -58,12 +59,13 @@ function fieldsOf(template: MemberTemplate, entries: Entries, rules: ScheduleRul
 }
 
 /** Legs round down, so that no bar stands into its cover. */
-function entriesOf({ code, legs, turns, hooks, role, size, each }: BarSet, basis: Basis): Entries {
+function entriesOf(set: BarSet, basis: Basis): Entries {
+  const { code, legs, turns, hooks, size, each } = set;
   const entries: Entries = {
     code: { text: code },
     size: { text: size.id },
     each: { text: String(each) },
-    note: { text: role },
+    note: { text: noteOf(set, basis) },
   };
   for (const [letter, leg] of Object.entries(legs))
     entries[letter] = legEntry(roundDownTo(leg, GRAIN[basis.unitSystem]), basis);
@@ -109,7 +111,7 @@ function memberOf(
     if (!made.ok) return made;
     marks.push(...made.value);
   }
-  const summary = sets.value.map(({ each, size, role }) => `${each} × ${size.id} ${role.toLowerCase()}`).join(' · ');
+  const summary = summaryOf(sets.value, rules.basis);
   return ok({ name, marks, summary, kg: marks.reduce((total, { bar }) => total + bar.kg, 0) });
 }
 

@@ -26,8 +26,16 @@ function cranked(layer: Layer, under: number, reading: Reading, basis: Basis): R
   const each = Math.floor(layer.each / 2);
   const legs = { A: top, B: rise * Math.SQRT2, C: middle, D: rise, E: top };
   return ok([
-    { ...straight(layer, reading), each: layer.each - each },
-    { ...layer, role: `${layer.role}, cranked`, each, code: '46', legs, hooks: hookOf(texts.ends), field: 'crankAt' },
+    { ...straight(layer, reading), each: layer.each - each, detail: 'the straight ones' },
+    {
+      ...layer,
+      detail: 'every second one, cranked',
+      each,
+      code: '46',
+      legs,
+      hooks: hookOf(texts.ends),
+      field: 'crankAt',
+    },
   ]);
 }
 

@@ -16,8 +16,10 @@ export interface BarShape {
 
 /** Like bars in one member. They become one mark, or several where they have to be lapped. */
 export interface BarSet extends BarShape {
-  /** What the bars are, for the mark's note. */
+  /** What the bars are. With `spacing` and `detail`, it makes the mark's note. */
   role: string;
+  spacing?: number;
+  detail?: string;
   size: BarSize;
   each: number;
   /** The depth between the covers, in which its hooks or bent ends have to stand. */

@@ -99,7 +99,7 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
         <View className="flex-1 gap-1.5">
           {/* The bars start at defaults further down the form, so they are named beside the button. */}
           {member && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={3}>
               {member.summary}
             </Text>
           )}
