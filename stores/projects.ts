@@ -26,6 +26,8 @@ export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<st
 
 const NOT_FOUND = 'This project was deleted, or cannot be read.';
 
+const latestEdit = (): string | undefined => useProjects.getState().summaries[0]?.updatedAt;
+
 async function storedProject(id: string): Promise<Project> {
   const project = await repository.get('project', id);
   if (project) return project;
@@ -36,7 +38,7 @@ async function storedProject(id: string): Promise<Project> {
 
 async function changed(id: string, change: Change = (project) => project): Promise<Project> {
   const before = await storedProject(id);
-  return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt) };
+  return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt, latestEdit()) };
 }
 
 function show(project: Project, change?: (contents: OpenProject) => Partial<OpenProject>): void {
@@ -84,7 +86,7 @@ export function createProject(
     const { id = newId(), taxPct = 0 } = fields;
     const existing = await repository.get('project', id);
     if (existing) return existing;
-    const now = timestampAfter(useProjects.getState().summaries[0]?.updatedAt);
+    const now = timestampAfter(latestEdit());
     const project = { ...fields, id, taxPct, items: [], createdAt: now, updatedAt: now };
     await save({ kind: 'project', data: project });
     useProjects.setState(({ open }) => ({ open: { ...open, [id]: { project, calculations: [], notes: [] } } }));

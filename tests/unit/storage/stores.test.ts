@@ -1,0 +1,128 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { Disk } from './disk';
+import { contentsOf, launch, must } from './phone';
+import { adding, calculation, fill, formState, line, material, note, times } from './samples';
+
+const filled = async () => fill(await launch(new Disk('ios')));
+const reopened = async (app, id) => must(await (await launch(app.disk)).openProject(id));
+
+describe('overlapping saves', () => {
+  it('lose no line', async () => {
+    const app = await filled();
+    await Promise.all(times(20, (index) => app.changeProject('garage', adding(line('garage', index + 1)))));
+    expect((await reopened(app, 'garage')).project.items.map(({ sortOrder }) => sortOrder)).toEqual(
+      times(21, (n) => n),
+    );
+  });
+
+  it('lose no setting', async () => {
+    const app = await filled();
+    await Promise.all([app.updateSettings({ currency: '€' }), app.updateSettings({ footer: 'Thank you' })]);
+    expect((await contentsOf(await launch(app.disk))).settings).toMatchObject({ currency: '€', footer: 'Thank you' });
+  });
+
+  it('double nothing on a double tap', async () => {
+    const app = await launch(new Disk('android'));
+    const twice = (tap) => Promise.all([tap(), tap()]);
+    await twice(() => app.createProject({ id: 'p', name: 'Shed' }));
+    await twice(() => app.saveCalculation(calculation('p', 'c')));
+    await twice(() => app.saveNote(note('p', 'n')));
+    const { summaries, projects } = await contentsOf(app);
+    expect([summaries.length, projects[0].calculations.length, projects[0].notes.length]).toEqual([1, 1, 1]);
+    (await twice(() => app.deleteProject('p'))).forEach(must);
+  });
+
+  it('leave no orphan when a save follows the delete of its project', async () => {
+    const app = await filled();
+    const [, saved] = await Promise.all([app.deleteProject('garage'), app.saveNote(note('garage', 'late'))]);
+    expect(saved.error).toMatch(/deleted/);
+    expect(app.disk.keys().filter((key) => key.includes('garage'))).toEqual([]);
+  });
+
+  it('from two browser tabs build on each other', async () => {
+    const first = await fill(await launch(new Disk('web')));
+    const second = await launch(first.disk);
+    await second.openProject('garage');
+    await first.changeProject('garage', adding(line('garage', 1)));
+    await second.changeProject('garage', adding(line('garage', 2)));
+    expect((await reopened(first, 'garage')).project.items).toHaveLength(3);
+  });
+});
+
+describe('projects', () => {
+  it('keep the BOQ lines of a deleted calculation, unlinked', async () => {
+    const app = await filled();
+    must(await app.deleteCalculation('garage', 'garage-area'));
+    const { project, calculations } = await reopened(app, 'garage');
+    expect(project.items).toStrictEqual([line('garage', 0)]);
+    expect(calculations.map(({ id }) => id)).toEqual(['garage-bars']);
+  });
+
+  it('come first in the list once edited, even if the clock was set back', async () => {
+    const app = await filled();
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2001-01-01'));
+    must(await app.saveNote(note('garage', 'n')));
+    now.mockRestore();
+    expect((await contentsOf(await launch(app.disk))).summaries.map(({ id }) => id)).toEqual(['garage', 'house']);
+  });
+
+  it('keep unchanged lines as the same objects, so that their rows are not drawn again', async () => {
+    const app = await filled();
+    const before = must(await app.changeProject('garage', adding(line('garage', 1))));
+    const after = must(await app.changeProject('garage', adding(line('garage', 2))));
+    expect(after.items[1]).toBe(before.items[1]);
+  });
+});
+
+describe('the library', () => {
+  it('starts with three unpriced densities; an edit is used, and a delete resets it', async () => {
+    const app = await launch(new Disk('android'));
+    const materials = (of) => of.useMaterials.getState().materials;
+    expect(materials(app).map(({ name, unitPrice }) => `${name} ${unitPrice}`)).toEqual([
+      'Cement 0',
+      'Gravel 0',
+      'Sand 0',
+    ]);
+    must(await app.saveMaterial({ ...materials(app)[0], density: 1500 }));
+    const restarted = await launch(app.disk);
+    expect(app.densitiesOf(materials(restarted)).cement).toBe(1500);
+    must(await restarted.deleteMaterial('cement'));
+    expect(materials(restarted)).toHaveLength(3);
+    expect(app.densitiesOf(materials(restarted)).cement).toBe(1440);
+  });
+
+  it('leaves the lines that a deleted material priced', async () => {
+    const app = await filled();
+    await app.changeProject(
+      'garage',
+      adding(line('garage', 1, { materialId: 'opc', rate: material('opc').unitPrice })),
+    );
+    must(await app.deleteMaterial('opc'));
+    expect((await reopened(app, 'garage')).project.items[1].rate).toBe(9.5);
+  });
+});
+
+describe('pending edits', () => {
+  it('are written once after a pause, or at once when the app goes to the background', async () => {
+    jest.useFakeTimers();
+    const app = await launch(new Disk('android'));
+    for (const text of ['1', '12', '125']) app.keepDraft('slab', formState(text));
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(app.disk.steps).toBe(1);
+
+    app.keepDraft('slab', formState('1250'));
+    app.outside.goToBackground();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await (await launch(app.disk)).loadDraft('slab')).toEqual(formState('1250'));
+    jest.useRealTimers();
+  });
+
+  it('are seen by a read, and cancelled by a drop', async () => {
+    const app = await launch(new Disk('android'));
+    app.keepDraft('slab', formState('5'));
+    expect(await app.loadDraft('slab')).toEqual(formState('5'));
+    app.keepDraft('slab', formState('6'));
+    await app.dropDraft('slab');
+    expect(await app.loadDraft('slab')).toBeUndefined();
+  });
+});
