@@ -22,6 +22,10 @@ export function letterText({ shape, sizes }: BarSpec, letter: string, basis: Bas
     : showBare(sizes[letter], basis);
 }
 
+/** Each typed size after its letter, unbroken: "A 300". */
+export const legList = (spec: BarSpec, basis: Basis): string[] =>
+  Object.keys(spec.sizes).map((letter) => `${letter} ${letterText(spec, letter, basis)}`.replace(/ /g, '\u00a0'));
+
 /** The sketch with each leg's letter. */
 export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (letter) => letter);
 
