@@ -1,6 +1,7 @@
 import {
   bendingNotes,
-  dimensionedSketch,
+  letteredSketch,
+  sizedSketch,
   legList,
   letterText,
   memberTitle,
@@ -33,6 +34,9 @@ const LETTERS = ['A', 'B', 'C', 'D', 'E', 'F/R'];
 
 /** The characters that the letters' columns can take between them and still leave room for the sketch. */
 const LETTERS_ROOM = 32;
+
+/** Sizes longer than this would run into each other on the sketch, which then shows the letters. */
+const SKETCH_ROOM = 36;
 
 /** A column for each letter in use or, where fractions of an inch make those too wide, one that lists the legs. */
 function legColumns(
@@ -67,7 +71,10 @@ export function barTable(bars: readonly ScheduledBar[], rules: ScheduleRules): T
         text: shapeTitle(bar.spec.shape),
         note: [...bendingNotes(bar, basis), bar.note, ...warnings].filter(Boolean).join(' · '),
       },
-      { drawing: dimensionedSketch(bar.spec, basis), height: bar.code === '00' ? 40 : 66 },
+      {
+        drawing: sizedSketch(bar.spec, basis, SKETCH_ROOM) ?? letteredSketch(bar.spec),
+        height: bar.code === '00' ? 40 : 66,
+      },
       ...legs.cells(bar.spec),
       length,
       { text: weight, strong: true },

@@ -22,27 +22,39 @@ export function letterText({ shape, sizes }: BarSpec, letter: string, basis: Bas
     : showBare(sizes[letter], basis);
 }
 
-/** Each typed size after its letter, unbroken: "A 300". */
+const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
+
+/** Each typed size after its letter: "A 300". */
 export const legList = (spec: BarSpec, basis: Basis): string[] =>
-  Object.keys(spec.sizes).map((letter) => `${letter} ${letterText(spec, letter, basis)}`.replace(/ /g, '\u00a0'));
+  Object.keys(spec.sizes).map((letter) => unbroken(`${letter} ${letterText(spec, letter, basis)}`));
 
 /** The sketch with each leg's letter. */
 export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (letter) => letter);
 
-/** The sketch with each leg's size. `lettered` puts its letter in front, where there is room for both. */
-export function dimensionedSketch(spec: BarSpec, basis: Basis, lettered = false): Drawing {
-  return sketchBar(spec, (letter) => {
+/** The sketch with each leg's letter and size, for where there is room for both. */
+export const fullSketch = (spec: BarSpec, basis: Basis): Drawing =>
+  sketchBar(spec, (letter) => `${letter} ${letterText(spec, letter, basis) ?? ''}`.trim());
+
+/** The sketch with its sizes, unless they take more than `room` characters. A link's hook is left to the notes. */
+export function sizedSketch(spec: BarSpec, basis: Basis, room: number): Drawing | undefined {
+  const drawing = sketchBar(spec, (letter) => {
+    if (letter === linkHookKey(spec.shape)) return undefined;
     const size = letterText(spec, letter, basis);
-    if (lettered) return size ? `${letter} ${size}` : letter;
-    return size ?? (letter === linkHookKey(spec.shape) ? undefined : letter);
+    return size && letter === 'R' ? `R ${size}` : (size ?? letter);
   });
+  return drawing.dimensions.map(({ label }) => label).join('').length <= room ? drawing : undefined;
 }
 
-/** What a bender needs that the letters do not say: the hooks, and the turns of code 99. */
+/** What a bender needs that the sketch does not say: the hooks, and the turns of code 99. */
 export function bendingNotes({ spec, cut }: ScheduledBar, basis: Basis): string[] {
   const degrees = (turn: number): string => `${formatNumber(Math.abs(turn), basis.decimalMark, 1)}°`;
+  const hookKey = linkHookKey(spec.shape);
+  if (hookKey && spec.sizes[hookKey])
+    return [
+      `Hooks ${degrees(spec.shape.turns[0].degrees)}, ${unbroken(`${hookKey} ${letterText(spec, hookKey, basis)}`)}`,
+    ];
   const [start, end] = cut.path.hooks.map(
-    (hook) => hook && `${degrees(hook.turn)}, tail ${showBare(hook.tail, basis)}`,
+    (hook) => hook && `${degrees(hook.turn)}, ${unbroken(`tail ${showBare(hook.tail, basis)}`)}`,
   );
   const hooks =
     start === end ? [start && `Hooks ${start}`] : [start && `Start hook ${start}`, end && `End hook ${end}`];

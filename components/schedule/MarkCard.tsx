@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { bendingNotes, dimensionedSketch, legList, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
+import { bendingNotes, legList, letteredSketch, shapeTitle, sizedSketch } from '@/calculators/schedule/describe';
 import { isOverStock, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ListedMark } from '@/calculators/schedule/readSchedule';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** The characters of sizes that fit around a card's sketch. With more, it shows letters and the sizes are listed. */
-const SKETCH_ROOM = 22;
+const SKETCH_ROOM = 16;
 
 const countText = ({ members, each, count }: ScheduledBar, { decimalMark }: Basis): string =>
   `${members > 1 ? `${members} × ${each} = ` : ''}${counted(count, 'bar', decimalMark)}`;
@@ -38,9 +38,8 @@ export const MarkCard = memo(function MarkCard({
   const { basis } = rules;
   const { bar, spec, problem } = read;
   const title = `Mark ${read.reading.texts.mark}`.trim();
-  const legs = legList(spec, basis);
-  const crowded = legs.join('').length > SKETCH_ROOM;
-  const notes = [...(crowded ? legs : []), ...(bar ? [...bendingNotes(bar, basis), bar.note] : [])]
+  const sized = sizedSketch(spec, basis, SKETCH_ROOM);
+  const notes = [...(sized ? [] : legList(spec, basis)), ...(bar ? [...bendingNotes(bar, basis), bar.note] : [])]
     .filter(Boolean)
     .join(' · ');
   const warnings = warningsOf(read, rules);
@@ -55,13 +54,7 @@ export const MarkCard = memo(function MarkCard({
       >
         <View className="flex-row gap-3">
           <View className="self-start rounded-md bg-tint">
-            <Sketch
-              drawing={crowded ? letteredSketch(spec) : dimensionedSketch(spec, basis)}
-              width={132}
-              height={76}
-              fontSize={11}
-              weight={0.7}
-            />
+            <Sketch drawing={sized ?? letteredSketch(spec)} width={132} height={76} fontSize={11} weight={0.7} />
           </View>
           <View className="flex-1">
             <Text variant="cardTitle" className="pr-8">

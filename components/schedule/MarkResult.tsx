@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { dimensionedSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
+import { fullSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { warningsOf, type MarkReading } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showLength, showWeight } from '@/calculators/schedule/show';
@@ -61,7 +61,7 @@ export function MarkWarnings({ read, rules }: Props): ReactElement | null {
 }
 
 function Working({ read, rules, active }: Props): ReactElement {
-  const drawing = dimensionedSketch(read.spec, rules.basis, true);
+  const drawing = fullSketch(read.spec, rules.basis);
   return (
     <>
       <Diagram drawing={drawing} label="Sketch with sizes" active={active} height={useIsWide() ? 260 : 170} />
