@@ -1,7 +1,6 @@
 import {
   bendingNotes,
-  letteredSketch,
-  sizedSketch,
+  dimensionedSketch,
   legList,
   letterText,
   memberTitle,
@@ -72,7 +71,7 @@ export function barTable(bars: readonly ScheduledBar[], rules: ScheduleRules): T
         note: [...bendingNotes(bar, basis), bar.note, ...warnings].filter(Boolean).join(' · '),
       },
       {
-        drawing: sizedSketch(bar.spec, basis, SKETCH_ROOM) ?? letteredSketch(bar.spec),
+        drawing: dimensionedSketch(bar.spec, basis, SKETCH_ROOM),
         height: bar.code === '00' ? 40 : 66,
       },
       ...legs.cells(bar.spec),

@@ -35,14 +35,16 @@ export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (lette
 export const fullSketch = (spec: BarSpec, basis: Basis): Drawing =>
   sketchBar(spec, (letter) => `${letter} ${letterText(spec, letter, basis) ?? ''}`.trim());
 
-/** The sketch with its sizes, unless they take more than `room` characters. A link's hook is left to the notes. */
-export function sizedSketch(spec: BarSpec, basis: Basis, room: number): Drawing | undefined {
+/** The sketch with its sizes, or its letters if those take more than `room` characters. A link's hook is left to the notes. */
+export function dimensionedSketch(spec: BarSpec, basis: Basis, room = Infinity): Drawing & { lettered?: true } {
   const drawing = sketchBar(spec, (letter) => {
     if (letter === linkHookKey(spec.shape)) return undefined;
     const size = letterText(spec, letter, basis);
     return size && letter === 'R' ? `R ${size}` : (size ?? letter);
   });
-  return drawing.dimensions.map(({ label }) => label).join('').length <= room ? drawing : undefined;
+  return drawing.dimensions.map(({ label }) => label).join('').length <= room
+    ? drawing
+    : { ...letteredSketch(spec), lettered: true };
 }
 
 /** What a bender needs that the sketch does not say: the hooks, and the turns of code 99. */

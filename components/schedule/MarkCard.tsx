@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { bendingNotes, legList, letteredSketch, shapeTitle, sizedSketch } from '@/calculators/schedule/describe';
+import { bendingNotes, legList, dimensionedSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { isOverStock, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ListedMark } from '@/calculators/schedule/readSchedule';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
@@ -38,8 +38,11 @@ export const MarkCard = memo(function MarkCard({
   const { basis } = rules;
   const { bar, spec, problem } = read;
   const title = `Mark ${read.reading.texts.mark}`.trim();
-  const sized = sizedSketch(spec, basis, SKETCH_ROOM);
-  const notes = [...(sized ? [] : legList(spec, basis)), ...(bar ? [...bendingNotes(bar, basis), bar.note] : [])]
+  const sketch = dimensionedSketch(spec, basis, SKETCH_ROOM);
+  const notes = [
+    ...(sketch.lettered ? legList(spec, basis) : []),
+    ...(bar ? [...bendingNotes(bar, basis), bar.note] : []),
+  ]
     .filter(Boolean)
     .join(' · ');
   const warnings = warningsOf(read, rules);
@@ -54,7 +57,7 @@ export const MarkCard = memo(function MarkCard({
       >
         <View className="flex-row gap-3">
           <View className="self-start rounded-md bg-tint">
-            <Sketch drawing={sized ?? letteredSketch(spec)} width={132} height={76} fontSize={11} weight={0.7} />
+            <Sketch drawing={sketch} width={132} height={76} fontSize={11} weight={0.7} />
           </View>
           <View className="flex-1">
             <Text variant="cardTitle" className="pr-8">
