@@ -4,7 +4,7 @@ import { pickFile } from '@/services/backup/pickFile';
 import { planRestore } from '@/services/backup/plan';
 import { readBackup, REFUSALS } from '@/services/backup/read';
 import { writeBackup } from '@/services/backup/write';
-import { removeLogo, storeLogo } from '@/services/logo';
+import { readLogo, removeLogo, storeLogo } from '@/services/logo';
 import { shareFile } from '@/services/share';
 import { repository } from '@/services/storage';
 import { attempt } from '@/services/storage/keyValue';
@@ -43,7 +43,7 @@ export async function backUp(progress: Progress): Promise<Result<void>> {
   const lastBackupAt = now.toISOString();
   const made = await inTurn(async () => {
     const settings = { createdAt: lastBackupAt, ...(await storedSettings()), lastBackupAt };
-    return writeBackup(repository, settings, stage(progress, 0, 1));
+    return writeBackup(repository, settings, await readLogo(settings.logoPath), stage(progress, 0, 1));
   }, BACKUP_FAILED);
   if (!made.ok) return made;
   if (made.value.length > LIMITS.backupBytes) return fail(TOO_LARGE);

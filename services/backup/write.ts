@@ -1,4 +1,3 @@
-import { readLogo } from '@/services/logo';
 import type { Repository } from '@/services/storage/repository';
 import type { OnProgress } from '@/services/storage/textStore';
 import { BACKUP_FORMAT } from '@/types/backup';
@@ -10,7 +9,12 @@ const json = (value: unknown): string =>
   JSON.stringify(value).replace(/[^ -~]/g, (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 /** The whole store as one JSON text, a record a line. `settings` stands for the stored ones, and dates the file. */
-export async function writeBackup(repository: Repository, settings: Settings, onProgress: OnProgress): Promise<string> {
+export async function writeBackup(
+  repository: Repository,
+  settings: Settings,
+  logo: string | undefined,
+  onProgress: OnProgress,
+): Promise<string> {
   const total = await repository.count();
   const lines = [json({ kind: 'settings', data: { ...settings, logoPath: undefined } })];
   for (const kind of RECORD_KINDS.filter((each) => each !== 'settings')) {
@@ -18,7 +22,7 @@ export async function writeBackup(repository: Repository, settings: Settings, on
   }
   return [
     `{"format":"${BACKUP_FORMAT}","version":${FORMAT_VERSION},"createdAt":${json(settings.lastBackupAt)},`,
-    `"logo":${json((await readLogo(settings.logoPath)) ?? null)},`,
+    `"logo":${json(logo ?? null)},`,
     `"unreadable":${json(await repository.salvage())},`,
     '"records":[',
     lines.join(',\n'),
