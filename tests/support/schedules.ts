@@ -12,7 +12,7 @@ export async function openSchedule(app, marks, settings = {}) {
   // Leaving a schedule writes its draft, which would go over this one.
   await app.open('/');
   const draft = JSON.stringify({ version: FORMAT_VERSION, data: { id: 'schedule', state } });
-  await app.page.evaluate((text) => localStorage.setItem('draft:schedule', text), draft);
+  await app.page.evaluate((text) => localStorage.setItem('estimator:draft:schedule', text), draft);
   await app.open('/calculator/schedule');
   await app.total().waitFor();
 }
