@@ -20,6 +20,8 @@ export const calculationSchema = z.object({
   projectId: z.string(),
   calculatorKey: z.string(),
   title: z.string(),
+  /** The user wrote the title, so it stays when the sizes change. */
+  ownTitle: z.optional(z.boolean()),
   /** The main result as one line, for lists. */
   summary: z.string(),
   inputs: z.record(z.string(), quantitySchema),

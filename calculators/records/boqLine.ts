@@ -2,7 +2,7 @@ import { number } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Field, NumberField, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { changeUnit, unitChoices, type ItemFigures } from '@/functions/billing/items';
+import { changeUnit, COMMON_UNITS, convertibleUnits, type ItemFigures } from '@/functions/billing/items';
 import { decimalsFor, typedText } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entries, Entry } from '@/types/measure';
@@ -32,7 +32,7 @@ export const lineDraft = (item: ItemFigures, mark: DecimalMark): LineDraft => ({
   anchor: item,
   entries: {
     description: { text: item.description },
-    quantity: figureEntry(item.quantity, mark),
+    quantity: item.quantity === 0 && 'id' in item ? { text: '0' } : figureEntry(item.quantity, mark),
     unit: { text: item.unit },
     rate: figureEntry(item.rate, mark),
   },
@@ -40,7 +40,11 @@ export const lineDraft = (item: ItemFigures, mark: DecimalMark): LineDraft => ({
 
 export function lineFields({ entries, anchor }: LineDraft, basis: Basis): Field[] {
   const unit = entries.unit.text.trim();
-  const presets = unitChoices(anchor, basis.unitSystem).map((text) => ({ label: text, entry: { text } }));
+  const convertible = convertibleUnits(anchor, basis.unitSystem);
+  const presets = (convertible.length > 0 ? convertible : COMMON_UNITS[basis.unitSystem]).map((text) => ({
+    label: text,
+    entry: { text },
+  }));
   return [
     {
       kind: 'text',

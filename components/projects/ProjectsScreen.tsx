@@ -1,6 +1,65 @@
-import type { ReactElement } from 'react';
-import { NotFound } from '@/components/common/NotFound';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { UnreadableNotice } from '@/components/backup/UnreadableNotice';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { BODY, Screen } from '@/components/common/Screen';
+import { SearchBox } from '@/components/common/SearchBox';
+import { TabHeader } from '@/components/common/TabHeader';
+import { counted } from '@/functions/measure/format';
+import { useProjects } from '@/stores/projects';
+import { projectText } from './labels';
+import { ProjectCard } from './ProjectCard';
+
+const SEARCH_FROM = 6;
+
+const create = (): void => router.navigate('/projects/new');
 
 export function ProjectsScreen(): ReactElement {
-  return <NotFound what="screen" />;
+  const projects = useProjects((store) => store.summaries);
+  const [query, setQuery] = useState('');
+  const wanted = query.trim().toLowerCase();
+  const found = wanted ? projects.filter((project) => projectText(project).toLowerCase().includes(wanted)) : projects;
+  const any = projects.length > 0;
+  return (
+    <Screen
+      overTabs
+      header={
+        <TabHeader
+          icon="folder-open"
+          title="Projects"
+          caption={any ? counted(projects.length, 'project') : 'Calculations, bills and notes'}
+          action={any && <Button kind="brand" icon="add" label="Create" onPress={create} />}
+        >
+          {(projects.length >= SEARCH_FROM || query !== '') && (
+            <SearchBox label="Search projects" value={query} onChange={setQuery} />
+          )}
+        </TabHeader>
+      }
+    >
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectCard project={item} />}
+        contentContainerStyle={BODY}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        ListHeaderComponent={<UnreadableNotice kinds={['project']} />}
+        ListEmptyComponent={
+          any ? (
+            <EmptyState icon="search" title="No project matches" text="Try part of its name, client or location." />
+          ) : (
+            <EmptyState
+              icon="folder-open-outline"
+              title="No projects yet"
+              text="A project holds a job’s calculations, its bill of quantities and your notes."
+            >
+              <Button kind="brand" icon="add" label="Create" onPress={create} />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
 }

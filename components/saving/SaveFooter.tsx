@@ -1,13 +1,72 @@
-import type { ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
+import { toast } from '@/components/common/toast';
+import { MESSAGES } from '@/constants/messages';
+import { useBusy } from '@/hooks/useBusy';
+import { snapshotOf, type Snapshot } from '@/hooks/useSaveWork';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import type { Takeoff } from '@/types/takeoff';
+import { SaveSheet, type Intent } from './SaveSheet';
 
-export function SaveFooter({ takeoff }: { work: Work; takeoff?: () => Takeoff | Promise<Takeoff> }): ReactElement {
+interface ButtonsProps {
+  billable: boolean;
+  disabled: boolean;
+  waiting?: Intent;
+  onPress: (intent: Intent) => void;
+}
+
+const Buttons = memo(function Buttons({ billable, disabled, waiting, onPress }: ButtonsProps): ReactElement {
   return (
     <>
-      <Button grow label="Add to BOQ" disabled={!takeoff} onPress={() => takeoff?.()} />
-      <Button grow kind="brand" label="Save to project" disabled={!takeoff} onPress={() => takeoff?.()} />
+      {billable && (
+        <Button grow label="Add to BOQ" disabled={disabled} busy={waiting === 'boq'} onPress={() => onPress('boq')} />
+      )}
+      <Button
+        grow
+        kind="brand"
+        label="Save to project"
+        disabled={disabled}
+        busy={waiting === 'save'}
+        onPress={() => onPress('save')}
+      />
+    </>
+  );
+});
+
+interface Props {
+  work: Work;
+  /** Left out while the inputs are not valid, which disables both buttons. */
+  takeoff?: () => Takeoff | Promise<Takeoff>;
+  /** False for a calculator that never yields a material. */
+  billable?: boolean;
+}
+
+/** Add to BOQ and Save to project, for every calculator. */
+export function SaveFooter({ work, takeoff, billable = true }: Props): ReactElement {
+  const [busy, run] = useBusy();
+  const [intent, setIntent] = useState<Intent>('save');
+  const [snapshot, setSnapshot] = useState<Snapshot>();
+
+  const open = useStableCallback((chosen: Intent) =>
+    run(async () => {
+      if (!takeoff) return;
+      setIntent(chosen);
+      try {
+        const taken = await takeoff();
+        if (chosen === 'boq' && !taken.billings.some(({ lines }) => lines.length > 0))
+          toast.error('This result has no material to add to a BOQ');
+        else setSnapshot(await snapshotOf(work, taken));
+      } catch {
+        toast.error(MESSAGES.saveFailed);
+      }
+    }),
+  );
+
+  return (
+    <>
+      <Buttons billable={billable} disabled={!takeoff} waiting={busy ? intent : undefined} onPress={open} />
+      {snapshot && <SaveSheet intent={intent} snapshot={snapshot} onClose={() => setSnapshot(undefined)} />}
     </>
   );
 }

@@ -44,12 +44,11 @@ export function changeUnit(item: ItemFigures, unit: string, system: UnitSystem):
   };
 }
 
-/** The units to offer for an item: those that it converts to, or all the common ones where there are none. */
-export function unitChoices(item: ItemFigures, system: UnitSystem): readonly string[] {
-  const others = COMMON_UNITS[system].filter((unit) => (ratioTo(item, unit, system) ?? 1) !== 1);
-  return others.length > 0
-    ? [...new Set([item.source?.unit ?? item.unit, item.unit, ...others])]
-    : COMMON_UNITS[system];
+/** An item's own unit and the common ones that it converts to, or none if it converts to nothing. */
+export function convertibleUnits(item: ItemFigures, system: UnitSystem): string[] {
+  const ratio = (unit: string): number => ratioTo(item, unit, system) ?? 1;
+  const others = [...new Set([item.source?.unit ?? '', ...COMMON_UNITS[system]])].filter((unit) => ratio(unit) !== 1);
+  return others.length > 0 ? [item.unit, ...others] : [];
 }
 
 /** What the item now asks for, in its calculation's own unit where it can be put back into that. */

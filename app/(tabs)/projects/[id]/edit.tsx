@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { ProjectEditor } from '@/components/projects/ProjectEditor';
+import { ProjectRoute } from '@/components/projects/ProjectRoute';
+
+export default function EditProjectPage(): ReactElement {
+  return <ProjectRoute>{({ project }) => <ProjectEditor project={project} />}</ProjectRoute>;
+}

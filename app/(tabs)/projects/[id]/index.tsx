@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { ProjectScreen } from '@/components/projects/ProjectScreen';
+import { ProjectRoute } from '@/components/projects/ProjectRoute';
+
+export default function ProjectPage(): ReactElement {
+  return <ProjectRoute>{(contents) => <ProjectScreen {...contents} />}</ProjectRoute>;
+}

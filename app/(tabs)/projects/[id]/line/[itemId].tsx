@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { LineEditor } from '@/components/boq/LineEditor';
+import { ProjectRoute } from '@/components/projects/ProjectRoute';
+
+export default function LinePage(): ReactElement {
+  return <ProjectRoute>{({ project }) => <LineEditor project={project} />}</ProjectRoute>;
+}

@@ -1,0 +1,1 @@
+export { ProjectEditor as default } from '@/components/projects/ProjectEditor';

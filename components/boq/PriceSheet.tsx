@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Chips } from '@/components/common/Chips';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { FieldList } from '@/components/fields/FieldList';
+import { convertibleUnits, isUnpriced, type ItemFigures } from '@/functions/billing/items';
+import { useBasis } from '@/hooks/useBasis';
+import { useBusy } from '@/hooks/useBusy';
+import { useLineDraft } from '@/hooks/useLineDraft';
+import { saveItem } from '@/stores/billing';
+import type { BoqItem } from '@/types/project';
+import { amountText, quantityText, workingText } from './labels';
+import { Offers } from './Offers';
+
+interface Props {
+  item: BoqItem;
+  /** How many more lines wait to be priced after this one. */
+  following: number;
+  onNext: () => void;
+}
+
+function PriceForm({ item, following, onNext }: Props): ReactElement {
+  const basis = useBasis();
+  const form = useLineDraft(item);
+  const [busy, run] = useBusy();
+  const save = (priced: ItemFigures): void =>
+    run(async () => {
+      const saved = await saveItem(item.projectId, item.id, priced);
+      if (saved.ok) onNext();
+      else toast.error(saved.error);
+    });
+  const ready = form.reading.valid && !isUnpriced(form.item);
+  const saveTyped = (): void => (ready ? save(form.item) : undefined);
+  const units = convertibleUnits(item, basis.unitSystem);
+  return (
+    <>
+      {units.length > 0 && (
+        <Chips
+          label="Priced per"
+          options={units.map((unit) => ({ value: unit, label: unit }))}
+          value={form.item.unit}
+          onChange={(text) => form.change('unit', { text })}
+        />
+      )}
+      <FieldList
+        bare
+        fields={form.fields.filter(({ key }) => key === 'rate')}
+        reading={form.reading}
+        autoFocus="rate"
+        onChange={form.change}
+        onSubmit={saveTyped}
+      />
+      <Text variant="label" aria-live="polite">
+        {ready ? `${workingText(form.item, basis)} = ${amountText(form.item, basis)}` : quantityText(form.item, basis)}
+      </Text>
+      <View className="flex-row gap-3">
+        {following > 0 && <Button grow label="Skip" onPress={onNext} />}
+        <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={saveTyped} />
+      </View>
+      <Text variant="eyebrow">Or from the library</Text>
+      <Offers line={item} onChoose={save} />
+    </>
+  );
+}
+
+/** Prices one line after another, by a typed rate or one tap on a material. */
+export function PriceSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
+  const { item, following } = props;
+  return (
+    <Sheet
+      title={item.description}
+      subtitle={following > 0 ? `Unpriced, with ${following} more to go` : 'Unpriced'}
+      onClose={onClose}
+    >
+      <PriceForm key={item.id} {...props} />
+    </Sheet>
+  );
+}

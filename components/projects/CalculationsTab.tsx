@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { findCalculator } from '@/calculators/catalogue';
+import { Button, IconButton } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { confirm } from '@/components/common/confirm';
+import { EmptyState } from '@/components/common/EmptyState';
+import type { IconName } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { BODY } from '@/components/common/Screen';
+import { toast } from '@/components/common/toast';
+import { deleteCalculation, type OpenProject } from '@/stores/projects';
+import type { Calculation } from '@/types/calculation';
+
+const CalculationCard = memo(function CalculationCard({
+  calculation,
+  billed,
+}: {
+  calculation: Calculation;
+  billed: boolean;
+}): ReactElement {
+  const { id, projectId, title, summary } = calculation;
+  const tile = findCalculator(calculation.calculatorKey);
+  const remove = async (): Promise<void> => {
+    const text = billed ? 'Its lines stay in the BOQ. This cannot be undone.' : 'This cannot be undone.';
+    if (!(await confirm({ title: `Delete “${title}”?`, text, action: 'Delete', danger: true }))) return;
+    const deleted = await deleteCalculation(projectId, id);
+    if (!deleted.ok) toast.error(deleted.error);
+  };
+  return (
+    <Card flush>
+      <Row
+        icon={(tile?.icon ?? 'calculator') as IconName}
+        tone={tile?.tone}
+        title={title}
+        subtitle={billed ? `${summary} · in the BOQ` : summary}
+        onPress={() => router.navigate(`/projects/${projectId}/calculation/${id}`)}
+        trailing={
+          <IconButton kind="bare" icon="trash-outline" label={`Delete ${title}`} onPress={() => void remove()} />
+        }
+      />
+    </Card>
+  );
+});
+
+const toCalculators = (): void => router.navigate('/');
+
+export function CalculationsTab({
+  project,
+  calculations,
+}: Pick<OpenProject, 'project' | 'calculations'>): ReactElement {
+  const billed = useMemo(() => new Set(project.items.map(({ calculationId }) => calculationId)), [project.items]);
+  return (
+    <FlatList
+      data={calculations}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <CalculationCard calculation={item} billed={billed.has(item.id)} />}
+      contentContainerStyle={[BODY, { gap: 8, paddingTop: 8 }]}
+      windowSize={5}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calculator-outline"
+          title="No calculations yet"
+          text="Work one out, then tap Save to project."
+        >
+          <Button kind="brand" label="Open calculators" onPress={toCalculators} />
+        </EmptyState>
+      }
+      ListFooterComponent={
+        calculations.length > 0 ? (
+          <Button kind="plain" icon="add" label="New calculation" onPress={toCalculators} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconButton } from '@/components/common/Button';
+import { confirm } from '@/components/common/confirm';
+import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
+import { SwipeRow } from '@/components/common/SwipeRow';
+import { Text } from '@/components/common/Text';
+import { toast } from '@/components/common/toast';
+import { deleteProject } from '@/stores/projects';
+import type { ProjectSummary } from '@/types/project';
+import { projectFacts, updatedText } from './labels';
+
+async function askToDelete({ id, name }: ProjectSummary): Promise<void> {
+  const text = 'Its calculations, BOQ and notes are deleted with it. This cannot be undone.';
+  if (!(await confirm({ title: `Delete “${name}”?`, text, action: 'Delete', danger: true }))) return;
+  const deleted = await deleteProject(id);
+  if (!deleted.ok) toast.error(deleted.error);
+}
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1 rounded-sm bg-well px-2 py-1">
+      <Icon name={icon} size={14} />
+      <Text variant="caption" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
+  const { id, name, client, location, updatedAt } = project;
+  const remove = (): void => void askToDelete(project);
+  return (
+    <SwipeRow onPress={() => router.navigate(`/projects/${id}`)} onDelete={remove}>
+      {(press) => (
+        <View className="overflow-hidden rounded-lg border border-line bg-card">
+          <View className="h-1 bg-brand" />
+          <Pressable
+            role="button"
+            aria-label={name}
+            accessibilityHint={projectFacts(project)}
+            onPress={press}
+            className="gap-3 p-3 active:bg-well"
+          >
+            <View className="flex-row items-center gap-3 pr-11">
+              <IconSquare name="business" size={44} />
+              <View className="flex-1">
+                <Text variant="cardTitle">{name}</Text>
+                <Text variant="caption">{updatedText(updatedAt)}</Text>
+              </View>
+            </View>
+            {client || location ? (
+              <View className="flex-row flex-wrap gap-2">
+                {client ? <Fact icon="person-outline" text={client} /> : null}
+                {location ? <Fact icon="location-outline" text={location} /> : null}
+              </View>
+            ) : null}
+          </Pressable>
+          <View className="absolute right-1 top-3.5">
+            <IconButton kind="bare" icon="trash-outline" label={`Delete ${name}`} onPress={remove} />
+          </View>
+        </View>
+      )}
+    </SwipeRow>
+  );
+});

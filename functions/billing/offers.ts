@@ -1,0 +1,29 @@
+import type { Material } from '@/types/material';
+import type { UnitSystem } from '@/types/measure';
+import { itemOfMaterial, priceItem, type ItemFigures } from './items';
+import { isOfKind } from './materialFit';
+
+/** A library material, and the line as it would be with it. */
+export interface Offer {
+  id: string;
+  material: Material;
+  item: ItemFigures;
+}
+
+/**
+ * The materials that can price a line, those of its own kind first. A line with no quantity yet can become any
+ * material; one with a quantity, only a priced material whose unit it converts to.
+ */
+export function offersFor(line: ItemFigures, materials: readonly Material[], system: UnitSystem): Offer[] {
+  const rank = (material: Material): number =>
+    line.source && isOfKind(material, line.source.kind) ? 0 : material.unitPrice > 0 ? 1 : 2;
+  const blank = !line.source && (line.quantity === 0 || line.unit === '');
+  return [...materials]
+    .sort((a, b) => rank(a) - rank(b))
+    .flatMap((material) => {
+      const item = blank
+        ? { ...itemOfMaterial(material, system), quantity: line.quantity }
+        : material.unitPrice > 0 && priceItem(line, material, system);
+      return item ? [{ id: material.id, material, item }] : [];
+    });
+}
