@@ -63,7 +63,13 @@ export function FormScreen({ calculator, work }: { calculator: FormCalculator; w
           faulty={run.faulty}
         />
       }
-      footer={<SaveFooter work={work} takeoff={outcome && (() => formTakeoff(calculator, run, outcome))} />}
+      footer={
+        <SaveFooter
+          work={work}
+          billable={calculator.billable}
+          takeoff={outcome && (() => formTakeoff(calculator, run, outcome))}
+        />
+      }
     >
       <ScrollBody>
         {calculator.group === 'Steel' && !reopened && <SteelTabs current={calculator.key} />}

@@ -9,6 +9,7 @@ import { SearchBox } from '@/components/common/SearchBox';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
 import { WIDE_SCREEN } from '@/constants/theme';
+import { useLogo } from '@/hooks/useLogo';
 import { useCustomCalcs } from '@/stores/customCalcs';
 import { useSettings } from '@/stores/settings';
 import { CalculatorTile, IconTile } from './Tile';
@@ -16,6 +17,7 @@ import { CalculatorTile, IconTile } from './Tile';
 export function CalculatorsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const companyName = useSettings(({ settings }) => settings.companyName);
+  const logo = useLogo();
   const customCalcs = useCustomCalcs((store) => store.customCalcs);
   const calculators = useMemo(() => catalogue(customCalcs), [customCalcs]);
   const columns = useWindowDimensions().width >= WIDE_SCREEN ? 6 : 3;
@@ -27,7 +29,12 @@ export function CalculatorsScreen(): ReactElement {
     <Screen
       overTabs
       header={
-        <TabHeader icon="construct" title={companyName || 'Calculators'} caption="Size it, price it, send the bill">
+        <TabHeader
+          icon="construct"
+          logoUri={logo}
+          title={companyName || 'Calculators'}
+          caption="Size it, price it, send the bill"
+        >
           <SearchBox label="Search calculators" value={query} onChange={setQuery} />
         </TabHeader>
       }

@@ -22,7 +22,7 @@ export function NoteEditor({ ref, html, onChange, onFormats }: NoteEditorProps):
       useContainer={false}
       testID="note-editor"
       onChange={onChange}
-      onMessage={({ type, data }) => type === 'FORMATS' && onFormats(data)}
+      onMessage={(message) => 'data' in message && message.type === 'FORMATS' && onFormats(message.data)}
     />
   );
 }

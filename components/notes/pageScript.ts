@@ -28,7 +28,7 @@ export const PAGE_SCRIPT = `(function () {
   function reportFormats() {
     var item = selectedItems()[0];
     var formats = [inHeading() ? 'heading' : document.queryCommandState('bold') && 'bold'];
-    if (item) formats.push(kindOf(item), item.dataset.tick === 'done' && 'tick');
+    if (item) formats.push(kindOf(item));
     post('FORMATS', formats.filter(Boolean));
   }
   function changed() {
@@ -60,8 +60,6 @@ export const PAGE_SCRIPT = `(function () {
   }
   function apply(format) {
     var item = selectedItems()[0];
-    if (format === 'bold') return document.execCommand('bold');
-    if (format === 'tick') return selectedItems().forEach(toggleTick);
     if (format !== 'heading') return toggleList(format);
     if (item) toggleList(kindOf(item));
     document.execCommand('formatBlock', false, inHeading() ? '<div>' : '<h2>');
@@ -70,7 +68,7 @@ export const PAGE_SCRIPT = `(function () {
     var message = JSON.parse(event.data);
     if (message.type !== 'FORMAT') return;
     content.focus();
-    if (message.data === 'bold') apply('bold');
+    if (message.data === 'bold') document.execCommand('bold');
     else keepingCaret(function () { apply(message.data); });
     changed();
   }

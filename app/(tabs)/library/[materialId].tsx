@@ -1,0 +1,1 @@
+export { MaterialEditor as default } from '@/components/library/MaterialEditor';

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { NoteScreen } from '@/components/notes/NoteScreen';
+import { ProjectRoute } from '@/components/projects/ProjectRoute';
+
+export default function NotePage(): ReactElement {
+  return <ProjectRoute>{(contents) => <NoteScreen {...contents} />}</ProjectRoute>;
+}

@@ -1,0 +1,60 @@
+import { choice } from '@/calculators/fields/build';
+import { BAG_MASS, WASTAGE } from '@/calculators/fields/shared';
+import type { Field, Reading, TextField } from '@/calculators/fields/types';
+import { lapField } from '@/calculators/steel/fields';
+import { LIMITS } from '@/constants/limits';
+import type { Settings } from '@/types/settings';
+
+const CURRENCIES = ['$', '₹', '£', '€', 'Rs', 'AED', 'R', '₦', '₱'];
+
+/** Each field's key is the name of its setting, and it starts at the stored value. */
+export function settingsFields(settings: Settings): Field[] {
+  const text = (
+    key: 'currency' | 'companyName' | 'contactLines' | 'footer',
+    label: string,
+    maxLength: number,
+  ): TextField => ({
+    kind: 'text',
+    key,
+    label,
+    maxLength,
+    optional: true,
+    initial: settings[key],
+  });
+  const within = (section: string, fields: Field[]): Field[] => fields.map((field) => ({ ...field, section }));
+  const systems = [
+    { value: 'metric', label: 'Metric' },
+    { value: 'imperial', label: 'Imperial' },
+  ];
+  const papers = ['A4', 'Letter'].map((value) => ({ value, label: value }));
+  return [
+    ...within('Units', [
+      choice('unitSystem', 'Unit system', systems, { control: 'segments', initial: settings.unitSystem }),
+      {
+        ...text('currency', 'Currency symbol', LIMITS.currency),
+        literal: true,
+        presets: CURRENCIES.map((symbol) => ({ label: symbol, entry: { text: symbol } })),
+      },
+    ]),
+    ...within('Defaults for new work', [
+      { ...WASTAGE, key: 'wastagePct' },
+      { ...lapField(settings.unitSystem), key: 'lapMultiplier' },
+      BAG_MASS,
+    ]),
+    ...within('On your reports', [
+      text('companyName', 'Company name', LIMITS.name),
+      {
+        ...text('contactLines', 'Contact lines', LIMITS.paragraph),
+        multiline: true,
+        placeholder: 'Address, phone, tax number',
+      },
+      { ...text('footer', 'Footer', LIMITS.paragraph), multiline: true, placeholder: 'Terms, bank details' },
+      choice('paper', 'Paper size', papers, { control: 'segments', initial: settings.paper }),
+    ]),
+  ];
+}
+
+/** The setting that one field holds, or undefined while it cannot be read. */
+export function settingOf(key: string, { fields, values, texts }: Reading): string | number | undefined {
+  return fields[key].error ? undefined : (values[key] ?? texts[key]);
+}

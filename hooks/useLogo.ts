@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { MESSAGES } from '@/constants/messages';
+import { readLogo, removeLogo, storeLogo } from '@/services/logo';
+import { updateSettings, useSettings } from '@/stores/settings';
+import { fail, type Result } from '@/types/result';
+
+/** The company's logo as a data URL, if there is one. */
+export function useLogo(): string | undefined {
+  const path = useSettings(({ settings }) => settings.logoPath);
+  const [read, setRead] = useState<{ path?: string; uri?: string }>();
+  useEffect(() => void readLogo(path).then((uri) => setRead({ path, uri })), [path]);
+  return read?.path === path ? read?.uri : undefined;
+}
+
+/** Sets the logo, or removes it. The old file goes only once the settings point away from it. */
+export async function changeLogo(dataUrl: string | undefined): Promise<Result<unknown>> {
+  const old = useSettings.getState().settings.logoPath;
+  try {
+    const logoPath = dataUrl === undefined ? undefined : await storeLogo(dataUrl);
+    const saved = await updateSettings({ logoPath });
+    await removeLogo(saved.ok ? old : logoPath);
+    return saved;
+  } catch {
+    return fail(MESSAGES.saveFailed);
+  }
+}
