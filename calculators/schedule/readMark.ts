@@ -10,7 +10,7 @@ import { barSizeOf } from './barSizeField';
 import { listOf, markFields, type MarkFields } from './markFields';
 import { shapeOf } from './markShape';
 import type { ScheduleRules } from './rules';
-import { showLength, showRun } from './show';
+import { showLength } from './show';
 
 /** A mark that can be cut. Lengths are in metres. */
 export interface ScheduledBar {
@@ -123,5 +123,5 @@ export const isOverStock = (
 /** All that the yard should be warned of. The stock length is no part of a reading, so changing it re-reads no mark. */
 export function warningsOf({ cut, flags }: Pick<MarkReading, 'cut' | 'flags'>, rules: ScheduleRules): string[] {
   if (!cut || !isOverStock({ cutLength: cut.length }, rules)) return flags;
-  return [`Longer than the ${showRun(rules.stock, rules.basis)} stock`, ...flags];
+  return [`Longer than the ${rules.stockText} stock`, ...flags];
 }

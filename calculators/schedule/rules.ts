@@ -1,4 +1,5 @@
 import { choice, length } from '@/calculators/fields/build';
+import { sizeText } from '@/calculators/fields/labels';
 import { entryOf, problemOf, readFields } from '@/calculators/fields/read';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { Field, MeasureField, TextField } from '@/calculators/fields/types';
@@ -86,6 +87,8 @@ export interface ScheduleRules {
   step: number;
   /** In metres; infinite while the typed one cannot be read. */
   stock: number;
+  /** The stock length in the unit that it was typed in. */
+  stockText?: string;
   lapMultiplier: number;
   wastagePct: number;
   /** Each setting's text, the head of the print among them. */
@@ -104,6 +107,7 @@ export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, 
     method: texts.method as Method,
     step: STEPS[texts.step] ?? 0,
     stock: values.stock ?? Infinity,
+    stockText: sizeText(reading, STOCK.key, basis.decimalMark),
     lapMultiplier: values.lap ?? basis.lapMultiplier,
     wastagePct: values.wastage ?? 0,
     texts,

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { bendingNotes, legList, dimensionedSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { isOverStock, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ListedMark } from '@/calculators/schedule/readSchedule';
@@ -13,6 +13,7 @@ import { StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
+import { PressCover } from './PressCover';
 
 interface Props {
   listed: ListedMark;
@@ -48,13 +49,7 @@ export const MarkCard = memo(function MarkCard({
   const warnings = warningsOf(read, rules);
   return (
     <Card flush>
-      <Pressable
-        role="button"
-        aria-label={title}
-        accessibilityHint={`${shapeTitle(spec.shape)}, ${spec.size.label}, ${bar ? showLength(bar.cutLength, basis) : problem}`}
-        onPress={() => onOpen(id)}
-        className="gap-2 p-3 active:bg-well"
-      >
+      <View className="gap-2 p-3">
         <View className="flex-row gap-3">
           <View className="self-start rounded-md bg-tint">
             <Sketch drawing={sketch} width={132} height={76} fontSize={11} weight={0.7} />
@@ -82,7 +77,8 @@ export const MarkCard = memo(function MarkCard({
         ) : (
           <Notice tone="error" text={problem ?? ''} />
         )}
-      </Pressable>
+        <PressCover label={title} hint={shapeTitle(spec.shape)} onPress={() => onOpen(id)} />
+      </View>
       {warnings.length > 0 && (
         <View className="px-3 pb-3">
           <Notice tone="warning" text={warnings.join('\n')}>

@@ -54,7 +54,7 @@ export function MarkList({
     const kg = totals?.byMember.find((one) => one.member === member)?.kg;
     return (
       <View className="-my-2 flex-row items-center gap-2 pl-1">
-        <Text role="heading" variant="cardTitle" className="flex-1">
+        <Text role="heading" variant="cardTitle" numberOfLines={2} className="flex-1">
           {memberTitle(member)}
         </Text>
         {kg !== undefined && (

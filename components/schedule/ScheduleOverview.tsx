@@ -1,22 +1,23 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { readSchedule } from '@/calculators/schedule/readSchedule';
-import { withSystem } from '@/calculators/schedule/rules';
 import { showTonnage, showWeight } from '@/calculators/schedule/show';
 import { scheduleTakeoff } from '@/calculators/schedule/takeoff';
 import { SCHEDULE } from '@/calculators/schedule/tile';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { SteelTabs } from '@/components/calculator/SteelTabs';
-import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen, ScrollBody } from '@/components/common/Screen';
+import { Button, IconButton } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
 import { TotalBanner } from '@/components/common/TotalBanner';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import type { Work } from '@/hooks/useWork';
+import { useProjects } from '@/stores/projects';
 import type { ScheduleState } from '@/types/schedule';
 import { MarkActions, MemberActions } from './ActionSheets';
 import { MarkList } from './MarkList';
+import { NoMarks, type Panel } from './NoMarks';
+import { ScheduleExport } from './ScheduleExport';
 import { TotalsView } from './TotalsView';
 import type { MarkEditing } from './useMarkEditing';
 
@@ -28,7 +29,7 @@ const VIEWS = [
 interface Props {
   work: Work<ScheduleState>;
   editing: MarkEditing;
-  onPanel: (panel: 'settings' | 'templates') => void;
+  onPanel: (panel: Panel) => void;
 }
 
 export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElement {
@@ -42,42 +43,23 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('marks');
   const [markMenu, setMarkMenu] = useState<string>();
   const [memberMenu, setMemberMenu] = useState<string>();
+  const [sharing, setSharing] = useState(false);
+  const project = useProjects(({ summaries }) => summaries.find(({ id }) => id === work.saved?.projectId)?.name);
   const tabs = !work.reopened && <SteelTabs current={SCHEDULE.key} />;
-  const fromMember = (): void => onPanel('templates');
   const settings = (): void => onPanel('settings');
 
   if (marks.length === 0)
-    return (
-      <Screen
-        header={
-          <CalculatorHeader
-            title={SCHEDULE.title}
-            work={work}
-            system={basis.unitSystem}
-            onSystem={(to) => work.update((now) => withSystem(now, basis, to))}
-          />
-        }
-      >
-        <ScrollBody>
-          {tabs}
-          <EmptyState
-            icon="list"
-            title="No bar marks yet"
-            text="Add bars by shape, or let a slab, footing, beam or column make its own."
-          >
-            <Button kind="brand" icon="add" label="Add mark" onPress={editing.add} />
-            <Button icon="cube-outline" label="From a member" onPress={fromMember} />
-            <Button kind="plain" icon="options-outline" label="Schedule settings" onPress={settings} />
-          </EmptyState>
-        </ScrollBody>
-      </Screen>
-    );
+    return <NoMarks work={work} basis={basis} tabs={tabs} onAdd={editing.add} onPanel={onPanel} />;
 
   const firstFault = (): void =>
     rules.problem ? settings() : editing.open(schedule.marks.find(({ read }) => !read.bar)!.id);
   return (
     <Screen
-      header={<CalculatorHeader title={SCHEDULE.title} work={work} />}
+      header={
+        <CalculatorHeader title={SCHEDULE.title} work={work}>
+          <IconButton icon="share-outline" label="Share" disabled={!totals} onPress={() => setSharing(true)} />
+        </CalculatorHeader>
+      }
       pinned={
         <TotalBanner
           label="Net weight"
@@ -103,23 +85,28 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
           >
             {tabs}
             <View className="flex-row gap-3">
-              <Button grow icon="cube-outline" label="From a member" onPress={fromMember} />
+              <Button grow icon="cube-outline" label="From a member" onPress={() => onPanel('templates')} />
               <Button grow icon="options-outline" label="Settings" onPress={settings} />
             </View>
           </MarkList>
         )}
       </View>
-      <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
-        <View className="flex-1">
-          <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+      <View className="border-t border-line bg-card">
+        <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
+          <View className="flex-1">
+            <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+          </View>
+          <Button icon="add" label="Add mark" onPress={editing.add} />
         </View>
-        <Button icon="add" label="Add mark" onPress={editing.add} />
       </View>
       {markMenu !== undefined && (
         <MarkActions id={markMenu} work={work} editing={editing} onClose={() => setMarkMenu(undefined)} />
       )}
       {memberMenu !== undefined && (
         <MemberActions member={memberMenu} work={work} editing={editing} onClose={() => setMemberMenu(undefined)} />
+      )}
+      {sharing && totals && (
+        <ScheduleExport totals={totals} rules={rules} project={project} onClose={() => setSharing(false)} />
       )}
     </Screen>
   );

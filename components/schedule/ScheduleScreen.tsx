@@ -7,6 +7,7 @@ import type { Work } from '@/hooks/useWork';
 import type { ScheduleState } from '@/types/schedule';
 import { Covered } from './Covered';
 import { MarkEditor } from './MarkEditor';
+import type { Panel } from './NoMarks';
 import { ScheduleOverview } from './ScheduleOverview';
 import { ScheduleSettings } from './ScheduleSettings';
 import { useMarkEditing } from './useMarkEditing';
@@ -17,7 +18,7 @@ export function ScheduleScreen({ work }: { work: Work<ScheduleState> }): ReactEl
   const { entries, system } = state;
   const rules = useMemo(() => scheduleRules({ entries, system }, basis), [entries, system, basis]);
   const editing = useMarkEditing(work, rules);
-  const [panel, setPanel] = useState<'settings' | 'templates'>();
+  const [panel, setPanel] = useState<Panel>();
   const close = (): void => setPanel(undefined);
 
   const addMember = (next: ScheduleState, member: string): void => {

@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text';
 import { COMMON_SHAPES, OTHER_SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { sketchShape } from '@/functions/rebar/sketch';
+import { PressCover } from './PressCover';
 
 interface Props {
   shape: ShapeCode;
@@ -61,20 +62,15 @@ export const ShapePicker = memo(function ShapePicker({ shape, onChange }: Props)
   };
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label="Shape"
-        accessibilityHint={shapeTitle(shape)}
-        onPress={() => setOpen(true)}
-        className="min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] border-fieldLine px-3 active:bg-well"
-      >
+      <View className="min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] border-fieldLine px-3">
         <Sketch drawing={sketchShape(shape)} width={56} height={40} weight={0.7} />
         <View className="flex-1 py-1">
           <Text variant="caption">Shape</Text>
           <Text variant="cardTitle">{shapeTitle(shape)}</Text>
         </View>
         <Icon name="chevron-down" />
-      </Pressable>
+        <PressCover label="Shape" hint={shapeTitle(shape)} onPress={() => setOpen(true)} />
+      </View>
       {open && (
         <Sheet title="Shape" subtitle="With its BS 8666:2020 code" onClose={() => setOpen(false)}>
           <ShapeGrid title="Most used" shapes={COMMON_SHAPES} shape={shape} onChange={choose} />

@@ -139,7 +139,7 @@ describe('flags', () => {
   it('counts hooks towards the stock length', () => {
     expect(flags({ A: '12 m' })).toEqual([]);
     expect(flags({ A: '12 m', hookEnd: 90 })).toEqual(['Longer than the 12 m stock']);
-    expect(flags({ A: '7 m' }, { stock: '20 ft' })).toEqual(['Longer than the 6.1 m stock']);
+    expect(flags({ A: '7 m' }, { stock: '20 ft' })).toEqual(['Longer than the 6.096 m stock']);
   });
 });
 
