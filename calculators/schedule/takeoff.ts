@@ -67,7 +67,7 @@ export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules): T
   const { basis, wastagePct } = rules;
   const units = SCHEDULE_UNITS[basis.unitSystem];
   const mass = (kg: number, unit = units.weight): Quantity => ({ value: fromBase(kg, unit), unit: UNITS[unit].symbol });
-  const gross = weightBilling('gross', `Weight with ${wastageText(rules)}`, totals, rules, wastagePct);
+  const gross = weightBilling('gross', `With ${wastageText(rules)}`, totals, rules, wastagePct);
   return {
     title: scheduleTitle(totals, rules),
     summary: `${showTonnage(totals.netKg, basis)} net, ${counted(totals.bars.length, 'mark', basis.decimalMark)}`,

@@ -188,7 +188,7 @@ describe('saving and billing', () => {
     const { title, billings } = takeoffOf(scheduleOf(MARKS, { wastage: 10 }));
     expect(title).toBe('Bar schedule B1, C1');
     expect(billings.map(({ label, lines }) => [label, ...lines.map(({ quantity }) => quantity)])).toEqual([
-      ['Weight with 10% wastage', expect.closeTo(KG[8] * 1.1), expect.closeTo(KG[16] * 1.1)],
+      ['With 10% wastage', expect.closeTo(KG[8] * 1.1), expect.closeTo(KG[16] * 1.1)],
       ['Net weight', expect.closeTo(KG[8]), expect.closeTo(KG[16])],
     ]);
   });
