@@ -1,8 +1,8 @@
 import type { UnitId } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
-import { formatMeasure, formatNumber } from '@/functions/measure/format';
+import { decimalsFor, formatMeasure, formatNumber } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
-import type { UnitSystem } from '@/types/measure';
+import type { DecimalMark, UnitSystem } from '@/types/measure';
 
 type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;
 
@@ -20,15 +20,19 @@ export const showLength = (metres: number, { unitSystem, decimalMark }: Display)
 export const showBare = (metres: number, display: Display): string =>
   display.unitSystem === 'metric' ? formatNumber(metres * 1000, display.decimalMark, 0) : showLength(metres, display);
 
+/** Large figures drop their decimals, so that three fit across a card. */
+const brief = (value: number, most: number, mark: DecimalMark): string =>
+  formatNumber(value, mark, Math.min(most, decimalsFor(value, 5)));
+
 export function showRun(metres: number, { unitSystem, decimalMark }: Display): string {
   const { run } = SCHEDULE_UNITS[unitSystem];
-  return `${formatNumber(fromBase(metres, run), decimalMark, 2)} ${run}`;
+  return `${brief(fromBase(metres, run), 2, decimalMark)} ${run}`;
 }
 
 export function showWeight(kg: number, { unitSystem, decimalMark }: Display): string {
   const { weight } = SCHEDULE_UNITS[unitSystem];
   const value = fromBase(kg, weight);
-  return `${formatNumber(value, decimalMark, value < 10 ? 2 : 1)} ${weight}`;
+  return `${brief(value, value < 10 ? 2 : 1, decimalMark)} ${weight}`;
 }
 
 export function showTonnage(kg: number, { unitSystem, decimalMark }: Display): string {

@@ -30,6 +30,7 @@ const kgOf = ([, members, , size, , each, cutMm]) => (members * each * cutMm * K
 const NET_KG = MARKS.reduce((total, mark) => total + kgOf(mark), 0);
 const shown = (value, decimals = 0) =>
   value.toLocaleString('en-US', { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+const weight = (kg) => `${kg.toLocaleString('en-US', { maximumFractionDigits: 1 })} kg`;
 
 async function enterMarks(app) {
   await app.press('Add mark');
@@ -53,7 +54,7 @@ test('a schedule of 13 marks is entered, saved, reopened, edited and exported', 
     const { page } = app;
     await app.press('Bar schedule');
     await enterMarks(app);
-    await app.see(`${shown(NET_KG, 1)} kg`);
+    await app.see(weight(NET_KG));
     await app.press('Settings');
     await app.fill({ Wastage: '5', 'Schedule reference': 'S-101', Revision: 'B', 'Prepared by': 'Site office' });
     await app.press('Done');
@@ -65,7 +66,7 @@ test('a schedule of 13 marks is entered, saved, reopened, edited and exported', 
     await app.open('/projects');
     await app.press('Garage');
     await app.press('Bar schedule S-101');
-    await app.see(`${shown(NET_KG, 1)} kg`);
+    await app.see(weight(NET_KG));
     await app.fill({ 'Find a mark or member': '13' });
     await app.press('Mark 13');
     assert.equal(await app.field('A').inputValue(), `12' 6"`);
@@ -77,7 +78,7 @@ test('a schedule of 13 marks is entered, saved, reopened, edited and exported', 
     assert.deepEqual(pdf.overflows, []);
     assert.ok(pdf.points[0] > pdf.points[1], 'landscape');
     const head = ['Garage', 'S-101', 'Site office', 'Site rule', 'Beam <B1>', 'Summary by size', 'CHECK: B is under'];
-    const tonnage = [NET_KG, NET_KG * 1.05].map((kg) => `${shown(kg, 1)} kg = ${shown(kg / 1000, 3)} tonnes`);
+    const tonnage = [NET_KG, NET_KG * 1.05].map((kg) => `${weight(kg)} = ${shown(kg / 1000, 3)} tonnes`);
     for (const text of [...head, ...tonnage]) assert.ok(pdf.text.includes(text), text);
     for (const [at, mark] of MARKS.entries()) {
       const [, members, , size, , each, cutMm] = mark;
