@@ -7,6 +7,8 @@ import type { CustomCalc } from '@/types/customCalc';
 import { fail, ok } from '@/types/result';
 import type { MaterialLine } from '@/types/takeoff';
 
+export const customKey = (id: string): string => `custom-${id}`;
+
 /** The prefix keeps a name such as `__proto__` from meaning anything to the objects that hold entries. */
 const fieldKey = (name: string): string => `variable:${name}`;
 
@@ -19,7 +21,7 @@ const linesOf = (figures: Figure[]): MaterialLine[] =>
 /** The user's formulas as a calculator for the shared screen. The first formula is the main result. */
 export const customCalculator = ({ id, name, variables, formulas }: CustomCalc): FormCalculator => ({
   screen: 'form',
-  key: `custom-${id}`,
+  key: customKey(id),
   title: name,
   group: 'My Custom Calcs',
   icon: 'flask-outline',

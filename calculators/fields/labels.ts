@@ -1,5 +1,6 @@
 import type { UnitId } from '@/data/units';
 import { formatMeasure } from '@/functions/measure/format';
+import type { DimensionLine, Point } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
 import type { Reading } from './types';
 
@@ -8,3 +9,13 @@ export function sizeText(reading: Reading, key: string, mark: DecimalMark): stri
   const value = reading.values[key];
   return value ? formatMeasure(value, reading.fields[key].entry.unit as UnitId, mark) : undefined;
 }
+
+/** A dimension line for a field. Along an anticlockwise outline, the default side is the outside. */
+export type Dimensioner = (key: string, from: Point, to: Point, side?: DimensionLine['side']) => DimensionLine;
+
+const inWords = (key: string): string => key[0].toUpperCase() + key.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+
+/** Labels each line with its typed size, and until then with its key in words: `topLength` is "Top length". */
+export const dimensioner =
+  (reading: Reading, mark: DecimalMark): Dimensioner =>
+  (key, from, to, side = 'right') => ({ key, from, to, side, label: sizeText(reading, key, mark) ?? inWords(key) });

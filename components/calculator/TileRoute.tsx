@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findCalculator } from '@/calculators/catalogue';
-import { customCalculator } from '@/calculators/custom';
+import { customKey } from '@/calculators/custom';
 import { NotFound } from '@/components/common/NotFound';
 import { useCustomCalcs } from '@/stores/customCalcs';
 import { OpenCalculator } from './OpenCalculator';
@@ -12,6 +12,6 @@ export function TileRoute(): ReactElement {
   const customCalcs = useCustomCalcs((store) => store.customCalcs);
   const calculator = findCalculator(calculatorKey, customCalcs);
   if (!calculator) return <NotFound what="calculator" />;
-  const custom = customCalcs.find((each) => customCalculator(each).key === calculatorKey);
+  const custom = customCalcs.find((each) => customKey(each.id) === calculatorKey);
   return <OpenCalculator key={calculatorKey + custom?.updatedAt} calculator={calculator} custom={custom} />;
 }

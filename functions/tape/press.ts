@@ -1,3 +1,4 @@
+import { LIMITS } from '@/constants/limits';
 import { fail, ok, type Result } from '@/types/result';
 import type { Sign } from './amount';
 import { isSign, readTape } from './readTape';
@@ -7,7 +8,6 @@ export type FractionKey = '/2' | '/4' | '/8' | '/16';
 export type TapeKey = Digit | '.' | 'ft' | 'in' | FractionKey | Sign | '=' | 'backspace';
 
 const MOST_DIGITS = 8;
-const MOST_KEYS = 400;
 
 /** The operand being keyed, split into what is closed by a mark and the digits after it. */
 function openOperand(keys: readonly string[]): { before: string[]; closed: string; digits: string } {
@@ -75,7 +75,7 @@ function shortened(operand: string): string {
 
 function withOperand(keys: readonly string[], key: Exclude<TapeKey, Sign | '=' | 'backspace'>): Result<string[]> {
   const { before, closed, digits } = openOperand(keys);
-  if (before.length >= MOST_KEYS) return fail('The tape is full. Save it, then tap Clear.');
+  if (before.length >= LIMITS.tapeKeys) return fail('The tape is full. Save it, then tap Clear.');
   const operand =
     key === 'ft' || key === 'in'
       ? withUnit(closed, digits, key)

@@ -1,0 +1,1 @@
+export { CustomEditor as default } from '@/components/custom/CustomEditor';

@@ -1,0 +1,82 @@
+import { choice, length, percent } from '@/calculators/fields/build';
+import type { Preset } from '@/calculators/fields/types';
+import type { FormCalculator } from '@/calculators/types';
+import { proportions, recede, rectangle } from '@/functions/drawing/shapes';
+import { fail, ok } from '@/types/result';
+import { bulkFigure, lineOf } from './measures';
+import { boxSketch } from './sketch';
+import { dimensioner } from '@/calculators/fields/labels';
+
+const preset = (share: number, name = ''): Preset => ({
+  label: `${name} ${share}%`.trim(),
+  entry: { text: `${share}` },
+});
+
+const WORK = choice(
+  'work',
+  'Work',
+  [
+    { value: 'excavation', label: 'Excavation' },
+    { value: 'fill', label: 'Fill' },
+  ],
+  { control: 'segments' },
+);
+
+const BULKING = percent('bulking', 'Bulking', {
+  initial: '25',
+  help: 'How much the soil swells once it is dug',
+  presets: [preset(12, 'Sand'), preset(25, 'Earth'), preset(40, 'Clay'), preset(65, 'Rock')],
+});
+
+const COMPACTION = percent('compaction', 'Compaction', {
+  initial: '10',
+  help: 'How much loose fill shrinks when it is rammed',
+  presets: [preset(10), preset(15)],
+});
+
+export const EARTHWORK: FormCalculator = {
+  screen: 'form',
+  key: 'earthwork',
+  title: 'Excavation & fill',
+  group: 'Area & Volume',
+  icon: 'layers-outline',
+  tone: 'sand',
+  keywords: 'earthwork dig trench pit soil dirt backfill murum bulking swell compaction cut cft brass yards',
+  resultLabel: 'Volume',
+  fields: (chosen) => [
+    WORK,
+    length('length', 'Length'),
+    length('width', 'Width'),
+    length('depth', 'Depth', { likely: [0.02, 30] }),
+    chosen('work') === 'fill' ? COMPACTION : BULKING,
+  ],
+  compute: ({ values, texts }, basis) => {
+    const volume = values.length * values.width * values.depth;
+    if (texts.work === 'fill') {
+      if (values.compaction >= 100) return fail('Compaction must be under 100%', 'compaction');
+      const headline = bulkFigure('fill', 'Fill to bring', volume / (1 - values.compaction / 100), basis);
+      const lines = [{ ...lineOf(headline), description: 'Fill material' }];
+      return ok({ headline, figures: [bulkFigure('void', 'Space to fill', volume, basis)], lines });
+    }
+    const headline = bulkFigure('excavation', 'Excavation', volume, basis);
+    const loose = bulkFigure('loose', 'Loose soil to cart', volume * (1 + values.bulking / 100), basis);
+    return ok({ headline, figures: [loose], lines: [lineOf(headline), lineOf(loose)] });
+  },
+  draw: (reading, basis) => {
+    const { length, width, depth } = proportions(reading.values, { length: 5, width: 3.5, depth: 1.6 });
+    const box = boxSketch(length, width, depth, 'depth', dimensioner(reading, basis.decimalMark));
+    if (reading.texts.work === 'fill') return box;
+    // A pit is seen from within: its far side, its left side and its floor, behind a dashed near face.
+    const floor = rectangle(0, 0, length, width).map(([x, back]) => recede([x, 0], back));
+    const rim = floor.map(([x, y]) => [x, y + depth] as const);
+    return {
+      outlines: [
+        { ink: 'top', points: floor },
+        { ink: 'front', points: [floor[3], floor[2], rim[2], rim[3]] },
+        { ink: 'side', points: [floor[0], floor[3], rim[3], rim[0]] },
+        { ink: 'hidden', points: [rim[0], rim[1], floor[1], rim[1], rim[2]] },
+      ],
+      dimensions: box.dimensions,
+    };
+  },
+};

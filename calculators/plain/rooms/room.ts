@@ -1,0 +1,65 @@
+import { length } from '@/calculators/fields/build';
+import type { Field, Reading } from '@/calculators/fields/types';
+import { areaFigure, lengthFigure } from '@/calculators/plain/measures';
+import { openingFields, openingOutlines, openingsArea } from '@/calculators/plain/openings';
+import { boxSketch } from '@/calculators/plain/sketch';
+import { dimensioner } from '@/calculators/fields/labels';
+import type { FormCalculator } from '@/calculators/types';
+import { proportions } from '@/functions/drawing/shapes';
+import type { Basis } from '@/types/basis';
+import type { Drawing } from '@/types/drawing';
+import { ok, type Result } from '@/types/result';
+
+export const FLOOR_FIELDS = [
+  length('length', 'Length', { likely: [0.3, 200] }),
+  length('width', 'Width', { likely: [0.3, 200] }),
+];
+
+export const roomFields = (chosen: (key: string) => string | undefined): Field[] => [
+  ...FLOOR_FIELDS,
+  length('height', 'Height', { likely: [0.3, 30] }),
+  ...openingFields(chosen),
+];
+
+/** `walls` is net of the openings. */
+export function measureRoom(
+  values: Reading['values'],
+): Result<{ floor: number; perimeter: number; openings: number; walls: number }> {
+  const { length, width, height } = values;
+  const perimeter = 2 * (length + width);
+  const openings = openingsArea(values, perimeter, Math.max(length, width));
+  if (!openings.ok) return openings;
+  return ok({ floor: length * width, perimeter, openings: openings.value, walls: perimeter * height - openings.value });
+}
+
+export function drawRoom(reading: Reading, basis: Basis): Drawing {
+  const { length, width, height } = proportions(reading.values, { length: 5, width: 4, height: 2.7 });
+  const { outlines, dimensions } = boxSketch(length, width, height, 'height', dimensioner(reading, basis.decimalMark));
+  return { outlines: [...outlines, ...openingOutlines(reading.values, length, height)], dimensions };
+}
+
+export const ROOM: FormCalculator = {
+  screen: 'form',
+  key: 'room',
+  title: 'Room area',
+  group: 'Area & Volume',
+  icon: 'home-outline',
+  keywords: 'wall floor ceiling door window openings plaster drywall carpet area perimeter sqft sqm',
+  resultLabel: 'Net wall area',
+  billable: false,
+  fields: roomFields,
+  compute: ({ values }, basis) => {
+    const room = measureRoom(values);
+    if (!room.ok) return room;
+    const { floor, perimeter, openings, walls } = room.value;
+    return ok({
+      headline: areaFigure('walls', 'Net wall area', walls, basis),
+      figures: [
+        areaFigure('floor', 'Floor or ceiling', floor, basis),
+        areaFigure('openings', 'Openings deducted', openings, basis),
+        lengthFigure('perimeter', 'Perimeter', perimeter, basis),
+      ],
+    });
+  },
+  draw: drawRoom,
+};

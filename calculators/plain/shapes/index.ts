@@ -1,0 +1,71 @@
+import { choice, shortLength } from '@/calculators/fields/build';
+import { sizeText } from '@/calculators/fields/labels';
+import { measureFigure } from '@/calculators/figures';
+import { areaFigure, lengthFigure, volumeFigure } from '@/calculators/plain/measures';
+import { dimensioner } from '@/calculators/fields/labels';
+import type { Figure, FormCalculator } from '@/calculators/types';
+import type { Basis } from '@/types/basis';
+import { ok } from '@/types/result';
+import { ANNULUS, CIRCLE, ELLIPSE, SECTOR } from './round';
+import type { Measures, Shape } from './shape';
+import { BOX, CONE, CYLINDER, SPHERE } from './solids';
+import { L_SHAPE, PARALLELOGRAM, POLYGON, RECTANGLE, RHOMBUS, SQUARE, TRAPEZOID, TRIANGLE } from './straight';
+
+const SOLIDS = [BOX, CYLINDER, CONE, SPHERE];
+const SHAPES = [
+  ...[RECTANGLE, SQUARE, CIRCLE, TRIANGLE, TRAPEZOID, PARALLELOGRAM],
+  ...[ELLIPSE, SECTOR, ANNULUS, RHOMBUS, POLYGON, L_SHAPE],
+  ...SOLIDS,
+];
+
+const SHAPE = choice(
+  'shape',
+  'Shape',
+  SHAPES.map(({ key, label }) => ({ value: key, label })),
+);
+const DEPTH = shortLength('depth', 'Depth', { optional: true, help: 'Add a depth to get the volume too' });
+
+const shapeOf = (key: string | undefined): Shape => SHAPES.find((shape) => shape.key === key) ?? RECTANGLE;
+
+function volumeFigures(volume: number, basis: Basis): Figure[] {
+  const [label, unit] =
+    basis.unitSystem === 'metric' ? (['In litres', 'L'] as const) : (['In cubic yards', 'yd3'] as const);
+  return [volumeFigure('volume', 'Volume', volume, basis), measureFigure(unit, label, volume, unit, basis.decimalMark)];
+}
+
+function figuresOf(measures: Measures, depth: number, basis: Basis): Figure[] {
+  if ('volume' in measures)
+    return [...volumeFigures(measures.volume, basis), areaFigure('surface', 'Surface area', measures.surface, basis)];
+  const { area, perimeter } = measures;
+  return [
+    areaFigure('area', 'Area', area, basis),
+    ...(perimeter ? [lengthFigure('perimeter', 'Perimeter', perimeter, basis)] : []),
+    ...(depth ? volumeFigures(area * depth, basis) : []),
+  ];
+}
+
+export const SHAPES_CALCULATOR: FormCalculator = {
+  screen: 'form',
+  key: 'shapes',
+  title: 'Shapes',
+  group: 'Area & Volume',
+  icon: 'shapes-outline',
+  keywords: `area volume perimeter surface geometry plot ring oval hexagon octagon trapezium sqft sqm cft ${SHAPES.map(({ label }) => label).join(' ')}`,
+  resultLabel: 'Area or volume',
+  billable: false,
+  fields: (chosen) => {
+    const shape = shapeOf(chosen('shape'));
+    return [SHAPE, ...shape.fields, ...(SOLIDS.includes(shape) ? [] : [DEPTH])];
+  },
+  compute: (reading, basis) => {
+    const shape = shapeOf(reading.texts.shape);
+    const refusal = shape.refuse?.(reading.values);
+    if (refusal) return refusal;
+    const [headline, ...figures] = figuresOf(shape.measure(reading.values), reading.values.depth, basis);
+    const sizes = shape.fields.flatMap(
+      ({ kind, key }) => (kind === 'measure' && sizeText(reading, key, basis.decimalMark)) || [],
+    );
+    return ok({ title: `${shape.label} ${sizes.slice(0, 3).join(' × ')}`, headline, figures });
+  },
+  draw: (reading, basis) => shapeOf(reading.texts.shape).draw(reading.values, dimensioner(reading, basis.decimalMark)),
+};

@@ -1,0 +1,81 @@
+import { choice, length } from '@/calculators/fields/build';
+import { dimensioner } from '@/calculators/fields/labels';
+import { area, countFigure, lengthFigure, lineOf, usually } from '@/calculators/plain/measures';
+import type { FormCalculator } from '@/calculators/types';
+import { proportions, rectangle } from '@/functions/drawing/shapes';
+import { toBase } from '@/functions/measure/convert';
+import { roundUp } from '@/functions/measure/rounding';
+import type { Outline } from '@/types/drawing';
+import { ok } from '@/types/result';
+
+const SPOUTS = [
+  { value: '2x3', label: '2 × 3 in', roofFt2: 600 },
+  { value: '3x4', label: '3 × 4 in', roofFt2: 1200 },
+];
+
+const MOST_DRAWN = 8;
+
+function spoutsFor(values: Record<string, number>, size: string): { count: number; byRoof: boolean } {
+  const byLength = roundUp(values.length / values.spacing);
+  const byRoof = roundUp(values.roof / toBase(SPOUTS.find(({ value }) => value === size)!.roofFt2, 'ft2'));
+  return { count: Math.max(byLength, byRoof), byRoof: byRoof > byLength };
+}
+
+export const GUTTER: FormCalculator = {
+  screen: 'form',
+  key: 'gutter',
+  title: 'Gutter',
+  group: 'Structures',
+  icon: 'rainy-outline',
+  keywords: 'guttering downspout downpipe rainwater eaves roof drainage',
+  resultLabel: 'Downspouts',
+  fields: () => [
+    length('length', 'Length', { help: 'Along the eaves' }),
+    length('height', 'Height', {
+      optional: true,
+      likely: [1, 100],
+      help: 'From the eaves to the ground, for the length of downspout',
+    }),
+    area('roof', 'Roof area', { optional: true, help: 'A large roof needs more downspouts' }),
+    choice('size', 'Downspout size', SPOUTS, { control: 'segments', section: 'Downspouts' }),
+    length('spacing', 'Greatest spacing', {
+      initial: usually(['10', 'm'], ['35', 'ft']),
+      likely: [2, 30],
+      section: 'Downspouts',
+    }),
+  ],
+  compute: ({ values, texts }, basis) => {
+    const { count, byRoof } = spoutsFor(values, texts.size);
+    const headline = {
+      ...countFigure('downspouts', 'Downspouts', count, basis),
+      note: byRoof ? 'Set by the roof area' : 'Set by the spacing',
+    };
+    const gutter = lengthFigure('gutter', 'Gutter', values.length, basis);
+    const pipe = values.height ? lengthFigure('pipe', 'Downspout length', count * values.height, basis) : undefined;
+    return ok({
+      headline,
+      figures: pipe ? [gutter, pipe] : [gutter],
+      lines: [lineOf(gutter), lineOf(pipe ?? headline)],
+    });
+  },
+  draw: (reading, { decimalMark }) => {
+    const { length, height } = proportions(reading.values, { length: 8, height: 3 }, 5);
+    const count = reading.valid ? Math.min(MOST_DRAWN, spoutsFor(reading.values, reading.texts.size).count) : 2;
+    const bore = Math.min(length, height * 3) / 24;
+    const spouts = Array.from({ length: count }, (_, at): Outline => ({
+      ink: 'side',
+      key: 'spacing',
+      points: rectangle(((at + 0.5) * length) / count - bore / 2, 0, bore, height),
+    }));
+    const top = height + bore * 1.4;
+    const line = dimensioner(reading, decimalMark);
+    return {
+      outlines: [
+        { ink: 'top', points: rectangle(0, 0, length, height) },
+        ...spouts,
+        { ink: 'front', points: rectangle(0, height, length, top - height) },
+      ],
+      dimensions: [line('length', [length, top], [0, top]), line('height', [0, height], [0, 0])],
+    };
+  },
+};

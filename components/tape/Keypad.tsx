@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { SIGNS } from '@/calculators/plain/tape';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import type { TapeKey } from '@/functions/tape/press';
+import { isSign } from '@/functions/tape/readTape';
+import type { DecimalMark } from '@/types/measure';
+
+export type PadKey = TapeKey | 'clear';
+
+const ROWS: PadKey[][] = [
+  ['/2', '/4', '/8', '/16', 'clear'],
+  ['7', '8', '9', 'ft', '/'],
+  ['4', '5', '6', 'in', '*'],
+  ['1', '2', '3', 'backspace', '-'],
+  ['0', '.', '=', '+'],
+];
+
+function groundOf(key: PadKey): string {
+  if (/^[\d.]$/.test(key)) return 'border-line bg-card';
+  return key === 'clear' || key === 'backspace' || isSign(key) ? 'border-line bg-well' : 'border-tintLine bg-tint';
+}
+
+export const Keypad = memo(function Keypad({
+  mark,
+  onKey,
+}: {
+  mark: DecimalMark;
+  onKey: (key: PadKey) => void;
+}): ReactElement {
+  const labels: Partial<Record<PadKey, string>> = { ...SIGNS, '.': mark, clear: 'Clear', backspace: 'Backspace' };
+  return (
+    <View className="max-h-[380px] min-h-[270px] w-full max-w-[560px] flex-[3] self-center px-[9px] pb-1">
+      {ROWS.map((row) => (
+        <View key={row[0]} className="flex-1 flex-row">
+          {row.map((key) => (
+            <Pressable
+              key={key}
+              role="button"
+              aria-label={labels[key] ?? key}
+              onPress={() => onKey(key)}
+              className={`p-[3px] active:opacity-60 ${key === '0' ? 'w-2/5' : 'w-1/5'}`}
+            >
+              <View className={`flex-1 items-center justify-center rounded-md border ${groundOf(key)}`}>
+                {key === 'backspace' ? (
+                  <Icon name="backspace-outline" size={24} color="heading" />
+                ) : (
+                  <Text
+                    variant={key === 'clear' ? 'label' : key.length > 1 ? 'title' : 'tabTitle'}
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {labels[key] ?? key}
+                  </Text>
+                )}
+              </View>
+            </Pressable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
