@@ -5,6 +5,7 @@ export const LIMITS = {
   pourMembers: 500,
   scheduleMarks: 2_000,
   lappedPieces: 1_000,
+  stockM: 100,
   boqLines: 2_000,
   quantity: 1e9,
   rate: 1e9,

@@ -1,0 +1,18 @@
+import type { Billing } from '@/types/takeoff';
+import type { SteelOrder } from './order';
+
+/** Whole stock bars, one line a size. A line has the key of its size's weight line, so it keeps that line's rate. */
+export const stockBilling = ({ stock, sizes }: SteelOrder): Billing => ({
+  key: 'stock',
+  label: 'Bars to buy',
+  lines: sizes.map(({ size, bars }) => ({
+    key: `steel:${size.id}`,
+    kind: 'steel',
+    description: `Rebar ${size.label}, ${stock.label} bars`,
+    quantity: bars,
+    unit: 'bar',
+    kgEach: stock.length * size.kgPerM,
+    metresEach: stock.length,
+    size: size.id,
+  })),
+});

@@ -1,0 +1,74 @@
+import { isOverStock, type ScheduledBar } from '@/calculators/schedule/readMark';
+import { showLength } from '@/calculators/schedule/show';
+import type { BarSize } from '@/data/barSizes';
+import type { Piece } from '@/functions/cutting/problem';
+import type { Effort } from '@/functions/cutting/solver';
+import { toBase } from '@/functions/measure/convert';
+import { roundDown, roundUp } from '@/functions/measure/rounding';
+import type { Basis } from '@/types/basis';
+import type { UnitSystem } from '@/types/measure';
+import { fail, ok, type Result } from '@/types/result';
+
+export type CutMark = Pick<ScheduledBar, 'mark' | 'size' | 'cutLength' | 'count'> & { id: string };
+
+export type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;
+
+/** Lengths are in metres. */
+export interface Stock {
+  length: number;
+  /** As the user would order it: 12 m, 40 ft. */
+  label: string;
+  sawCut: number;
+  effort: Effort;
+}
+
+/** One bar size's list for the solver, in whole units. */
+export interface SizeJob {
+  size: BarSize;
+  stock: Stock;
+  /** Each piece, and so the stock too, is a saw cut longer: the last piece of a bar needs no cut after it. */
+  stockUnits: number;
+  /** `cutLength` is the mark's, rounded up to a whole unit, in metres. */
+  pieces: (Piece & { mark: CutMark; cutLength: number })[];
+}
+
+const UNIT: Record<UnitSystem, number> = { metric: 0.001, imperial: toBase(1 / 16, 'in') };
+
+/** The schedule's own unit, unless the lengths are whole only in the other, so that exact fits stay exact. */
+function unitFor(marks: readonly CutMark[], system: UnitSystem): number {
+  const isWhole = (unit: number): boolean =>
+    marks.every(({ cutLength }) => roundUp(cutLength / unit) === roundDown(cutLength / unit));
+  return [UNIT[system], UNIT.metric, UNIT.imperial].find(isWhole) ?? UNIT[system];
+}
+
+function jobOf(marks: readonly CutMark[], stock: Stock, system: UnitSystem): SizeJob {
+  const unit = unitFor(marks, system);
+  const sawCut = roundUp(stock.sawCut / unit);
+  const wholeBar = Math.max(1, roundDown(stock.length / unit));
+  const pieces = marks.map((mark) => {
+    // A piece that fits the stock, and rounds up past it, takes the whole bar.
+    const units = Math.min(wholeBar, roundUp(mark.cutLength / unit));
+    return { mark, length: units + sawCut, count: mark.count, cutLength: Math.max(mark.cutLength, units * unit) };
+  });
+  return { size: marks[0].size, stock, stockUnits: wholeBar + sawCut, pieces };
+}
+
+export const marksOverStock = (marks: readonly CutMark[], { length }: Stock): CutMark[] =>
+  marks.filter((mark) => isOverStock(mark, { stock: length }));
+
+export const overStockText = ({ mark, cutLength }: CutMark, stock: Stock, display: Display): string =>
+  `${mark ? `Mark ${mark}` : 'A mark'} is ${showLength(cutLength, display)}, longer than the ${stock.label} stock.`;
+
+/** One job for each size, thinnest first. */
+export function sizeJobs(marks: readonly CutMark[], stock: Stock, display: Display): Result<SizeJob[]> {
+  const [tooLong] = marksOverStock(marks, stock);
+  if (tooLong) return fail(`${overStockText(tooLong, stock, display)} Split it with laps, or choose longer stock.`);
+  const sizes = [...new Set(marks.map(({ size }) => size))].sort((a, b) => a.diameter - b.diameter);
+  const jobFor = (size: BarSize): SizeJob =>
+    jobOf(
+      marks.filter((mark) => mark.size === size),
+      stock,
+      display.unitSystem,
+    );
+  return ok(sizes.map(jobFor));
+}

@@ -1,0 +1,46 @@
+import { choice, shortLength } from '@/calculators/fields/build';
+import { problemOf, readFields } from '@/calculators/fields/read';
+import type { Reading } from '@/calculators/fields/types';
+import { STOCK } from '@/calculators/schedule/rules';
+import { LIMITS } from '@/constants/limits';
+import type { Effort } from '@/functions/cutting/solver';
+import { fromBase } from '@/functions/measure/convert';
+import { formatMeasure } from '@/functions/measure/format';
+import { settle } from '@/functions/measure/rounding';
+import type { Basis } from '@/types/basis';
+import type { DecimalMark, Entries } from '@/types/measure';
+import { fail, ok, type Result } from '@/types/result';
+import type { Stock } from './jobs';
+
+const SAW_CUT = shortLength('kerf', 'Saw cut', {
+  units: { metric: ['mm'], imperial: ['in'] },
+  optional: true,
+  likely: [0, 0.015],
+  help: 'The steel lost at each cut. Leave it empty for shears.',
+});
+
+export const STOCK_FIELDS = [STOCK, SAW_CUT];
+
+export const EFFORT = choice('search', 'Search', [
+  { value: 'normal', label: 'Normal' },
+  { value: 'long', label: 'Long' },
+]);
+
+function stockLabel(metres: number, unit: string | undefined, mark: DecimalMark): string {
+  if (unit !== 'ft' && unit !== 'in') return formatMeasure(metres, 'm', mark);
+  const feet = settle(fromBase(metres, 'ft'));
+  return Number.isInteger(feet) ? `${feet} ft` : formatMeasure(metres, 'ft', mark);
+}
+
+/** The stock and the saw cut, from a schedule's settings. */
+export function readStock(entries: Entries, basis: Basis): { reading: Reading; stock: Result<Stock> } {
+  const reading = readFields([...STOCK_FIELDS, EFFORT], entries, basis);
+  const { fields, values, texts } = reading;
+  const { [STOCK.key]: length, [SAW_CUT.key]: sawCut } = values;
+  if (length > LIMITS.stockM) fields[STOCK.key].error = `Must be at most ${LIMITS.stockM} m`;
+  if (sawCut >= length) fields[SAW_CUT.key].error = 'Must be less than the stock length';
+  const problem = problemOf(STOCK_FIELDS, reading);
+  if (problem) return { reading, stock: fail(problem) };
+  const label = stockLabel(length, fields[STOCK.key].entry.unit, basis.decimalMark);
+  return { reading, stock: ok({ length, label, sawCut, effort: texts[EFFORT.key] as Effort }) };
+}
