@@ -33,7 +33,7 @@ interface Props {
   onSplit: (markId: string) => void;
 }
 
-const scrollBody = (props: ScrollViewProps): ReactElement => <ScrollBody {...props} />;
+const scrollBody = (props: ScrollViewProps): ReactElement<ScrollViewProps> => <ScrollBody {...props} />;
 
 export function CuttingView({ bars, entries, basis, title, onEntry, onSplit }: Props): ReactElement {
   const { reading, stock } = useMemo(() => readStock(entries, basis), [entries, basis]);

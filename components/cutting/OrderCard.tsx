@@ -61,7 +61,7 @@ export function OrderCard(props: Props): ReactElement {
   });
   const send = async (): Promise<void> => {
     const sent = await share('text');
-    if (sent?.ok === false) toast.failed(sent.error);
+    if (sent?.ok === false) toast.error(sent.error);
     else if (sent?.value === 'copied') toast.done('Order copied');
   };
   return (
