@@ -2,7 +2,14 @@ import { choice, count } from '@/calculators/fields/build';
 import type { ChoiceField, CountField, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 
-export const NAME: TextField = { kind: 'text', key: 'name', label: 'Name', maxLength: LIMITS.name, optional: true };
+export const NAME: TextField = {
+  kind: 'text',
+  key: 'name',
+  label: 'Name',
+  placeholder: 'Optional',
+  maxLength: LIMITS.name,
+  optional: true,
+};
 
 export const COUNT: CountField = count('count', 'Count', { initial: '1' });
 

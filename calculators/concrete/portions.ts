@@ -22,7 +22,7 @@ function voidFault(portion: Portion, several: boolean, options: PourOptions): st
   const { shown } = writerFor(options.basis);
   const concrete = several && portion.name ? `${portion.name} concrete` : 'concrete';
   if (several && !portion.grossM3)
-    return `There is no ${concrete} to take this void from. Give it the mix of its member.`;
+    return `There is no ${concrete} to take this void from. Give it the mix of its member`;
   return `Voids (${shown(portion.voidM3)}) are larger than the ${concrete} (${shown(portion.grossM3)})`;
 }
 

@@ -13,9 +13,9 @@ import type { Grade } from './supplies/types';
 export interface MemberRun {
   member: Member;
   shape: ConcreteShape;
-  /** Its sizes and count, and what its formwork needs. */
-  sizeFields: Field[];
-  /** What tells it from the other members. */
+  /** Its sizes, count and name, and what its formwork needs. */
+  baseFields: Field[];
+  /** What matters only among other members: its role, and a mix of its own. */
   detailFields: Field[];
   reading: Reading;
   isVoid: boolean;
@@ -31,9 +31,9 @@ export interface MemberRun {
 function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
   const shape = SHAPES[member.shape];
   const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
-  const sizeFields = [...shape.fields, COUNT, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
-  const detailFields = [NAME, ROLE, ...(ownGrade ? [ownGrade] : [])];
-  const fields = [...sizeFields, ...detailFields];
+  const baseFields = [...shape.fields, COUNT, NAME, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
+  const detailFields = [ROLE, ...(ownGrade ? [ownGrade] : [])];
+  const fields = [...baseFields, ...detailFields];
   const reading = readFields(fields, member.entries, basis);
   const { values, texts } = reading;
   const misfit = reading.valid ? shape.check?.(values) : undefined;
@@ -44,7 +44,7 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
   const run: MemberRun = {
     member,
     shape,
-    sizeFields,
+    baseFields,
     detailFields,
     reading,
     isVoid: texts.role === 'void',

@@ -17,9 +17,9 @@ export function pourTitle({ members, options }: SolvedPour): string {
 export function pourTakeoff(pour: SolvedPour): Takeoff {
   const { members, options, total } = pour;
   const inputs = inputsOf([...options.fields, ...options.supply.fineFields], options.reading);
-  members.forEach(({ sizeFields, reading }, index) => {
+  members.forEach(({ baseFields, reading }, index) => {
     const prefix = members.length > 1 ? `${index + 1}.` : '';
-    for (const [key, size] of Object.entries(inputsOf(sizeFields, reading))) inputs[prefix + key] = size;
+    for (const [key, size] of Object.entries(inputsOf(baseFields, reading))) inputs[prefix + key] = size;
   });
   return {
     title: pourTitle(pour),

@@ -1,11 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { changeMember } from '@/calculators/concrete/edit';
-import { nameOf } from '@/calculators/concrete/readMember';
 import type { PourRun } from '@/calculators/concrete/runPour';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { SHAPES } from '@/calculators/concrete/shapes';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chips } from '@/components/common/Chips';
 import { Diagram } from '@/components/common/Diagram';
@@ -17,7 +15,7 @@ import type { Work } from '@/hooks/useWork';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { SHAPE_KEYS, type PourState, type ShapeKey } from '@/types/pour';
-import { MemberActions } from './MemberActions';
+import { AddActions, MemberActions } from './MemberActions';
 
 const SHAPE_OPTIONS = SHAPE_KEYS.map((value) => ({ value, label: SHAPES[value].title }));
 
@@ -29,11 +27,10 @@ interface Props {
   run: PourRun;
   index: number;
   work: Work<PourState>;
-  onEdit: (id: string) => void;
 }
 
-export function MemberEditor({ run: { members, options, fault }, index, work, onEdit }: Props): ReactElement {
-  const { member, shape, reading, sizeFields, detailFields, isVoid, problem } = members[index];
+export function MemberEditor({ run: { members, options, fault }, index, work }: Props): ReactElement {
+  const { member, shape, reading, baseFields, detailFields, isVoid, problem } = members[index];
   const mark = options.basis.decimalMark;
   const [active, setActive] = useState<string>();
   const { height } = useWindowDimensions();
@@ -47,10 +44,9 @@ export function MemberEditor({ run: { members, options, fault }, index, work, on
     return <Chips label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />;
   }, [member.shape, update]);
 
-  // A member left alone keeps its details in sight while it has any, since they still count.
+  // A member left alone keeps its role and its own mix in sight while it has them, since they still count.
   const detailed = members.length > 1 || detailFields.some(({ key }) => member.entries[key]);
-  const fields = detailed ? [...sizeFields, ...withSavedMixes(detailFields, savedMixes, mark)] : sizeFields;
-  const elsewhere = fault?.index !== undefined && fault.index !== index ? fault.index : undefined;
+  const fields = detailed ? [...baseFields, ...withSavedMixes(detailFields, savedMixes, mark)] : baseFields;
   return (
     <>
       {picker}
@@ -63,17 +59,12 @@ export function MemberEditor({ run: { members, options, fault }, index, work, on
       <Card>
         <FieldList bare fields={fields} reading={reading} onChange={change} onActive={setActive} />
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
-        {elsewhere !== undefined && (
-          <Button
-            kind="danger"
-            icon="alert-circle"
-            label={`Go to ${nameOf(members[elsewhere], elsewhere)}`}
-            onPress={() => onEdit(members[elsewhere].member.id)}
-          />
-        )}
+        <View className="flex-row flex-wrap justify-between gap-2">
+          <MemberActions removable={members.length > 1} update={update} />
+          {!isVoid && <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />}
+        </View>
       </Card>
-      <MemberActions removable={members.length > 1} update={update} />
-      {!isVoid && <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />}
+      <AddActions update={update} />
     </>
   );
 }

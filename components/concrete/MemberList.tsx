@@ -64,7 +64,7 @@ export function AllMembers({ pour, onBack, ...props }: Props & { pour: Pour; onB
       header={
         <StackHeader title={counted(run.members.length, 'member')} subtitle="Tap one to edit it" onBack={onBack} />
       }
-      pinned={<PourBanner pour={pour} />}
+      pinned={<PourBanner pour={pour} onEdit={props.onEdit} />}
     >
       <FlatList
         data={run.members}

@@ -1,19 +1,35 @@
 import type { ReactElement } from 'react';
 import { nameOf } from '@/calculators/concrete/readMember';
-import { figureText } from '@/calculators/figures';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { statOf } from '@/components/calculator/Results';
 import type { Pour } from '@/hooks/usePour';
 
+interface Props {
+  pour: Pour;
+  /** The place of the member whose fields are on show. */
+  editing?: number;
+  onEdit: (id: string) => void;
+}
+
 /** The answer at a glance, or what stands in its way and in which member. */
-export function PourBanner({ pour: { run, cost } }: { pour: Pour }): ReactElement {
+export function PourBanner({ pour: { run, cost }, editing, onEdit }: Props): ReactElement {
   const { total, fault, members, options } = run;
   if (total) {
     const stats = total.stats.map(statOf);
     const aside = cost ? [stats[0], cost.total] : stats;
-    return <ResultBanner label={total.headline.label} text={figureText(total.headline)} aside={aside} />;
+    // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
+    const note = total.headline.key === 'wet' ? undefined : total.headline.note;
+    return <ResultBanner {...statOf(total.headline)} note={note} aside={aside} />;
   }
   const { index, message, faulty } = fault!;
   const where = index !== undefined && members.length > 1 ? `${nameOf(members[index], index)} – ` : '';
-  return <ResultBanner label={options.supply.resultLabel} problem={where + message} faulty={faulty} />;
+  const elsewhere = index !== undefined && index !== editing;
+  return (
+    <ResultBanner
+      label={options.supply.resultLabel}
+      problem={where + message + (elsewhere ? '. Tap to go there.' : '')}
+      faulty={faulty}
+      onProblem={elsewhere ? () => onEdit(members[index].member.id) : undefined}
+    />
+  );
 }

@@ -65,8 +65,11 @@ export const PourResults = memo(function PourResults({ pour, cost, title, onWork
   return (
     <>
       <Card title="Results">
-        <StatStrip stats={stats.map(statOf)} />
-        <StatList stats={[headline, ...details].map(statOf)} />
+        <View>
+          <StatList stats={[statOf(headline)]} />
+          <StatStrip stats={stats.map(statOf)} />
+          <StatList stats={details.map(statOf)} />
+        </View>
         <Button icon="calculator-outline" label="Show the working" onPress={onWorking} />
         <View className="flex-row gap-3">
           <SharePour pour={pour} title={title} />

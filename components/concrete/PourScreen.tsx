@@ -20,7 +20,7 @@ import { PourResults } from './PourResults';
 import { WorkingScreen } from './WorkingScreen';
 
 /** The screen's height that the editor needs. A taller screen keeps some of the list in sight above it. */
-const EDITOR_ROOM = 640;
+const EDITOR_ROOM = 590;
 
 /** The concrete calculator. One member fills the screen; from the second, a list stands over the editor. */
 export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
@@ -49,7 +49,7 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (revealed.current === member.id) return;
     revealed.current = member.id;
-    scroller.current?.scrollTo({ y: Math.max(0, layout.y - Math.max(0, height - EDITOR_ROOM)), animated: false });
+    scroller.current?.scrollTo({ y: Math.max(0, layout.y - Math.max(0, height - EDITOR_ROOM)), animated: true });
   };
 
   const several = run.members.length > 1;
@@ -63,13 +63,13 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
         <Screen
           header={
             <CalculatorHeader
-              title={several ? 'Pour' : shape.title}
+              title={several ? `Member ${index + 1} of ${run.members.length}` : shape.title}
               work={work}
               system={basis.unitSystem}
               onSystem={(system) => work.update((now) => switchPour(now, basis, system))}
             />
           }
-          pinned={<PourBanner pour={pour} />}
+          pinned={<PourBanner pour={pour} editing={index} onEdit={edit} />}
           footer={<SaveFooter work={work} takeoff={solved && (() => pourTakeoff(solved))} />}
         >
           <ScrollBody ref={scroller}>
@@ -78,7 +78,7 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
                 <>
                   {several && <NearbyMembers run={run} editing={index} onEdit={edit} onShowAll={showMembers} />}
                   <View key={member.id} onLayout={reveal} className="gap-3">
-                    <MemberEditor run={run} index={index} work={work} onEdit={edit} />
+                    <MemberEditor run={run} index={index} work={work} />
                   </View>
                 </>
               }
