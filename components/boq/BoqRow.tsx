@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { PressCover } from '@/components/common/PressCover';
 import { Text } from '@/components/common/Text';
 
 interface Props {
@@ -35,13 +36,7 @@ export const BoqRow = memo(function BoqRow({
         </Text>
       )}
       <View className="flex-row items-center overflow-hidden rounded-md border border-line bg-card">
-        <Pressable
-          role="button"
-          aria-label={description}
-          accessibilityHint={`${working}, ${amount ?? 'unpriced'}`}
-          onPress={() => onOpen(id)}
-          className="min-h-14 flex-1 flex-row items-center gap-2 px-3 py-2 active:bg-well"
-        >
+        <View className="min-h-14 flex-1 flex-row items-center gap-2 px-3 py-2">
           <Text variant="caption" className="min-w-4">
             {number}
           </Text>
@@ -58,7 +53,8 @@ export const BoqRow = memo(function BoqRow({
               {amount}
             </Text>
           )}
-        </Pressable>
+          <PressCover label={description} hint={`${working}, ${amount ?? 'unpriced'}`} onPress={() => onOpen(id)} />
+        </View>
         {amount === undefined && (
           <Pressable
             role="button"

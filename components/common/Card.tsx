@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { PressCover } from './PressCover';
 import { Text } from './Text';
 
 interface Props {
@@ -45,19 +46,14 @@ export function Disclosure({
   if (forceOpen && !open) setOpen(true);
   return (
     <Card flush>
-      <Pressable
-        role="button"
-        aria-label={title}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        className="min-h-14 flex-row items-center gap-2 px-3 py-2 active:bg-well"
-      >
+      <View className="min-h-14 flex-row items-center gap-2 px-3 py-2">
         <View className="flex-1">
           <Text variant="cardTitle">{title}</Text>
           {summary ? <Text variant="caption">{summary}</Text> : null}
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
-      </Pressable>
+        <PressCover label={title} hint={summary} expanded={open} onPress={() => setOpen(!open)} />
+      </View>
       {open && <View className="gap-3 px-3 pb-3">{children}</View>}
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { IconSquare, type IconName } from './Icon';
+import { PressCover } from './PressCover';
 import { Text } from './Text';
 
 interface Props {
@@ -23,42 +24,27 @@ interface Props {
 /** A list row, for a flush Card or a Sheet. Its accessible name is its title. */
 export function Row({ title, subtitle, error, icon, tone, leading, value, trailing, onPress }: Props): ReactElement {
   const detail = error ?? subtitle;
-  const content = (
-    <>
-      {leading ?? (icon && <IconSquare name={icon} tone={tone} />)}
-      <View className="flex-1">
-        <Text variant="label" color="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color={error ? 'error' : undefined}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {value !== undefined && (
-        <Text variant="figure" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      )}
-    </>
-  );
-  const box = 'min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2';
   return (
     <View className="flex-row items-center bg-card">
-      {onPress ? (
-        <Pressable
-          role="button"
-          aria-label={title}
-          accessibilityHint={[detail, value].filter(Boolean).join(', ')}
-          onPress={() => onPress()}
-          className={`${box} active:bg-well`}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={box}>{content}</View>
-      )}
+      <View className="min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2">
+        {leading ?? (icon && <IconSquare name={icon} tone={tone} />)}
+        <View className="flex-1">
+          <Text variant="label" color="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="caption" color={error ? 'error' : undefined}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value !== undefined && (
+          <Text variant="figure" className="max-w-[55%] text-right">
+            {value}
+          </Text>
+        )}
+        {onPress && <PressCover label={title} hint={[detail, value].filter(Boolean).join(', ')} onPress={onPress} />}
+      </View>
       {trailing}
     </View>
   );

@@ -29,7 +29,7 @@ export function TextBox({ style, ...props }: TextInputProps & { ref?: Ref<TextIn
       placeholderTextColor={colors.placeholder}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
-      style={[STYLE, style]}
+      style={[STYLE, !props.value && { fontFamily: fonts.regular }, style]}
       {...props}
     />
   );

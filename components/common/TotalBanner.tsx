@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { PressCover } from './PressCover';
 import { Text } from './Text';
 
 export interface Total {
@@ -20,12 +21,23 @@ interface Props {
   problem?: string;
   /** The problem is a fault, and not just an empty field. */
   faulty?: boolean;
+  /** It shares its row with something else. */
+  narrow?: boolean;
   /** Leads to the fault. */
   onProblem?: () => void;
 }
 
 /** The main result. It keeps its height while there is none, so that the form does not jump under the thumb. */
-export function TotalBanner({ label, text, note, aside = [], problem, faulty, onProblem }: Props): ReactElement {
+export function TotalBanner({
+  label,
+  text,
+  note,
+  aside = [],
+  problem,
+  faulty,
+  onProblem,
+  narrow,
+}: Props): ReactElement {
   const box = 'min-h-[76px] rounded-lg border px-4 py-2';
   if (text === undefined) {
     return (
@@ -39,13 +51,11 @@ export function TotalBanner({ label, text, note, aside = [], problem, faulty, on
         <Text variant="label" color={faulty ? 'error' : 'deep'} aria-live="polite">
           {problem}
         </Text>
-        {onProblem && (
-          <Pressable role="button" aria-label="Show the problem" onPress={onProblem} className="absolute inset-0" />
-        )}
+        {onProblem && <PressCover label="Show the problem" onPress={onProblem} />}
       </View>
     );
   }
-  const long = text.length > (aside.length ? 11 : 16);
+  const long = text.length > (narrow ? 9 : aside.length ? 11 : 16);
   return (
     <View
       testID="total"

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { KEEP_FOCUS } from '@/components/common/KeyBar';
+import { PressCover } from '@/components/common/PressCover';
 import { Text } from '@/components/common/Text';
 import type { NoteFormat } from './editorPage';
 
@@ -27,13 +28,9 @@ export function FormatBar({
         const on = active.includes(format);
         const color = on ? 'deep' : 'secondary';
         return (
-          <Pressable
+          <View
             key={format}
-            role="checkbox"
-            aria-label={label}
-            aria-checked={on}
-            onPress={() => onToggle(format)}
-            className={`min-h-12 min-w-12 max-w-32 grow items-center justify-end rounded-sm active:opacity-60 ${on ? 'bg-tint' : 'bg-card'}`}
+            className={`min-h-12 min-w-12 max-w-32 grow items-center justify-end rounded-sm ${on ? 'bg-tint' : 'bg-card'}`}
           >
             {icon ? (
               <Icon name={icon} color={color} size={22} />
@@ -45,7 +42,8 @@ export function FormatBar({
             <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} className="pb-1">
               {label}
             </Text>
-          </Pressable>
+            <PressCover label={label} checked={on} onPress={() => onToggle(format)} />
+          </View>
         );
       })}
     </View>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
+import { PressCover } from '@/components/common/PressCover';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
@@ -37,13 +38,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
       {(press) => (
         <View className="overflow-hidden rounded-lg border border-line bg-card">
           <View className="h-1 bg-brand" />
-          <Pressable
-            role="button"
-            aria-label={name}
-            accessibilityHint={projectFacts(project)}
-            onPress={press}
-            className="gap-3 p-3 active:bg-well"
-          >
+          <View className="gap-3 p-3">
             <View className="flex-row items-center gap-3 pr-11">
               <IconSquare name="business" size={44} />
               <View className="flex-1">
@@ -57,7 +52,8 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
                 {location ? <Fact icon="location-outline" text={location} /> : null}
               </View>
             ) : null}
-          </Pressable>
+            <PressCover label={name} hint={projectFacts(project)} onPress={press} />
+          </View>
           <View className="absolute right-1 top-3.5">
             <IconButton kind="bare" icon="trash-outline" label={`Delete ${name}`} onPress={remove} />
           </View>
