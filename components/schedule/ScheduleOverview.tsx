@@ -9,8 +9,10 @@ import { SteelTabs } from '@/components/calculator/SteelTabs';
 import { Button, IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { Segments } from '@/components/common/Segments';
+import { toast } from '@/components/common/toast';
 import { TotalBanner } from '@/components/common/TotalBanner';
 import { SaveFooter } from '@/components/saving/SaveFooter';
+import { formatNumber } from '@/functions/measure/format';
 import type { Work } from '@/hooks/useWork';
 import { useProjects } from '@/stores/projects';
 import type { ScheduleState } from '@/types/schedule';
@@ -65,6 +67,7 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
           label="Net weight"
           text={totals && showWeight(totals.netKg, basis)}
           note={totals && showTonnage(totals.netKg, basis)}
+          aside={[{ label: 'Marks', text: formatNumber(marks.length, basis.decimalMark) }]}
           problem={schedule.problem}
           onProblem={firstFault}
           faulty
@@ -94,7 +97,12 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
       <View className="border-t border-line bg-card">
         <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
           <View className="flex-1">
-            <Segments label="View" options={VIEWS} value={view} onChange={setView} />
+            <Segments
+              label="View"
+              options={VIEWS}
+              value={totals ? view : 'marks'}
+              onChange={(chosen) => (totals || chosen === 'marks' ? setView(chosen) : toast.error(schedule.problem!))}
+            />
           </View>
           <Button icon="add" label="Add mark" onPress={editing.add} />
         </View>

@@ -100,6 +100,17 @@ test('a schedule of 13 marks is entered, saved, reopened, edited and exported', 
         ['Total', 349],
       ],
     );
+
+    if (await app.control('PDF').isVisible()) await app.press('Close');
+    await app.press('Mark 13');
+    await app.fill({ 'Bars in each': '50' });
+    await app.press('Done');
+    await app.see(weight(NET_KG + kgOf(MARKS[12])));
+    await app.press('Add to BOQ');
+    await app.press('Net weight');
+    await app.press('Update it and add its lines');
+    await app.press('Open');
+    for (const size of [8, 10, 12, 16]) await app.see(`Rebar ${size} mm`);
   }));
 
 test('every part of the schedule is tidy with long names and large amounts', () =>
