@@ -97,12 +97,7 @@ function summarySheet(
   };
 }
 
-export function scheduleWorkbook(
-  totals: ScheduleTotals,
-  rules: ScheduleRules,
-  project?: string,
-  appended: Sheet[] = [],
-): Workbook {
+export function scheduleWorkbook(totals: ScheduleTotals, rules: ScheduleRules, project?: string): Workbook {
   return {
     ...scheduleHeading(rules, project),
     sheets: [
@@ -119,7 +114,6 @@ export function scheduleWorkbook(
         totals,
         rules,
       ),
-      ...appended,
     ],
   };
 }

@@ -34,7 +34,9 @@ export interface ListedMark {
 export interface ScheduleReading {
   rules: ScheduleRules;
   marks: ListedMark[];
-  /** Absent while the schedule is empty or anything in it is wrong. */
+  /** Absent while the schedule is empty or a mark is wrong. */
+  bars?: ScheduleTotals['bars'];
+  /** Absent too while a setting is wrong. */
   totals?: ScheduleTotals;
   problem?: string;
 }
@@ -102,6 +104,6 @@ const readMarks = cached((typed: readonly Mark[], rules) => {
 export function readSchedule(state: Omit<ScheduleState, 'kind'>, basis: Basis): ScheduleReading {
   const rules = scheduleRules(state, basis);
   const { marks, net, problem } = readMarks(state.marks, rules);
-  if (rules.problem || !net) return { rules, marks, problem: rules.problem ?? problem };
-  return { rules, marks, totals: { ...net, grossKg: net.netKg * (1 + rules.wastagePct / 100) } };
+  if (rules.problem || !net) return { rules, marks, bars: net?.bars, problem: rules.problem ?? problem };
+  return { rules, marks, bars: net.bars, totals: { ...net, grossKg: net.netKg * (1 + rules.wastagePct / 100) } };
 }

@@ -9,7 +9,7 @@ import type { LengthUnit } from '@/data/units';
 import { toBase } from '@/functions/measure/convert';
 import type { Method } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
-import type { UnitSystem } from '@/types/measure';
+import type { Entry, UnitSystem } from '@/types/measure';
 import type { ScheduleState } from '@/types/schedule';
 
 export const METHOD_NAMES: Record<Method, string> = {
@@ -114,6 +114,11 @@ export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, 
     problem: problemOf(fields, reading),
   };
 }
+
+export const withSetting = (state: ScheduleState, key: string, entry: Entry): ScheduleState => ({
+  ...state,
+  entries: { ...state.entries, [key]: entry },
+});
 
 /** Shows the schedule in other units. Legs keep their own, and once there are marks the stock keeps its length. */
 export function withSystem(state: ScheduleState, basis: Basis, system: UnitSystem): ScheduleState {

@@ -56,14 +56,15 @@ function weightBilling(
 }
 
 /** Its reference if it has one, or else its first members. */
-export function scheduleTitle({ byMember }: ScheduleTotals, { texts }: ScheduleRules): string {
+function scheduleTitle({ byMember }: ScheduleTotals, { texts }: ScheduleRules): string {
   const members = byMember.flatMap(({ member }) => member || []);
   const named =
     texts.reference || members.slice(0, 2).join(', ') + (members.length > 2 ? ` +${members.length - 2}` : '');
   return `${SCHEDULE.title} ${named}`.trim();
 }
 
-export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules): Takeoff {
+/** `further` are ways to bill it other than by weight. */
+export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules, further: Billing[] = []): Takeoff {
   const { basis, wastagePct } = rules;
   const units = SCHEDULE_UNITS[basis.unitSystem];
   const mass = (kg: number, unit = units.weight): Quantity => ({ value: fromBase(kg, unit), unit: UNITS[unit].symbol });
@@ -78,6 +79,6 @@ export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules): T
       tonnage: mass(totals.netKg, units.tonnage),
     },
     bars: totals.bars.map(recordOf),
-    billings: [...(wastagePct ? [gross] : []), weightBilling('net', 'Net weight', totals, rules, 0)],
+    billings: [...(wastagePct ? [gross] : []), weightBilling('net', 'Net weight', totals, rules, 0), ...further],
   };
 }

@@ -9,11 +9,11 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
+import { PressCover } from '@/components/common/PressCover';
 import { StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
-import { PressCover } from './PressCover';
 
 interface Props {
   listed: ListedMark;

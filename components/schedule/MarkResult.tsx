@@ -27,6 +27,7 @@ export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElem
     <View className="flex-row gap-2">
       <View className="flex-1">
         <ResultBanner
+          narrow={!wide}
           label="Cut length"
           text={cut && !faulty ? showLength(cut.length, basis) : undefined}
           note={bar && showWeight(bar.kg, basis)}

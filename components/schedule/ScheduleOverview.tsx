@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { stockBilling } from '@/calculators/cutting/billing';
 import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { withSetting } from '@/calculators/schedule/rules';
 import { showTonnage, showWeight } from '@/calculators/schedule/show';
 import { scheduleTakeoff } from '@/calculators/schedule/takeoff';
 import { SCHEDULE } from '@/calculators/schedule/tile';
@@ -8,25 +10,23 @@ import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { SteelTabs } from '@/components/calculator/SteelTabs';
 import { Button, IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { Segments } from '@/components/common/Segments';
 import { toast } from '@/components/common/toast';
 import { TotalBanner } from '@/components/common/TotalBanner';
+import { CuttingView } from '@/components/cutting/CuttingView';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { formatNumber } from '@/functions/measure/format';
+import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
 import type { Work } from '@/hooks/useWork';
 import { useProjects } from '@/stores/projects';
 import type { ScheduleState } from '@/types/schedule';
+import type { Takeoff } from '@/types/takeoff';
 import { MarkActions, MemberActions } from './ActionSheets';
 import { MarkList } from './MarkList';
 import { NoMarks, type Panel } from './NoMarks';
 import { ScheduleExport } from './ScheduleExport';
 import { TotalsView } from './TotalsView';
 import type { MarkEditing } from './useMarkEditing';
-
-const VIEWS = [
-  { value: 'marks', label: 'Marks' },
-  { value: 'totals', label: 'Totals' },
-] as const;
+import { ViewBar, type ScheduleView } from './ViewBar';
 
 interface Props {
   work: Work<ScheduleState>;
@@ -40,9 +40,9 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
     () => readSchedule({ entries, system, marks }, work.basis),
     [entries, system, marks, work.basis],
   );
-  const { rules, totals } = schedule;
+  const { rules, bars, totals } = schedule;
   const { basis } = rules;
-  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('marks');
+  const [chosenView, setView] = useState<ScheduleView>('marks');
   const [markMenu, setMarkMenu] = useState<string>();
   const [memberMenu, setMemberMenu] = useState<string>();
   const [sharing, setSharing] = useState(false);
@@ -53,6 +53,16 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
   if (marks.length === 0)
     return <NoMarks work={work} basis={basis} tabs={tabs} onAdd={editing.add} onPanel={onPanel} />;
 
+  // The stock length is typed in the cutting view, which must stay while that is unreadable.
+  const ready = { marks: true, totals, cutting: bars };
+  const view = ready[chosenView] ? chosenView : 'marks';
+  const changeView = (to: ScheduleView): void => (ready[to] ? setView(to) : toast.error(schedule.problem!));
+  const takeoff =
+    totals &&
+    (async (): Promise<Takeoff> => {
+      const order = await finishCuttingPlan(totals.bars, entries, basis);
+      return scheduleTakeoff(totals, rules, order.ok ? [stockBilling(order.value)] : []);
+    });
   const firstFault = (): void =>
     rules.problem ? settings() : editing.open(schedule.marks.find(({ read }) => !read.bar)!.id);
   return (
@@ -73,11 +83,20 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
           faulty
         />
       }
-      footer={<SaveFooter work={work} takeoff={totals && (() => scheduleTakeoff(totals, rules))} />}
+      footer={<SaveFooter work={work} takeoff={takeoff} />}
     >
       <View className="flex-1">
         {view === 'totals' && totals ? (
           <TotalsView totals={totals} rules={rules} />
+        ) : view === 'cutting' && bars ? (
+          <CuttingView
+            bars={bars}
+            entries={entries}
+            basis={basis}
+            title={rules.texts.project || project}
+            onEntry={(key, entry) => work.update((now) => withSetting(now, key, entry))}
+            onSplit={editing.split}
+          />
         ) : (
           <MarkList
             schedule={schedule}
@@ -94,19 +113,7 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
           </MarkList>
         )}
       </View>
-      <View className="border-t border-line bg-card">
-        <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
-          <View className="flex-1">
-            <Segments
-              label="View"
-              options={VIEWS}
-              value={totals ? view : 'marks'}
-              onChange={(chosen) => (totals || chosen === 'marks' ? setView(chosen) : toast.error(schedule.problem!))}
-            />
-          </View>
-          <Button icon="add" label="Add mark" onPress={editing.add} />
-        </View>
-      </View>
+      <ViewBar view={view} onView={changeView} onAdd={editing.add} />
       {markMenu !== undefined && (
         <MarkActions id={markMenu} work={work} editing={editing} onClose={() => setMarkMenu(undefined)} />
       )}
@@ -114,7 +121,13 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
         <MemberActions member={memberMenu} work={work} editing={editing} onClose={() => setMemberMenu(undefined)} />
       )}
       {sharing && totals && (
-        <ScheduleExport totals={totals} rules={rules} project={project} onClose={() => setSharing(false)} />
+        <ScheduleExport
+          entries={entries}
+          totals={totals}
+          rules={rules}
+          project={project}
+          onClose={() => setSharing(false)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { readFields } from '@/calculators/fields/read';
-import { settingFields, withSystem } from '@/calculators/schedule/rules';
+import { settingFields, withSetting, withSystem } from '@/calculators/schedule/rules';
 import { SystemSwitch } from '@/components/calculator/CalculatorHeader';
 import { Button } from '@/components/common/Button';
 import { Screen, ScrollBody } from '@/components/common/Screen';
@@ -32,7 +32,7 @@ export function ScheduleSettings({ work: { state, update }, basis, onClose }: Pr
         <FieldList
           fields={fields}
           reading={readFields(fields, state.entries, basis)}
-          onChange={(key, entry) => update((now) => ({ ...now, entries: { ...now.entries, [key]: entry } }))}
+          onChange={(key, entry) => update((now) => withSetting(now, key, entry))}
         />
       </ScrollBody>
     </Screen>

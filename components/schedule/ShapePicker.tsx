@@ -4,12 +4,12 @@ import { Pressable, View } from 'react-native';
 import { shapeTitle } from '@/calculators/schedule/describe';
 import { Sketch } from '@/components/common/Diagram';
 import { Icon } from '@/components/common/Icon';
+import { PressCover } from '@/components/common/PressCover';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { COMMON_SHAPES, OTHER_SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { sketchShape } from '@/functions/rebar/sketch';
-import { PressCover } from './PressCover';
 
 interface Props {
   shape: ShapeCode;

@@ -123,6 +123,7 @@ test('every part of the schedule is tidy with long names and large amounts', () 
     await openSchedule(app, [{ ...crank, member, mark: 'GFTB-C47-001', each: 120, members: 12 }], { wastage: 5 });
     await assertTidy(app);
     const visits = [
+      [['Cutting'], []],
       [['Totals'], ['Marks']],
       [['Settings'], ['Done']],
       [[`${member} actions`], ['Close']],
