@@ -1,4 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
-};
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  // Metro handles import() by itself, and Jest does not.
+  plugins: api.env('test') ? ['dynamic-import-node'] : [],
+});

@@ -33,3 +33,10 @@ jest.mock('react-native-reanimated/mock', () => {
   };
 });
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// With no native side there are no worklets or view handles, which two libraries point out at every render.
+for (const level of ['warn', 'error']) {
+  const log = console[level];
+  console[level] = (...parts) =>
+    /callbacks in the gesture are worklets|scrollable node handle/.test(parts[0]) || log(...parts);
+}

@@ -1,0 +1,77 @@
+import { describe, expect, it } from '@jest/globals';
+import { colors } from '@/constants/theme';
+import { control, fill, launch, press, restart, screen, total, within } from '@/tests/support/app';
+
+async function key(keys) {
+  for (const each of keys.split(' ')) await press(each);
+}
+
+describe('feet-inches', () => {
+  it('check 3: adds two tape measurements', async () => {
+    await launch();
+    await press('Feet-inches');
+    await key('5 ft 7 in 3 /8 + 2 ft 9 in 3 /4 =');
+    expect(total()).toHaveTextContent(/8' 5 1\/8"/);
+  });
+
+  it('check 4: refuses to divide by zero, and carries on', async () => {
+    await launch('/calculator/feetInches');
+    await key('6 ft ÷ 0 =');
+    expect(total()).toHaveTextContent(/Cannot divide by zero/);
+    await key('Backspace 4');
+    expect(total()).toHaveTextContent(/1' 6"/);
+    await key('Clear');
+    expect(control('Save to project')).toBeDisabled();
+  });
+});
+
+describe('custom calculators', () => {
+  it('check 9: blocks a faulty formula, runs the mended one, and reopens after the calculator is deleted', async () => {
+    await launch();
+    await press('New calculator');
+    await fill({ Name: 'Plot', 'Formula 1': 'a*(b' });
+    await press('Save');
+    expect(screen.getByText('The bracket at character 3 is never closed')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'New calculator' })).toBeOnTheScreen();
+
+    await fill({ 'Formula 1': 'a*b' });
+    await press('Save');
+    await fill({ a: '3', b: '4' });
+    expect(within(total()).getByText('12')).toBeOnTheScreen();
+    await press('Save to project');
+    await fill({ 'Project name': 'Yard' });
+    await press('Create and save');
+
+    await restart();
+    await press('Plot');
+    await press('Edit calculator');
+    await press('Delete');
+    await press('Delete');
+    expect(screen.queryByLabelText('Plot')).toBeNull();
+    await press('Projects');
+    await press('Yard');
+    await press('Plot');
+    expect(within(total()).getByText('12')).toBeOnTheScreen();
+  });
+});
+
+describe('house cost', () => {
+  it('check 12: shows a sum of 95 in red and blocks saving', async () => {
+    await launch();
+    await press('House cost');
+    await fill({ 'Built-up area per floor': '100', Floors: '2', 'Standard rate': '900' });
+    expect(total()).toHaveTextContent(/\$180,000\.00/);
+    await fill({ Labour: '15' });
+    expect(within(total()).getByText(/add up to 95%/)).toHaveStyle({ color: colors.error });
+    expect(control('Save to project')).toBeDisabled();
+  });
+
+  it('remembers a tier’s rate', async () => {
+    await launch('/calculator/houseCost');
+    await fill({ 'Standard rate': '900' });
+    await press('Start again');
+    await restart('/calculator/houseCost');
+    await fill({ 'Built-up area per floor': '10' });
+    expect(total()).toHaveTextContent(/\$9,000\.00/);
+  });
+});
