@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import { addMember, addVoid, changeMember, duplicateMember, removeMember } from '@/calculators/concrete/edit';
 import { pourTakeoff } from '@/calculators/concrete/takeoff';
 import { pourStateSchema } from '@/types/pour';
-import { IMPERIAL, member, run, stateOf } from './pours';
+import { IMPERIAL, member, run, stateOf } from '@/tests/support/pours';
 
 const slab = (more) => member('slab', ['4', '3', '0.15'], more);
 

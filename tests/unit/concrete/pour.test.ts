@@ -4,8 +4,8 @@ import { batchesOf } from '@/calculators/concrete/batches';
 import { costOf } from '@/calculators/concrete/cost';
 import { DEFAULT_SETTINGS } from '@/data/defaults';
 import { pourOrderText } from '@/reports/pourOrder';
-import { GARAGE, HOUSE } from './jobs';
-import { IMPERIAL, member, membersOf, pour, shown, values } from './pours';
+import { GARAGE, HOUSE } from '@/tests/support/pourJobs';
+import { IMPERIAL, member, membersOf, pour, shown, values } from '@/tests/support/pours';
 
 const slab = (more) => member('slab', ['4', '3', '0.15'], more);
 const opening = (sizes, more) => member('slab', sizes, { role: 'void', ...more });

@@ -5,7 +5,7 @@ import { switchPour } from '@/calculators/concrete/edit';
 import { SHAPES } from '@/calculators/concrete/shapes';
 import { workingOf } from '@/calculators/concrete/working';
 import { SHAPE_KEYS } from '@/types/pour';
-import { IMPERIAL, member, pour, run, stateOf, values } from './pours';
+import { IMPERIAL, member, pour, run, stateOf, values } from '@/tests/support/pours';
 
 const check = (...args) => fc.assert(fc.property(...args), { seed: 7, numRuns: 60 });
 const close = (a, b, digits = 9) => expect(a / b).toBeCloseTo(1, digits);

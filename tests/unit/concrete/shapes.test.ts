@@ -7,7 +7,7 @@ import { SHAPES } from '@/calculators/concrete/shapes';
 import { readFields } from '@/calculators/fields/read';
 import { layOut } from '@/functions/drawing/layout';
 import { SHAPE_KEYS } from '@/types/pour';
-import { member, pour, values } from './pours';
+import { member, pour, values } from '@/tests/support/pours';
 
 describe('each shape', () => {
   // The stair's rise and tread are 150 and 200, so one step's slope is 250.

@@ -2,6 +2,8 @@ import { FRESH_BASIS } from '@/calculators/basis';
 import { pourOptions, runPour } from '@/calculators/concrete/runPour';
 import { SHAPES } from '@/calculators/concrete/shapes';
 import { figureText } from '@/calculators/figures';
+import { FORMAT_VERSION } from '@/types/stored';
+import { HOUSE } from './pourJobs';
 
 export const IMPERIAL = { ...FRESH_BASIS, unitSystem: 'imperial' };
 
@@ -33,3 +35,15 @@ const figuresOf = ({ total }) => [total.headline, ...total.stats, ...total.detai
 /** Each result by its key, as shown and as a number. */
 export const shown = (solved) => Object.fromEntries(figuresOf(solved).map((one) => [one.key, figureText(one)]));
 export const values = (solved) => Object.fromEntries(figuresOf(solved).map((one) => [one.key, one.value]));
+
+/** Opens a tile of the web build on this unfinished pour. */
+export async function openPour(app, tile, state) {
+  await app.open('/');
+  const draft = JSON.stringify({ version: FORMAT_VERSION, data: { id: tile, state } });
+  await app.page.evaluate(([key, text]) => localStorage.setItem(key, text), [`estimator:draft:${tile}`, draft]);
+  await app.open(`/calculator/${tile}`);
+  await app.total().waitFor();
+}
+
+/** The house's members over and over. */
+export const manyMembers = (count) => membersOf(Array.from({ length: count }, (_, at) => HOUSE[at % HOUSE.length]));
