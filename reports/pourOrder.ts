@@ -7,10 +7,17 @@ import type { Settings } from '@/types/settings';
 import type { MaterialLine } from '@/types/takeoff';
 import { linesOf } from './heading';
 
-function lineText({ kind, description, quantity, unit, kgEach }: MaterialLine, mark: DecimalMark): string {
-  if (unit !== 'bag') return `${description}: ${formatNumber(quantity, mark, 3)} ${unit}`;
-  const bag = kind === 'cement' && bagEntry(kgEach!, mark);
-  return `${description}: ${counted(quantity, 'bag', mark)}${bag ? ` of ${bag.text} ${bag.unit}` : ''}`;
+/** "50 kg", for a line of cement. A premix line has its bag in its name. */
+export function bagText({ kind, kgEach }: MaterialLine, mark: DecimalMark): string | undefined {
+  if (kind !== 'cement') return undefined;
+  const { text, unit } = bagEntry(kgEach!, mark);
+  return `${text} ${unit}`;
+}
+
+function lineText(line: MaterialLine, mark: DecimalMark): string {
+  const { description, quantity, unit } = line;
+  const amount = unit === 'bag' ? counted(quantity, unit, mark) : `${formatNumber(quantity, mark, 3)} ${unit}`;
+  return `${description}: ${[amount, bagText(line, mark)].filter(Boolean).join(' of ')}`;
 }
 
 /** What a supplier needs and no more: no dry volume, no formwork and no prices. */

@@ -1,12 +1,13 @@
 import { batchesOf } from '@/calculators/concrete/batches';
 import { pourGrade } from '@/calculators/concrete/portions';
-import { nameOf, sizesOf } from '@/calculators/concrete/readMember';
+import { nameOf, sizesOf, type MemberRun } from '@/calculators/concrete/readMember';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
 import { workingOf } from '@/calculators/concrete/working';
 import { writerFor } from '@/calculators/concrete/writer';
 import { figureText } from '@/calculators/figures';
 import type { Figure } from '@/calculators/types';
 import { formatNumber } from '@/functions/measure/format';
+import { bagText } from './pourOrder';
 import type { Block, Cell, Report, Stats, Table } from './types';
 
 /** A longer pour is listed without drawings, which would triple its pages. */
@@ -14,6 +15,9 @@ const MOST_DRAWN = 12;
 
 const statsOf = (figures: Figure[]): Stats['stats'] =>
   figures.map((figure) => ({ label: figure.label, value: figureText(figure), note: figure.note }));
+
+const sizeNames = ({ shape }: MemberRun): string =>
+  shape.fields.flatMap(({ kind, label }) => (kind === 'measure' ? label.toLowerCase() : [])).join(' × ');
 
 function membersTable({ members, options, total }: SolvedPour): Table {
   const { shown } = writerFor(options.basis);
@@ -24,8 +28,8 @@ function membersTable({ members, options, total }: SolvedPour): Table {
   const rows = members.map((run, index): Cell[] => [
     String(index + 1),
     { text: nameOf(run, index), note: run.isVoid ? `${run.shape.title}, deducted` : run.shape.title, strong: true },
-    ...(drawn ? [{ drawing: run.shape.draw(run.reading, mark), height: 76 }] : []),
-    sizesOf(run, mark),
+    ...(drawn ? [{ drawing: run.shape.draw(run.reading, mark), height: run.shape.fields.length > 3 ? 124 : 76 }] : []),
+    { text: sizesOf(run, mark), note: drawn ? undefined : sizeNames(run) },
     ...(graded ? [(run.grade ?? usual).name] : []),
     formatNumber(run.reading.values.count, mark),
     shown(run.isVoid ? -run.amounts!.m3 : run.amounts!.m3),
@@ -101,7 +105,12 @@ export function pourSheet(pour: SolvedPour, subject: string): Report {
   ];
   const facts = [
     { label: 'Pour', value: subject },
-    { label: 'Supply', value: options.supply.label },
+    {
+      label: 'Supply',
+      value: [options.supply.label, bagText(total.lines[0], options.basis.decimalMark)]
+        .filter(Boolean)
+        .join(', bags of '),
+    },
     { label: 'Wastage', value: `${formatNumber(options.reading.values.wastage, options.basis.decimalMark, 4)}%` },
   ];
   return { title: 'Pour sheet', subject, facts, blocks };

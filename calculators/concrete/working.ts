@@ -76,7 +76,10 @@ export function workingOf(pour: SolvedPour): StepGroup[] {
   const writer = writerFor(options.basis);
   const sizes = `sizes in ${UNITS[writer.units.length].symbol}`;
   return [
-    { title: `Volumes, ${sizes}`, steps: members.map((run, index) => volumeStep(run, index, writer)) },
+    {
+      title: `Volumes, ${sizes}${writer.units.volume === 'yd3' ? ' (27 ft³ = 1 yd³)' : ''}`,
+      steps: members.map((run, index) => volumeStep(run, index, writer)),
+    },
     ...(members.length > 1 ? [{ title: 'Net concrete', steps: netSteps(pour, writer) }] : []),
     ...options.supply.working(total.portions, options.reading, options.basis),
     ...(total.formwork ? [{ title: `Formwork, ${sizes}`, steps: formworkSteps(pour, writer) }] : []),

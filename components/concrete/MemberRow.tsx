@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { describeMember, nameOf, type MemberRun } from '@/calculators/concrete/readMember';
 import { writerFor } from '@/calculators/concrete/writer';
+import { PressCover } from '@/components/common/PressCover';
 import { Text } from '@/components/common/Text';
 import { useSettled } from '@/hooks/useSettled';
 import type { Basis } from '@/types/basis';
@@ -25,14 +26,9 @@ export const MemberRow = memo(function MemberRow({ run, index, basis, editing, f
   const detail = error ?? (describeMember(run, basis.decimalMark) || shape.title);
   const volume = amounts && writerFor(basis).shown(isVoid ? -amounts.m3 : amounts.m3);
   return (
-    <Pressable
-      role="button"
-      aria-label={name}
-      aria-current={editing}
-      accessibilityHint={[detail, volume].filter(Boolean).join(', ')}
-      onPress={() => onEdit(member.id)}
+    <View
       className={clsx(
-        'min-h-14 justify-center border-l-4 border-t border-t-line py-2 pl-2 pr-3 active:opacity-70',
+        'min-h-14 justify-center border-l-4 border-t border-t-line py-2 pl-2 pr-3',
         error ? 'border-l-error bg-errorTint' : editing ? 'border-l-brand bg-tint' : 'border-l-card bg-card',
       )}
     >
@@ -47,6 +43,7 @@ export const MemberRow = memo(function MemberRow({ run, index, basis, editing, f
       <Text variant="caption" color={error ? 'error' : undefined} numberOfLines={editing && !error ? 1 : undefined}>
         {detail}
       </Text>
-    </Pressable>
+      <PressCover label={name} hint={[detail, volume].filter(Boolean).join(', ')} onPress={() => onEdit(member.id)} />
+    </View>
   );
 });

@@ -9,19 +9,34 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
+import type { Total } from '@/components/common/TotalBanner';
 import { SharePour } from './SharePour';
+
+/** The longest number that a third of a small phone's width holds. */
+const LONGEST_ACROSS = 8;
+
+/** Side by side, unless a number would have to break. */
+function Figures({ stats }: { stats: Total[] }): ReactElement {
+  const fits = stats.every(({ text }) => text.split(' ')[0].length * stats.length <= LONGEST_ACROSS * 3);
+  return fits ? <StatStrip stats={stats} /> : <StatList stats={stats} />;
+}
 
 function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement | null {
   if (total.portions.length < 2) return null;
   const { shown } = writerFor(options.basis);
-  const stats = total.portions.map(({ name, wetM3 }, at) => ({
-    label: name || 'No grade',
-    text: shown(wetM3),
-    note: total.shares[at],
-  }));
   return (
     <Card title="By mix">
-      <StatList stats={stats} />
+      {total.portions.map(({ key, name, wetM3 }, at) => (
+        <View key={key}>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="label" className="shrink">
+              {name || 'No grade'}
+            </Text>
+            <Text variant="figure">{shown(wetM3)}</Text>
+          </View>
+          <Text variant="caption">{total.shares[at]}</Text>
+        </View>
+      ))}
     </Card>
   );
 }
@@ -29,7 +44,7 @@ function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement
 function Cost({ cost: { lines, total, perVolume, complete } }: { cost: PourCost }): ReactElement {
   return (
     <Card title="Cost">
-      <StatStrip stats={[total, perVolume]} />
+      <Figures stats={[total, perVolume]} />
       <StatList stats={lines} />
       {!complete && <Text variant="caption">Add the missing prices in the Library to see the whole cost.</Text>}
     </Card>
@@ -67,7 +82,7 @@ export const PourResults = memo(function PourResults({ pour, cost, title, onWork
       <Card title="Results">
         <View>
           <StatList stats={[statOf(headline)]} />
-          <StatStrip stats={stats.map(statOf)} />
+          <Figures stats={stats.map(statOf)} />
           <StatList stats={details.map(statOf)} />
         </View>
         <Button icon="calculator-outline" label="Show the working" onPress={onWorking} />
