@@ -43,7 +43,7 @@ export async function readPdf(browser: Browser, html: string, name: string) {
     .split('\f')
     .slice(0, -1)
     .map((text) => text.replace(/[ \u00a0]+/g, ' '));
-  const images = run('pdfimages', '-list', path).match(/ image /g)?.length ?? 0;
+  const images = run('pdfimages', '-list', path).match(/^ *\d+ +\d+ image /gm)?.length ?? 0;
   return { path, pages, text: pages.join('\n'), points: [Math.round(width), Math.round(height)], images, overflows };
 }
 
