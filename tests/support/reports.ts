@@ -7,7 +7,7 @@ import { cuttingSections } from '@/reports/cutting';
 import { pourSheet } from '@/reports/pourSheet';
 import { scheduleReport } from '@/reports/schedule';
 import { scheduleWorkbook } from '@/reports/scheduleSheets';
-import { member, pour } from '../unit/concrete/pours';
+import { member, pour } from './pours';
 import { scheduleOf } from '../unit/schedule/typing';
 import { line, project, times } from '../unit/storage/samples';
 
