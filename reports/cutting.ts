@@ -29,7 +29,7 @@ function patternTable({ size, bars, patterns }: SizeOrder, stock: Stock, display
     String(at + 1),
     { text: formatNumber(pattern.repeat, display.decimalMark), strong: true },
     { paint: (width) => barSvg(pattern, stock, width), height: BAR_HEIGHT },
-    pattern.cuts.map((cut) => `${piecesText(cut, display)} ${marksText(cut, display)}`).join(' + '),
+    pattern.cuts.map((cut) => `${piecesText(cut, display)} for ${marksText(cut, display)}`).join('; '),
     leftText(pattern, display),
   ];
   return {

@@ -23,7 +23,7 @@ export function stretchesOf({ cuts }: BarPattern, stock: Stock, width: number, f
     const all = (((length + stock.sawCut) * copies) / (stock.length + stock.sawCut)) * width;
     const parts = all / copies < NARROWEST ? 1 : copies;
     const each = all / parts;
-    const names = [marks.map(({ mark }) => mark).join('/'), `${marks[0].mark}+`];
+    const names = [marks.map(({ mark }) => mark).join(', '), `${marks[0].mark}+`];
     const label = names.find((name) => name.length * fontSize * 0.68 + 2 <= each) ?? '';
     const start = x;
     x += all;

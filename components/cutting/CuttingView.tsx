@@ -45,6 +45,11 @@ export function CuttingView({ bars, entries, basis, title, onEntry, onSplit }: P
     return stock.ok ? marksOverStock(bars, stock.value).map((tooLong) => ({ tooLong })) : [];
   }, [order, stock, bars]);
 
+  // Said above the fields, where it stays in sight while they are typed in.
+  const outcome = order
+    ? counted(order.bars, 'bar', basis.decimalMark)
+    : `${counted(items.length, 'mark', basis.decimalMark)} too long`;
+
   const renderItem = ({ item }: { item: Item }): ReactElement | null => {
     if (!stock.ok) return null;
     if ('tooLong' in item)
@@ -80,7 +85,7 @@ export function CuttingView({ bars, entries, basis, title, onEntry, onSplit }: P
         <View className="gap-3">
           <Disclosure
             title="Stock and saw cut"
-            summary={stock.ok ? stockText(stock.value, basis) : stock.error}
+            summary={stock.ok ? `${stockText(stock.value, basis)}: ${outcome}` : stock.error}
             forceOpen={!stock.ok}
           >
             <FieldList bare fields={STOCK_FIELDS} reading={reading} onChange={onEntry} />

@@ -43,8 +43,7 @@ function Status({ planning: { order, progress }, display, onEffort }: Props): Re
       </Notice>
     );
   }
-  if (isFewest(order))
-    return <Notice tone="success" text={`${proofText(order, display)}: no plan takes fewer bars.`} />;
+  if (isFewest(order)) return <Notice tone="success" text={`${proofText(order, display)} bars`} />;
   return (
     <Notice tone="info" text={`The best plan found. ${proofText(order, display)}.`}>
       {!long && <Button kind="plain" label="Search for some minutes" onPress={() => onEffort('long')} />}

@@ -1,6 +1,7 @@
 import { lengthBound } from './bounds';
 import { cutGreedily } from './greedy';
 import type { Meter, Sliced } from './meter';
+import { PASSES, type Pass } from './passes';
 import { Pricer } from './pricing';
 import { barsOf, type Problem, type Run } from './problem';
 import { NEARLY, Remainder, type PartPlan } from './remainder';
@@ -10,7 +11,6 @@ import { Simplex } from './simplex';
 const TRIES = 300;
 /** The LP's inverse takes the square of this in memory. */
 const MOST_LP_LENGTHS = 1000;
-const MOST_DETOURS = 3;
 /** A choice that the bound refutes at once is cheap, so the first few do not count as detours. */
 const FREE_REFUTATIONS = 3;
 
@@ -47,9 +47,10 @@ export class Search {
       if (root.lp.saving(pattern) > NEARLY && !meter.spent) root.lp.enter(pattern);
       if (meter.pauseDue()) yield;
     }
-    yield* this.dive(root, 0, new Set(), true);
-    for (let detours = 0; detours <= MOST_DETOURS && !this.over; detours++)
-      yield* this.dive(root, detours, new Set(), false);
+    for (const pass of PASSES) {
+      yield* this.dive(root, pass, new Set());
+      if (this.over) return;
+    }
   }
 
   /** Cuts what is left greedily, and keeps the plan if it has fewer bars, or as many in fewer runs. */
@@ -64,9 +65,9 @@ export class Search {
    * Column generation. False if the remainder cannot lead to a better plan.
    * In haste it stops as soon as the LP is within the bound, which further work could not raise.
    */
-  private *relax(rest: Remainder, inHaste: boolean): Sliced<boolean> {
+  private *relax(rest: Remainder, { hasty }: Pass): Sliced<boolean> {
     while (!this.over) {
-      if (inHaste && rest.barsCut + rest.lp.bars <= this.bound + NEARLY) break;
+      if (hasty && rest.barsCut + rest.lp.bars <= this.bound + NEARLY) break;
       if (yield* rest.reuse()) continue;
       const { patterns, bound } = yield* this.pricer.price(rest.lp, rest.plan.left);
       if (rest.barsCut === 0) this.bound = Math.max(this.bound, bound);
@@ -77,25 +78,25 @@ export class Search {
   }
 
   /**
-   * Rounds the LP down and completes it; failing that, decides some bars and goes on with the rest. It takes up to
-   * `detours` choices other than the first, and none that is `barred`. False if the bound refuted the remainder.
+   * Rounds the LP down and completes it; failing that, decides some bars and goes on with the rest. It takes no choice
+   * that is `barred`, as one tried before is. False if the bound refuted the remainder.
    */
-  private *dive(rest: Remainder, detours: number, barred: Set<string>, inHaste: boolean): Sliced<boolean> {
-    if (!(yield* this.relax(rest, inHaste))) return false;
+  private *dive(rest: Remainder, pass: Pass, barred: Set<string>): Sliced<boolean> {
+    if (!(yield* this.relax(rest, pass))) return false;
     yield* this.complete(rest.cutting(rest.wholeRepeats()), TRIES);
     if (this.over) return true;
 
-    const { taken } = rest.cutting(rest.wholeRepeats(inHaste ? 0 : 1));
+    const { taken } = rest.cutting(rest.wholeRepeats(pass.hasty ? 0 : 1));
     if (taken.some(Boolean)) {
-      yield* this.dive(rest.after(taken), detours, barred, inHaste);
+      yield* this.dive(rest.after(taken), pass, barred);
       return true;
     }
     const tried = new Set(barred);
-    let spare = detours;
+    let spare = pass.detours;
     let refuted = 0;
-    for (const { row, key } of this.choices(rest).filter((choice) => !barred.has(choice.key))) {
+    for (const { row, key } of this.choices(rest, pass).filter((choice) => !barred.has(choice.key))) {
       const once = taken.map((_, each) => (each === row ? 1 : 0));
-      const open = yield* this.dive(rest.after(once), spare, tried, inHaste);
+      const open = yield* this.dive(rest.after(once), { ...pass, detours: spare }, tried);
       tried.add(key);
       if (open || ++refuted > FREE_REFUTATIONS) spare--;
       if (spare < 0 || this.over) break;
@@ -103,14 +104,14 @@ export class Search {
     return true;
   }
 
-  /** The patterns that the LP cuts. Those of the longest piece come first, as it is the hardest to place later. */
-  private choices({ lp }: Remainder): { row: number; key: string }[] {
+  /** The patterns that the LP cuts, first choice first. */
+  private choices({ lp }: Remainder, { rank }: Pass): { row: number; key: string }[] {
     const { lengths } = this.problem;
     this.meter.steps += 20 * lengths.length;
     return lp.patterns
       .flatMap((pattern, row) =>
         pattern && lp.repeats[row] > NEARLY
-          ? [{ row, key: String(pattern), rank: lengths[pattern[0]] + lp.repeats[row] }]
+          ? [{ row, key: String(pattern), rank: rank(lengths[pattern[0]], lp.repeats[row]) }]
           : [],
       )
       .sort((a, b) => b.rank - a.rank || a.row - b.row);

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertTidy } from '../support/audit';
+import { SCREENS, withApp } from '../support/browser';
+import { printedPage, readPdf } from '../support/documents';
+import { openSchedule } from '../support/schedules';
+
+const straight = (size, A, each, more = {}) => ({ size, code: '00', A, each, ...more });
+
+async function printed(app, name) {
+  await app.press('Share');
+  return readPdf(app.page.context().browser(), await printedPage(app.page, () => app.press('PDF')), name);
+}
+
+test('shows, shares and prints the same plan', () =>
+  withApp(
+    async (app) => {
+      await openSchedule(app, [
+        straight('8 mm', 1320, 94),
+        straight('8 mm', 1320, 5),
+        ...[5000, 4000, 3000].map((A) => straight('12 mm', A, 30)),
+        straight('16 mm', 6100, 40, { mark: 'Lintel-A12' }),
+      ]);
+      await app.press('Cutting');
+      await app.see('Fewest possible bars');
+      await app.shot('cutting-order');
+      await assertTidy(app);
+
+      await app.press('Share order');
+      await app.see('Order copied');
+      const order = await app.page.evaluate('navigator.clipboard.readText()');
+      // Nine stirrups to a bar; 5 + 4 + 3 fills one; and 6.1 m takes one.
+      assert.match(order, /8 mm: 11 bars of 12 m.*\n.*12 mm: 30 bars.*\n.*16 mm: 40 bars.*\nTotal: 81 bars/);
+
+      await app.page.getByText('Cut 30 bars').scrollIntoViewIfNeeded();
+      await app.shot('cutting-patterns');
+      const pdf = await printed(app, 'cutting');
+      assert.deepEqual(pdf.overflows, []);
+      assert.match(pdf.text, /Total 81 .* Fewest possible/);
+      assert.match(pdf.text, /9 × 1,320 mm for marks 1 \(94\), 2 \(5\)/);
+    },
+    { permissions: ['clipboard-read', 'clipboard-write'] },
+  ));
+
+test('offers the lap for a mark longer than stock', () =>
+  withApp(async (app) => {
+    await openSchedule(app, [straight('12 mm', 9000, 4), straight('12 mm', 2000, 4)]);
+    await app.press('Cutting');
+    await app.press('Stock and saw cut');
+    await app.press('6 m');
+    await app.see('Mark 1 is 9,000 mm, longer than the 6 m stock.');
+    await app.see('6 m stock, no saw cut: 1 mark too long');
+    await app.shot('cutting-too-long');
+    await assertTidy(app);
+    await app.press('Split with laps');
+    // Each 9 m bar is a whole 6 m bar and 3,480, which shares a bar with a 2,000.
+    await app.see('12 mm: 8 bars');
+  }));
+
+test('stays alive on a schedule of 2,000 marks, and prints the plan that it ends on', () =>
+  withApp(
+    async (app) => {
+      const marks = Array.from({ length: 2000 }, (_, at) =>
+        straight(at % 2 ? '12 mm' : '16 mm', 700 + ((at * 7919) % 1201) * 5, 1 + ((at * 613) % 4999)),
+      );
+      await openSchedule(app, marks);
+      await app.press('Cutting');
+      await app.page.getByRole('progressbar').waitFor();
+      assert.ok(await app.control('Share order').isDisabled());
+      await app.see('Bars to buy');
+      await app.shot('cutting-working');
+      await app.page.getByRole('progressbar').waitFor({ state: 'detached', timeout: 120_000 });
+      await app.shot('cutting-large');
+      const [, bars] = /: ([\d,]+) bars/.exec(await app.page.getByRole('heading', { name: /^12 mm: / }).innerText());
+      await app.press('Share');
+      assert.ok((await printedPage(app.page, () => app.press('PDF'))).includes(`Cutting 12 mm: ${bars} bars of 12 m`));
+    },
+    { viewport: SCREENS.phone },
+  ));
