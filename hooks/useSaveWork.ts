@@ -24,15 +24,23 @@ export interface Snapshot {
   };
 }
 
+/** What was typed and what it was computed from. Which member or mark is open is no part of a job. */
+const fingerprint = ({ state, basis }: Pick<Work, 'state' | 'basis'>): string =>
+  JSON.stringify([
+    { ...state, editing: undefined },
+    basis.bagMass,
+    basis.densities,
+    basis.wastagePct,
+    basis.unitSystem,
+  ]);
+
 export async function snapshotOf(work: Work, takeoff: Takeoff): Promise<Snapshot> {
-  const { saved, state } = work;
+  const { saved } = work;
   const opened = saved && (await openProject(saved.projectId));
   if (!saved || !opened?.ok || !opened.value.calculations.some(({ id }) => id === saved.id)) return { work, takeoff };
   const { project } = opened.value;
   const items = project.items.filter(({ calculationId }) => calculationId === saved.id);
-  const text = ({ basis }: Pick<Work, 'basis'>, typed: unknown): string =>
-    JSON.stringify([typed, basis.bagMass, basis.densities]);
-  const differs = text(work, state) !== text(saved, saved.state);
+  const differs = fingerprint(work) !== fingerprint(saved);
   return { work, takeoff, earlier: { calculation: saved, project, items, differs } };
 }
 

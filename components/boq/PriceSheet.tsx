@@ -6,7 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
-import { convertibleUnits, isUnpriced, type ItemFigures } from '@/functions/billing/items';
+import { convertibleUnits, isUnpriced } from '@/functions/billing/items';
 import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
 import { useLineDraft } from '@/hooks/useLineDraft';
@@ -26,14 +26,14 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
   const basis = useBasis();
   const form = useLineDraft(item);
   const [busy, run] = useBusy();
-  const save = (priced: ItemFigures): void =>
+  const ready = form.reading.valid && !isUnpriced(form.item);
+  const save = (): void =>
     run(async () => {
-      const saved = await saveItem(item.projectId, item.id, priced);
+      if (!ready) return;
+      const saved = await saveItem(item.projectId, item.id, form.item);
       if (saved.ok) onNext();
       else toast.error(saved.error);
     });
-  const ready = form.reading.valid && !isUnpriced(form.item);
-  const saveTyped = (): void => (ready ? save(form.item) : undefined);
   const units = convertibleUnits(item, basis.unitSystem);
   return (
     <>
@@ -51,22 +51,22 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
         reading={form.reading}
         autoFocus="rate"
         onChange={form.change}
-        onSubmit={saveTyped}
+        onSubmit={save}
       />
       <Text variant="label" aria-live="polite">
         {ready ? `${workingText(form.item, basis)} = ${amountText(form.item, basis)}` : quantityText(form.item, basis)}
       </Text>
       <View className="flex-row gap-3">
         {following > 0 && <Button grow label="Skip" onPress={onNext} />}
-        <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={saveTyped} />
+        <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={save} />
       </View>
       <Text variant="eyebrow">Or from the library</Text>
-      <Offers line={item} onChoose={save} />
+      <Offers line={item} onChoose={form.replace} />
     </>
   );
 }
 
-/** Prices one line after another, by a typed rate or one tap on a material. */
+/** Prices one line after another, by a typed rate or a material’s. */
 export function PriceSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
   const { item, following } = props;
   return (

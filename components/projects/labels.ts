@@ -6,7 +6,4 @@ export const projectFacts = ({ client, location }: ProjectSummary): string =>
 
 export const projectText = (project: ProjectSummary): string => `${project.name} ${projectFacts(project)}`;
 
-export function updatedText(timestamp: string): string {
-  const date = new Date(timestamp);
-  return Number.isNaN(date.getTime()) ? '' : `Updated ${format(date, 'd MMM yyyy')}`;
-}
+export const updatedText = (timestamp: string): string => `Updated ${format(timestamp, 'd MMM yyyy')}`;

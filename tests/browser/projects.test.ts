@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertTidy } from '@/tests/support/audit';
+import { withApp } from '@/tests/support/browser';
+
+const NAME = 'Two-storey house and boundary wall on the old mill road';
+
+test('each project screen is tidy with long names and large amounts', () =>
+  withApp(async (app) => {
+    const { page, press, fill, see } = app;
+    const look = async (name) => {
+      await app.shot(`projects-${name}`);
+      await assertTidy(app);
+    };
+    await press('Settings');
+    await press('₹');
+    await press('Library');
+    for (const [Name, Unit] of [
+      ['River sand', 'brass'],
+      ['Crushed sand', 'MT'],
+    ]) {
+      await press('Add');
+      await fill({ Name, Unit, 'Unit price': '6500' });
+      await press('Save');
+    }
+    await press('Projects');
+    await look('empty');
+    await press('Create');
+    await fill({ 'Project name': NAME, Client: 'Mill Lane Housing Society', Location: 'Plot 14, Sector 9' });
+    await look('new');
+    await press('Create project');
+    await press('BOQ');
+    await look('empty-boq');
+    await press('Calculations');
+    await press('Open calculators');
+    await press('Slab');
+    await fill({ Length: '40', Width: '30', Thickness: '0.15' });
+    await press('Add to BOQ');
+    await look('picker');
+    await press(NAME);
+    await press('Open');
+    await look('unpriced');
+    await press('Price Sand');
+    await press('River sand');
+    await look('price');
+    await press('Save rate');
+    await press('Add line');
+    await fill({
+      Description: 'Labour for the frame, with shuttering and curing',
+      Quantity: '24500',
+      Unit: 'sqft',
+      Rate: '1450',
+    });
+    await press('m²');
+    await look('line');
+    await press('Keep those numbers');
+    await press('Save line');
+    await fill({ 'Tax %': '18' });
+    // 79.2 m³ is 27.969 brass: (27.969 × 6,500 + 24,500 × 1,450) × 1.18
+    await see('₹4,21,34,022.23');
+    await look('boq');
+    await press('Calculations');
+    await look('calculations');
+    await press('Slab 40 m × 30 m');
+    await fill({ Length: '20' });
+    await press('Save to project');
+    await look('update');
+    await press('Update it and its 3 BOQ lines');
+    await press('Open');
+    await see(/^13\.985 brass/);
+    await press('Back');
+    await look('list');
+
+    const card = await app.control(NAME).boundingBox();
+    await page.mouse.move(card.x + 250, card.y + 90);
+    await page.mouse.down();
+    await page.mouse.move(card.x + 80, card.y + 90, { steps: 12 });
+    await page.mouse.up();
+    await app.shot('projects-swipe');
+    assert.match(page.url(), /projects$/);
+    await page.getByTestId('swipe-delete').click();
+    await press('Delete');
+    await see('No projects yet');
+  }));
