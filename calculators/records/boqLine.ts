@@ -22,7 +22,7 @@ export interface LineDraft {
 
 export const BLANK_LINE: ItemFigures = { description: '', quantity: 0, unit: '', rate: 0 };
 
-/** A figure's text. `exact` keeps a converted rate whole until the user types over it. */
+/** A figure's text. `exact` keeps a stored figure whole until the user types over it. */
 const figureEntry = (value: number, mark: DecimalMark): Entry => ({
   text: value ? typedText(value, mark, Math.max(3, decimalsFor(value, 7))) : '',
   exact: value || undefined,
@@ -84,7 +84,8 @@ export function editLine(draft: LineDraft, key: string, entry: Entry, basis: Bas
   const converted = changed.quantity !== anchor.quantity || changed.rate !== anchor.rate;
   if (!converted && !draft.converted) return next;
   const { quantity, rate } = lineDraft(changed, basis.decimalMark).entries;
-  return { anchor, converted, entries: { ...next.entries, quantity, rate } };
+  // A converted rate is billed as it is shown, and not with digits that the field hides.
+  return { anchor, converted, entries: { ...next.entries, quantity, rate: converted ? { text: rate.text } : rate } };
 }
 
 /** Takes back a conversion and keeps the new unit, for a unit that was simply wrong. */

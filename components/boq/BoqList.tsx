@@ -1,9 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { BODY } from '@/components/common/Screen';
-import { Text } from '@/components/common/Text';
 import { showLine } from '@/components/projects/paths';
 import { isUnpriced } from '@/functions/billing/items';
 import { counted } from '@/functions/measure/format';
@@ -13,6 +12,7 @@ import type { Calculation } from '@/types/calculation';
 import type { BoqItem } from '@/types/project';
 import { BoqRow } from './BoqRow';
 import { amountText, workingText } from './labels';
+import { Prompt } from './Prompt';
 
 const CONTENT = { ...BODY, gap: 0, paddingTop: 4 };
 
@@ -67,14 +67,14 @@ export const BoqList = memo(function BoqList({
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardDismissMode="on-drag"
+      ListHeaderComponentStyle={{ marginBottom: 4 }}
       ListHeaderComponent={
-        unpriced > 1 ? (
-          <View className="mb-1 flex-row items-center gap-2 rounded-md bg-warningTint pl-3">
-            <Text color="warning" className="flex-1">
-              {counted(unpriced, 'line', basis.decimalMark)} have no price
-            </Text>
-            <Button kind="plain" label="Price them" onPress={onPriceAll} />
-          </View>
+        unpriced > 0 ? (
+          <Prompt
+            text={counted(unpriced, 'unpriced line', basis.decimalMark)}
+            action={unpriced === 1 ? 'Price it' : 'Price them'}
+            onPress={onPriceAll}
+          />
         ) : null
       }
       ListEmptyComponent={

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { toast } from '@/components/common/toast';
@@ -38,13 +39,14 @@ export function BoqTab({ project, calculations, header, tabs }: Props): ReactEle
       }
       footer={
         <>
-          <Button
-            grow
-            kind={items.length > 0 ? 'quiet' : 'brand'}
-            icon="add"
-            label="Add line"
-            onPress={() => showLine(id, 'new')}
-          />
+          <View className="flex-1">
+            <Button
+              kind={items.length > 0 ? 'quiet' : 'brand'}
+              icon="add"
+              label="Add line"
+              onPress={() => showLine(id, 'new')}
+            />
+          </View>
           <BoqExport project={{ ...project, taxPct: tax.pct }} onPrice={priceAll} />
         </>
       }

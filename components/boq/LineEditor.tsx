@@ -4,7 +4,6 @@ import { BLANK_LINE } from '@/calculators/records/boqLine';
 import { Button, IconButton } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
 import { NotFound } from '@/components/common/NotFound';
-import { Notice } from '@/components/common/Notice';
 import { Screen, ScrollBody } from '@/components/common/Screen';
 import { Sheet } from '@/components/common/Sheet';
 import { StackHeader } from '@/components/common/StackHeader';
@@ -21,6 +20,7 @@ import { changeProject } from '@/stores/projects';
 import type { Project } from '@/types/project';
 import { amountText, workingText } from './labels';
 import { Offers } from './Offers';
+import { Prompt } from './Prompt';
 
 /** One line of a BOQ: a stored one, or a new one that is typed or taken from the library. */
 export function LineEditor({ project }: { project: Project }): ReactElement {
@@ -57,6 +57,7 @@ export function LineEditor({ project }: { project: Project }): ReactElement {
       }
       pinned={
         <TotalBanner
+          narrow
           label="Amount"
           text={readable ? amountText(item, basis) : undefined}
           note={workingText(item, basis)}
@@ -80,12 +81,14 @@ export function LineEditor({ project }: { project: Project }): ReactElement {
           onChange={form.change}
           onSubmit={save}
         />
-        {convertedFrom && (
-          <Notice tone="info" text={`Converted from ${workingText(convertedFrom, basis)}`}>
-            <Button kind="plain" label="Keep those numbers" onPress={form.keepFigures} />
-          </Notice>
-        )}
       </ScrollBody>
+      {convertedFrom && (
+        <Prompt
+          text={`Converted from ${workingText(convertedFrom, basis)}`}
+          action="Keep numbers"
+          onPress={form.keepFigures}
+        />
+      )}
       {choosing && (
         <Sheet title="From library" subtitle={item.description} onClose={() => setChoosing(false)}>
           <Offers line={item} onChoose={choose} />

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
-import { convertibleUnits, isUnpriced } from '@/functions/billing/items';
+import { changeUnit, convertibleUnits, isUnpriced } from '@/functions/billing/items';
 import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
 import { useLineDraft } from '@/hooks/useLineDraft';
@@ -35,6 +35,15 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
       else toast.error(saved.error);
     });
   const units = convertibleUnits(item, basis.unitSystem);
+  // A rate typed here is meant for the unit that is then tapped. Only a material's rate has a unit to convert from.
+  const pricePer = (text: string): void =>
+    form.item.materialId
+      ? form.change('unit', { text })
+      : form.replace({
+          ...(changeUnit(item, text, basis.unitSystem) ?? item),
+          materialId: undefined,
+          rate: form.item.rate,
+        });
   return (
     <>
       {units.length > 0 && (
@@ -42,7 +51,7 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
           label="Priced per"
           options={units.map((unit) => ({ value: unit, label: unit }))}
           value={form.item.unit}
-          onChange={(text) => form.change('unit', { text })}
+          onChange={pricePer}
         />
       )}
       <FieldList
@@ -72,7 +81,7 @@ export function PriceSheet({ onClose, ...props }: Props & { onClose: () => void 
   return (
     <Sheet
       title={item.description}
-      subtitle={following > 0 ? `Unpriced, with ${following} more to go` : 'Unpriced'}
+      subtitle={`Set its unit and rate${following > 0 ? ` · ${following} more to go` : ''}`}
       onClose={onClose}
     >
       <PriceForm key={item.id} {...props} />

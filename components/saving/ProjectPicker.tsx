@@ -4,6 +4,7 @@ import { PROJECT_NAME } from '@/calculators/records/project';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { ShortList } from '@/components/common/ShortList';
+import { Text } from '@/components/common/Text';
 import { FieldList } from '@/components/fields/FieldList';
 import { projectFacts, projectText, updatedText } from '@/components/projects/labels';
 import { useBasis } from '@/hooks/useBasis';
@@ -13,6 +14,7 @@ import type { Entries } from '@/types/measure';
 const FIELDS = [PROJECT_NAME];
 
 interface Props {
+  heading: string;
   /** The project that already holds this very calculation. It comes first. */
   linkedId?: string;
   createLabel: string;
@@ -22,7 +24,7 @@ interface Props {
 }
 
 /** The projects, most recent first, and a name for a new one. */
-export function ProjectPicker({ linkedId, createLabel, busy, onPick, onCreate }: Props): ReactElement {
+export function ProjectPicker({ heading, linkedId, createLabel, busy, onPick, onCreate }: Props): ReactElement {
   // The list is held as it was, so that no row moves under the thumb while a save reorders it.
   const [projects] = useState(() =>
     [...useProjects.getState().summaries].sort((a, b) => Number(b.id === linkedId) - Number(a.id === linkedId)),
@@ -54,6 +56,7 @@ export function ProjectPicker({ linkedId, createLabel, busy, onPick, onCreate }:
   }
   return (
     <>
+      <Text variant="eyebrow">{heading}</Text>
       <ShortList items={projects} searchLabel="Search projects" textOf={projectText}>
         {(project) => (
           <Row

@@ -4,7 +4,6 @@ import { readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { showProject } from '@/components/projects/paths';
@@ -101,16 +100,14 @@ export function SaveSheet({
       )}
       <FieldList bare fields={TITLE} reading={reading} onChange={(_, { text }) => setTyped(text)} />
       {earlier?.differs && (
-        <>
-          <UpdateChoices
-            earlier={earlier}
-            billing={intent === 'boq'}
-            onUpdate={(billed) => store({ to: 'earlier' }, billed)}
-          />
-          <Text variant="eyebrow">Or save as new in</Text>
-        </>
+        <UpdateChoices
+          earlier={earlier}
+          billing={intent === 'boq'}
+          onUpdate={(billed) => store({ to: 'earlier' }, billed)}
+        />
       )}
       <ProjectPicker
+        heading={earlier?.differs ? 'Or save as new in' : 'Project'}
         linkedId={linkedId}
         createLabel={intent === 'boq' ? 'Create and add' : 'Create and save'}
         busy={busy}

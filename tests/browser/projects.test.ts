@@ -53,7 +53,7 @@ test('each project screen is tidy with long names and large amounts', () =>
     });
     await press('m²');
     await look('line');
-    await press('Keep those numbers');
+    await press('Keep numbers');
     await press('Save line');
     await fill({ 'Tax %': '18' });
     // 79.2 m³ is 27.969 brass: (27.969 × 6,500 + 24,500 × 1,450) × 1.18
@@ -61,7 +61,7 @@ test('each project screen is tidy with long names and large amounts', () =>
     await look('boq');
     await press('Calculations');
     await look('calculations');
-    await press('Slab 40 m × 30 m');
+    await press('Slab 40 m × 30 m × 0.15 m');
     await fill({ Length: '20' });
     await press('Save to project');
     await look('update');

@@ -1,0 +1,140 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '@/data/defaults';
+import { repository } from '@/services/storage';
+import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
+import { material } from '@/tests/unit/billing/goods';
+import { project } from '@/tests/unit/storage/samples';
+
+/** A project "Garage" with this many lines, and these materials in the library. */
+async function start(url, lines = 0, materials = []) {
+  await repository.put([
+    { kind: 'settings', data: DEFAULT_SETTINGS },
+    { kind: 'project', data: { ...project('garage', lines), name: 'Garage', taxPct: 0 } },
+    ...materials.map((data) => ({ kind: 'material' as const, data })),
+  ]);
+  await launch(url);
+}
+
+const BOQ = '/projects/garage?tab=boq';
+const stored = async () => ({
+  titles: (await repository.getAll('calculation', 'garage')).map(({ title }) => title).sort(),
+  lines: (await repository.get('project', 'garage')).items.map(({ quantity, unit, rate }) => [quantity, unit, rate]),
+});
+
+async function sendSlab(button, length = '4') {
+  await fill({ Length: length, Width: '3', Thickness: '0.15' });
+  await press(button);
+}
+
+async function failing(job) {
+  const write = jest.mocked(AsyncStorage.setItem).getMockImplementation();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValue(new Error('The disk is full'));
+  await job();
+  jest.mocked(AsyncStorage.setItem).mockImplementation(write);
+  expect(screen.getByText('Could not save – try again')).toBeOnTheScreen();
+}
+
+describe('saving', () => {
+  it('makes one calculation and one set of lines, however often it is saved and added', async () => {
+    await start('/calculator/slab');
+    await sendSlab('Save to project');
+    await fill({ Title: 'Floor' });
+    await press('Garage');
+    for (let time = 0; time < 2; time++) {
+      await press('Add to BOQ');
+      const row = control('Garage');
+      await act(async () => [1, 2].forEach(() => fireEvent.press(row)));
+      await settle();
+    }
+    expect(await stored()).toEqual({
+      titles: ['Floor'],
+      lines: [
+        [12, 'bag', 0],
+        [0.792, 'm³', 0],
+        [1.584, 'm³', 0],
+      ],
+    });
+  });
+
+  it('saves other sizes as a new job, unless told to update', async () => {
+    await start('/calculator/slab');
+    await sendSlab('Save to project');
+    await fill({ Title: 'Floor' });
+    await press('Garage');
+    await sendSlab('Save to project', '5');
+    await press('Garage');
+    expect((await stored()).titles).toEqual(['Floor', 'Slab 5 m × 3 m × 0.15 m']);
+    await sendSlab('Save to project', '6');
+    await press('Update it');
+    expect((await stored()).titles).toEqual(['Floor', 'Slab 6 m × 3 m × 0.15 m']);
+  });
+
+  it('saves neither the calculation nor its lines when the BOQ is full', async () => {
+    await start('/calculator/slab', 1998);
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    expect(screen.getByText(/A BOQ holds up to 2,000 lines/)).toBeOnTheScreen();
+    const { titles, lines } = await stored();
+    expect([titles, lines.length]).toEqual([[], 1998]);
+  });
+});
+
+describe('the BOQ', () => {
+  it('prices a line from a chosen material, and uses that material next time', async () => {
+    await start('/calculator/slab', 0, [material('River sand', 'cft', 2), material('Pit sand', 'cum', 30)]);
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    await press('Open');
+    await press('Price Sand');
+    await press('River sand');
+    await press('Save rate');
+    // 0.792 m³ is 27.969 ft³.
+    expect(total()).toHaveTextContent(/\$55\.94/);
+    await restart('/calculator/slab');
+    await sendSlab('Add to BOQ', '8');
+    await press('Garage');
+    expect((await stored()).lines[4]).toEqual([55.938, 'cft', 2]);
+  });
+
+  it('adds a line from the library, converts its unit and deletes it', async () => {
+    await start(BOQ, 0, [material('Binding wire', 'kg', 1.2)]);
+    await press('From library');
+    await press('Binding wire');
+    await fill({ Quantity: '250' });
+    await press('Save line');
+    expect(total()).toHaveTextContent(/\$300\.00/);
+    await press('Binding wire');
+    await press('tonne');
+    await press('Save line');
+    expect((await stored()).lines).toEqual([[0.25, 'tonne', 1200]]);
+    await press('Binding wire');
+    await press('Delete line');
+    await press('Delete');
+    expect(screen.getByText('No lines yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed line through a refusal, a failed write and a tap on Back', async () => {
+    await start(BOQ);
+    await press('Add line');
+    await fill({ Description: 'Pump hire', Quantity: '-1', Rate: '450' });
+    await press('Save line');
+    expect(screen.getByText('Cannot be negative')).toBeOnTheScreen();
+    await fill({ Quantity: '1' });
+    await failing(() => press('Save line'));
+    await press('Back');
+    await press('Keep editing');
+    expect(field('Description').props.value).toBe('Pump hire');
+    await press('Save line');
+    expect((await stored()).lines).toEqual([[1, '', 450]]);
+  });
+
+  it('shows no total for a tax rate that cannot be, and mounts few of 2,000 rows', async () => {
+    await start(BOQ, 2000);
+    expect(screen.getAllByTestId('boq-line').length).toBeLessThan(30);
+    await fill({ 'Tax %': '180' });
+    expect(total()).toHaveTextContent(/Must be at most 100/);
+    expect((await repository.get('project', 'garage')).taxPct).toBe(0);
+  });
+});
