@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertTidy } from '@/tests/support/audit';
+import { withApp } from '@/tests/support/browser';
+
+async function newNote(app) {
+  await app.open('/projects/new');
+  await app.fill({ 'Project name': 'Garage' });
+  await app.press('Create project');
+  await app.press('Notes');
+  await app.press('New note');
+  return app.page.frameLocator('iframe[title="Note editor"]').getByRole('textbox', { name: 'Note' });
+}
+
+test('a note keeps its heading, bold, list and ticks without being asked', () =>
+  withApp(async (app) => {
+    const { keyboard } = app.page;
+    const note = await newNote(app);
+    const format = async (name) => {
+      await app.press(name);
+      await app.page.getByRole('checkbox', { name, checked: true }).waitFor();
+    };
+    await note.click();
+    await keyboard.type('Pour day');
+    await format('Heading');
+    await keyboard.press('Enter');
+    await format('Bold');
+    await keyboard.type('Start at six');
+    await keyboard.press('Enter');
+    await keyboard.type('Oil the forms');
+    await format('Checklist');
+    await keyboard.type('\nBook the pump');
+    await note
+      .locator('li')
+      .first()
+      .click({ position: { x: 20, y: 24 } });
+    await keyboard.type('\n\nGate code');
+    await format('Bullets');
+    await app.shot('note');
+    await assertTidy(app);
+    await app.press('Back');
+    await app.see('1 of 2 ticked');
+    await assertTidy(app);
+
+    await app.page.reload();
+    await app.press('Pour day');
+    await note.locator('h2', { hasText: 'Pour day' }).waitFor();
+    assert.equal(await note.locator('b').first().textContent(), 'Start at six');
+    assert.deepEqual(
+      await note.locator('li').evaluateAll((items) => items.map((item) => [item.textContent, item.dataset.tick ?? ''])),
+      [
+        ['Oil the forms', 'done'],
+        ['Book the pump', 'open'],
+        ['Gate code', ''],
+      ],
+    );
+  }));
+
+test('a stored note runs no script and fetches nothing', () =>
+  withApp(async (app) => {
+    const note = await newNote(app);
+    await note.click();
+    await app.page.keyboard.type('PLACE');
+    await app.press('Back');
+    await app.control('PLACE').waitFor();
+    const markup = `Safe<img src='${app.origin}/picture.png' onerror='document.body.id=1'><script>document.body.id=1</script>`;
+    await app.page.evaluate((html) => {
+      for (const [key, value] of Object.entries(localStorage)) localStorage.setItem(key, value.replace('PLACE', html));
+    }, markup);
+    const requests = [];
+    app.page.on('request', (request) => requests.push(request.url()));
+    await app.page.reload();
+    await app.press(/^Safe/);
+    await note.getByText('Safe').waitFor();
+    assert.deepEqual(
+      await note.evaluate((content) => [
+        content.textContent,
+        content.querySelectorAll('img, script').length,
+        document.body.id,
+      ]),
+      ['Safe', 0, ''],
+    );
+    assert.ok(!requests.some((url) => url.includes('picture')));
+  }));

@@ -1,0 +1,176 @@
+import { describe, expect, it } from '@jest/globals';
+import { FRESH_BASIS } from '@/calculators/basis';
+import { catalogue, findCalculator, searchCalculators } from '@/calculators/catalogue';
+import { runForm } from '@/calculators/runForm';
+import { layOut } from '@/functions/drawing/layout';
+
+const IMPERIAL = { ...FRESH_BASIS, unitSystem: 'imperial' };
+const { PI, sqrt } = Math;
+
+function run(key, typed, basis = FRESH_BASIS) {
+  const entries = Object.fromEntries(Object.entries(typed).map(([field, text]) => [field, { text: String(text) }]));
+  const calculator = findCalculator(key);
+  const result = runForm(calculator, { entries }, basis);
+  const drawn =
+    calculator.draw && layOut(calculator.draw(result.reading, basis), { width: 320, height: 130, fontSize: 12 });
+  expect(JSON.stringify(drawn ?? '')).not.toMatch(/NaN|null|Infinity/);
+  return result;
+}
+
+function expectFigures(key, typed, expected, basis?) {
+  const { outcome, problem } = run(key, typed, basis);
+  expect(problem).toBeUndefined();
+  const values = Object.fromEntries(
+    [outcome.headline, ...outcome.figures, ...(outcome.slices ?? [])].map((figure) => [figure.key, figure.value]),
+  );
+  expect(values).toMatchObject(
+    Object.fromEntries(Object.entries(expected).map(([name, value]) => [name, expect.closeTo(value, 4)])),
+  );
+}
+
+describe('the sixteen shapes', () => {
+  it.each([
+    ['rectangle', { length: 5, width: 3, depth: 200 }, { area: 15, perimeter: 16, volume: 3 }],
+    ['square', { side: 4 }, { area: 16, perimeter: 16 }],
+    ['circle', { diameter: 6 }, { area: 9 * PI, perimeter: 6 * PI }],
+    ['triangle', { base: 6, height: 4 }, { area: 12 }],
+    ['trapezoid', { base: 6, top: 4, height: 3 }, { area: 15 }],
+    ['parallelogram', { base: 6, height: 4 }, { area: 24 }],
+    // The perimeter of an ellipse with half-axes 3 and 2, from the elliptic integral.
+    ['ellipse', { length: 6, width: 4 }, { area: 6 * PI, perimeter: 15.86544 }],
+    ['sector', { radius: 4, angle: 90 }, { area: 4 * PI, perimeter: 8 + 2 * PI }],
+    ['annulus', { outerDiameter: 6, innerDiameter: 4 }, { area: 5 * PI }],
+    ['rhombus', { longDiagonal: 8, shortDiagonal: 6 }, { area: 24, perimeter: 20 }],
+    ['polygon', { sides: 6, side: 2 }, { area: 6 * sqrt(3), perimeter: 12 }],
+    ['lShape', { length: 6, width: 5, cutLength: 2, cutWidth: 3 }, { area: 24, perimeter: 22 }],
+    ['box', { length: 4, width: 3, height: 2 }, { volume: 24, surface: 52 }],
+    ['cylinder', { diameter: 2, height: 5 }, { volume: 5 * PI, surface: 12 * PI }],
+    ['cone', { diameter: 6, height: 4 }, { volume: 12 * PI, surface: 24 * PI }],
+    ['sphere', { diameter: 6 }, { volume: 36 * PI, surface: 36 * PI }],
+  ])('%s', (shape, sizes, expected) => expectFigures('shapes', { shape, ...sizes }, expected));
+});
+
+describe('rooms and earth', () => {
+  const room = { length: 5, width: 4, height: 3, doors: 1, windows: 2 };
+  // 18 × 3, less 0.9 × 2.1 and 2 × 1.2 × 1.2.
+  const walls = 54 - 1.89 - 2.88;
+
+  it('deducts doors and windows', () => expectFigures('room', room, { walls, floor: 20, perimeter: 18 }));
+  it('buys whole litres for two coats at 10 m² a litre', () =>
+    expectFigures('paint', room, { covered: 2 * walls, paint: 10 }));
+  it('takes 36 one-foot tiles for 6 × 6 ft', () =>
+    expectFigures('flooring', { length: 6, width: 6, tileLength: 12, tileWidth: 12 }, { tiles: 36 }, IMPERIAL));
+  it('bulks dug soil', () =>
+    expectFigures('earthwork', { length: 10, width: 2, depth: 1.5, bulking: 25 }, { excavation: 30, loose: 37.5 }));
+  it('brings more fill than the void', () =>
+    expectFigures('earthwork', { work: 'fill', length: 9, width: 2, depth: 1, compaction: 10 }, { fill: 20 }));
+});
+
+describe('the converter', () => {
+  it('converts board feet', () =>
+    expectFigures('converter', { category: 'volume', value: 24, from: 'boardFoot', to: 'ft3' }, { result: 2 }));
+  it('takes the bag from Settings', () =>
+    expectFigures(
+      'converter',
+      { category: 'mass', value: 1, from: 'tonne', to: 'bag' },
+      { result: 25 },
+      { ...FRESH_BASIS, bagMass: 40 },
+    ));
+});
+
+describe('structures', () => {
+  // Outside 3.3 × 2.3 × 1.65 is 12.5235 m³, less 9 of water. × 1.54 ÷ 7 × 1440 ÷ 50 is 22.3 bags.
+  it('a rectangular tank', () =>
+    expectFigures(
+      'tank',
+      { length: 3, width: 2, depth: 1.5 },
+      { L: 9000, usGal: 9000 / 3.785411784, impGal: 9000 / 4.54609, wet: 3.5235, bags: 23 },
+    ));
+  it('a round tank with a cover', () =>
+    expectFigures(
+      'tank',
+      { shape: 'cylindrical', diameter: 2, depth: 2, wall: 100, base: 200, roof: 100 },
+      { L: 2000 * PI, wet: 1.21 * PI * 2.3 - 2 * PI },
+    ));
+  // 1 m³ of modular brickwork. The mortar is × 1.33 dry, of which 6 parts in 7 are sand.
+  it('a modular brick wall', () =>
+    expectFigures(
+      'wall',
+      { length: 2.5, height: 2, thickness: 200 },
+      { units: 500, mortar: 0.2305, sand: (0.2305 * 1.33 * 6) / 7, cement: 2 },
+    ));
+  it('a US block wall, at 1.125 a square foot, with a door', () =>
+    expectFigures('wall', { length: 20, height: 8, doors: 1 }, { area: 140, units: 158 }, IMPERIAL));
+  // 10 × 1 × (0.15 × 0.3 + 0.18 × 0.24 ÷ 2)
+  it('a staircase', () =>
+    expectFigures(
+      'staircase',
+      { rise: 180, tread: 240, width: '1 m', waist: 150, steps: 10 },
+      { wet: 0.666, totalRise: 1.8, pitch: 36.8699 },
+    ));
+  it('isolated footings', () =>
+    expectFigures('padOrStrip', { length: '1.5 m', width: '1.5 m', depth: '0.4 m', count: 4 }, { wet: 3.6 }));
+  it('a strip footing', () =>
+    expectFigures(
+      'padOrStrip',
+      { kind: 'strip', length: '20 m', width: '0.6 m', depth: '0.3 m', count: 4 },
+      { wet: 3.6 },
+    ));
+  it('a gutter, by spacing', () =>
+    expectFigures('gutter', { length: 80, height: 10 }, { downspouts: 3, pipe: 30 }, IMPERIAL));
+  it('a gutter, by roof area', () => expectFigures('gutter', { length: 80, roof: 2400 }, { downspouts: 4 }, IMPERIAL));
+  it('a hollow tube', () =>
+    expectFigures(
+      'tube',
+      { diameter: 1000, bore: 800, length: 2, count: 3 },
+      { tube: 1.5 * PI, hollow: 0.96 * PI, wet: 0.54 * PI },
+    ));
+
+  it('names the stair rule and the limit that is broken', () => {
+    const stair = { tread: 10, width: 3, waist: 6, steps: 12 };
+    expect(run('staircase', { ...stair, rise: '7 3/4' }, IMPERIAL).outcome.notices[0].tone).toBe('success');
+    expect(run('staircase', { ...stair, rise: 8 }, IMPERIAL).outcome.notices[0].text).toMatch(/IRC.*7¾ in/);
+  });
+});
+
+describe('house cost', () => {
+  const house = { area: 100, floors: 2, 'houseRate:standard:m2': 900 };
+  it('splits the total', () =>
+    expectFigures('houseCost', house, {
+      total: 180_000,
+      structure: 72_000,
+      finishing: 45_000,
+      services: 27_000,
+      labour: 36_000,
+    }));
+  it('compares percentages in hundredths', () =>
+    expectFigures(
+      'houseCost',
+      { ...house, structure: 30.2, finishing: 21.4, services: 15.1, labour: 33.3 },
+      { labour: 59_940 },
+    ));
+});
+
+it.each([
+  ['shapes', { shape: 'annulus', outerDiameter: 4, innerDiameter: 4 }, 'innerDiameter'],
+  ['wall', { length: 1, height: 2.1, doors: 2 }, 'doors'],
+  ['wall', { length: 3, height: 2, thickness: 140 }, 'thickness'],
+  ['tube', { diameter: 300, bore: 300, length: 1 }, 'bore'],
+  ['earthwork', { work: 'fill', length: 1, width: 1, depth: 1, compaction: 100 }, 'compaction'],
+  ['houseCost', { structure: -10, labour: 70 }, 'structure'],
+])('%s refuses %j at its field', (key, typed, field) => {
+  const { outcome, reading } = run(key, typed);
+  expect(outcome).toBeUndefined();
+  expect(reading.fields[field].error).toBeTruthy();
+});
+
+it.each([
+  ['bricks', 'Wall'],
+  ['tile', 'Flooring'],
+  ['rebar', 'Bar schedule'],
+  ['cft', 'Unit converter'],
+])('search finds "%s"', (word, title) => {
+  expect(
+    searchCalculators(catalogue(), word).flatMap(({ calculators }) => calculators.map((found) => found.title)),
+  ).toContain(title);
+});
