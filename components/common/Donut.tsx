@@ -44,7 +44,8 @@ export function Donut({
             {total.label}
           </Text>
           <Text
-            variant={total.text.length > 10 ? 'chip' : 'figure'}
+            variant="figure"
+            style={{ fontSize: Math.min(16, 132 / total.text.length) }}
             maxFontSizeMultiplier={1}
             className="max-w-full text-center"
           >
@@ -53,13 +54,13 @@ export function Donut({
         </View>
       </View>
       {slices.map(({ label, text, note }, at) => (
-        <View key={at} className="flex-row items-center gap-2 border-t border-line pt-2">
+        <View key={at} className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-line pt-2">
           <View className="h-3 w-3 rounded-full" style={{ backgroundColor: series[at % series.length] }} />
-          <View className="flex-1">
+          <View className="shrink grow basis-24">
             <Text>{label}</Text>
             {note ? <Text variant="caption">{note}</Text> : null}
           </View>
-          <Text variant="figure" className="max-w-[60%] text-right">
+          <Text variant="figure" className="max-w-full text-right">
             {text}
           </Text>
         </View>

@@ -28,21 +28,23 @@ export function Row({ title, subtitle, error, icon, tone, leading, value, traili
     <View className="flex-row items-center bg-card">
       <View className="min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2">
         {leading ?? (icon && <IconSquare name={icon} tone={tone} />)}
-        <View className="flex-1">
-          <Text variant="label" color="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="caption" color={error ? 'error' : undefined}>
-              {detail}
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+          <View className="shrink grow basis-24">
+            <Text variant="label" color="heading" numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
+            {detail ? (
+              <Text variant="caption" color={error ? 'error' : undefined}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {value !== undefined && (
+            <Text variant="figure" className="max-w-full text-right">
+              {value}
+            </Text>
+          )}
         </View>
-        {value !== undefined && (
-          <Text variant="figure" className="max-w-[55%] text-right">
-            {value}
-          </Text>
-        )}
         {onPress && <PressCover label={title} hint={[detail, value].filter(Boolean).join(', ')} onPress={onPress} />}
       </View>
       {trailing}

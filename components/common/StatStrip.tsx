@@ -32,12 +32,15 @@ export function StatList({ stats }: { stats: readonly Total[] }): ReactElement {
   return (
     <View>
       {stats.map(({ label, text, note }, at) => (
-        <View key={at} className={clsx('flex-row items-center gap-3 border-line py-2', at > 0 && 'border-t')}>
-          <View className="flex-1">
+        <View
+          key={at}
+          className={clsx('flex-row flex-wrap items-center justify-end gap-x-3 border-line py-2', at > 0 && 'border-t')}
+        >
+          <View className="shrink grow basis-24">
             <Text>{label}</Text>
             {note ? <Text variant="caption">{note}</Text> : null}
           </View>
-          <Text variant="figure" className="max-w-[65%] text-right">
+          <Text variant="figure" className="max-w-full text-right">
             {text}
           </Text>
         </View>

@@ -55,7 +55,8 @@ export function TotalBanner({
       </View>
     );
   }
-  const long = text.length > (narrow ? 9 : aside.length ? 11 : 16);
+  // A long figure is set smaller, so that it is never broken across lines.
+  const fontSize = Math.max(14, Math.min(30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
   return (
     <View
       testID="total"
@@ -75,7 +76,7 @@ export function TotalBanner({
             </Text>
           ) : null}
         </View>
-        <Text variant="headline" color="card" aria-live="polite" style={long && { fontSize: 22, lineHeight: 30 }}>
+        <Text variant="headline" color="card" aria-live="polite" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
           {text}
         </Text>
       </View>

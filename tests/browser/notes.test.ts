@@ -63,6 +63,9 @@ test('a stored note runs no script and fetches nothing', () =>
     await app.page.keyboard.type('PLACE');
     await app.press('Back');
     await app.control('PLACE').waitFor();
+    // Once reloaded, the app has no waiting write that would go over the planted note.
+    await app.page.reload();
+    await app.control('PLACE').waitFor();
     const markup = `Safe<img src='${app.origin}/picture.png' onerror='document.body.id=1'><script>document.body.id=1</script>`;
     await app.page.evaluate((html) => {
       for (const [key, value] of Object.entries(localStorage)) localStorage.setItem(key, value.replace('PLACE', html));
