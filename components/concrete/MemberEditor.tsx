@@ -1,12 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { changeMember } from '@/calculators/concrete/edit';
 import type { PourRun } from '@/calculators/concrete/runPour';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { SHAPES } from '@/calculators/concrete/shapes';
 import { Card } from '@/components/common/Card';
 import { Chips } from '@/components/common/Chips';
-import { Diagram } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { FieldList } from '@/components/fields/FieldList';
 import { AddReinforcement } from '@/components/members/AddReinforcement';
@@ -19,21 +18,24 @@ import { AddActions, MemberActions } from './MemberActions';
 
 const SHAPE_OPTIONS = SHAPE_KEYS.map((value) => ({ value, label: SHAPES[value].title }));
 
-/** On a short screen the drawing gives way to the fields, as far as its labels allow. */
-const diagramHeight = (screenHeight: number, sizes: number): number =>
-  Math.min(240, Math.max(sizes > 3 ? 168 : 104, Math.round((screenHeight - 400) * 0.38)));
-
 interface Props {
   run: PourRun;
   index: number;
   work: Work<PourState>;
+  /** Stands between the shape picker and the fields. */
+  diagram?: ReactNode;
+  onActive: (key: string | undefined) => void;
 }
 
-export function MemberEditor({ run: { members, options, fault }, index, work }: Props): ReactElement {
-  const { member, shape, reading, baseFields, detailFields, isVoid, problem } = members[index];
+export function MemberEditor({
+  run: { members, options, fault },
+  index,
+  work,
+  diagram,
+  onActive,
+}: Props): ReactElement {
+  const { member, reading, baseFields, detailFields, isVoid, problem } = members[index];
   const mark = options.basis.decimalMark;
-  const [active, setActive] = useState<string>();
-  const { height } = useWindowDimensions();
   const savedMixes = useSettings((store) => store.settings.savedMixes);
   const update = useStableCallback((change: (state: PourState) => PourState) => work.update(change));
 
@@ -50,18 +52,17 @@ export function MemberEditor({ run: { members, options, fault }, index, work }: 
   return (
     <>
       {picker}
-      <Diagram
-        drawing={shape.draw(reading, mark)}
-        label={`${shape.title} diagram`}
-        active={active}
-        height={diagramHeight(height, shape.fields.length)}
-      />
+      {diagram}
       <Card>
-        <FieldList bare fields={fields} reading={reading} onChange={change} onActive={setActive} />
+        <FieldList bare fields={fields} reading={reading} onChange={change} onActive={onActive} />
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
-        <View className="flex-row flex-wrap justify-between gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <MemberActions removable={members.length > 1} update={update} />
-          {!isVoid && <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />}
+          {!isVoid && (
+            <View className="grow">
+              <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />
+            </View>
+          )}
         </View>
       </Card>
       <AddActions update={update} />

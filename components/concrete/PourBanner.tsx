@@ -15,11 +15,11 @@ interface Props {
 export function PourBanner({ pour: { run, cost }, editing, onEdit }: Props): ReactElement {
   const { total, fault, members, options } = run;
   if (total) {
-    const stats = total.stats.map(statOf);
+    const stats = total.glance.map(statOf);
     const aside = cost ? [stats[0], cost.total] : stats;
     // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
     const note = total.headline.key === 'wet' ? undefined : total.headline.note;
-    return <ResultBanner {...statOf(total.headline)} note={note} aside={aside} />;
+    return <ResultBanner {...statOf(total.headline)} note={note} aside={aside} narrow />;
   }
   const { index, message, faulty } = fault!;
   const where = index !== undefined && members.length > 1 ? `${nameOf(members[index], index)} – ` : '';

@@ -1,11 +1,11 @@
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { switchPour } from '@/calculators/concrete/edit';
 import { editingIndex } from '@/calculators/concrete/runPour';
 import { pourTakeoff } from '@/calculators/concrete/takeoff';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
-import { Columns, Screen, ScrollBody } from '@/components/common/Screen';
+import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { usePour } from '@/hooks/usePour';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -13,14 +13,15 @@ import type { Work } from '@/hooks/useWork';
 import type { Entry } from '@/types/measure';
 import type { PourState } from '@/types/pour';
 import { AllMembers, NearbyMembers } from './MemberList';
+import { MemberDiagram } from './MemberDiagram';
 import { MemberEditor } from './MemberEditor';
 import { PourBanner } from './PourBanner';
 import { PourOptionsCard } from './PourOptionsCard';
 import { PourResults } from './PourResults';
 import { WorkingScreen } from './WorkingScreen';
 
-/** The screen's height that the editor needs. A taller screen keeps some of the list in sight above it. */
-const EDITOR_ROOM = 590;
+/** How much of the list stays in sight above a member that has just been opened: about a row. */
+const LIST_PEEK = 72;
 
 /** The concrete calculator. One member fills the screen; from the second, a list stands over the editor. */
 export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
@@ -29,12 +30,15 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   // The pinned result is painted first; the cards below the fold follow.
   const settled = useDeferredValue(pour);
   const [page, setPage] = useState<'members' | 'working'>();
+  const [active, setActive] = useState<string>();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const { height } = useWindowDimensions();
+  const wide = useIsWide();
   const { run, solved } = pour;
   const index = editingIndex(state);
   const { member, shape } = run.members[index];
   const revealed = useRef(member.id);
+  // An Undo can take the total away while its working is on show.
+  if (page === 'working' && !solved) setPage(undefined);
 
   const edit = useStableCallback((editing: string) => {
     setPage(undefined);
@@ -43,17 +47,22 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const changeOption = useStableCallback((key: string, entry: Entry) =>
     work.update((now) => ({ ...now, entries: { ...now.entries, [key]: entry } })),
   );
-  const showMembers = useStableCallback(() => setPage('members'));
-  const showWorking = useStableCallback(() => setPage('working'));
+  const show = (next: typeof page): void => {
+    Keyboard.dismiss();
+    setPage(next);
+  };
+  const showWorking = useStableCallback(() => show('working'));
   const close = (): void => setPage(undefined);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (revealed.current === member.id) return;
     revealed.current = member.id;
-    scroller.current?.scrollTo({ y: Math.max(0, layout.y - Math.max(0, height - EDITOR_ROOM)), animated: true });
+    setActive(undefined);
+    scroller.current?.scrollTo({ y: wide ? 0 : Math.max(0, layout.y - LIST_PEEK), animated: true });
   };
 
   const several = run.members.length > 1;
   const { basis } = run.options;
+  const diagram = <MemberDiagram run={run.members[index]} mark={basis.decimalMark} active={active} />;
   return (
     <>
       {page === 'members' && <AllMembers pour={pour} editing={index} onEdit={edit} onBack={close} />}
@@ -76,15 +85,18 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
             <Columns
               inputs={
                 <>
-                  {several && <NearbyMembers run={run} editing={index} onEdit={edit} onShowAll={showMembers} />}
+                  {several && (
+                    <NearbyMembers run={run} editing={index} onEdit={edit} onShowAll={() => show('members')} />
+                  )}
                   <View key={member.id} onLayout={reveal} className="gap-3">
-                    <MemberEditor run={run} index={index} work={work} />
+                    <MemberEditor run={run} index={index} work={work} diagram={!wide && diagram} onActive={setActive} />
                   </View>
+                  <PourOptionsCard options={run.options} onChange={changeOption} />
                 </>
               }
               results={
                 <>
-                  <PourOptionsCard options={run.options} onChange={changeOption} />
+                  {wide && diagram}
                   {solved && settled.solved && (
                     <PourResults
                       pour={settled.solved}

@@ -49,6 +49,13 @@ it('adds, deducts, marks, removes and restores members, and keeps them over a re
   await fill({ Length: '1' });
   expect(total()).toHaveTextContent(/1\.50 m³/);
 
+  await fill({ Width: '' });
+  await press('Remove');
+  await press('Show the working');
+  await press('Undo');
+  expect(screen.queryByText('The working')).toBeNull();
+  await fill({ Width: '2' });
+
   await press('Remove');
   await fill({ Count: '2' });
   await press('Undo');

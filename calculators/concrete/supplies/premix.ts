@@ -70,13 +70,15 @@ export const PREMIX: Supply = {
     const { neededM3, bags } = bagsOf(wetM3, reading, basis);
     const { kg, unit } = bagOf(reading, basis);
     const headline = wholeFigure('bags', 'Premix', bags, 'bag', mark);
+    const wet = wetFigure(wetM3, basis);
     return {
       headline,
       stats: [
-        wetFigure(wetM3, basis),
+        wet,
         measureFigure('needed', 'With wastage', neededM3, RESULT_UNITS[basis.unitSystem].volume, mark),
         measureFigure('load', 'Load to carry', headline.value * kg, unit, mark),
       ],
+      glance: [{ ...wet, label: 'Net' }],
       details: [],
       shares: [],
       lines: [

@@ -2,7 +2,7 @@ import { wetFigure } from '@/calculators/concrete/siteMixFigures';
 import { sumOf, writerFor } from '@/calculators/concrete/writer';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { MeasureField, Reading, TextField } from '@/calculators/fields/types';
-import { measureFigure } from '@/calculators/figures';
+import { measureFigure, wholeFigure } from '@/calculators/figures';
 import type { Figure } from '@/calculators/types';
 import { LIMITS } from '@/constants/limits';
 import { READY_MIX_TERMS, RESULT_UNITS } from '@/data/concreteSupply';
@@ -82,33 +82,16 @@ export const READY_MIX: Supply = {
     const mark = basis.decimalMark;
     const { unit, deliveries } = termsOf(portions, reading, basis);
     const each = deliveries.map(({ orderM3 }) => orderFigure(orderM3, unit, mark));
-    const trucks = sumOf(deliveries, (one) => one.trucks);
+    const total = (key: keyof Delivery): number => sumOf(deliveries, (one) => one[key]);
+    const wet = wetFigure(
+      sumOf(portions, (one) => one.wetM3),
+      basis,
+    );
+    const trucks = wholeFigure('trucks', 'Delivery', total('trucks'), 'truck', mark);
     return {
-      headline: orderFigure(
-        sumOf(deliveries, (one) => one.orderM3),
-        unit,
-        mark,
-      ),
-      stats: [
-        wetFigure(
-          sumOf(portions, (one) => one.wetM3),
-          basis,
-        ),
-        measureFigure(
-          'needed',
-          'With wastage',
-          sumOf(deliveries, (one) => one.neededM3),
-          unit,
-          mark,
-        ),
-        {
-          key: 'trucks',
-          label: 'Delivery',
-          value: trucks,
-          text: formatNumber(trucks, mark),
-          unit: trucks === 1 ? 'truck' : 'trucks',
-        },
-      ],
+      headline: orderFigure(total('orderM3'), unit, mark),
+      stats: [wet, measureFigure('needed', 'With wastage', total('neededM3'), unit, mark), trucks],
+      glance: [{ ...wet, label: 'Net' }, trucks],
       details: [],
       shares: each.map((one, at) => `Order ${one.text} ${one.unit}, ${counted(deliveries[at].trucks, 'truck', mark)}`),
       lines: portions.map(({ key, name }, at) => ({

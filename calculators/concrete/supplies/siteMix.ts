@@ -39,6 +39,7 @@ export const SITE_MIX: Supply = {
         basis,
       ),
       stats: toBuy,
+      glance: toBuy,
       details,
       shares: each.map(
         ({ bags, bulkedSandM3, gravelM3 }) =>

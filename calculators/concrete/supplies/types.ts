@@ -24,6 +24,8 @@ export interface Order {
   headline: Figure;
   /** The three figures that stand under the headline. */
   stats: Figure[];
+  /** Those that are pinned beside the headline, where there is room for short labels only. */
+  glance: Figure[];
   details: Figure[];
   /** What each portion takes, in the portions' order. */
   shares: string[];
