@@ -18,7 +18,15 @@ const LONGEST_ACROSS = 8;
 /** Side by side, unless a number would have to break. */
 function Figures({ stats }: { stats: Total[] }): ReactElement {
   const fits = stats.every(({ text }) => text.split(' ')[0].length * stats.length <= LONGEST_ACROSS * 3);
-  return fits ? <StatStrip stats={stats} /> : <StatList stats={stats} />;
+  return fits ? (
+    <StatStrip stats={stats} />
+  ) : (
+    <View>
+      {stats.map((stat) => (
+        <StatStrip key={stat.label} stats={[stat]} />
+      ))}
+    </View>
+  );
 }
 
 function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement | null {
