@@ -1,3 +1,3 @@
-/** Now, but later than each of `previous`: an edit counts as newer work even if the phone's clock was set back. */
-export const timestampAfter = (...previous: (string | undefined)[]): string =>
-  new Date(Math.max(Date.now(), ...previous.map((time) => Date.parse(time ?? '') + 1 || 0))).toISOString();
+/** Now, but always later than `previous`: an edit counts as newer work even if the phone's clock was set back. */
+export const timestampAfter = (previous?: string): string =>
+  new Date(Math.max(Date.now(), Date.parse(previous ?? '') + 1 || 0)).toISOString();

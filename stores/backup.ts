@@ -10,7 +10,7 @@ import { repository } from '@/services/storage';
 import { attempt } from '@/services/storage/keyValue';
 import type { OnProgress } from '@/services/storage/textStore';
 import type { Backup, RestorePlan } from '@/types/backup';
-import { fail, ok, type Result } from '@/types/result';
+import { fail, ok, type Failure, type Result } from '@/types/result';
 import type { StoredRecord } from '@/types/stored';
 import { loadStores } from './boot';
 import { flushPending } from './pending';
@@ -38,6 +38,7 @@ function stage(progress: Progress, from: number, to: number): OnProgress {
 
 /** Writes everything to one file and offers it through the share sheet. */
 export async function backUp(progress: Progress): Promise<Result<void>> {
+  progress(0);
   await flushPending();
   const now = new Date();
   const lastBackupAt = now.toISOString();
@@ -47,6 +48,7 @@ export async function backUp(progress: Progress): Promise<Result<void>> {
   }, BACKUP_FAILED);
   if (!made.ok) return made;
   if (made.value.length > LIMITS.backupBytes) return fail(TOO_LARGE);
+  progress(1);
   try {
     const name = `Estimator backup ${format(now, 'yyyy-MM-dd HHmm')}.json`;
     await shareFile({ name, mimeType: 'application/json', content: made.value });
@@ -61,6 +63,8 @@ export async function backUp(progress: Progress): Promise<Result<void>> {
   return ok(undefined);
 }
 
+const refusal = (cause: string): Failure => fail(`${cause} Nothing was changed.`);
+
 export interface Offer {
   backup: Backup;
   plan: RestorePlan;
@@ -69,7 +73,7 @@ export interface Offer {
 /** Checks a file's text and works out what restoring it would do. It changes nothing. */
 export async function inspectBackup(text: string, progress: Progress): Promise<Result<Offer>> {
   const read = await readBackup(text, stage(progress, 0, 0.8));
-  if (!read.ok) return read;
+  if (!read.ok) return refusal(read.error);
   await flushPending();
   const backup = read.value;
   return inTurn(
@@ -87,7 +91,7 @@ export async function chooseBackup(progress: Progress): Promise<Result<Offer> | 
     // A video picked by mistake would not fit in memory.
     const text = file.bytes > LIMITS.backupBytes ? undefined : await attempt(file.text());
     file.release();
-    return text === undefined ? fail(REFUSALS.notBackup) : await inspectBackup(text, progress);
+    return text === undefined ? refusal(REFUSALS.notBackup) : await inspectBackup(text, progress);
   } catch {
     return fail('Could not open that file – try again');
   }
@@ -95,6 +99,7 @@ export async function chooseBackup(progress: Progress): Promise<Result<Offer> | 
 
 /** All of it is restored or none. The plan is made afresh, in case anything was saved meanwhile. */
 export function restoreBackup(backup: Backup, progress: Progress): Promise<Result<void>> {
+  progress(0);
   return inTurn(async () => {
     const { changes, takesLogo } = await planRestore(repository, backup, stage(progress, 0, 0.2));
     const oldLogo = (await storedSettings()).logoPath;

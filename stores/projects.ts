@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { unlinked } from '@/functions/billing/unlinked';
 import { newId } from '@/functions/newId';
 import { timestampAfter } from '@/functions/timestamp';
 import { repository } from '@/services/storage';
@@ -26,8 +27,6 @@ export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<st
 
 const NOT_FOUND = 'This project was deleted, or cannot be read.';
 
-const latestEdit = (): string | undefined => useProjects.getState().summaries[0]?.updatedAt;
-
 async function storedProject(id: string): Promise<Project> {
   const project = await repository.get('project', id);
   if (project) return project;
@@ -38,7 +37,7 @@ async function storedProject(id: string): Promise<Project> {
 
 async function changed(id: string, change: Change = (project) => project): Promise<Project> {
   const before = await storedProject(id);
-  return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt, latestEdit()) };
+  return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt) };
 }
 
 function show(project: Project, change?: (contents: OpenProject) => Partial<OpenProject>): void {
@@ -86,7 +85,7 @@ export function createProject(
     const { id = newId(), taxPct = 0 } = fields;
     const existing = await repository.get('project', id);
     if (existing) return existing;
-    const now = timestampAfter(latestEdit());
+    const now = timestampAfter();
     const project = { ...fields, id, taxPct, items: [], createdAt: now, updatedAt: now };
     await save({ kind: 'project', data: project });
     useProjects.setState(({ open }) => ({ open: { ...open, [id]: { project, calculations: [], notes: [] } } }));
@@ -126,9 +125,7 @@ const unlinkedFrom =
   (calculationId: string): Change =>
   (project) => ({
     ...project,
-    items: project.items.map((item) =>
-      item.calculationId === calculationId ? { ...item, calculationId: undefined, billingKey: undefined } : item,
-    ),
+    items: project.items.map((item) => (item.calculationId === calculationId ? unlinked(item) : item)),
   });
 
 /** Its BOQ lines stay, as if they had been typed. */

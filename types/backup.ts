@@ -33,6 +33,8 @@ export interface RestorePlan {
   takesLogo: boolean;
   /** The names of the things of which the file has the newer copy. */
   replaced: string[];
+  /** The names of the new projects that keep the BOQ lines which a newer copy would lose. */
+  setAside: string[];
   /** The names of the things of which the phone has the newer copy. */
   kept: string[];
   leftOut: number;

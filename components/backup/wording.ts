@@ -29,28 +29,33 @@ function named(names: string[]): string {
 
 export const whenMade = (timestamp: string): string => format(new Date(timestamp), 'd MMM yyyy, HH:mm');
 
-/** What a file holds, and what restoring it would do. */
-export function describeRestore(backup: Backup, plan: RestorePlan): string {
-  const holds = [...byKind((kind) => plan.holds[kind]), ...(backup.logo ? ['your logo'] : [])];
+export const holdingsOf = (backup: Backup, plan: RestorePlan): string[] =>
+  [...byKind((kind) => plan.holds[kind]), ...(backup.logo ? ['your logo'] : [])].map(
+    (holding) => holding[0].toUpperCase() + holding.slice(1),
+  );
+
+export function cautionsOf({ replaced, setAside, leftOut }: RestorePlan): string[] {
+  const copies = setAside.length > 0 ? ` This phone’s BOQ lines are kept in ${named(setAside)}.` : '';
   return [
-    `Made ${whenMade(backup.createdAt)}. It holds ${listed(holds) || 'nothing that can be restored'}.`,
-    plan.replaced.length > 0 && `Its newer copy replaces this phone’s: ${named(plan.replaced)}.`,
-    plan.kept.length > 0 && `Newer on this phone, and kept: ${named(plan.kept)}.`,
-    plan.leftOut > 0 && `${counted(plan.leftOut, 'item')} in it cannot be read and will be left out.`,
-    plan.changes.length > 0 ? 'Nothing on this phone is deleted.' : 'There is nothing in it that this phone lacks.',
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+    ...(replaced.length > 0 ? [`Its newer copy replaces ${named(replaced)}.${copies}`] : []),
+    ...(leftOut > 0 ? [`${counted(leftOut, 'item')} in it cannot be read and will be left out.`] : []),
+  ];
+}
+
+export function outlookOf({ changes, kept }: RestorePlan): string {
+  const outlook =
+    changes.length > 0 ? 'Your other work on this phone stays as it is.' : 'This phone has all of it already.';
+  return kept.length > 0 ? `Newer on this phone, and kept: ${named(kept)}. ${outlook}` : outlook;
 }
 
 export function describeUnreadable(unreadable: Unreadable[]): string {
   const things = listed(byKind((kind) => unreadable.filter((each) => each.kind === kind).length));
   const has = (cause: Unreadable['cause']): boolean => unreadable.some((each) => each.cause === cause);
   return [
-    `Could not read ${things}. The stored data is kept untouched and goes into your backups.`,
+    `Could not read ${things}. The data is kept, and goes into your backups.`,
     has('newer') && 'Update the app to open what a newer version saved.',
     has('failedRead') && 'Restarting the app may help.',
-    has('damaged') && 'Restoring an earlier backup can bring back a good copy.',
+    has('damaged') && 'An earlier backup may have a good copy.',
   ]
     .filter(Boolean)
     .join(' ');

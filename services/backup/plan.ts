@@ -4,6 +4,7 @@ import type { OnProgress } from '@/services/storage/textStore';
 import type { Backup, RestorePlan } from '@/types/backup';
 import { isSavedDraftId, RECORD_KINDS, savedDraftId, type StoredRecord } from '@/types/stored';
 import { mergeSettings } from './mergeSettings';
+import { setAside } from './setAside';
 
 type Named = Exclude<StoredRecord, { kind: 'settings' | 'draft' }>['data'];
 
@@ -16,7 +17,15 @@ export async function planRestore(
   onProgress: OnProgress,
 ): Promise<RestorePlan> {
   const holds = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, 0])) as RestorePlan['holds'];
-  const plan: RestorePlan = { holds, changes: [], takesLogo: false, replaced: [], kept: [], leftOut: backup.leftOut };
+  const plan: RestorePlan = {
+    holds,
+    changes: [],
+    takesLogo: false,
+    replaced: [],
+    setAside: [],
+    kept: [],
+    leftOut: backup.leftOut,
+  };
   const projects = new Set((await repository.listProjects()).map(({ id }) => id));
   const addedDrafts = new Set<string>();
   let known = false;
@@ -47,6 +56,12 @@ export async function planRestore(
       if (!phone || theirs > ours) plan.changes.push(record);
       if (phone && theirs !== ours) (theirs > ours ? plan.replaced : plan.kept).push(nameOf(phone));
       if (record.kind === 'project') projects.add(record.data.id);
+      const copy =
+        record.kind === 'project' && phone && 'items' in phone && theirs > ours && setAside(phone, record.data);
+      if (copy) {
+        plan.changes.push({ kind: 'project', data: copy });
+        plan.setAside.push(copy.name);
+      }
       if (record.kind === 'calculation' && !phone) addedDrafts.add(savedDraftId(record.data.id));
     }
   }

@@ -93,10 +93,24 @@ describe('a restore over other work', () => {
     await from.changeProject('garage', adding(line('garage', 1)));
     await from.updateSettings({ footer: 'New', logoPath: await from.storeLogo(OTHER_LOGO) });
     const file = await backupOf(from);
-    expect(await planFor(to, file)).toMatchObject({ replaced: ['The garage'], kept: [] });
+    expect(await planFor(to, file)).toMatchObject({ replaced: ['The garage'], setAside: [], kept: [] });
     must(await restore(to, file));
     expect(await contentsOf(to)).toEqual(await contentsOf(from));
     expect(to.disk.files.size).toBe(1);
+  });
+
+  it('keeps this phone’s BOQ lines when the file’s project is newer only by a note', async () => {
+    const [from, to] = [await filled(), await empty()];
+    must(await restore(to, await backupOf(from)));
+    await to.changeProject('garage', adding(line('garage', 1)));
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    await from.saveNote(note('garage', 'later'));
+    later.mockRestore();
+    const file = await backupOf(from);
+    must(await restore(to, file));
+    const copy = (await contentsOf(to)).projects.find(({ project }) => project.name === 'The garage (before restore)');
+    expect(copy.project.items.map(({ quantity }) => quantity)).toEqual([0.125, 1.125]);
+    expect((await planFor(to, file)).changes).toEqual([]);
   });
 
   it('gives a new phone the company and logo, though its own settings are newer', async () => {

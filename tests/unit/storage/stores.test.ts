@@ -58,12 +58,16 @@ describe('projects', () => {
     expect(calculations.map(({ id }) => id)).toEqual(['garage-bars']);
   });
 
-  it('come first in the list once edited, even if the clock was set back', async () => {
+  it('are listed by their last edit, which only ever moves forward', async () => {
     const app = await filled();
-    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2001-01-01'));
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-01'));
     must(await app.saveNote(note('garage', 'n')));
     now.mockRestore();
-    expect((await contentsOf(await launch(app.disk))).summaries.map(({ id }) => id)).toEqual(['garage', 'house']);
+    must(await app.saveNote(note('garage', 'n')));
+    expect((await contentsOf(await launch(app.disk))).summaries).toMatchObject([
+      { id: 'garage', updatedAt: '2099-01-01T00:00:00.001Z' },
+      { id: 'house' },
+    ]);
   });
 
   it('keep unchanged lines as the same objects, so that their rows are not drawn again', async () => {
