@@ -8,7 +8,7 @@ export const backupHeadSchema = z.object({ format: z.literal(BACKUP_FORMAT), ver
 
 /** Records are checked one by one, so that a damaged one costs only itself. */
 export const backupFileSchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().check(z.refine((text) => !isNaN(Date.parse(text)))),
   logo: z.optional(z.unknown()),
   records: z.array(z.unknown()),
   unreadable: z.optional(z.record(z.string(), z.unknown())),

@@ -43,8 +43,7 @@ export function cautionsOf({ replaced, setAside, leftOut }: RestorePlan): string
 }
 
 export function outlookOf({ changes, kept }: RestorePlan): string {
-  const outlook =
-    changes.length > 0 ? 'Your other work on this phone stays as it is.' : 'This phone has all of it already.';
+  const outlook = changes.length > 0 ? 'Your other work stays as it is.' : 'This phone has all of it already.';
   return kept.length > 0 ? `Newer on this phone, and kept: ${named(kept)}. ${outlook}` : outlook;
 }
 

@@ -23,12 +23,19 @@ const OPENING = `{"format":"${BACKUP_FORMAT}"`;
 const logoSchema = z.string().check(z.regex(/^data:image\/png;base64,[\w+/=]+$/));
 const lineSchema = z.object({ kind: z.enum(RECORD_KINDS), data: z.unknown() });
 
+/** Whether the text stops with a brace still open. */
+function endsEarly(text: string): boolean {
+  const pieces = text.replace(/\\./g, '').split('"');
+  const outsideStrings = pieces.filter((_, index) => index % 2 === 0).join('');
+  return !text.endsWith('\n]}') && outsideStrings.split('{').length > outsideStrings.split('}').length;
+}
+
 function whyNotJson(text: string): string {
   if (text === '') return REFUSALS.empty;
   const start = text.slice(0, 200).replace(/\s/g, '');
   if (start.includes('\0') && start.replace(/\0/g, '').includes(BACKUP_FORMAT)) return REFUSALS.encoding;
   if (!start.includes(OPENING) && !OPENING.startsWith(start)) return REFUSALS.notBackup;
-  return /\n\s*\]\s*\}/.test(text.slice(-200)) ? REFUSALS.damaged : REFUSALS.cutShort;
+  return endsEarly(text) ? REFUSALS.cutShort : REFUSALS.damaged;
 }
 
 function recordIn(line: unknown): StoredRecord | undefined {

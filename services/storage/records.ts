@@ -21,6 +21,7 @@ export class Records {
   readonly unreadable = new Map<string, Unreadable>();
   /** Keys that have been read since the start. If one fails now, the fault is a passing one. */
   private readonly proven = new Set<string>();
+  /** Keys that stand beside an unreadable one. */
   private displaced = new Set<string>();
   /** The latest record of each kind. An edit need not parse it again, and its unchanged rows stay the same objects. */
   private readonly latest = new Map<RecordKind, { text: string; record: StoredRecord }>();
@@ -31,6 +32,17 @@ export class Records {
     this.unreadable.clear();
     this.proven.clear();
     this.displaced = new Set((await attempt(this.texts.keys()))?.filter((key) => key !== ownKey(key)));
+  }
+
+  /** Those without a good copy beside them. Settings are also saved unasked, so a copy of them is no cure. */
+  get missing(): Unreadable[] {
+    return [...this.unreadable.values()].filter(
+      ({ key, kind }) => kind === 'settings' || !this.displaced.has(beside(key)),
+    );
+  }
+
+  written(key: string): void {
+    if (key !== ownKey(key)) this.displaced.add(key);
   }
 
   async keysUnder(kind: RecordKind, path: Path): Promise<string[]> {

@@ -23,7 +23,7 @@ export class Repository {
   }
 
   get unreadable(): Unreadable[] {
-    return [...this.records.unreadable.values()];
+    return this.records.missing;
   }
 
   /** Finishes or drops whatever was under way when the app last stopped. */
@@ -117,13 +117,17 @@ export class Repository {
       changes.push([key, () => this.textFor(record)]);
     }
     const projects = records.flatMap(({ kind, data }) => (kind === 'project' ? [data] : []));
-    if (projects.length === 0) return this.texts.write(changes, onProgress);
+    const write = (): Promise<void> => this.texts.write(changes, onProgress);
+    await (projects.length > 0 ? this.reindexing(projects, write) : write());
+    for (const [key] of changes) this.records.written(key);
+  }
 
-    // The index is away while projects change, so that a stop in between leaves nothing stale.
+  /** The index is away while projects change, so that a stop in between leaves nothing stale. */
+  private async reindexing(projects: ProjectSummary[], write: () => Promise<void>): Promise<void> {
     const index = await readIndex(this.texts);
     await this.texts.remove([INDEX]);
     try {
-      await this.texts.write(changes, onProgress);
+      await write();
       for (const project of projects) index.set(project.id, summaryOf(project));
     } finally {
       await attempt(writeIndex(this.texts, index.values()));

@@ -202,6 +202,7 @@ describe('a bad file gets a message that names the cause, and changes nothing', 
       () => [
         good.replace('"kind":', 'kind:'),
         `${good}${good}`,
+        JSON.stringify(JSON.parse(good)).replace('"taxPct":0', '"taxPct":NaN'),
         good.replace('"version":1', '"version":"one"'),
         good.replace('"records"', '"recs"'),
         edited(good, (file) => (file.createdAt = 'May')),

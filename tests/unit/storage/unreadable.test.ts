@@ -58,6 +58,8 @@ describe.each(SYSTEMS)('on %s', (system) => {
         const after = await contentsOf(await launch(disk));
         for (const [isShown] of Object.values(RECORDS)) expect(isShown(after)).toBe(true);
         expect(disk.text(key)).toBe(planted);
+        expect(app.useUnreadable.getState().unreadable).toHaveLength(key === 'settings' ? 1 : 0);
+        expect(Object.keys(JSON.parse(await backupOf(app)).unreadable)).toContain(key);
       },
     );
   });
