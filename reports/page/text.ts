@@ -19,15 +19,17 @@ export const TYPES = {
 
 export type TypeName = keyof typeof TYPES;
 
-// In ems, a little over what Helvetica, Arial and Roboto need, so that text never takes more room than was kept for it.
+// In ems, a little over what Helvetica, Arial, Roboto and Noto Sans need, so that text never takes more room than was kept for it.
 const WIDTH_CLASSES: [letters: string, width: number][] = [
   ["ijl'|", 0.26],
   [' \u00a0.,:;!I', 0.29],
-  ['ftr()[]-"²³', 0.37],
+  ['ft()[]-²³', 0.37],
+  ['r"', 0.42],
   ['/\\cksvxyz', 0.53],
-  ['0123456789$£€₹abdeghnopqu?_', 0.58],
+  ['0123456789$£€₹ae?_', 0.58],
+  ['bdghnopqu', 0.62],
   ['ABEFJKLPSTVXYZ#+<=>×', 0.68],
-  ['mw%M', 0.9],
+  ['mw%M', 0.94],
   ['W@', 1.02],
 ];
 const WIDTHS = new Map(
