@@ -42,7 +42,7 @@ export function ProjectsScreen(): ReactElement {
         data={found}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProjectCard project={item} />}
-        contentContainerStyle={BODY}
+        contentContainerStyle={[BODY, { paddingTop: 4 }]}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         ListHeaderComponent={<UnreadableNotice kinds={['project']} />}

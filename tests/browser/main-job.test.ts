@@ -56,7 +56,7 @@ test('a slab is sized, saved, priced and sent as a branded bill', () =>
     await press('Export');
 
     const pdf = await readPdf(page.context().browser(), await printedPage(page, () => press('PDF')), 'main-job');
-    assert.deepEqual([pdf.pages.length, pdf.images > 0, pdf.overflows], [1, true, []]);
+    assert.deepEqual([pdf.pages.length, pdf.images, pdf.overflows], [1, 1, []]);
     for (const part of [
       /Ridge & Sons/,
       /Mill Lane Motors/,

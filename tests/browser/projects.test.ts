@@ -59,6 +59,9 @@ test('each project screen is tidy with long names and large amounts', () =>
     // 79.2 m³ is 27.969 brass: (27.969 × 6,500 + 24,500 × 1,450) × 1.18
     await see('₹4,21,34,022.23');
     await look('boq');
+    await press('Export');
+    await look('export');
+    await press('Close');
     await press('Calculations');
     await look('calculations');
     await press('Slab 40 m × 30 m × 0.15 m');
