@@ -54,6 +54,10 @@ export function scheduleReport(
     landscape: true,
     blocks: [
       barTable(totals.bars, rules),
+      summary(
+        'Size',
+        totals.bySize.map((one) => subtotalRow(one.size.label, one)),
+      ),
       ...(totals.byMember.length > 1
         ? [
             summary(
@@ -62,10 +66,6 @@ export function scheduleReport(
             ),
           ]
         : []),
-      summary(
-        'Size',
-        totals.bySize.map((one) => subtotalRow(one.size.label, one)),
-      ),
       {
         kind: 'totals',
         lines: wastagePct ? [net] : [],

@@ -6,7 +6,7 @@ import type { Mark, ScheduleState } from '@/types/schedule';
 import { readMark, type MarkReading, type ScheduledBar } from './readMark';
 import { scheduleRules, type ScheduleRules } from './rules';
 
-export const MARK_TAKEN = 'Another bar has this mark';
+const MARK_TAKEN = 'Another bar has this mark';
 
 export interface Subtotal {
   count: number;

@@ -7,7 +7,7 @@ import type { MarkReading, ScheduledBar } from './readMark';
 import { METHOD_NAMES, type ScheduleRules } from './rules';
 import { SCHEDULE_UNITS, showLength, showRun, showWeight } from './show';
 
-export interface WorkingLine {
+interface WorkingLine {
   label: string;
   text: string;
   note?: string;

@@ -116,4 +116,15 @@ describe('the bar schedule', () => {
     // 20.025 × 0.888 × 1.1
     expect(screen.getAllByText('19.6 kg').length).toBeGreaterThan(0);
   });
+
+  it('stays on the cutting plan while its stock length is retyped', async () => {
+    await launch(SCHEDULE);
+    await addStraights(5000);
+    await press('Cutting');
+    await press('Stock and saw cut');
+    await fill({ 'Stock length': '' });
+    await fill({ 'Stock length': '4' });
+    await press('Marks');
+    expect(screen.getByText('Longer than the 4 m stock')).toBeOnTheScreen();
+  });
 });
