@@ -12,7 +12,7 @@ async function printed(app, name) {
   return readPdf(app.page.context().browser(), await printedPage(app.page, () => app.press('PDF')), name);
 }
 
-test('shows, shares and prints the same plan', () =>
+test('shows, shares, prints and bills the same plan', () =>
   withApp(
     async (app) => {
       await openSchedule(app, [
@@ -38,6 +38,16 @@ test('shows, shares and prints the same plan', () =>
       assert.deepEqual(pdf.overflows, []);
       assert.match(pdf.text, /Total 81 .* Fewest possible/);
       assert.match(pdf.text, /9 × 1,320 mm for marks 1 \(94\), 2 \(5\)/);
+
+      if (await app.control('PDF').isVisible()) await app.press('Close');
+      await app.press('Add to BOQ');
+      await app.press('Bars to buy');
+      await app.fill({ 'Project name': 'Garage' });
+      await app.press('Create and add');
+      await app.press('Open');
+      await app.see('Rebar 16 mm, 12 m bars');
+      await app.shot('cutting-boq');
+      for (const bars of [11, 30, 40]) await app.see(new RegExp(`^${bars} bar`));
     },
     { permissions: ['clipboard-read', 'clipboard-write'] },
   ));
