@@ -25,11 +25,24 @@ function membersTable({ members, options, total }: SolvedPour): Table {
   const usual = pourGrade(options);
   const drawn = members.length <= MOST_DRAWN;
   const graded = total.portions.some(({ name }) => name);
+  const describe = (run: MemberRun, index: number): Cell[] => {
+    const text = nameOf(run, index);
+    const kind = run.isVoid ? `${run.shape.title}, deducted` : run.shape.title;
+    const sizes = sizesOf(run, mark);
+    if (!drawn)
+      return [
+        { text, note: kind, strong: true },
+        { text: sizes, note: sizeNames(run) },
+      ];
+    const height = run.shape.fields.length > 3 ? 132 : 84;
+    return [
+      { text, note: `${kind}: ${sizes}`, strong: true },
+      { drawing: run.shape.draw(run.reading, mark), height },
+    ];
+  };
   const rows = members.map((run, index): Cell[] => [
     String(index + 1),
-    { text: nameOf(run, index), note: run.isVoid ? `${run.shape.title}, deducted` : run.shape.title, strong: true },
-    ...(drawn ? [{ drawing: run.shape.draw(run.reading, mark), height: run.shape.fields.length > 3 ? 124 : 76 }] : []),
-    { text: sizesOf(run, mark), note: drawn ? undefined : sizeNames(run) },
+    ...describe(run, index),
     ...(graded ? [(run.grade ?? usual).name] : []),
     formatNumber(run.reading.values.count, mark),
     shown(run.isVoid ? -run.amounts!.m3 : run.amounts!.m3),
@@ -37,8 +50,7 @@ function membersTable({ members, options, total }: SolvedPour): Table {
   const columns: Table['columns'] = [
     { label: 'No' },
     { label: 'Member', grow: 1 },
-    ...(drawn ? [{ label: 'Sketch', width: 190 }] : []),
-    { label: 'Sizes', grow: drawn ? 1 : 2 },
+    drawn ? { label: 'Sketch', width: 250 } : { label: 'Sizes', grow: 4 },
     ...(graded ? [{ label: 'Mix' }] : []),
     { label: 'Count', align: 'right' },
     { label: 'Volume', align: 'right' },

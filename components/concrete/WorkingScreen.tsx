@@ -45,6 +45,7 @@ export function WorkingScreen({ pour, title, onBack }: Props): ReactElement {
       footer={<SharePour pour={pour} title={title} />}
     >
       <SectionList
+        tabIndex={0}
         sections={sections}
         renderItem={stepOf}
         renderSectionHeader={({ section }) => (

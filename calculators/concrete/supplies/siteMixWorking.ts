@@ -34,23 +34,26 @@ function mixSteps({ wetM3, mix }: Portion, got: Ingredients, mixing: Mixing, { n
 
 /** Densities are in kg/m³ in either system, as the library holds them, so these steps start from m³. */
 function buyingSteps(total: Ingredients, mixing: Mixing, reading: Reading, basis: Basis): Step[] {
-  const { number, exact, shown, plus, units } = writerFor(basis);
+  const { number, exact, plus, units } = writerFor(basis);
   const unit = buyingUnitOf(reading, basis);
   const metric = (m3: number): string => (units.volume === 'm3' ? exact(m3) : `${exact(m3, 'm3')} (${exact(m3)})`);
   const cementKg = total.cementM3 * mixing.cementDensity;
 
   function aggregate(label: string, dryM3: number, density: number, bulkingPct: number, looseM3: number): Step[] {
-    if (UNITS[unit].dimension === 'mass') {
-      const sum = `${metric(dryM3)} × ${number(density)} kg/m³`;
-      return [{ label, formula: 'volume × density', sum, result: shown(dryM3 * density, unit) }];
+    const { dimension, symbol, factor } = UNITS[unit];
+    if (dimension === 'mass') {
+      const sum = `${metric(dryM3)} × ${number(density)} kg/m³ ÷ ${exact(factor, 'kg')}`;
+      return [{ label, formula: `volume × density ÷ one ${symbol}`, sum, result: exact(dryM3 * density, unit) }];
     }
-    if (!bulkingPct && unit === units.volume) return [];
-    const [formula, sum] = bulkingPct
-      ? ['volume × (1 + bulking)', `${exact(dryM3)} × ${plus(bulkingPct)}`]
-      : [`volume ÷ one ${UNITS[unit].symbol}`, `${exact(dryM3)} ÷ ${exact(UNITS[unit].factor)}`];
-    return [{ label, formula, sum, result: shown(looseM3, unit) }];
+    const terms = [['volume', exact(dryM3)]];
+    if (bulkingPct) terms.push(['× (1 + bulking)', `× ${plus(bulkingPct)}`]);
+    if (unit !== units.volume) terms.push([`÷ one ${symbol}`, `÷ ${exact(factor)}`]);
+    if (terms.length === 1) return [];
+    const [formula, sum] = [0, 1].map((at) => terms.map((term) => term[at]).join(' '));
+    return [{ label, formula, sum, result: exact(looseM3, unit) }];
   }
 
+  const litres = units.water === 'L' ? '' : ` = ${exact(total.waterM3, 'L')}`;
   return [
     {
       label: 'Cement mass',
@@ -69,8 +72,8 @@ function buyingSteps(total: Ingredients, mixing: Mixing, reading: Reading, basis
     {
       label: 'Water',
       formula: 'cement mass × water-cement ratio, at 1 kg a litre',
-      sum: `${exact(cementKg, 'kg')} × ${number(mixing.waterCementRatio)}`,
-      result: shown(total.waterM3, units.water),
+      sum: `${exact(cementKg, 'kg')} × ${number(mixing.waterCementRatio)}${litres}`,
+      result: exact(total.waterM3, units.water),
     },
   ];
 }

@@ -4,6 +4,7 @@ import { FRESH_BASIS } from '@/calculators/basis';
 import { switchPour } from '@/calculators/concrete/edit';
 import { SHAPES } from '@/calculators/concrete/shapes';
 import { workingOf } from '@/calculators/concrete/working';
+import { BUYING_UNITS } from '@/data/concreteSupply';
 import { SHAPE_KEYS } from '@/types/pour';
 import { IMPERIAL, member, pour, run, stateOf, values } from '@/tests/support/pours';
 
@@ -105,19 +106,26 @@ it.each([
   ['metric', FRESH_BASIS],
   ['imperial', IMPERIAL],
 ])('prints %s working whose sums give their results', (_, basis) =>
-  check(drafts, options, fc.constantFrom('site', 'readyMix', 'premix'), (all, chosen, supply) => {
-    const steps = workingOf(
-      pour(
-        all.map((one) => typed(one)),
-        { ...chosen, supply, formwork: 'yes' },
-        basis,
-      ),
-    ).flatMap((group) => group.steps);
-    const sums = steps.filter(({ sum, label }) => sum && label !== 'Order' && label !== 'Water');
-    expect(sums.length).toBeGreaterThan(all.length + 2);
-    for (const { sum, result } of sums) {
-      const [left, right = result] = sum.split(' = ');
-      close(workedOut(left), Number(right.split(' ')[0].replace(/,/g, '')), 3);
-    }
-  }),
+  check(
+    drafts,
+    options,
+    fc.constantFrom('site', 'site', 'readyMix', 'premix'),
+    fc.constantFrom('0', '25'),
+    fc.constantFrom(...BUYING_UNITS.map(({ value }) => value)),
+    (all, chosen, supply, bulking, unit) => {
+      const steps = workingOf(
+        pour(
+          all.map((one) => typed(one)),
+          { ...chosen, supply, formwork: 'yes', bulking, [`buyingUnit:${basis.unitSystem}`]: unit },
+          basis,
+        ),
+      ).flatMap((group) => group.steps);
+      const sums = steps.filter(({ sum, label }) => sum && label !== 'Order');
+      expect(sums.length).toBeGreaterThan(all.length + 2);
+      for (const { sum, result } of sums) {
+        const [left, right = result] = sum.split(' = ');
+        close(workedOut(left), Number(right.split(' ')[0].replace(/,/g, '')), 3);
+      }
+    },
+  ),
 );
