@@ -7,7 +7,7 @@ import type { SolvedPour } from './runPour';
 import { writerFor } from './writer';
 
 /** What the person at the mixer puts in with one bag, as text. */
-export interface Batch {
+interface Batch {
   mix: string;
   /** The size of a gauge box, which is that of a bag. */
   box: string;

@@ -8,7 +8,7 @@ import { readMembers, type MemberRun } from './readMember';
 import type { Order, Portion } from './supplies/types';
 import { sumOf } from './writer';
 
-export interface PourTotal extends Order {
+interface PourTotal extends Order {
   portions: Portion[];
   wetM3: number;
   /** Set where the pour measures its formwork. */

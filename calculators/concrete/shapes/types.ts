@@ -7,7 +7,7 @@ import type { Failure } from '@/types/result';
 export type Sizes = Record<string, number>;
 
 /** An area or a volume, with the formula that the working prints. `{key}` stands for a size. */
-export interface Rule {
+interface Rule {
   of: (sizes: Sizes) => number;
   formula: string;
 }
