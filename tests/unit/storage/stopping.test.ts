@@ -47,7 +47,7 @@ const OPERATIONS = {
   'delete a material': (app) => app.deleteMaterial('opc'),
   'save a custom calculator': (app) => app.saveCustomCalc(customCalc('cube')),
   'delete a custom calculator': (app) => app.deleteCustomCalc('square'),
-  'change the settings': (app) => app.updateSettings({ currency: '₹' }),
+  'shorten the settings': (app) => app.updateSettings({ contactLines: '', footer: '' }),
   'keep a draft': (app) => keepDraft(app, formState('9')),
   'drop a draft': (app) => app.dropDraft('rectangle'),
   'restore a backup': (app) => restore(app, newerBackup),
@@ -84,7 +84,12 @@ afterAll(() => process.env.COUNTS && console.log(tried));
 // A browser's store changes one key a step, as iOS does.
 describe.each(['android', 'ios'])('on %s', (system) => {
   let start: Disk;
-  beforeAll(async () => void (start = (await fill(await launch(new Disk(system)))).disk));
+  beforeAll(async () => {
+    const app = await fill(await launch(new Disk(system)));
+    // Past the 1,024 characters at which iOS moves a value between files.
+    must(await app.updateSettings({ contactLines: 'c'.repeat(400), footer: 'f'.repeat(400) }));
+    start = app.disk;
+  });
 
   async function run(operation, fault?) {
     const app = await launch(start.copy());
