@@ -38,7 +38,7 @@ export function TotalBanner({
   onProblem,
   narrow,
 }: Props): ReactElement {
-  const box = 'min-h-[76px] rounded-lg border px-4 py-2';
+  const box = 'min-h-[78px] rounded-lg border px-4 py-2';
   if (text === undefined) {
     return (
       <View

@@ -36,8 +36,8 @@ const Buttons = memo(function Buttons({ billable, disabled, waiting, onPress }: 
 
 interface Props {
   work: Work;
-  /** Left out while the inputs are not valid, which disables both buttons. */
-  takeoff?: () => Takeoff | Promise<Takeoff>;
+  /** Left out while the inputs are not valid, which disables both buttons. Unless it `mayBill`, its billings are not used. */
+  takeoff?: (mayBill: boolean) => Takeoff | Promise<Takeoff>;
   /** False for a calculator that never yields a material. */
   billable?: boolean;
 }
@@ -53,7 +53,7 @@ export function SaveFooter({ work, takeoff, billable = true }: Props): ReactElem
       if (!takeoff) return;
       setIntent(chosen);
       try {
-        const taken = await takeoff();
+        const taken = await takeoff(chosen === 'boq' || work.saved !== undefined);
         if (chosen === 'boq' && !taken.billings.some(({ lines }) => lines.length > 0))
           toast.error('This result has no material to add to a BOQ');
         else setSnapshot(await snapshotOf(work, taken));

@@ -59,9 +59,9 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
   const changeView = (to: ScheduleView): void => (ready[to] ? setView(to) : toast.error(schedule.problem!));
   const takeoff =
     totals &&
-    (async (): Promise<Takeoff> => {
-      const order = await finishCuttingPlan(totals.bars, entries, basis);
-      return scheduleTakeoff(totals, rules, order.ok ? [stockBilling(order.value)] : []);
+    (async (mayBill: boolean): Promise<Takeoff> => {
+      const order = mayBill ? await finishCuttingPlan(totals.bars, entries, basis) : undefined;
+      return scheduleTakeoff(totals, rules, order?.ok ? [stockBilling(order.value)] : []);
     });
   const firstFault = (): void =>
     rules.problem ? settings() : editing.open(schedule.marks.find(({ read }) => !read.bar)!.id);

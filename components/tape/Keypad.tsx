@@ -1,16 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SIGNS } from '@/calculators/plain/tape';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import type { TapeKey } from '@/functions/tape/press';
+import { fractionFor, type FractionKey, type TapeKey } from '@/functions/tape/press';
 import { isSign } from '@/functions/tape/readTape';
 import type { DecimalMark } from '@/types/measure';
 
 export type PadKey = TapeKey | 'clear';
 
+const FRACTIONS: FractionKey[] = ['/2', '/4', '/8', '/16'];
+
 const ROWS: PadKey[][] = [
-  ['/2', '/4', '/8', '/16', 'clear'],
+  [...FRACTIONS, 'clear'],
   ['7', '8', '9', 'ft', '/'],
   ['4', '5', '6', 'in', '*'],
   ['1', '2', '3', 'backspace', '-'],
@@ -22,14 +24,17 @@ function groundOf(key: PadKey): string {
   return key === 'clear' || key === 'backspace' || isSign(key) ? 'border-line bg-well' : 'border-tintLine bg-tint';
 }
 
-export const Keypad = memo(function Keypad({
-  mark,
-  onKey,
-}: {
+interface Props {
+  /** The tape so far. */
+  keys: readonly string[];
   mark: DecimalMark;
   onKey: (key: PadKey) => void;
-}): ReactElement {
+}
+
+/** Each fraction key shows what it will enter: 1/8 at first, and 3/8 once 3 has been tapped. */
+export function Keypad({ keys, mark, onKey }: Props): ReactElement {
   const labels: Partial<Record<PadKey, string>> = { ...SIGNS, '.': mark, clear: 'Clear', backspace: 'Backspace' };
+  for (const key of FRACTIONS) labels[key] = fractionFor(keys, key)?.split(' ').at(-1) ?? `1${key}`;
   return (
     <View className="max-h-[380px] min-h-[270px] w-full max-w-[560px] flex-[3] self-center px-[9px] pb-1">
       {ROWS.map((row) => (
@@ -47,7 +52,7 @@ export const Keypad = memo(function Keypad({
                   <Icon name="backspace-outline" size={24} color="heading" />
                 ) : (
                   <Text
-                    variant={key === 'clear' ? 'label' : key.length > 1 ? 'title' : 'tabTitle'}
+                    variant={key === 'clear' ? 'label' : key.length > 1 ? 'cardTitle' : 'tabTitle'}
                     maxFontSizeMultiplier={1.3}
                   >
                     {labels[key] ?? key}
@@ -60,4 +65,4 @@ export const Keypad = memo(function Keypad({
       ))}
     </View>
   );
-});
+}

@@ -11,7 +11,7 @@ import { SaveFooter } from '@/components/saving/SaveFooter';
 import { formatAmount } from '@/functions/tape/amount';
 import { press } from '@/functions/tape/press';
 import { readTape } from '@/functions/tape/readTape';
-import { useStableCallback } from '@/hooks/useStableCallback';
+
 import type { Work } from '@/hooks/useWork';
 import { tapFeedback } from '@/services/haptics';
 import type { TapeState } from '@/types/tape';
@@ -24,7 +24,7 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
   const [refusal, setRefusal] = useState<string>();
   const tape = useRef<ScrollView>(null);
 
-  const onKey = useStableCallback((key: PadKey) => {
+  const onKey = (key: PadKey): void => {
     tapFeedback();
     const put = (next: string[]): void => work.update((now) => ({ ...now, keys: next }));
     if (key === 'clear') {
@@ -35,7 +35,7 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
     const pressed = press(keys, key);
     setRefusal(pressed.ok ? undefined : pressed.error);
     if (pressed.ok) put(pressed.value);
-  });
+  };
 
   const fault = refusal ?? (unfinished ? undefined : problem);
   const result = problem === undefined ? running : undefined;
@@ -46,7 +46,7 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
         <TotalBanner
           label={unfinished && !fault ? 'So far' : 'Result'}
           text={running && !fault ? formatAmount(running, mark) : undefined}
-          problem={fault ?? problem ?? 'Key a length, such as 5 ft 7 in 3 /8'}
+          problem={fault ?? problem ?? `For 5' 7 3/8", tap 5, ft, 7, in, 3, 3/8`}
           faulty={fault !== undefined}
         />
       }
@@ -73,7 +73,7 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
           ))}
         </ScrollView>
       </View>
-      <Keypad mark={mark} onKey={onKey} />
+      <Keypad keys={keys} mark={mark} onKey={onKey} />
     </Screen>
   );
 }

@@ -60,16 +60,22 @@ test('a stored note runs no script and fetches nothing', () =>
   withApp(async (app) => {
     const note = await newNote(app);
     await note.click();
-    await app.page.keyboard.type('PLACE');
+    const markup = `Safe<img src='${app.origin}/picture.png' onerror='document.body.id=1'><script>document.body.id=1</script>`;
+    // The store knows each text's length, so the markup takes the place of as many letters.
+    const filler = 'x'.repeat(markup.length);
+    await app.page.keyboard.insertText(filler);
     await app.press('Back');
-    await app.control('PLACE').waitFor();
+    await app.control(/^xxx/).waitFor();
     // Once reloaded, the app has no waiting write that would go over the planted note.
     await app.page.reload();
-    await app.control('PLACE').waitFor();
-    const markup = `Safe<img src='${app.origin}/picture.png' onerror='document.body.id=1'><script>document.body.id=1</script>`;
-    await app.page.evaluate((html) => {
-      for (const [key, value] of Object.entries(localStorage)) localStorage.setItem(key, value.replace('PLACE', html));
-    }, markup);
+    await app.control(/^xxx/).waitFor();
+    await app.page.evaluate(
+      ([letters, html]) => {
+        for (const [key, value] of Object.entries(localStorage))
+          localStorage.setItem(key, value.replace(letters, html));
+      },
+      [filler, markup],
+    );
     const requests = [];
     app.page.on('request', (request) => requests.push(request.url()));
     await app.page.reload();

@@ -10,7 +10,7 @@ describe('feet-inches', () => {
   it('check 3: adds two tape measurements', async () => {
     await launch();
     await press('Feet-inches');
-    await key('5 ft 7 in 3 /8 + 2 ft 9 in 3 /4 =');
+    await key('5 ft 7 in 3 3/8 + 2 ft 9 in 3 3/4 =');
     expect(total()).toHaveTextContent(/8' 5 1\/8"/);
   });
 
