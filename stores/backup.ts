@@ -71,7 +71,7 @@ export interface Offer {
 }
 
 /** Checks a file's text and works out what restoring it would do. It changes nothing. */
-export async function inspectBackup(text: string, progress: Progress): Promise<Result<Offer>> {
+async function inspectBackup(text: string, progress: Progress): Promise<Result<Offer>> {
   const read = await readBackup(text, stage(progress, 0, 0.8));
   if (!read.ok) return refusal(read.error);
   await flushPending();

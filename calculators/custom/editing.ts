@@ -1,3 +1,4 @@
+import { text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Reading, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
@@ -28,14 +29,6 @@ export function draftOf(custom: CustomCalc | undefined): CustomDraft {
   );
   return { entries, variables: variableRows, formulas: formulaRows };
 }
-
-const text = (key: string, label: string, maxLength: number, extras?: Partial<TextField>): TextField => ({
-  kind: 'text',
-  key,
-  label,
-  maxLength,
-  ...extras,
-});
 
 const unitField = (row: string, of: string): TextField =>
   text(`${row}:unit`, `${of} unit`, LIMITS.unit, { optional: true, literal: true });

@@ -1,4 +1,4 @@
-import type { ChoiceField, CountField, MeasureField, NumberField } from './types';
+import type { ChoiceField, CountField, MeasureField, NumberField, TextField } from './types';
 
 type Extras<F> = Partial<Omit<F, 'kind' | 'key' | 'label'>>;
 
@@ -42,5 +42,13 @@ export const choice = (
   key,
   label,
   options,
+  ...extras,
+});
+
+export const text = (key: string, label: string, maxLength: number, extras?: Extras<TextField>): TextField => ({
+  kind: 'text',
+  key,
+  label,
+  maxLength,
   ...extras,
 });

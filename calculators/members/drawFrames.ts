@@ -1,4 +1,4 @@
-import { dimensioner } from '@/calculators/concrete/drawings/dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { arc, proportions } from '@/functions/drawing/shapes';
 import { barEnd, barRow, closedLink, concreteFace, line, moved, spread } from '@/functions/rebar/sectionParts';

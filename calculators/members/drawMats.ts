@@ -1,4 +1,4 @@
-import { dimensioner } from '@/calculators/concrete/drawings/dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { arc, proportions, rectangle } from '@/functions/drawing/shapes';
 import { barsInSpan } from '@/functions/rebar/barCount';

@@ -14,12 +14,10 @@ const figureIn =
     measureFigure(key, label, base, unitSystem === 'metric' ? metric : imperial, decimalMark);
 
 export const lengthFigure = figureIn('m', 'ft');
-export const shortFigure = figureIn('mm', 'in');
 export const areaFigure = figureIn('m2', 'ft2');
 export const volumeFigure = figureIn('m3', 'ft3');
 /** Earth and concrete, which are bought by the cubic yard. */
 export const bulkFigure = figureIn('m3', 'yd3');
-export const liquidFigure = figureIn('L', 'usGal');
 
 export const countFigure = (key: string, label: string, value: number, { decimalMark }: Basis): Figure => ({
   key,

@@ -1,5 +1,5 @@
-import { choice, count, length, number, shortLength } from '@/calculators/fields/build';
-import type { Field, TextField } from '@/calculators/fields/types';
+import { text, choice, count, length, number, shortLength } from '@/calculators/fields/build';
+import type { Field } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import { SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
@@ -10,14 +10,6 @@ import { chosenShape, shapeFields } from './markShape';
 import type { ScheduleRules } from './rules';
 
 export const MARK_LENGTH = 12;
-
-const text = (key: string, label: string, maxLength: number, extras?: Partial<TextField>): TextField => ({
-  kind: 'text',
-  key,
-  label,
-  maxLength,
-  ...extras,
-});
 
 const CODE = choice(
   'code',

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { confirm } from '@/components/common/confirm';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
-import { toast } from '@/components/common/toast';
+import { confirmDelete } from '@/components/saving/confirmDelete';
 import { newId } from '@/functions/newId';
 import { noteTitle, tickCount } from '@/functions/notes/summary';
 
@@ -20,14 +19,7 @@ const showNote = (projectId: string, noteId: string): void => router.navigate(`/
 function NoteCard({ note }: { note: Note }): ReactElement {
   const title = noteTitle(note);
   const { done, all } = tickCount(note.contentHtml);
-  const remove = async (): Promise<void> => {
-    if (
-      !(await confirm({ title: `Delete “${title}”?`, text: 'This cannot be undone.', action: 'Delete', danger: true }))
-    )
-      return;
-    const deleted = await deleteNote(note.projectId, note.id);
-    if (!deleted.ok) toast.error(deleted.error);
-  };
+  const remove = (): Promise<void> => confirmDelete(title, () => deleteNote(note.projectId, note.id));
   return (
     <Card flush>
       <Row

@@ -4,12 +4,11 @@ import { FlatList } from 'react-native';
 import { findCalculator } from '@/calculators/catalogue';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { confirm } from '@/components/common/confirm';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
-import { toast } from '@/components/common/toast';
+import { confirmDelete } from '@/components/saving/confirmDelete';
 import { deleteCalculation, type OpenProject } from '@/stores/projects';
 import type { Calculation } from '@/types/calculation';
 
@@ -22,12 +21,8 @@ const CalculationCard = memo(function CalculationCard({
 }): ReactElement {
   const { id, projectId, title, summary } = calculation;
   const tile = findCalculator(calculation.calculatorKey);
-  const remove = async (): Promise<void> => {
-    const text = billed ? 'Its lines stay in the BOQ. This cannot be undone.' : 'This cannot be undone.';
-    if (!(await confirm({ title: `Delete “${title}”?`, text, action: 'Delete', danger: true }))) return;
-    const deleted = await deleteCalculation(projectId, id);
-    if (!deleted.ok) toast.error(deleted.error);
-  };
+  const remove = (): Promise<void> =>
+    confirmDelete(title, () => deleteCalculation(projectId, id), billed ? 'Its lines stay in the BOQ.' : '');
   return (
     <Card flush>
       <Row

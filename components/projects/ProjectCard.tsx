@@ -2,22 +2,14 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
-import { confirm } from '@/components/common/confirm';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
-import { toast } from '@/components/common/toast';
+import { confirmDelete } from '@/components/saving/confirmDelete';
 import { deleteProject } from '@/stores/projects';
 import type { ProjectSummary } from '@/types/project';
 import { projectFacts, updatedText } from './labels';
-
-async function askToDelete({ id, name }: ProjectSummary): Promise<void> {
-  const text = 'Its calculations, BOQ and notes are deleted with it. This cannot be undone.';
-  if (!(await confirm({ title: `Delete “${name}”?`, text, action: 'Delete', danger: true }))) return;
-  const deleted = await deleteProject(id);
-  if (!deleted.ok) toast.error(deleted.error);
-}
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -32,7 +24,8 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 
 export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, client, location, updatedAt } = project;
-  const remove = (): void => void askToDelete(project);
+  const remove = (): void =>
+    void confirmDelete(name, () => deleteProject(id), 'Its calculations, BOQ and notes are deleted with it.');
   return (
     <SwipeRow onPress={() => router.navigate(`/projects/${id}`)} onDelete={remove}>
       {(press) => (

@@ -28,7 +28,7 @@ export const lineUnit = (line: MaterialLine, system: UnitSystem): PriceUnit =>
   withContents(readUnit(line.unit, system), { mass: line.kgEach, length: line.metresEach });
 
 /** A bag or bar whose size is in the material's name has that size. */
-export const materialUnit = (material: Material, system: UnitSystem): PriceUnit =>
+const materialUnit = (material: Material, system: UnitSystem): PriceUnit =>
   withContents(readUnit(material.unit, system), statedSize(material.name, system)?.holds ?? {});
 
 /** The line's quantity in another unit, as it enters a bill. `density` is that of the material bought. */

@@ -20,7 +20,7 @@ const SPELLINGS: Partial<Record<UnitId, string>> = {
 };
 
 /** Drops what spelling varies in: case, spaces, stops, raised digits and a plural s. */
-export const spellingKey = (text: string): string =>
+const spellingKey = (text: string): string =>
   text
     .toLowerCase()
     .replace(/[\s.^-]/g, '')

@@ -3,7 +3,7 @@ import { fail, ok, type Result } from '@/types/result';
 import { parseFormula, type Formula } from './parse';
 import type { Operator } from './tokens';
 
-export const RESULT_UNDEFINED = 'Result undefined';
+const RESULT_UNDEFINED = 'Result undefined';
 
 /** Terms that cancel leave exactly 0, so that dividing by 0.1 + 0.2 − 0.3 is undefined and not 1.8e16. */
 const add = (left: number, right: number): number =>

@@ -1,9 +1,10 @@
 import { LIMITS } from '@/constants/limits';
+import { formatNumber } from '@/functions/measure/format';
 import type { StoredRecord } from '@/types/stored';
 
 type Length = [what: string, text: string | undefined, limit: number];
 
-const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+const grouped = (count: number): string => formatNumber(count, '.');
 
 function tooLong(...lengths: Length[]): string | undefined {
   const over = lengths.find(([, text, limit]) => text !== undefined && text.length > limit);

@@ -82,7 +82,7 @@ function findLayoutFaults(scale) {
 export const layoutFaults = (page, scale = 1): Promise<string[]> =>
   page.evaluate(`((__name) => (${findLayoutFaults})(${scale}))((same) => same)`);
 
-export async function accessFaults(page): Promise<string[]> {
+async function accessFaults(page): Promise<string[]> {
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axeSource);
   const { violations } = await page.evaluate('axe.run({ resultTypes: ["violations"], iframes: false })');
   return violations

@@ -13,7 +13,7 @@ export const SCREENS = {
 };
 
 /** Screenshots and reports land here, for a person to look at. */
-export const OUTPUT = 'test-output';
+const OUTPUT = 'test-output';
 
 const QUIET = [
   '--disable-gpu',

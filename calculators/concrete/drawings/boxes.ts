@@ -2,7 +2,7 @@ import type { Reading } from '@/calculators/fields/types';
 import { prism, proportions, recede, rectangle } from '@/functions/drawing/shapes';
 import type { Drawing, Point } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
-import { dimensioner } from './dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 
 type Axes = [across: string, up: string, away: string];
 

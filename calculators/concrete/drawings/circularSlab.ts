@@ -2,7 +2,7 @@ import type { Reading } from '@/calculators/fields/types';
 import { cylinder, proportions, TILT } from '@/functions/drawing/shapes';
 import type { Drawing } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
-import { dimensioner } from './dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 
 export function drawCircularSlab(reading: Reading, mark: DecimalMark): Drawing {
   const { diameter, thickness } = proportions(reading.values, { diameter: 4, thickness: 0.45 });

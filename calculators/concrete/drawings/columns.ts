@@ -3,7 +3,7 @@ import type { Reading } from '@/calculators/fields/types';
 import { arc, cylinder, prism, proportions, rectangle } from '@/functions/drawing/shapes';
 import type { Drawing } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
-import { dimensioner } from './dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 
 /** The key of the enlarged section's outline. */
 export const SECTION = 'section';

@@ -2,7 +2,7 @@ import type { Reading } from '@/calculators/fields/types';
 import { prism, proportions, recede, rectangle } from '@/functions/drawing/shapes';
 import type { Drawing, Outline, Point } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
-import { dimensioner } from './dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 
 const SAMPLES = { length: 2, width: 1.6, topLength: 0.7, topWidth: 0.55, baseDepth: 0.3, slopeDepth: 0.5 };
 

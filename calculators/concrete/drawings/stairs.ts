@@ -3,7 +3,7 @@ import { prism, proportions, recede } from '@/functions/drawing/shapes';
 import { counted } from '@/functions/measure/format';
 import type { DimensionLine, Drawing, Point } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
-import { dimensioner } from './dimension';
+import { dimensioner } from '@/calculators/fields/labels';
 
 /** More steps than this would be too small to dimension, so the label gives their number. */
 const MOST_DRAWN = 12;

@@ -1,10 +1,9 @@
 import { shortLength } from '@/calculators/fields/build';
-import { sizeText } from '@/calculators/fields/labels';
+import { sizeText, dimensioner } from '@/calculators/fields/labels';
 import { WASTAGE } from '@/calculators/fields/shared';
 import { wholeFigure } from '@/calculators/figures';
 import { areaFigure, lineOf } from '@/calculators/plain/measures';
 import { RECTANGLE } from '@/calculators/plain/shapes/straight';
-import { dimensioner } from '@/calculators/fields/labels';
 import type { FormCalculator } from '@/calculators/types';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
 import { roundUp } from '@/functions/measure/rounding';

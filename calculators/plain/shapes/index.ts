@@ -1,8 +1,7 @@
 import { choice, shortLength } from '@/calculators/fields/build';
-import { sizeText } from '@/calculators/fields/labels';
+import { sizeText, dimensioner } from '@/calculators/fields/labels';
 import { measureFigure } from '@/calculators/figures';
 import { areaFigure, lengthFigure, volumeFigure } from '@/calculators/plain/measures';
-import { dimensioner } from '@/calculators/fields/labels';
 import type { Figure, FormCalculator } from '@/calculators/types';
 import type { Basis } from '@/types/basis';
 import { ok } from '@/types/result';

@@ -10,7 +10,7 @@ const DIAMETER = length('diameter', 'Diameter');
 const HEIGHT = length('height', 'Height');
 
 /** The diameter and height of an upright round solid whose base is centred on the origin. */
-export function roundDimensions(diameter: number, height: number, line: Dimensioner): DimensionLine[] {
+function roundDimensions(diameter: number, height: number, line: Dimensioner): DimensionLine[] {
   const [radius, foot] = [diameter / 2, (-diameter / 2) * TILT];
   return [line('diameter', [-radius, foot], [radius, foot]), line('height', [-radius, height], [-radius, 0])];
 }
