@@ -4,11 +4,11 @@ import { readFields } from '@/calculators/fields/read';
 import type { TextField } from '@/calculators/fields/types';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { confirm } from '@/components/common/confirm';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { toast } from '@/components/common/toast';
+import { confirmDelete } from '@/components/saving/confirmDelete';
 import { FieldList } from '@/components/fields/FieldList';
 import { LIMITS } from '@/constants/limits';
 import type { Mix } from '@/data/mixes';
@@ -25,12 +25,12 @@ interface Props {
   onClose: () => void;
 }
 
-async function deleteMix(name: string): Promise<void> {
-  const text = 'Pours that use it keep their ratio.';
-  if (!(await confirm({ title: `Delete ${name}?`, text, action: 'Delete', danger: true }))) return;
-  const written = await updateSettings(({ savedMixes }) => ({ savedMixes: withoutMix(savedMixes, name) }));
-  if (!written.ok) toast.error(written.error);
-}
+const deleteMix = (name: string): Promise<void> =>
+  confirmDelete(
+    name,
+    () => updateSettings(({ savedMixes }) => ({ savedMixes: withoutMix(savedMixes, name) })),
+    'Pours that use it keep their ratio.',
+  );
 
 /** Saves the pour's mix under a name, and picks or deletes one that was saved. */
 export function SavedMixesSheet({ mix, basis, onPick, onClose }: Props): ReactElement {
