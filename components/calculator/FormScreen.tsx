@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { switchSystem } from '@/calculators/fields/entries';
 import { formTakeoff, runForm } from '@/calculators/runForm';
 import type { FormCalculator } from '@/calculators/types';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { IconButton } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { Diagram } from '@/components/common/Diagram';
@@ -96,7 +97,11 @@ export function FormScreen({ calculator, work }: { calculator: FormCalculator; w
           results={
             <>
               {wide && diagram}
-              {outcome && <Results outcome={outcome} />}
+              {outcome && (
+                <AfterPaint>
+                  <Results outcome={outcome} />
+                </AfterPaint>
+              )}
             </>
           }
         />

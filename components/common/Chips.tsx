@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import { useRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { Text } from './Text';
 
 export interface Option<T extends string = string> {
@@ -16,6 +17,33 @@ export interface ChoiceProps<T extends string> {
   onChange: (value: T) => void;
 }
 
+interface ChipProps extends Option {
+  chosen: boolean;
+  onPress: (value: string) => void;
+  /** Told where the chosen chip stands. */
+  onPlaced: (place: LayoutRectangle) => void;
+}
+
+const Chip = memo(function Chip({ value, label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={() => onPress(value)}
+      onLayout={({ nativeEvent: { layout } }) => chosen && onPlaced(layout)}
+      className={clsx(
+        'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
+        chosen ? 'border-brand bg-brand' : 'border-line bg-card',
+      )}
+    >
+      <Text variant="chip" color={chosen ? 'card' : 'body'}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
 /** One choice from a row that scrolls sideways, or wraps. */
 export function Chips<T extends string>({
   label,
@@ -25,32 +53,15 @@ export function Chips<T extends string>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const press = useStableCallback((chosen: string) => onChange(chosen as T));
+  const reveal = useStableCallback(({ x, width }: LayoutRectangle) =>
+    scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false }),
+  );
   const chips = (
     <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', wrap && 'flex-wrap')}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              chosen &&
-              scroller.current?.scrollTo({ x: layout.x + layout.width > 280 ? layout.x - 96 : 0, animated: false })
-            }
-            className={clsx(
-              'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
-              chosen ? 'border-brand bg-brand' : 'border-line bg-card',
-            )}
-          >
-            <Text variant="chip" color={chosen ? 'card' : 'body'}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip key={option.value} {...option} chosen={option.value === value} onPress={press} onPlaced={reveal} />
+      ))}
     </View>
   );
   if (wrap) return chips;

@@ -4,6 +4,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { fonts } from '@/constants/theme';
 import { layOut, type Box } from '@/functions/drawing/layout';
 import type { Drawing } from '@/types/drawing';
+import { AfterPaint } from './AfterPaint';
 
 /** A drawing at a fixed size, as on a tile or in a row. */
 export function Sketch({
@@ -65,7 +66,11 @@ export function Diagram({ drawing, label, active, height = 136 }: Props): ReactE
       className="items-center justify-center rounded-lg border border-tintLine bg-tint"
       style={{ height }}
     >
-      {width > 0 && <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />}
+      {width > 0 && (
+        <AfterPaint>
+          <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />
+        </AfterPaint>
+      )}
     </View>
   );
 }

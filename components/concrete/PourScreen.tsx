@@ -1,10 +1,11 @@
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { switchPour } from '@/calculators/concrete/edit';
 import { editingIndex } from '@/calculators/concrete/runPour';
 import { pourTakeoff } from '@/calculators/concrete/takeoff';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { usePour } from '@/hooks/usePour';
@@ -27,8 +28,6 @@ const LIST_PEEK = 72;
 export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const { state } = work;
   const pour = usePour(state, work.basis);
-  // The pinned result is painted first; the cards below the fold follow.
-  const settled = useDeferredValue(pour);
   const [page, setPage] = useState<'members' | 'working'>();
   const [active, setActive] = useState<string>();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
@@ -97,13 +96,10 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
               results={
                 <>
                   {wide && diagram}
-                  {solved && settled.solved && (
-                    <PourResults
-                      pour={settled.solved}
-                      cost={settled.cost}
-                      title={work.saved?.title}
-                      onWorking={showWorking}
-                    />
+                  {solved && (
+                    <AfterPaint>
+                      <PourResults pour={solved} cost={pour.cost} title={work.saved?.title} onWorking={showWorking} />
+                    </AfterPaint>
                   )}
                 </>
               }
