@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SIGNS } from '@/calculators/plain/tape';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { fractionFor, type FractionKey, type TapeKey } from '@/functions/tape/press';
 import { isSign } from '@/functions/tape/readTape';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { DecimalMark } from '@/types/measure';
 
 export type PadKey = TapeKey | 'clear';
@@ -24,6 +25,38 @@ function groundOf(key: PadKey): string {
   return key === 'clear' || key === 'backspace' || isSign(key) ? 'border-line bg-well' : 'border-tintLine bg-tint';
 }
 
+const Key = memo(function Key({
+  name: key,
+  label,
+  onKey,
+}: {
+  name: PadKey;
+  label: string;
+  onKey: (key: PadKey) => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onKey(key)}
+      className={`p-[3px] active:opacity-60 ${key === '0' ? 'w-2/5' : 'w-1/5'}`}
+    >
+      <View className={`flex-1 items-center justify-center rounded-md border ${groundOf(key)}`}>
+        {key === 'backspace' ? (
+          <Icon name="backspace-outline" size={24} color="heading" />
+        ) : (
+          <Text
+            variant={key === 'clear' ? 'label' : key.length > 1 ? 'cardTitle' : 'tabTitle'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {label}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+});
+
 interface Props {
   /** The tape so far. */
   keys: readonly string[];
@@ -33,6 +66,7 @@ interface Props {
 
 /** Each fraction key shows what it will enter: 1/8 at first, and 3/8 once 3 has been tapped. */
 export function Keypad({ keys, mark, onKey }: Props): ReactElement {
+  const press = useStableCallback(onKey);
   const labels: Partial<Record<PadKey, string>> = { ...SIGNS, '.': mark, clear: 'Clear', backspace: 'Backspace' };
   for (const key of FRACTIONS) labels[key] = fractionFor(keys, key)?.split(' ').at(-1) ?? `1${key}`;
   return (
@@ -40,26 +74,7 @@ export function Keypad({ keys, mark, onKey }: Props): ReactElement {
       {ROWS.map((row) => (
         <View key={row[0]} className="flex-1 flex-row">
           {row.map((key) => (
-            <Pressable
-              key={key}
-              role="button"
-              aria-label={labels[key] ?? key}
-              onPress={() => onKey(key)}
-              className={`p-[3px] active:opacity-60 ${key === '0' ? 'w-2/5' : 'w-1/5'}`}
-            >
-              <View className={`flex-1 items-center justify-center rounded-md border ${groundOf(key)}`}>
-                {key === 'backspace' ? (
-                  <Icon name="backspace-outline" size={24} color="heading" />
-                ) : (
-                  <Text
-                    variant={key === 'clear' ? 'label' : key.length > 1 ? 'cardTitle' : 'tabTitle'}
-                    maxFontSizeMultiplier={1.3}
-                  >
-                    {labels[key] ?? key}
-                  </Text>
-                )}
-              </View>
-            </Pressable>
+            <Key key={key} name={key} label={labels[key] ?? key} onKey={press} />
           ))}
         </View>
       ))}
