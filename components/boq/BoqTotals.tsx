@@ -30,7 +30,6 @@ export function BoqTotals({ items, tax }: { items: BoqItem[]; tax: Tax }): React
   return (
     <>
       <TotalBanner
-        narrow={totals.total.length > 9}
         label="Grand total"
         text={tax.error ? undefined : money(totals.total)}
         note={counted(items.length, 'line', decimalMark)}

@@ -57,7 +57,6 @@ export function LineEditor({ project }: { project: Project }): ReactElement {
       }
       pinned={
         <TotalBanner
-          narrow
           label="Amount"
           text={readable ? amountText(item, basis) : undefined}
           note={workingText(item, basis)}
