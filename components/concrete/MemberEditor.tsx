@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { changeMember } from '@/calculators/concrete/edit';
 import type { PourRun } from '@/calculators/concrete/runPour';
@@ -25,6 +25,8 @@ interface Props {
   /** Stands between the shape picker and the fields. */
   diagram?: ReactNode;
   onActive: (key: string | undefined) => void;
+  /** The Done key of the member's last field. */
+  onDone: () => void;
 }
 
 export function MemberEditor({
@@ -33,28 +35,59 @@ export function MemberEditor({
   work,
   diagram,
   onActive,
+  onDone,
 }: Props): ReactElement {
-  const { member, reading, baseFields, detailFields, isVoid, problem } = members[index];
+  const { member, shape, reading, baseFields, detailFields, isVoid, problem } = members[index];
   const mark = options.basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
   const update = useStableCallback((change: (state: PourState) => PourState) => work.update(change));
 
+  const isNew = members.length > 1 && !member.entries[shape.fields[0].key];
+  // A new member shows every shape, and the tap on one starts the typing. A void has its shape already.
+  const [choosing, setChoosing] = useState(isNew && !isVoid);
+  const [prompted, setPrompted] = useState(isNew && isVoid);
+  const activate = (key: string | undefined): void => {
+    setChoosing(false);
+    onActive(key);
+  };
+
   const change = (key: string, entry: Entry): void =>
     update((now) => changeMember(now, (own) => ({ ...own, entries: { ...own.entries, [key]: entry } })));
   const picker = useMemo(() => {
-    const changeShape = (to: ShapeKey): void => update((now) => changeMember(now, (own) => ({ ...own, shape: to })));
-    return <Chips label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />;
-  }, [member.shape, update]);
+    const changeShape = (to: ShapeKey): void => {
+      update((now) => changeMember(now, (own) => ({ ...own, shape: to })));
+      setPrompted((before) => before || choosing);
+      setChoosing(false);
+    };
+    return <Chips wrap={choosing} label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />;
+  }, [member.shape, choosing, update]);
 
   // A member left alone keeps its role and its own mix in sight while it has them, since they still count.
   const detailed = members.length > 1 || detailFields.some(({ key }) => member.entries[key]);
-  const fields = detailed ? [...baseFields, ...withSavedMixes(detailFields, savedMixes, mark)] : baseFields;
   return (
     <>
       {picker}
-      {diagram}
+      {!choosing && diagram}
       <Card>
-        <FieldList bare fields={fields} reading={reading} onChange={change} onActive={onActive} />
+        <FieldList
+          key={String(prompted)}
+          bare
+          fields={baseFields}
+          reading={reading}
+          autoFocus={prompted ? shape.fields[0].key : undefined}
+          onChange={change}
+          onActive={activate}
+          onSubmit={onDone}
+        />
+        {detailed && (
+          <FieldList
+            bare
+            fields={withSavedMixes(detailFields, savedMixes, mark)}
+            reading={reading}
+            onChange={change}
+            onSubmit={onDone}
+          />
+        )}
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
         <View className="flex-row flex-wrap gap-2">
           <MemberActions removable={members.length > 1} update={update} />

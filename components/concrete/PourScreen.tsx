@@ -24,6 +24,9 @@ import { WorkingScreen } from './WorkingScreen';
 /** How much of the list stays in sight above a member that has just been opened: about a row. */
 const LIST_PEEK = 72;
 
+/** Room under a finished member's buttons, so that a toast does not cover them. */
+const TOAST_ROOM = 76;
+
 /** The concrete calculator. One member fills the screen; from the second, a list stands over the editor. */
 export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const { state } = work;
@@ -36,6 +39,7 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const index = editingIndex(state);
   const { member, shape } = run.members[index];
   const revealed = useRef(member.id);
+  const extent = useRef({ editorEnd: 0, window: 0 });
   // An Undo can take the total away while its working is on show.
   if (page === 'working' && !solved) setPage(undefined);
 
@@ -53,10 +57,15 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   const showWorking = useStableCallback(() => show('working'));
   const close = (): void => setPage(undefined);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    extent.current.editorEnd = layout.y + layout.height;
     if (revealed.current === member.id) return;
     revealed.current = member.id;
     setActive(undefined);
     scroller.current?.scrollTo({ y: wide ? 0 : Math.max(0, layout.y - LIST_PEEK), animated: true });
+  };
+  const showNextSteps = (): void => {
+    const { editorEnd, window } = extent.current;
+    scroller.current?.scrollTo({ y: Math.max(0, editorEnd + TOAST_ROOM - window), animated: true });
   };
 
   const several = run.members.length > 1;
@@ -80,7 +89,10 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
           pinned={<PourBanner pour={pour} editing={index} onEdit={edit} />}
           footer={<SaveFooter work={work} takeoff={solved && (() => pourTakeoff(solved))} />}
         >
-          <ScrollBody ref={scroller}>
+          <ScrollBody
+            ref={scroller}
+            onLayout={({ nativeEvent }) => (extent.current.window = nativeEvent.layout.height)}
+          >
             <Columns
               inputs={
                 <>
@@ -88,7 +100,14 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
                     <NearbyMembers run={run} editing={index} onEdit={edit} onShowAll={() => show('members')} />
                   )}
                   <View key={member.id} onLayout={reveal} className="gap-3">
-                    <MemberEditor run={run} index={index} work={work} diagram={!wide && diagram} onActive={setActive} />
+                    <MemberEditor
+                      run={run}
+                      index={index}
+                      work={work}
+                      diagram={!wide && diagram}
+                      onActive={setActive}
+                      onDone={showNextSteps}
+                    />
                   </View>
                   <PourOptionsCard options={run.options} onChange={changeOption} />
                 </>

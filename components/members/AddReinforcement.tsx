@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Reading } from '@/calculators/fields/types';
 import { prefillOf } from '@/calculators/members/fromConcrete';
 import { Button } from '@/components/common/Button';
+import { dismissToast } from '@/components/common/toast';
 import type { ShapeKey } from '@/types/pour';
 
 interface Props {
@@ -15,6 +16,10 @@ interface Props {
 export function AddReinforcement({ shape, name, reading }: Props): ReactElement | null {
   const prefill = prefillOf(shape, name, reading);
   if (!prefill) return null;
-  const open = (): void => router.navigate({ pathname: '/reinforce', params: { member: JSON.stringify(prefill) } });
+  const open = (): void => {
+    // The last member's toast would cover this one's summary.
+    dismissToast();
+    router.navigate({ pathname: '/reinforce', params: { member: JSON.stringify(prefill) } });
+  };
   return <Button label="Add reinforcement" icon="grid-outline" onPress={open} />;
 }

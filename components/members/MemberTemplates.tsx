@@ -1,5 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Field } from '@/calculators/fields/types';
+import { SIZES } from '@/calculators/members/fields';
 import type { Prefill } from '@/calculators/members/fromConcrete';
 import { freeName, runTemplate } from '@/calculators/members/runTemplate';
 import { TEMPLATES } from '@/calculators/members/templates';
@@ -37,7 +39,14 @@ const TITLE = 'Reinforcement';
 
 const OPTIONS = TEMPLATE_KEYS.map((value) => ({ value, label: TEMPLATES[value].title }));
 
-function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & { form: MemberForm }): ReactElement {
+function TemplateForm({
+  form,
+  schedule,
+  basis: base,
+  prefill,
+  onAdd,
+  onClose,
+}: Props & { form: MemberForm }): ReactElement {
   const [active, setActive] = useState<string>();
   const [showMissing, setShowMissing] = useState(false);
   const added = useRef(false);
@@ -52,6 +61,9 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
     freeName(template.title, names),
   );
   const flagged = member?.marks.filter(({ warnings }) => warnings.length > 0).length;
+  // A concrete member brings its sizes, which leaves its bars as the question to answer.
+  const [sized] = useState(prefill?.templates.includes(form.template) && reading.missing.length === 0);
+  const rank = ({ section }: Field): number => (sized && section === SIZES ? 1 : 0);
 
   const add = (): void => {
     if (added.current) return;
@@ -120,7 +132,7 @@ function TemplateForm({ form, schedule, basis: base, onAdd, onClose }: Props & {
             <>
               {!wide && diagram}
               <FieldList
-                fields={fields}
+                fields={[0, 1].flatMap((place) => fields.filter((field) => rank(field) === place))}
                 reading={reading}
                 showMissing={showMissing}
                 onChange={(key, entry) => form.change((entries) => ({ ...entries, [key]: entry }))}

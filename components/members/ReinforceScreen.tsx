@@ -16,7 +16,7 @@ const openSchedule = (): void => router.navigate(`/calculator/${SCHEDULE.key}`, 
 function add(next: ScheduleState, member: string): void {
   replaceWork(SCHEDULE.key, next, toast.error);
   goBack();
-  toast.done(`${member} is in the bar schedule`, { label: 'View', onPress: openSchedule });
+  toast.done(`${member} added to the bar schedule`, { label: 'View', onPress: openSchedule });
 }
 
 /** A concrete member's template. Its marks join the unfinished schedule, and the pour stays open underneath. */

@@ -52,7 +52,7 @@ test('a frame is entered by template, and reaches the cutting plan, the PDF and 
     await app.fill({ Length: '4', Width: '3', Thickness: '0.15' });
     await app.press('Add reinforcement');
     await app.press('Add to schedule');
-    await app.see('Slab 1 is in the bar schedule');
+    await app.see('Slab 1 added to the bar schedule');
     assert.match(await app.total().innerText(), /1\.80/);
     await app.press('View');
     await app.see(`${sum(SIZE_KG).toFixed(1)} kg`);
