@@ -10,6 +10,7 @@ import { SearchBox } from '@/components/common/SearchBox';
 import { Text } from '@/components/common/Text';
 import { MarkCard } from './MarkCard';
 import type { MarkEditing } from './useMarkEditing';
+import { useShowAdded } from './useShowAdded';
 
 /** From this many marks, the list can be searched. */
 const LONG_LIST = 12;
@@ -49,6 +50,10 @@ export function MarkList({
 }: Props): ReactElement {
   const [search, setSearch] = useState('');
   const items = useMemo(() => itemsOf(marks, search), [marks, search]);
+  const showAdded = useShowAdded<Item>(marks, (id) => {
+    const row = items.findIndex((item) => typeof item !== 'string' && item.id === id);
+    return typeof items[row - 1] === 'string' ? row - 1 : row;
+  });
 
   const memberRow = (member: string): ReactElement => {
     const kg = totals?.byMember.find((one) => one.member === member)?.kg;
@@ -73,6 +78,7 @@ export function MarkList({
   };
   return (
     <FlatList
+      {...showAdded}
       data={items}
       keyExtractor={(item, at) => (typeof item === 'string' ? `member:${(items[at + 1] as ListedMark).id}` : item.id)}
       renderItem={({ item }) =>
