@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
@@ -6,11 +6,13 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
-import { changeUnit, convertibleUnits, isUnpriced } from '@/functions/billing/items';
+import { changeUnit, convertibleUnits, isUnpriced, type ItemFigures } from '@/functions/billing/items';
+import { carryRate, offersFor } from '@/functions/billing/offers';
 import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
 import { useLineDraft } from '@/hooks/useLineDraft';
 import { saveItem } from '@/stores/billing';
+import { useMaterials } from '@/stores/materials';
 import type { BoqItem } from '@/types/project';
 import { amountText, quantityText, workingText } from './labels';
 import { Offers } from './Offers';
@@ -22,17 +24,25 @@ interface Props {
   onNext: () => void;
 }
 
-function PriceForm({ item, following, onNext }: Props): ReactElement {
+interface FormProps extends Props {
+  /** The line that was priced before this one. */
+  before?: ItemFigures;
+  onPriced: (item: ItemFigures) => void;
+}
+
+function PriceForm({ item, following, before, onPriced, onNext }: FormProps): ReactElement {
   const basis = useBasis();
-  const form = useLineDraft(item);
+  const form = useLineDraft((before && carryRate(before, item, basis.unitSystem)) ?? item);
+  const materials = useMaterials((store) => store.materials);
   const [busy, run] = useBusy();
   const ready = form.reading.valid && !isUnpriced(form.item);
   const save = (): void =>
     run(async () => {
       if (!ready) return;
       const saved = await saveItem(item.projectId, item.id, form.item);
-      if (saved.ok) onNext();
-      else toast.error(saved.error);
+      if (!saved.ok) return toast.error(saved.error);
+      onPriced(form.item);
+      onNext();
     });
   const units = convertibleUnits(item, basis.unitSystem);
   // A rate typed here is meant for the unit that is then tapped. Only a material's rate has a unit to convert from.
@@ -69,8 +79,12 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
         {following > 0 && <Button grow label="Skip" onPress={onNext} />}
         <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={save} />
       </View>
-      <Text variant="eyebrow">Or from the library</Text>
-      <Offers line={item} onChoose={form.replace} />
+      {offersFor(item, materials, basis.unitSystem).length > 0 && (
+        <>
+          <Text variant="eyebrow">Or from the library</Text>
+          <Offers line={item} onChoose={form.replace} />
+        </>
+      )}
     </>
   );
 }
@@ -78,13 +92,14 @@ function PriceForm({ item, following, onNext }: Props): ReactElement {
 /** Prices one line after another, by a typed rate or a material’s. */
 export function PriceSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
   const { item, following } = props;
+  const [before, setBefore] = useState<ItemFigures>();
   return (
     <Sheet
       title={item.description}
       subtitle={`Set its unit and rate${following > 0 ? ` · ${following} more to go` : ''}`}
       onClose={onClose}
     >
-      <PriceForm key={item.id} {...props} />
+      <PriceForm key={item.id} {...props} before={before} onPriced={setBefore} />
     </Sheet>
   );
 }

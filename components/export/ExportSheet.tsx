@@ -1,13 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { Hairline, Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
-import { toast } from '@/components/common/toast';
+import { dismissToast, toast } from '@/components/common/toast';
 import { colors, type Tone } from '@/constants/theme';
 import { useExport, type ExportFormat, type Exports } from '@/hooks/useExport';
+import { CompanyPrompt } from './CompanyPrompt';
 
 const FORMATS: {
   format: ExportFormat;
@@ -63,6 +64,8 @@ interface Props extends Exports {
 export function ExportSheet({ title, subtitle, onClose, children, ...exports }: Props): ReactElement {
   const { busy, share } = useExport(exports);
   const [error, setError] = useState<string>();
+  // The toast of the save that came before would cover a format.
+  useEffect(dismissToast, []);
   const send = async (format: ExportFormat): Promise<void> => {
     setError(undefined);
     const sent = await share(format);
@@ -72,6 +75,7 @@ export function ExportSheet({ title, subtitle, onClose, children, ...exports }: 
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       {children}
+      <CompanyPrompt />
       {error !== undefined && <Notice tone="error" text={error} />}
       <Card flush>
         {FORMATS.filter(({ needs }) => exports[needs]).map(({ format, needs, ...row }, at) => (

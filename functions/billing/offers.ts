@@ -1,7 +1,8 @@
 import type { Material } from '@/types/material';
 import type { UnitSystem } from '@/types/measure';
-import { itemOfMaterial, priceItem, type ItemFigures } from './items';
+import { changeUnit, itemOfMaterial, itemUnit, priceItem, type ItemFigures } from './items';
 import { isOfKind } from './materialFit';
+import { byWeight } from './pricing';
 
 /** A library material, and the line as it would be with it. */
 export interface Offer {
@@ -26,4 +27,11 @@ export function offersFor(line: ItemFigures, materials: readonly Material[], sys
         : material.unitPrice > 0 && priceItem(line, material, system);
       return item ? [{ id: material.id, material, item }] : [];
     });
+}
+
+/** Steel sells by weight at much the same rate in every size, so the next size starts at the rate of the one before. */
+export function carryRate(before: ItemFigures, item: ItemFigures, system: UnitSystem): ItemFigures | undefined {
+  const steel = [before, item].every(({ source }) => source?.kind === 'steel');
+  const carried = steel && byWeight(itemUnit(before, before.unit, system)) && changeUnit(item, before.unit, system);
+  return carried ? { ...carried, materialId: undefined, rate: before.rate } : undefined;
 }

@@ -48,7 +48,7 @@ export function quantityIn(
   return whole ? roundUp(line.quantity * ratio) : roundTo(line.quantity * ratio, QUANTITY_DECIMALS);
 }
 
-const byWeight = ({ noun, holds }: PriceUnit): boolean => noun === undefined && holds.mass !== undefined;
+export const byWeight = ({ noun, holds }: PriceUnit): boolean => noun === undefined && holds.mass !== undefined;
 
 /** The line as one material prices it, or undefined where their units do not convert. */
 export function priceWith(source: MaterialLine, material: Material, system: UnitSystem): BilledLine | undefined {
