@@ -8,6 +8,7 @@ import {
 import { createContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { colors, radii } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { IconButton } from './Button';
@@ -15,6 +16,20 @@ import { Text } from './Text';
 
 export const InSheet = createContext(false);
 
+const useOpenSheets = create(() => 0);
+
+/** Keeps a phone's screen reader off the screens while a sheet is open. `aria-modal` does that only in a browser. */
+export function UnderSheets({ children }: { children: ReactNode }): ReactElement {
+  const covered = useOpenSheets((open) => open > 0 && Platform.OS !== 'web');
+  return (
+    <View testID="screens" collapsable={false} aria-hidden={covered} className="flex-1">
+      {children}
+    </View>
+  );
+}
+
+/** Unless told which way it drags, the sheet takes a sideways drag from the chips in it. */
+const DRAG_SLOP: [number, number] = [-8, 8];
 const WIDEST = 560;
 const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
 
@@ -58,11 +73,13 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
     rendered.current = true;
     Keyboard.dismiss();
     modal?.present();
+    useOpenSheets.setState((open) => open + 1);
     const back =
       Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => (close(), true)) : undefined;
     return () => {
       rendered.current = false;
       back?.remove();
+      useOpenSheets.setState((open) => open - 1);
       // Unmounted before it has begun to open, the library would leave its content on the screen.
       modal?.dismiss();
     };
@@ -77,6 +94,8 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
       maxDynamicContentSize={height - insets.top - 24}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={Platform.OS !== 'web'}
+      activeOffsetY={DRAG_SLOP}
+      failOffsetX={DRAG_SLOP}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
       backdropComponent={Backdrop}
       backgroundComponent={Surface}
@@ -90,6 +109,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
           role="dialog"
           aria-label={title}
           aria-modal
+          onAccessibilityEscape={close}
           className="gap-3 px-4"
           style={{ paddingBottom: insets.bottom + 16 }}
         >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -18,6 +18,8 @@ const useQuestion = create<{ asked?: Question & { answer: (yes: boolean) => void
 /** Asks in the app's own dialog, which works on every platform. */
 export function confirm(question: Question): Promise<boolean> {
   useQuestion.getState().asked?.answer(false);
+  // On a small phone the keyboard would cover the buttons.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useQuestion.setState({ asked: undefined });
@@ -36,6 +38,7 @@ export function ConfirmDialog(): ReactElement | null {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={() => answer(false)}
     >

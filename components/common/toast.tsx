@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { Icon } from './Icon';
@@ -20,8 +21,8 @@ export function dismissToast(): void {
 
 function show(failed: boolean, text: string, action?: Action): void {
   dismissToast();
-  // The keyboard would cover it.
-  if (failed) Keyboard.dismiss();
+  // A phone's screen reader does not speak a view for its role alone.
+  AccessibilityInfo.announceForAccessibility(text);
   const act = (): void => {
     dismissToast();
     action?.onPress();
@@ -56,7 +57,17 @@ export const toast = {
   error: (text: string): void => show(true, text),
 };
 
-/** Toasts stand clear of the footer and the tab bar. */
+/** Toasts stand clear of the footer and the tab bar, or of the keyboard and its extra keys. */
 export function Toasts(): ReactElement {
-  return <Toaster position="bottom-center" theme="light" offset={useSafeAreaInsets().bottom + 80} />;
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // On iOS the library's overlay is modal, and would hold VoiceOver for as long as a toast shows.
+  return (
+    <Toaster
+      position="bottom-center"
+      theme="light"
+      fullWindowOverlay={false}
+      offset={keyboard ? keyboard + 64 : bottom + 80}
+    />
+  );
 }

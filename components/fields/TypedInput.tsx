@@ -60,15 +60,22 @@ export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
   const { key, label, presets } = field;
   const input = useRef<TextInput>(null);
   const caret = useRef<number>(undefined);
+  const inserted = useRef<number>(undefined);
   const [focused, setFocused] = useState(false);
   const error = useSettled(props.error, text, focused);
   const hint = useSettled(props.hint, text, focused);
 
   const insert = useStableCallback((typed: string) => {
     const at = Math.min(caret.current ?? text.length, text.length);
-    caret.current = at + typed.length;
+    caret.current = inserted.current = at + typed.length;
     onChange(key, { text: text.slice(0, at) + typed + text.slice(at), unit });
   });
+  // Given new text, Android keeps the selection: the next digit would replace the text that was selected on focus.
+  useEffect(() => {
+    if (inserted.current !== undefined && Platform.OS !== 'web')
+      input.current?.setSelection(inserted.current, inserted.current);
+    inserted.current = undefined;
+  }, [text]);
   const changeUnit = useStableCallback((chosen: string) => onChange(key, { text, unit: chosen }));
   const keys = keysOf(field, unit).join('');
   useEffect(

@@ -12,6 +12,7 @@ const FORMATS: { format: NoteFormat; label: string; icon?: IconName; sign?: stri
   { format: 'bullets', label: 'Bullets', icon: 'list' },
   { format: 'numbers', label: 'Numbers', sign: '1.' },
   { format: 'checklist', label: 'Checklist', icon: 'checkbox-outline' },
+  { format: 'tick', label: 'Tick', icon: 'checkmark' },
 ];
 
 /** `active` are the formats that apply at the caret. */
@@ -23,7 +24,7 @@ export function FormatBar({
   onToggle: (format: NoteFormat) => void;
 }): ReactElement {
   return (
-    <View {...KEEP_FOCUS} className="flex-row justify-center border-t border-line bg-card p-1">
+    <View {...KEEP_FOCUS} className="flex-row flex-wrap justify-center border-t border-line bg-card p-1">
       {FORMATS.map(({ format, label, icon, sign }) => {
         const on = active.includes(format);
         const color = on ? 'deep' : 'secondary';
@@ -39,7 +40,7 @@ export function FormatBar({
                 {sign}
               </Text>
             )}
-            <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} className="pb-1">
+            <Text variant="caption" color={color} maxFontSizeMultiplier={1.15} className="pb-1">
               {label}
             </Text>
             <PressCover label={label} checked={on} onPress={() => onToggle(format)} />

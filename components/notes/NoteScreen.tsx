@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
@@ -26,12 +27,14 @@ export function NoteScreen({ project, notes }: OpenProject): ReactElement {
   );
   const editor = useRef<NoteEditorHandle>(null);
   const [formats, setFormats] = useState<NoteFormat[]>([]);
+  // The keyboard covers the home bar, so the room kept for that is given back.
+  const { bottom } = useSafeAreaInsets();
   // Going back waits for the last words to be stored, and asks first if they cannot be.
   const { onBack: ask, commit } = useEditor(true);
   const leave = async (): Promise<void> => ((await note.flush()) ? commit(async () => ok(undefined)) : ask?.());
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       <Screen
         header={<StackHeader title="Note" subtitle={project.name} onBack={ask && (() => void leave())} />}
         pinned={

@@ -3,7 +3,7 @@ import { colors } from '@/constants/theme';
 import { newId } from '@/functions/newId';
 import { PAGE_SCRIPT } from './pageScript';
 
-export type NoteFormat = 'heading' | 'bold' | 'bullets' | 'numbers' | 'checklist';
+export type NoteFormat = 'heading' | 'bold' | 'bullets' | 'numbers' | 'checklist' | 'tick';
 
 export interface NoteEditorHandle {
   toggle: (format: NoteFormat) => void;

@@ -28,7 +28,7 @@ export const PAGE_SCRIPT = `(function () {
   function reportFormats() {
     var item = selectedItems()[0];
     var formats = [inHeading() ? 'heading' : document.queryCommandState('bold') && 'bold'];
-    if (item) formats.push(kindOf(item));
+    if (item) formats.push(kindOf(item), item.dataset.tick === 'done' && 'tick');
     post('FORMATS', formats.filter(Boolean));
   }
   function changed() {
@@ -58,7 +58,15 @@ export const PAGE_SCRIPT = `(function () {
   function toggleTick(item) {
     if (item.dataset.tick) item.dataset.tick = item.dataset.tick === 'done' ? 'open' : 'done';
   }
+  // For a keyboard or a screen reader, which cannot reach the box. A line that has no box gets one.
+  function tickSelected() {
+    var first = selectedItems()[0];
+    var tick = first && first.dataset.tick === 'done' ? 'open' : 'done';
+    if (!first || kindOf(first) !== 'checklist') toggleList('checklist');
+    selectedItems().forEach(function (item) { if (item.dataset.tick) item.dataset.tick = tick; });
+  }
   function apply(format) {
+    if (format === 'tick') return tickSelected();
     var item = selectedItems()[0];
     if (format !== 'heading') return toggleList(format);
     if (item) toggleList(kindOf(item));

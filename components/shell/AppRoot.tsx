@@ -10,6 +10,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmDialog } from '@/components/common/confirm';
+import { UnderSheets } from '@/components/common/Sheet';
 import { Toasts } from '@/components/common/toast';
 import { boot } from '@/stores/boot';
 import { ScreenStack } from './ScreenStack';
@@ -29,7 +30,9 @@ export function AppRoot(): ReactElement | null {
       <KeyboardProvider>
         <BottomSheetModalProvider>
           <StatusBar style="dark" />
-          <ScreenStack />
+          <UnderSheets>
+            <ScreenStack />
+          </UnderSheets>
         </BottomSheetModalProvider>
         <ConfirmDialog />
         <Toasts />

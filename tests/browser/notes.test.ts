@@ -91,3 +91,19 @@ test('a stored note runs no script and fetches nothing', () =>
     );
     assert.ok(!requests.some((url) => url.includes('picture')));
   }));
+
+test('a line is ticked and unticked from the keyboard', () =>
+  withApp(async (app) => {
+    const note = await newNote(app);
+    await note.click();
+    await app.page.keyboard.type('Oil the forms');
+    for (const [tick, checked] of [
+      ['done', true],
+      ['open', false],
+    ]) {
+      await app.page.getByRole('checkbox', { name: 'Tick' }).press('Enter');
+      await note.locator(`li[data-tick=${tick}]`, { hasText: 'Oil the forms' }).waitFor();
+      await app.page.getByRole('checkbox', { name: 'Tick', checked }).waitFor();
+    }
+    await app.shot('note-tick');
+  }));
