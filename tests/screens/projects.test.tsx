@@ -142,7 +142,7 @@ describe('projects', () => {
     jest.mocked(AsyncStorage.setItem).mockImplementation(write);
     expect(screen.getByText('Could not save – try again')).toBeOnTheScreen();
     expect(field('Project name').props.value).toBe('Garage');
-    expect(field('Length').props.value).toBe('4');
+    expect(screen.getByLabelText('Length', { includeHiddenElements: true }).props.value).toBe('4');
 
     const button = control('Create and save');
     await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
