@@ -13,7 +13,7 @@ const LEG_COUNT = choice(
   'legs',
   'Legs',
   FREE_LEGS.slice(1).map((_, at) => ({ value: String(at + 2), label: String(at + 2) })),
-  { initial: '3' },
+  { initial: '3', help: `At most ${FREE_LEGS.length} legs. Enter a bar with more as two marks that lap.` },
 );
 
 const HANDS = [

@@ -24,7 +24,9 @@ export const barJobs: Handlers = {
     const { bar, problem, reading } = readMark(typed({ ...dims, ...choices, mark: '01', each: count }), rules);
     // A screen offers only the choices that exist, and a field takes its default in place of any other.
     const taken: Record<string, string> = { hookStart: '0', hookEnd: '0', ...reading.texts, method: rules.method };
-    const refused = Object.entries({ ...choices, method }).find(([key, value]) => taken[key] !== String(value));
+    const refused = Object.entries({ ...choices, method, ...(dims.legs ? { legs: dims.legs } : {}) }).find(
+      ([key, value]) => taken[key] !== String(value),
+    );
     if (refused) return fail(`${refused[1]} is not offered for ${refused[0]}`);
     return bar ? ok({ cutMm: Math.round(bar.cutLength * 1e9) / 1e6, kg: bar.kg }) : fail(problem!);
   },
