@@ -1,9 +1,11 @@
+import type { UnitId } from '@/data/units';
+import { toBase } from '@/functions/measure/convert';
 import type { Material } from '@/types/material';
 import type { MaterialKind, MaterialLine } from '@/types/takeoff';
 
 /** Names that mention a material and are something else: a cement mixer, tile adhesive, binding wire. */
 const OTHER_GOODS =
-  /\b(adhesive|admixture|ash|bending|binding|board|brush|cartage|channel|chair|cleaner|cutting|delivery|door|dust|fixing|freight|glue|grout|hire|labou?r|laying|lime|mesh|mixer|mortar|nail|oil|paper|pipe|plaster|plate|primer|pump|pumping|putty|remover|roller|screed|sealer|sheet|spacer|stainless|structural|thinner|transport|tube|waterproofing|wire|(white|masonry) cement|sand ?bag)s?\b/;
+  /\b(adhesive|admixture|angle|ash|bending|binding|blasting|board|breaking|brush|cartage|channel|chair|cleaner|curing|cutting|delivery|demolition|door|dust|fib(er|re)|filling|fixing|freight|gate|glue|grill|grout|hire|labou?r|laying|lime|mesh|mixer|mortar|nail|oil|paper|pipe|placing|plaster|plate|pouring|primer|pump|pumping|purlin|putty|railing|remover|roller|scrap|screed|sealer|sheet|spacer|stainless|structural|thinner|transport|tube|waterproofing|window|wire|flat bar|roof(ing)? tile|steel (beam|column|joist|section)|(white|masonry) cement|sand ?bag)s?\b/;
 
 /** In order: a cement block is a block, and cement paint is paint. */
 const MADE_GOODS: [MaterialKind, RegExp][] = [
@@ -47,10 +49,26 @@ function barSizesNamed(name: string): { us: boolean; least: number; most: number
   ];
 }
 
-const GRADE = /\b(?:m ?\d+(?:\.\d)?|c\d+|\d{4} ?psi)\b/;
+const GRADE = /\b(?:[mcn][ -]?\d\d?(?:\.\d)?|\d[, ]?\d{3}[ -]?psi|\d\d ?mpa)\b/;
 const MASONRY_UNIT = /brick|block/;
 
-/** Whether a material's name states the line's own bar size, concrete grade or masonry unit, another, or none. */
+const SIDES = /(\d+(?:\.\d+)?) ?(?:mm|cm|in|ft|["'])? ?[x×*] ?(\d+(?:\.\d+)?)/;
+const sidesIn = (text: string): number[] | undefined =>
+  SIDES.exec(text)
+    ?.slice(1)
+    .map(Number)
+    .sort((a, b) => a - b);
+
+/** A tile's key holds its sides in millimetres. A name seldom gives its unit, and 2 × 2 ft is sold as 600 × 600. */
+function tileFit({ key }: MaterialLine, name: string): ReturnType<typeof specFit> {
+  const [wanted, named] = [key, name].map(sidesIn);
+  if (!wanted || !named) return 'unstated';
+  const fitsIn = (unit: UnitId): boolean =>
+    named.every((side, at) => Math.abs((1000 * toBase(side, unit)) / wanted[at] - 1) < 0.02);
+  return (['mm', 'cm', 'm', 'in', 'ft'] as const).some(fitsIn) ? 'same' : 'other';
+}
+
+/** Whether a material's name states the line's own bar size, grade, masonry unit or tile size, another, or none. */
 export function specFit(line: MaterialLine, material: Material): 'same' | 'other' | 'unstated' {
   const name = material.name.toLowerCase();
   if (line.kind === 'steel') {
@@ -60,10 +78,11 @@ export function specFit(line: MaterialLine, material: Material): 'same' | 'other
     const covers = named.some(({ us, least, most }) => us === size?.us && least <= size.least && size.least <= most);
     return covers ? 'same' : 'other';
   }
+  if (line.kind === 'tile') return tileFit(line, name);
   if (line.kind !== 'readyMix' && line.kind !== 'masonry') return 'unstated';
   const pattern = line.kind === 'masonry' ? MASONRY_UNIT : GRADE;
   const [wanted, named] = [line.description.toLowerCase(), name].map((text) =>
-    pattern.exec(text)?.[0].replace(' ', ''),
+    pattern.exec(text)?.[0].replace(/[ ,-]/g, ''),
   );
   if (!wanted || !named) return 'unstated';
   return wanted === named ? 'same' : 'other';

@@ -95,8 +95,8 @@ export const READY_MIX: Supply = {
       details: [],
       shares: each.map((one, at) => `Order ${one.text} ${one.unit}, ${counted(deliveries[at].trucks, 'truck', mark)}`),
       lines: portions.map(({ key, name }, at) => ({
-        // A lone grade keeps its key when it is renamed, so that its BOQ line is updated in place.
-        key: portions.length > 1 ? `readyMix:${key}` : 'readyMix',
+        // Another grade is other goods, so a BOQ line keeps its rate only for as long as it keeps its grade.
+        key: `readyMix:${key}`,
         kind: 'readyMix',
         description: `Ready-mix concrete ${name}`.trim(),
         quantity: each[at].value,

@@ -1,0 +1,65 @@
+import { describe, expect, it } from '@jest/globals';
+import { FRESH_BASIS } from '@/calculators/basis';
+import { pourOptions, runPour } from '@/calculators/concrete/runPour';
+import { mergeLines } from '@/functions/billing/boq';
+import { priceLines } from '@/functions/billing/pricing';
+import type { Project } from '@/types/project';
+import type { MaterialLine } from '@/types/takeoff';
+import { material, SAND, STEEL } from './goods';
+
+const rateOf = (line: MaterialLine, name: string, unit = line.unit) =>
+  priceLines([line], [material(name, unit, 7)], {}, 'metric')[0].rate;
+
+/** A slab of 4 × 3 × 0.15 m in each grade: 1.8 m³, ordered as 2. */
+function readyMix(...grades: string[]) {
+  const sizes = { length: { text: '4' }, width: { text: '3' }, thickness: { text: '0.15' } };
+  const members = grades.map((text) => ({ id: text, shape: 'slab' as const, entries: { ...sizes, grade: { text } } }));
+  return runPour({ members }, pourOptions({ entries: { supply: { text: 'readyMix' } } }, FRESH_BASIS)).total!.lines;
+}
+
+describe('a ready-mix line that is updated', () => {
+  const bill = (project: Project, grades: string[], m20: number) => {
+    const library = [material('RMC M20', 'm³', m20), material('RMC M25', 'm³', 120)];
+    return mergeLines(
+      project,
+      { calculationId: 'slab', billingKey: 'materials' },
+      priceLines(readyMix(...grades), library, {}, 'metric'),
+      'metric',
+    );
+  };
+  const first = bill({ id: 'p', name: 'Garage', createdAt: '', updatedAt: '', taxPct: 0, items: [] }, ['M20'], 100);
+  const figures = ({ items }: Project) => items.map(({ quantity, rate }) => `${quantity} at ${rate}`);
+
+  it('takes the price of its new grade', () => expect(figures(bill(first, ['M25'], 100))).toEqual(['2 at 120']));
+
+  it('keeps its rate when a second grade joins it', () =>
+    expect(figures(bill(first, ['M20', 'M25'], 999))).toEqual(['2 at 100', '2 at 120']));
+});
+
+describe('goods of another grade, size or kind', () => {
+  it.each([
+    ['M20', 'RMC M-20', 'RMC M-25'],
+    ['M-20', 'RMC M 20', 'RMC M25'],
+    ['4000 psi', 'Concrete 4,000 PSI', 'Concrete 3,000 PSI'],
+    ['25 MPa', 'Concrete 25MPa', 'Concrete 32 MPa'],
+    ['N25', 'Concrete N25', 'Concrete N32'],
+  ])('%s is priced by "%s" and not by "%s"', (grade, same, other) => {
+    const [line] = readyMix(grade);
+    expect([rateOf(line, same), rateOf(line, other)]).toEqual([7, 0]);
+  });
+
+  it('prices tiles only at their own size', () => {
+    const tiles: MaterialLine = { key: 'tiles:600x300', kind: 'tile', description: 'Tiles', quantity: 50, unit: 'nos' };
+    for (const name of ['Tile', 'Tile 300x600', 'Tile 60 × 30 cm', 'Tile 12" x 24"'])
+      expect(rateOf(tiles, name)).toBe(7);
+    for (const name of ['Tile 300x300', 'Tile 600 × 600 mm', 'Tile 12x12', 'Roof tile'])
+      expect(rateOf(tiles, name)).toBe(0);
+  });
+
+  it('does not take other steel for rebar, or work for a material', () => {
+    for (const name of ['Steel angle', 'Steel beam', 'Steel fibres', 'Flat bar', 'Steel scrap'])
+      expect(rateOf(STEEL, name)).toBe(0);
+    expect(rateOf(SAND, 'Sand filling')).toBe(0);
+    for (const name of ['Concrete breaking', 'Concrete placing']) expect(rateOf(readyMix('M20')[0], name)).toBe(0);
+  });
+});
