@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it, jest } from '@jest/globals';
 import fc from 'fast-check';
 import { Disk, SYSTEMS } from './disk';
-import { backupOf, contentsOf, launch, must, quiet, restore } from './phone';
+import { backupOf, choose, contentsOf, launch, must, quiet, restore } from './phone';
 import { adding, fill, formState, line, LOGO, material, note, OTHER_LOGO, project, times } from './samples';
 
 const empty = (system = 'android') => launch(new Disk(system));
 const filled = async (system = 'android') => fill(await empty(system));
-const planFor = async (app, text) => must(await app.inspectBackup(text, quiet)).plan;
+const planFor = async (app, text) => must(await choose(app, text)).plan;
 
 function edited(text: string, change) {
   const file = JSON.parse(text);
@@ -51,7 +51,7 @@ describe('a backup restored into an empty app', () => {
     const from = await empty();
     await from.repository.put(times(60, (index) => ({ kind: 'project', data: project(`p${index}`, 1) })));
     const to = await empty();
-    const { backup } = must(await to.inspectBackup(await backupOf(from), quiet));
+    const { backup } = must(await choose(to, await backupOf(from)));
     const shares = [];
     let now = Date.now();
     const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 60));

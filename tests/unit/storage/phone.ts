@@ -74,7 +74,13 @@ export async function backupOf(app): Promise<string> {
   return app.outside.shared.at(-1).content;
 }
 
+/** Picks a file of this text. */
+export function choose(app, text: string) {
+  app.outside.picked = { bytes: text.length, text: async () => text, release: quiet };
+  return app.chooseBackup(quiet);
+}
+
 export async function restore(app, text: string) {
-  const offer = await app.inspectBackup(text, quiet);
+  const offer = await choose(app, text);
   return offer.ok ? app.restoreBackup(offer.value.backup, quiet) : offer;
 }
