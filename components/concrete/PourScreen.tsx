@@ -7,6 +7,7 @@ import { pourTakeoff } from '@/calculators/concrete/takeoff';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { AfterPaint } from '@/components/common/AfterPaint';
 import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
+import { ScheduleLink } from '@/components/members/ScheduleLink';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { usePour } from '@/hooks/usePour';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -109,6 +110,7 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
                       onDone={showNextSteps}
                     />
                   </View>
+                  <ScheduleLink />
                   <PourOptionsCard options={run.options} onChange={changeOption} />
                 </>
               }

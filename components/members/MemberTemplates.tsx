@@ -93,7 +93,11 @@ function TemplateForm({
   return (
     <Screen
       header={
-        <StackHeader title={TITLE} subtitle="As your drawing gives it" onBack={onClose}>
+        <StackHeader
+          title={TITLE}
+          subtitle={(sized && reading.texts.name) || 'As your drawing gives it'}
+          onBack={onClose}
+        >
           {Object.keys(form.entries).length > 0 && <IconButton icon="refresh" label="Start again" onPress={reset} />}
         </StackHeader>
       }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { readPrefill } from '@/calculators/members/fromConcrete';
 import { EMPTY_SCHEDULE } from '@/calculators/schedule/emptySchedule';
@@ -10,8 +10,7 @@ import { useBasis } from '@/hooks/useBasis';
 import { findWork, replaceWork } from '@/stores/work';
 import type { ScheduleState } from '@/types/schedule';
 import { MemberTemplates } from './MemberTemplates';
-
-const openSchedule = (): void => router.navigate(`/calculator/${SCHEDULE.key}`, { withAnchor: true });
+import { openSchedule } from './ScheduleLink';
 
 function add(next: ScheduleState, member: string): void {
   replaceWork(SCHEDULE.key, next, toast.error);

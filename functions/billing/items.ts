@@ -47,8 +47,9 @@ export function changeUnit(item: ItemFigures, unit: string, system: UnitSystem):
 /** An item's own unit and the common ones that it converts to, or none if it converts to nothing. */
 export function convertibleUnits(item: ItemFigures, system: UnitSystem): string[] {
   const ratio = (unit: string): number => ratioTo(item, unit, system) ?? 1;
-  // Only solids come with a density, and nobody buys those by the litre.
-  const common = COMMON_UNITS[system].filter((unit) => !item.source?.density || !/^L$|gal/.test(unit));
+  // Only solids come with a density, and nobody buys those or concrete by the litre.
+  const solid = item.source?.density || item.source?.kind === 'readyMix';
+  const common = COMMON_UNITS[system].filter((unit) => !solid || !/^L$|gal/.test(unit));
   const others = [...new Set([item.source?.unit ?? '', ...common])].filter((unit) => ratio(unit) !== 1);
   return others.length > 0 ? [item.unit, ...others] : [];
 }

@@ -73,8 +73,7 @@ test('the garage: feet and inches, ready-mix, a #4 grid, labour and a pump', (t)
     await tap('10%');
     await job.billAs('Garage');
 
-    await tap('Back');
-    await tap('Bar schedule');
+    await tap('Open the bar schedule');
     await tap('Add to BOQ');
     await tap('Bars to buy');
     await tap('Garage');
@@ -104,7 +103,7 @@ test('the garage: feet and inches, ready-mix, a #4 grid, labour and a pump', (t)
       ['Pump hire', 1, 'lump sum', 850, 850],
     ]);
     assert.equal(grandTotalOf(rows), 5235.2);
-    assertWithin(t, job.effort, { taps: 29, fields: 28, erased: 0 });
+    assertWithin(t, job.effort, { taps: 28, fields: 28, erased: 0 });
   }));
 
 test('the house: site mix, steel by template, rupees and 18% tax', (t) =>
@@ -128,8 +127,7 @@ test('the house: site mix, steel by template, rupees and 18% tax', (t) =>
     }
     await job.billAs('House');
 
-    await tap('Back');
-    await tap('Bar schedule');
+    await tap('Open the bar schedule');
     await tap('Add to BOQ');
     await tap('House');
     await app.see('Added to the BOQ of House');
@@ -138,7 +136,7 @@ test('the house: site mix, steel by template, rupees and 18% tax', (t) =>
     const bars = await job.pdf('house-bars');
     assert.deepEqual(bars.overflows, []);
     assert.match(bars.text, /Sahyadri Builders.*Pad A.*Stub columns.*Long plinth beams.*Upper slab/s);
-    for (const control of ['Close', 'Back', 'Projects', 'House', 'BOQ']) await tap(control);
+    for (const control of ['Close', 'Back', 'Back', 'Projects', 'House', 'BOQ']) await tap(control);
     await job.price([
       ['Cement', '390'],
       ['Sand', '1800'],
