@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { toast } from '@/components/common/toast';
+import { dismissToast, toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { showProject } from '@/components/projects/paths';
 import { LIMITS } from '@/constants/limits';
@@ -50,6 +50,8 @@ export function SaveSheet({
   const [busy, run] = useBusy();
   const [typed, setTyped] = useState<string>();
   const [billingKey, setBillingKey] = useState(earlier?.items[0]?.billingKey);
+  // The toast of the save that came before would cover a project.
+  useEffect(dismissToast, []);
 
   const { billings } = takeoff;
   const billing: Billing | undefined = billings.find(({ key }) => key === billingKey) ?? billings[0];
