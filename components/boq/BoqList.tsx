@@ -1,13 +1,13 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { BODY } from '@/components/common/Screen';
+import { steady } from '@/components/common/steady';
 import { showLine } from '@/components/projects/paths';
 import { isUnpriced } from '@/functions/billing/items';
 import { counted } from '@/functions/measure/format';
 import { useBasis } from '@/hooks/useBasis';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Calculation } from '@/types/calculation';
 import type { BoqItem } from '@/types/project';
 import { BoqRow } from './BoqRow';
@@ -24,7 +24,7 @@ interface Props {
   onPriceAll: () => void;
 }
 
-export const BoqList = memo(function BoqList({
+export const BoqList = steady(function BoqList({
   projectId,
   items,
   calculations,
@@ -37,7 +37,7 @@ export const BoqList = memo(function BoqList({
     [calculations],
   );
   const unpriced = items.filter(isUnpriced).length;
-  const open = useStableCallback((id: string) => showLine(projectId, id));
+  const open = (id: string): void => showLine(projectId, id);
 
   const row = ({ item, index }: { item: BoqItem; index: number }): ReactElement => {
     const [title, above] = [item, items[index - 1]].map((each) => titles.get(each?.calculationId));

@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { PressCover } from '@/components/common/PressCover';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** Takes plain text, so that saving one line redraws no other. */
-export const BoqRow = memo(function BoqRow({
+export const BoqRow = steady(function BoqRow({
   id,
   number,
   description,

@@ -6,7 +6,6 @@ import { toast } from '@/components/common/toast';
 import { BoqExport } from '@/components/export/BoqExport';
 import { showLine } from '@/components/projects/paths';
 import { isUnpriced } from '@/functions/billing/items';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import { useTax } from '@/hooks/useTax';
 import type { OpenProject } from '@/stores/projects';
 import { BoqList } from './BoqList';
@@ -24,8 +23,8 @@ export function BoqTab({ project, calculations, header, tabs }: Props): ReactEle
   const tax = useTax(project, toast.error);
   /** The lines still to be priced, in turn. */
   const [queue, setQueue] = useState<string[]>([]);
-  const priceOne = useStableCallback((itemId: string) => setQueue([itemId]));
-  const priceAll = useStableCallback(() => setQueue(items.filter(isUnpriced).map((item) => item.id)));
+  const priceOne = (itemId: string): void => setQueue([itemId]);
+  const priceAll = (): void => setQueue(items.filter(isUnpriced).map((item) => item.id));
   const pricing = queue.length > 0 ? items.find((item) => item.id === queue[0]) : undefined;
 
   return (

@@ -1,16 +1,16 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { StackHeader } from '@/components/common/StackHeader';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import type { UnitSystem } from '@/types/measure';
 
 /** Shows the screen's unit system, and changes to the other. */
-export function SystemSwitch({
+export const SystemSwitch = steady(function SystemSwitch({
   system,
   onSystem,
 }: {
@@ -32,34 +32,6 @@ export function SystemSwitch({
       </Text>
     </Pressable>
   );
-}
-
-interface Shown {
-  title: string;
-  subtitle?: string;
-  resetLabel?: string;
-  onReset: () => void;
-  system?: UnitSystem;
-  onSystem: (to: UnitSystem) => void;
-  children?: ReactNode;
-}
-
-const Header = memo(function Header({
-  title,
-  subtitle,
-  resetLabel,
-  onReset,
-  system,
-  onSystem,
-  children,
-}: Shown): ReactElement {
-  return (
-    <StackHeader title={title} subtitle={subtitle}>
-      {resetLabel !== undefined && <IconButton icon="refresh" label={resetLabel} onPress={onReset} />}
-      {system && <SystemSwitch system={system} onSystem={onSystem} />}
-      {children}
-    </StackHeader>
-  );
 });
 
 interface Props {
@@ -74,21 +46,17 @@ interface Props {
 /** Every calculator's header: whether it is saved, a way to start again, and the metric/imperial switch. */
 export function CalculatorHeader({ title, work, system, onSystem, children }: Props): ReactElement {
   const { saved, edited, reopened } = work;
-  const reset = useStableCallback(() =>
-    toast.done(reopened ? 'Back to the saved inputs' : 'Cleared', { label: 'Undo', onPress: work.reset() }),
-  );
-  const changeSystem = useStableCallback((to: UnitSystem) => onSystem?.(to));
+  const reset = (): void =>
+    toast.done(reopened ? 'Back to the saved inputs' : 'Cleared', { label: 'Undo', onPress: work.reset() });
   const resettable = edited || (saved !== undefined && !reopened);
   return (
-    <Header
+    <StackHeader
       title={reopened && saved ? saved.title : title}
       subtitle={saved && (edited ? 'Changes not saved' : 'Saved')}
-      resetLabel={resettable ? (reopened ? 'Discard changes' : 'Start again') : undefined}
-      onReset={reset}
-      system={system}
-      onSystem={changeSystem}
     >
+      {resettable && <IconButton icon="refresh" label={reopened ? 'Discard changes' : 'Start again'} onPress={reset} />}
+      {system && onSystem && <SystemSwitch system={system} onSystem={onSystem} />}
       {children}
-    </Header>
+    </StackHeader>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Segments } from '@/components/common/Segments';
+import { steady } from '@/components/common/steady';
 
 const JOBS = [
   { value: 'barWeight', label: 'Weight' },
@@ -9,7 +10,7 @@ const JOBS = [
 ];
 
 /** One tab for each steel job. Each keeps its own unfinished work. */
-export const SteelTabs = memo(function SteelTabs({ current }: { current: string }): ReactElement {
+export const SteelTabs = steady(function SteelTabs({ current }: { current: string }): ReactElement {
   return (
     <Segments
       label="Steel"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { colors } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 
 const KINDS = {
@@ -25,7 +26,15 @@ interface ButtonProps {
   grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'quiet', icon, disabled, busy, grow }: ButtonProps): ReactElement {
+export const Button = steady(function Button({
+  label,
+  onPress,
+  kind = 'quiet',
+  icon,
+  disabled,
+  busy,
+  grow,
+}: ButtonProps): ReactElement {
   const { box, ink } = KINDS[disabled ? 'disabled' : kind];
   return (
     <Pressable
@@ -50,7 +59,7 @@ export function Button({ label, onPress, kind = 'quiet', icon, disabled, busy, g
       </Text>
     </Pressable>
   );
-}
+});
 
 interface IconButtonProps {
   label: string;
@@ -61,7 +70,13 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, kind = 'round', disabled }: IconButtonProps): ReactElement {
+export const IconButton = steady(function IconButton({
+  label,
+  icon,
+  onPress,
+  kind = 'round',
+  disabled,
+}: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -77,4 +92,4 @@ export function IconButton({ label, icon, onPress, kind = 'round', disabled }: I
       <Icon name={icon} size={22} color={kind === 'danger' ? 'error' : 'body'} />
     </Pressable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { memo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { steady } from './steady';
 import { Text } from './Text';
 
 export interface Option<T extends string = string> {
@@ -17,20 +17,21 @@ export interface ChoiceProps<T extends string> {
   onChange: (value: T) => void;
 }
 
-interface ChipProps extends Option {
+interface ChipProps {
+  label: string;
   chosen: boolean;
-  onPress: (value: string) => void;
+  onPress: () => void;
   /** Told where the chosen chip stands. */
   onPlaced: (place: LayoutRectangle) => void;
 }
 
-const Chip = memo(function Chip({ value, label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
+const Chip = steady(function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
-      onPress={() => onPress(value)}
+      onPress={() => onPress()}
       onLayout={({ nativeEvent: { layout } }) => chosen && onPlaced(layout)}
       className={clsx(
         'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
@@ -45,7 +46,7 @@ const Chip = memo(function Chip({ value, label, chosen, onPress, onPlaced }: Chi
 });
 
 /** One choice from a row that scrolls sideways, or wraps. */
-export function Chips<T extends string>({
+export const Chips = steady(function Chips<T extends string>({
   label,
   options,
   value,
@@ -53,14 +54,19 @@ export function Chips<T extends string>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const press = useStableCallback((chosen: string) => onChange(chosen as T));
-  const reveal = useStableCallback(({ x, width }: LayoutRectangle) =>
-    scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false }),
-  );
+
+  const reveal = ({ x, width }: LayoutRectangle): void =>
+    scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false });
   const chips = (
     <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', wrap && 'flex-wrap')}>
       {options.map((option) => (
-        <Chip key={option.value} {...option} chosen={option.value === value} onPress={press} onPlaced={reveal} />
+        <Chip
+          key={option.value}
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          onPlaced={reveal}
+        />
       ))}
     </View>
   );
@@ -76,4 +82,4 @@ export function Chips<T extends string>({
       {chips}
     </ScrollView>
   );
-}
+});

@@ -1,13 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { fonts } from '@/constants/theme';
 import { layOut, type Box } from '@/functions/drawing/layout';
 import type { Drawing } from '@/types/drawing';
 import { AfterPaint } from './AfterPaint';
+import { steady } from './steady';
+
+const Line = memo(Path);
+const Label = memo(SvgText);
 
 /** A drawing at a fixed size, as on a tile or in a row. */
-export function Sketch({
+export const Sketch = steady(function Sketch({
   drawing,
   fontSize = 12,
   ...size
@@ -16,7 +20,7 @@ export function Sketch({
   return (
     <Svg width={size.width} height={size.height}>
       {strokes.map(({ d, fill, stroke, width, dash }, at) => (
-        <Path
+        <Line
           key={at}
           d={d}
           fill={fill}
@@ -28,7 +32,7 @@ export function Sketch({
         />
       ))}
       {captions.map(({ text, x, y, color, active }, at) => (
-        <SvgText
+        <Label
           key={at}
           x={x}
           y={y}
@@ -39,11 +43,11 @@ export function Sketch({
           wordSpacing={text.includes('/') ? 2 : 0}
         >
           {text}
-        </SvgText>
+        </Label>
       ))}
     </Svg>
   );
-}
+});
 
 interface Props {
   drawing: Drawing;
@@ -54,8 +58,7 @@ interface Props {
   height?: number;
 }
 
-/** The live drawing in its tinted card, as wide as there is room. */
-export function Diagram({ drawing, label, active, height = 136 }: Props): ReactElement {
+function Fitted({ drawing, label, active, height = 136 }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -66,11 +69,16 @@ export function Diagram({ drawing, label, active, height = 136 }: Props): ReactE
       className="items-center justify-center rounded-lg border border-tintLine bg-tint"
       style={{ height }}
     >
-      {width > 0 && (
-        <AfterPaint>
-          <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />
-        </AfterPaint>
-      )}
+      {width > 0 && <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />}
     </View>
+  );
+}
+
+/** The live drawing in its tinted card, as wide as there is room. */
+export function Diagram(props: Props): ReactElement {
+  return (
+    <AfterPaint>
+      <Fitted {...props} />
+    </AfterPaint>
   );
 }

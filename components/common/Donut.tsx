@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { series } from '@/constants/theme';
+import { StatList } from './StatStrip';
 import { Text } from './Text';
 import type { Total } from './TotalBanner';
 
@@ -9,6 +10,8 @@ const SIZE = 200;
 const RING = SIZE * 0.2;
 const RADIUS = (SIZE - RING) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
+
+const colorAt = (at: number): string => series[at % series.length];
 
 /** Shares of a total, with the figures in a legend below. */
 export function Donut({
@@ -32,7 +35,7 @@ export function Donut({
               cy={SIZE / 2}
               r={RADIUS}
               fill="none"
-              stroke={series[at % series.length]}
+              stroke={colorAt(at)}
               strokeWidth={RING}
               strokeDasharray={[Math.max(0, (value / whole) * ROUND - gap), ROUND]}
               transform={`rotate(${(sum(slices.slice(0, at)) / whole) * 360 - 90} ${SIZE / 2} ${SIZE / 2})`}
@@ -53,18 +56,7 @@ export function Donut({
           </Text>
         </View>
       </View>
-      {slices.map(({ label, text, note }, at) => (
-        <View key={at} className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-line pt-2">
-          <View className="h-3 w-3 rounded-full" style={{ backgroundColor: series[at % series.length] }} />
-          <View className="shrink grow basis-24">
-            <Text>{label}</Text>
-            {note ? <Text variant="caption">{note}</Text> : null}
-          </View>
-          <Text variant="figure" className="max-w-full text-right">
-            {text}
-          </Text>
-        </View>
-      ))}
+      <StatList stats={slices.map((slice, at) => ({ ...slice, swatch: colorAt(at) }))} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, tones, type ColorName, type Tone } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'secondary',
@@ -15,7 +15,7 @@ export function Icon({
   color?: ColorName;
 }): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 /** An icon in a tinted rounded square. */
 export function IconSquare({

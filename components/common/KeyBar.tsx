@@ -4,6 +4,7 @@ import { Platform, Pressable, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import { tapFeedback } from '@/services/haptics';
+import { steady } from './steady';
 import { Text } from './Text';
 
 interface Typing {
@@ -28,7 +29,7 @@ export const KEEP_FOCUS: object =
 const NAMES: Record<string, string> = { "'": 'ft', '"': 'in', ' ': 'space' };
 
 /** The keys that a phone's number pad lacks, docked on top of it. */
-export function KeyBar(): ReactElement | null {
+export const KeyBar = steady(function KeyBar(): ReactElement | null {
   const { typing } = useTyping();
   const onThisScreen = useIsFocused();
   const keyboardUp = useKeyboardState(({ isVisible }) => isVisible);
@@ -57,4 +58,4 @@ export function KeyBar(): ReactElement | null {
       {bar}
     </KeyboardStickyView>
   ) : null;
-}
+});

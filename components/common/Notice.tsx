@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 
 const TONES = {
@@ -11,7 +12,7 @@ const TONES = {
 } as const;
 
 /** A tinted message. Children, such as a button, stand under it. */
-export function Notice({
+export const Notice = steady(function Notice({
   tone,
   text,
   children,
@@ -32,4 +33,4 @@ export function Notice({
       {children}
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { steady } from './steady';
 
 interface Props {
   label: string;
@@ -10,7 +11,7 @@ interface Props {
 }
 
 /** Makes the whole of its parent one control, named by the parent's title and not by all of its text. It goes last. */
-export function PressCover({ label, hint, expanded, checked, onPress }: Props): ReactElement {
+export const PressCover = steady(function PressCover({ label, hint, expanded, checked, onPress }: Props): ReactElement {
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -22,4 +23,4 @@ export function PressCover({ label, hint, expanded, checked, onPress }: Props): 
       className="absolute bottom-0 left-0 right-0 top-0 bg-transparent active:bg-deep/10"
     />
   );
-}
+});

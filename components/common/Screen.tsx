@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_SCREEN } from '@/constants/theme';
 import { KeyBar } from './KeyBar';
+import { steady } from './steady';
 
 const CENTRED: ViewStyle = { width: '100%', maxWidth: 960, alignSelf: 'center' };
 
@@ -22,7 +23,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ header, overTabs, pinned, footer, children }: Props): ReactElement {
+export const Screen = steady(function Screen({ header, overTabs, pinned, footer, children }: Props): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   const clear = overTabs ? 0 : bottom;
   return (
@@ -46,13 +47,15 @@ export function Screen({ header, overTabs, pinned, footer, children }: Props): R
       )}
     </View>
   );
-}
+});
 
 /** Room under the focused field for its message and the extra keys. */
 const FIELD_CLEARANCE = 88;
 
 /** Scrolls, and keeps the focused field above the keyboard. It also serves as a FlatList's `renderScrollComponent`. */
-export function ScrollBody(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactElement {
+export const ScrollBody = steady(function ScrollBody(
+  props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> },
+): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FIELD_CLEARANCE}
@@ -61,12 +64,18 @@ export function ScrollBody(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScr
       {...props}
     />
   );
-}
+});
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_SCREEN;
 
 /** Inputs over results on a phone, and side by side on a tablet. */
-export function Columns({ inputs, results }: { inputs: ReactNode; results: ReactNode }): ReactElement {
+export const Columns = steady(function Columns({
+  inputs,
+  results,
+}: {
+  inputs: ReactNode;
+  results: ReactNode;
+}): ReactElement {
   const wide = useIsWide();
   const column = wide ? 'flex-1 gap-3' : 'gap-3';
   return (
@@ -75,4 +84,4 @@ export function Columns({ inputs, results }: { inputs: ReactNode; results: React
       <View className={column}>{results}</View>
     </View>
   );
-}
+});

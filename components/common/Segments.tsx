@@ -2,10 +2,16 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ChoiceProps } from './Chips';
+import { steady } from './steady';
 import { Text } from './Text';
 
 /** Two to four choices in one track. */
-export function Segments<T extends string>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
+export const Segments = steady(function Segments<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
   return (
     <View role="tablist" aria-label={label} className="flex-row rounded-md border border-line bg-well">
       {options.map((option) => {
@@ -31,4 +37,4 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
       })}
     </View>
   );
-}
+});

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { steady } from './steady';
 import { Text } from './Text';
 
 interface Props {
@@ -25,7 +26,7 @@ function BackGuard({ onBack }: { onBack: () => void }): null {
   return null;
 }
 
-export function StackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+export const StackHeader = steady(function StackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
   return (
     <View
       className="flex-row items-center gap-2 border-b border-line bg-card px-3 pb-1"
@@ -46,4 +47,4 @@ export function StackHeader({ title, subtitle, onBack, children }: Props): React
       {children}
     </View>
   );
-}
+});

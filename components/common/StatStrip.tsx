@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { steady } from './steady';
 import { Text } from './Text';
 import type { Total } from './TotalBanner';
 
 /** Two or three centred figures split by hairlines. */
-export function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement {
+export const StatStrip = steady(function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement {
   return (
     <View className="flex-row rounded-md bg-page py-2">
       {stats.map(({ label, text, note }, at) => (
@@ -25,25 +26,36 @@ export function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement 
       ))}
     </View>
   );
+});
+
+interface Stat extends Total {
+  /** The colour of its share in a chart. */
+  swatch?: string;
 }
 
+const StatRow = memo(function StatRow({ label, text, note, swatch, first }: Stat & { first: boolean }): ReactElement {
+  return (
+    <View
+      className={clsx('flex-row flex-wrap items-center justify-end gap-x-3 border-line py-2', !first && 'border-t')}
+    >
+      {swatch ? <View className="h-3 w-3 rounded-full" style={{ backgroundColor: swatch }} /> : null}
+      <View className="shrink grow basis-24">
+        <Text>{label}</Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </View>
+      <Text variant="figure" className="max-w-full text-right">
+        {text}
+      </Text>
+    </View>
+  );
+});
+
 /** Figures one under another, labels at the left. */
-export function StatList({ stats }: { stats: readonly Total[] }): ReactElement {
+export function StatList({ stats }: { stats: readonly Stat[] }): ReactElement {
   return (
     <View>
-      {stats.map(({ label, text, note }, at) => (
-        <View
-          key={at}
-          className={clsx('flex-row flex-wrap items-center justify-end gap-x-3 border-line py-2', at > 0 && 'border-t')}
-        >
-          <View className="shrink grow basis-24">
-            <Text>{label}</Text>
-            {note ? <Text variant="caption">{note}</Text> : null}
-          </View>
-          <Text variant="figure" className="max-w-full text-right">
-            {text}
-          </Text>
-        </View>
+      {stats.map(({ label, text, note, swatch }, at) => (
+        <StatRow key={at} label={label} text={text} note={note} swatch={swatch} first={at === 0} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { colors, fonts, type ColorName } from '@/constants/theme';
 
@@ -36,7 +36,7 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+export const Text = memo(function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
   const fraction = typeof props.children === 'string' && /\d \d+\//.test(props.children);
   return (
     <NativeText
@@ -45,4 +45,4 @@ export function Text({ variant = 'body', color, style, ...props }: Props): React
       {...props}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PressCover } from './PressCover';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ interface Props {
   /** The figure with its unit. Without one, the banner shows `problem`. */
   text?: string;
   note?: string;
-  /** Up to two smaller figures at the right. */
+  /** Up to three smaller figures at the right. */
   aside?: readonly Total[];
   problem?: string;
   /** The problem is a fault, and not just an empty field. */
@@ -26,6 +26,21 @@ interface Props {
   /** Leads to the fault. */
   onProblem?: () => void;
 }
+
+const Caption = memo(function Caption({ label, note }: Pick<Props, 'label' | 'note'>): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-2">
+      <Text variant="eyebrow" color="tint">
+        {label}
+      </Text>
+      {note ? (
+        <Text variant="caption" color="tint">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+});
 
 /** The main result. It keeps its height while there is none, so that the form does not jump under the thumb. */
 export function TotalBanner({
@@ -66,16 +81,7 @@ export function TotalBanner({
       )}
     >
       <View className="shrink">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="eyebrow" color="tint">
-            {label}
-          </Text>
-          {note ? (
-            <Text variant="caption" color="tint">
-              {note}
-            </Text>
-          ) : null}
-        </View>
+        <Caption label={label} note={note} />
         <Text variant="headline" color="card" aria-live="polite" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
           {text}
         </Text>

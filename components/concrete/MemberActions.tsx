@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { addMember, addVoid, duplicateMember, insertMember, removeMember } from '@/calculators/concrete/edit';
 import { editingIndex } from '@/calculators/concrete/runPour';
 import { Button } from '@/components/common/Button';
+import { steady } from '@/components/common/steady';
 import { toast } from '@/components/common/toast';
 import type { PourState } from '@/types/pour';
 import type { Result } from '@/types/result';
@@ -32,27 +33,30 @@ function remove(update: Update): void {
   });
 }
 
-/** Buttons for a row, which act on the member being edited. */
-export const MemberActions = memo(function MemberActions({
+/** A row of buttons that act on the member being edited. Its child takes the room that is left. */
+export const MemberActions = steady(function MemberActions({
   removable,
-  update,
+  onUpdate,
+  children,
 }: {
   removable: boolean;
-  update: Update;
+  onUpdate: Update;
+  children: ReactNode;
 }): ReactElement {
   return (
-    <>
-      <Button kind="plain" icon="copy-outline" label="Duplicate" onPress={() => attempt(update, duplicateMember)} />
-      {removable && <Button kind="plain" icon="trash-outline" label="Remove" onPress={() => remove(update)} />}
-    </>
+    <View className="flex-row flex-wrap gap-2">
+      <Button kind="plain" icon="copy-outline" label="Duplicate" onPress={() => attempt(onUpdate, duplicateMember)} />
+      {removable && <Button kind="plain" icon="trash-outline" label="Remove" onPress={() => remove(onUpdate)} />}
+      <View className="grow">{children}</View>
+    </View>
   );
 });
 
-export const AddActions = memo(function AddActions({ update }: { update: Update }): ReactElement {
+export const AddActions = steady(function AddActions({ onUpdate }: { onUpdate: Update }): ReactElement {
   return (
     <View className="flex-row gap-3">
-      <Button grow icon="add" label="Add member" onPress={() => attempt(update, addMember)} />
-      <Button grow icon="remove" label="Add void" onPress={() => attempt(update, addVoid)} />
+      <Button grow icon="add" label="Add member" onPress={() => attempt(onUpdate, addMember)} />
+      <Button grow icon="remove" label="Add void" onPress={() => attempt(onUpdate, addVoid)} />
     </View>
   );
 });

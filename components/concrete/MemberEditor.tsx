@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
 import { changeMember } from '@/calculators/concrete/edit';
 import type { PourRun } from '@/calculators/concrete/runPour';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
@@ -9,7 +9,6 @@ import { Chips } from '@/components/common/Chips';
 import { Notice } from '@/components/common/Notice';
 import { FieldList } from '@/components/fields/FieldList';
 import { AddReinforcement } from '@/components/members/AddReinforcement';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
@@ -32,7 +31,7 @@ interface Props {
 export function MemberEditor({
   run: { members, options, fault },
   index,
-  work,
+  work: { update },
   diagram,
   onActive,
   onDone,
@@ -40,7 +39,6 @@ export function MemberEditor({
   const { member, shape, reading, baseFields, detailFields, isVoid, problem } = members[index];
   const mark = options.basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
-  const update = useStableCallback((change: (state: PourState) => PourState) => work.update(change));
 
   const isNew = members.length > 1 && !member.entries[shape.fields[0].key];
   // A new member shows every shape, and the tap on one starts the typing. A void has its shape already.
@@ -53,20 +51,17 @@ export function MemberEditor({
 
   const change = (key: string, entry: Entry): void =>
     update((now) => changeMember(now, (own) => ({ ...own, entries: { ...own.entries, [key]: entry } })));
-  const picker = useMemo(() => {
-    const changeShape = (to: ShapeKey): void => {
-      update((now) => changeMember(now, (own) => ({ ...own, shape: to })));
-      setPrompted((before) => before || choosing);
-      setChoosing(false);
-    };
-    return <Chips wrap={choosing} label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />;
-  }, [member.shape, choosing, update]);
+  const changeShape = (to: ShapeKey): void => {
+    update((now) => changeMember(now, (own) => ({ ...own, shape: to })));
+    setPrompted(prompted || choosing);
+    setChoosing(false);
+  };
 
   // A member left alone keeps its role and its own mix in sight while it has them, since they still count.
   const detailed = members.length > 1 || detailFields.some(({ key }) => member.entries[key]);
   return (
     <>
-      {picker}
+      <Chips wrap={choosing} label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />
       {!choosing && diagram}
       <Card>
         <FieldList
@@ -89,16 +84,11 @@ export function MemberEditor({
           />
         )}
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
-        <View className="flex-row flex-wrap gap-2">
-          <MemberActions removable={members.length > 1} update={update} />
-          {!isVoid && (
-            <View className="grow">
-              <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />
-            </View>
-          )}
-        </View>
+        <MemberActions removable={members.length > 1} onUpdate={update}>
+          {!isVoid && <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />}
+        </MemberActions>
       </Card>
-      <AddActions update={update} />
+      <AddActions onUpdate={update} />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeMember, nameOf, type MemberRun } from '@/calculators/concrete/readMember';
 import { writerFor } from '@/calculators/concrete/writer';
 import { PressCover } from '@/components/common/PressCover';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { useSettled } from '@/hooks/useSettled';
 import type { Basis } from '@/types/basis';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 /** A member and its subtotal. The row being edited keeps to one line, so that typing never moves the fields under it. */
-export const MemberRow = memo(function MemberRow({ run, index, basis, editing, fault, onEdit }: Props): ReactElement {
+export const MemberRow = steady(function MemberRow({ run, index, basis, editing, fault, onEdit }: Props): ReactElement {
   const { amounts, isVoid, problem, faulty, member, shape } = run;
   const error = useSettled(problem ? (faulty || !editing ? problem : undefined) : fault, run, editing);
   const name = nameOf(run, index);

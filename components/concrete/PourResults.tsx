@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { batchesOf } from '@/calculators/concrete/batches';
 import type { PourCost } from '@/calculators/concrete/cost';
@@ -8,6 +8,7 @@ import { statOf } from '@/components/calculator/Results';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
 import { SharePour } from './SharePour';
@@ -83,7 +84,7 @@ interface Props {
   onWorking: () => void;
 }
 
-export const PourResults = memo(function PourResults({ pour, cost, title, onWorking }: Props): ReactElement {
+export const PourResults = steady(function PourResults({ pour, cost, title, onWorking }: Props): ReactElement {
   const { headline, stats, details } = pour.total;
   return (
     <>

@@ -10,7 +10,6 @@ import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Scre
 import { ScheduleLink } from '@/components/members/ScheduleLink';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { usePour } from '@/hooks/usePour';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import type { Entry } from '@/types/measure';
 import type { PourState } from '@/types/pour';
@@ -44,18 +43,17 @@ export function PourScreen({ work }: { work: Work<PourState> }): ReactElement {
   // An Undo can take the total away while its working is on show.
   if (page === 'working' && !solved) setPage(undefined);
 
-  const edit = useStableCallback((editing: string) => {
+  const edit = (editing: string): void => {
     setPage(undefined);
     if (editing !== member.id) work.update((now) => ({ ...now, editing }));
-  });
-  const changeOption = useStableCallback((key: string, entry: Entry) =>
-    work.update((now) => ({ ...now, entries: { ...now.entries, [key]: entry } })),
-  );
+  };
+  const changeOption = (key: string, entry: Entry): void =>
+    work.update((now) => ({ ...now, entries: { ...now.entries, [key]: entry } }));
   const show = (next: typeof page): void => {
     Keyboard.dismiss();
     setPage(next);
   };
-  const showWorking = useStableCallback(() => show('working'));
+  const showWorking = (): void => show('working');
   const close = (): void => setPage(undefined);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     extent.current.editorEnd = layout.y + layout.height;

@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import { leftText, marksText, piecesText } from '@/calculators/cutting/describe';
@@ -6,6 +6,7 @@ import type { Display, Stock } from '@/calculators/cutting/jobs';
 import type { BarPattern } from '@/calculators/cutting/order';
 import { cutColor, stretchesOf } from '@/calculators/cutting/picture';
 import { Card } from '@/components/common/Card';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { colors, fonts } from '@/constants/theme';
 import { counted } from '@/functions/measure/format';
@@ -23,7 +24,7 @@ interface Props {
 }
 
 /** One way to cut a bar, to scale, and how many bars to cut so. The lines under the drawing say all that it shows. */
-export const PatternCard = memo(function PatternCard({
+export const PatternCard = steady(function PatternCard({
   pattern,
   sizeLabel,
   stock,

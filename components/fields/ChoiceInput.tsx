@@ -1,12 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ChoiceField } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { Segments } from '@/components/common/Segments';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Entry } from '@/types/measure';
 import { ListPicker } from './ListPicker';
-import { sameProps } from './sameProps';
 
 interface Props {
   field: ChoiceField;
@@ -17,7 +17,7 @@ interface Props {
 
 const CONTROLS = { chips: Chips, segments: Segments, list: ListPicker };
 
-export const ChoiceInput = memo(function ChoiceInput({ field, value, error, onChange }: Props): ReactElement {
+export const ChoiceInput = steady(function ChoiceInput({ field, value, error, onChange }: Props): ReactElement {
   const Control = CONTROLS[field.control ?? 'chips'];
   const message = error ?? field.help;
   return (
@@ -36,4 +36,4 @@ export const ChoiceInput = memo(function ChoiceInput({ field, value, error, onCh
       ) : null}
     </View>
   );
-}, sameProps);
+});

@@ -1,9 +1,9 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
+import { steady } from '@/components/common/steady';
 import { rememberEntry } from '@/hooks/useBasis';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
 import { ChoiceInput } from './ChoiceInput';
 import { TypedInput } from './TypedInput';
@@ -33,6 +33,10 @@ function bySection(fields: readonly Field[]): Field[][] {
   return sections;
 }
 
+const Stack = steady(function Stack({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-3">{children}</View>;
+});
+
 /** The controls for a list of fields. Only the field that changed is drawn again. */
 export function FieldList({
   fields,
@@ -46,18 +50,18 @@ export function FieldList({
 }: Props): ReactElement {
   const inputs = useRef(new Map<string, TextInput | null>());
   const typedKeys = fields.filter(({ kind }) => kind !== 'choice').map(({ key }) => key);
-  const register = useStableCallback((key: string, input: TextInput | null) => void inputs.current.set(key, input));
-  const activate = useStableCallback((key: string | undefined) => onActive?.(key));
-  const change = useStableCallback((key: string, entry: Entry) => {
+  const register = (key: string, input: TextInput | null): void => void inputs.current.set(key, input);
+
+  const change = (key: string, entry: Entry): void => {
     onChange(key, entry);
     if (fields.find((field) => field.key === key)?.remember) rememberEntry(key, entry);
-  });
-  const next = useStableCallback((key: string) => {
+  };
+  const next = (key: string): void => {
     const following = inputs.current.get(typedKeys[typedKeys.indexOf(key) + 1]);
     if (following) return following.focus();
     Keyboard.dismiss();
     onSubmit?.();
-  });
+  };
 
   const control = (field: Field): ReactElement => {
     const { entry, error, hint, understood } = reading.fields[field.key];
@@ -76,15 +80,15 @@ export function FieldList({
         last={field.key === typedKeys.at(-1)}
         autoFocus={field.key === autoFocus}
         onChange={change}
-        onActive={activate}
+        onActive={onActive}
         onNext={next}
-        register={register}
+        onInput={register}
       />
     );
   };
 
   return (
-    <View className="gap-3">
+    <Stack>
       {bare
         ? fields.map(control)
         : bySection(fields).map((section, at) => (
@@ -92,6 +96,6 @@ export function FieldList({
               {section.map(control)}
             </Card>
           ))}
-    </View>
+    </Stack>
   );
 }

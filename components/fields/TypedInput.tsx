@@ -1,15 +1,15 @@
 import { clsx } from 'clsx';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 import type { ChoiceField, Field } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { offerKeys } from '@/components/common/KeyBar';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { useSettled } from '@/hooks/useSettled';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
-import { sameProps } from './sameProps';
 import { UnitToggle } from './UnitToggle';
 
 type TypedField = Exclude<Field, ChoiceField>;
@@ -24,9 +24,10 @@ interface Props {
   last: boolean;
   autoFocus: boolean;
   onChange: (key: string, entry: Entry) => void;
-  onActive: (key: string | undefined) => void;
+  onActive?: (key: string | undefined) => void;
   onNext: (key: string) => void;
-  register: (key: string, input: TextInput | null) => void;
+  /** Handed the input, for the Next key of the field before. */
+  onInput: (key: string, input: TextInput | null) => void;
 }
 
 const TAPE_KEYS = ["'", '"', ' ', '/', '+'];
@@ -55,8 +56,8 @@ function keyboardOf(field: TypedField): TextInputProps {
   return field.literal ? literal : {};
 }
 
-export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
-  const { field, text, unit, understood, last, autoFocus, onChange, onActive, onNext, register } = props;
+export const TypedInput = steady(function TypedInput(props: Props): ReactElement {
+  const { field, text, unit, understood, last, autoFocus, onChange, onActive, onNext, onInput } = props;
   const { key, label, presets } = field;
   const input = useRef<TextInput>(null);
   const caret = useRef<number>(undefined);
@@ -76,20 +77,20 @@ export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
       input.current?.setSelection(inserted.current, inserted.current);
     inserted.current = undefined;
   }, [text]);
-  const changeUnit = useStableCallback((chosen: string) => onChange(key, { text, unit: chosen }));
+  const changeUnit = (chosen: string): void => onChange(key, { text, unit: chosen });
   const keys = keysOf(field, unit).join('');
   useEffect(
     () => (focused && keys ? offerKeys({ owner: input, keys: [...keys], insert }) : undefined),
     [focused, keys, insert],
   );
   useEffect(() => {
-    register(key, input.current);
-    return () => register(key, null);
-  }, [key, register]);
+    onInput(key, input.current);
+    return () => onInput(key, null);
+  }, [key, onInput]);
 
   const focus = (now: boolean): void => {
     setFocused(now);
-    onActive(now ? key : undefined);
+    onActive?.(now ? key : undefined);
   };
   const message = error ?? hint ?? field.help;
   return (
@@ -160,4 +161,4 @@ export const TypedInput = memo(function TypedInput(props: Props): ReactElement {
       )}
     </View>
   );
-}, sameProps);
+});

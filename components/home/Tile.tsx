@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { thumbnailOf } from '@/calculators/thumbnail';
 import type { Calculator } from '@/calculators/types';
 import { Sketch } from '@/components/common/Diagram';
 import { IconSquare, type IconName } from '@/components/common/Icon';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Tone } from '@/constants/theme';
 
@@ -48,7 +49,7 @@ export function IconTile({ icon, tone, ...tile }: TileProps & { icon: IconName; 
   );
 }
 
-export const CalculatorTile = memo(function CalculatorTile({
+export const CalculatorTile = steady(function CalculatorTile({
   calculator,
   columns,
 }: {

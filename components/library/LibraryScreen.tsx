@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { categoryLabel } from '@/calculators/records/material';
 import { UnreadableNotice } from '@/components/backup/UnreadableNotice';
@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Row } from '@/components/common/Row';
 import { BODY, Screen } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
+import { steady } from '@/components/common/steady';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
 import { formatRate } from '@/functions/billing/money';
@@ -22,7 +23,7 @@ import { materialIcon } from './materialIcon';
 
 const show = (id: string): void => router.navigate(`/library/${id}`);
 
-const MaterialCard = memo(function MaterialCard({
+const MaterialCard = steady(function MaterialCard({
   material,
   basis,
 }: {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { findCalculator } from '@/calculators/catalogue';
 import { Button, IconButton } from '@/components/common/Button';
@@ -8,11 +8,12 @@ import { EmptyState } from '@/components/common/EmptyState';
 import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
+import { steady } from '@/components/common/steady';
 import { confirmDelete } from '@/components/saving/confirmDelete';
 import { deleteCalculation, type OpenProject } from '@/stores/projects';
 import type { Calculation } from '@/types/calculation';
 
-const CalculationCard = memo(function CalculationCard({
+const CalculationCard = steady(function CalculationCard({
   calculation,
   billed,
 }: {

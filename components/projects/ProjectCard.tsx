@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
+import { steady } from '@/components/common/steady';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
 import { confirmDelete } from '@/components/saving/confirmDelete';
@@ -22,7 +23,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   );
 }
 
-export const ProjectCard = memo(function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
+export const ProjectCard = steady(function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, client, location, updatedAt } = project;
   const remove = (): void =>
     void confirmDelete(name, () => deleteProject(id), 'Its calculations, BOQ and notes are deleted with it.');

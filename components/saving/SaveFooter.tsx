@@ -1,38 +1,12 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { toast } from '@/components/common/toast';
 import { MESSAGES } from '@/constants/messages';
 import { useBusy } from '@/hooks/useBusy';
 import { snapshotOf, type Snapshot } from '@/hooks/useSaveWork';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import type { Takeoff } from '@/types/takeoff';
 import { SaveSheet, type Intent } from './SaveSheet';
-
-interface ButtonsProps {
-  billable: boolean;
-  disabled: boolean;
-  waiting?: Intent;
-  onPress: (intent: Intent) => void;
-}
-
-const Buttons = memo(function Buttons({ billable, disabled, waiting, onPress }: ButtonsProps): ReactElement {
-  return (
-    <>
-      {billable && (
-        <Button grow label="Add to BOQ" disabled={disabled} busy={waiting === 'boq'} onPress={() => onPress('boq')} />
-      )}
-      <Button
-        grow
-        kind="brand"
-        label="Save to project"
-        disabled={disabled}
-        busy={waiting === 'save'}
-        onPress={() => onPress('save')}
-      />
-    </>
-  );
-});
 
 interface Props {
   work: Work;
@@ -48,7 +22,7 @@ export function SaveFooter({ work, takeoff, billable = true }: Props): ReactElem
   const [intent, setIntent] = useState<Intent>('save');
   const [snapshot, setSnapshot] = useState<Snapshot>();
 
-  const open = useStableCallback((chosen: Intent) =>
+  const open = (chosen: Intent): void =>
     run(async () => {
       if (!takeoff) return;
       setIntent(chosen);
@@ -60,12 +34,22 @@ export function SaveFooter({ work, takeoff, billable = true }: Props): ReactElem
       } catch {
         toast.error(MESSAGES.saveFailed);
       }
-    }),
-  );
+    });
 
+  const waiting = busy ? intent : undefined;
   return (
     <>
-      <Buttons billable={billable} disabled={!takeoff} waiting={busy ? intent : undefined} onPress={open} />
+      {billable && (
+        <Button grow label="Add to BOQ" disabled={!takeoff} busy={waiting === 'boq'} onPress={() => open('boq')} />
+      )}
+      <Button
+        grow
+        kind="brand"
+        label="Save to project"
+        disabled={!takeoff}
+        busy={waiting === 'save'}
+        onPress={() => open('save')}
+      />
       {snapshot && <SaveSheet intent={intent} snapshot={snapshot} onClose={() => setSnapshot(undefined)} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { bendingNotes, legList, dimensionedSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { isOverStock, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
@@ -11,6 +11,7 @@ import { Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { PressCover } from '@/components/common/PressCover';
 import { StatStrip } from '@/components/common/StatStrip';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
@@ -29,7 +30,7 @@ const SKETCH_ROOM = 16;
 const countText = ({ members, each, count }: ScheduledBar, { decimalMark }: Basis): string =>
   `${members > 1 ? `${members} × ${each} = ` : ''}${counted(count, 'bar', decimalMark)}`;
 
-export const MarkCard = memo(function MarkCard({
+export const MarkCard = steady(function MarkCard({
   listed: { id, read },
   rules,
   onOpen,

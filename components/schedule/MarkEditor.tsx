@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Field } from '@/calculators/fields/types';
 import { takenMarks } from '@/calculators/schedule/edit';
@@ -7,12 +7,13 @@ import { chosenShape, isLetter } from '@/calculators/schedule/markShape';
 import { readMark } from '@/calculators/schedule/readMark';
 import { markKey, withTakenMark } from '@/calculators/schedule/readSchedule';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Columns, Screen, ScrollBody } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
+import { steady } from '@/components/common/steady';
 import { FieldList } from '@/components/fields/FieldList';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
 import type { Mark } from '@/types/schedule';
 import { MarkWarnings, MarkWorking, PinnedMark } from './MarkResult';
@@ -25,6 +26,15 @@ interface Props {
   rules: ScheduleRules;
   editing: MarkEditing;
 }
+
+const NameRow = steady(function NameRow({ member, mark }: { member: ReactNode; mark: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-[2]">{member}</View>
+      <View className="flex-1">{mark}</View>
+    </View>
+  );
+});
 
 export function MarkEditor({ mark: { id, entries }, marks, rules, editing }: Props): ReactElement {
   const [active, setActive] = useState<string>();
@@ -40,7 +50,7 @@ export function MarkEditor({ mark: { id, entries }, marks, rules, editing }: Pro
   const { groups, reading } = read;
 
   const change = (key: string, entry: Entry): void => editing.change((now) => ({ ...now, [key]: entry }));
-  const changeShape = useStableCallback((code: string) => editing.change((now) => withShape(now, code)));
+  const changeShape = (code: string): void => editing.change((now) => withShape(now, code));
   const addAndNext = (): void => (read.bar ? editing.addAndNext() : setTriedId(id));
   const list = (fields: Field[], more?: { autoFocus?: string; onSubmit?: () => void }): ReactElement => (
     <FieldList
@@ -85,21 +95,24 @@ export function MarkEditor({ mark: { id, entries }, marks, rules, editing }: Pro
           inputs={
             <>
               <Card>
-                <View className="flex-row gap-3">
-                  <View className="flex-[2]">{list([groups.member])}</View>
-                  <View className="flex-1">{list([groups.mark])}</View>
-                </View>
+                <NameRow member={list([groups.member])} mark={list([groups.mark])} />
                 <ShapePicker shape={chosenShape(entries)} onChange={changeShape} />
                 {list([groups.size, ...groups.legs, ...groups.count], {
                   autoFocus: editing.justAdded ? firstLeg : undefined,
                   onSubmit: isNew ? addAndNext : undefined,
                 })}
               </Card>
-              <MarkWarnings read={read} rules={rules} />
+              <AfterPaint>
+                <MarkWarnings read={read} rules={rules} />
+              </AfterPaint>
               <Card>{list([...groups.hooks, groups.note])}</Card>
             </>
           }
-          results={<MarkWorking read={read} rules={rules} active={active} />}
+          results={
+            <AfterPaint>
+              <MarkWorking read={read} rules={rules} active={active} />
+            </AfterPaint>
+          }
         />
       </ScrollBody>
     </Screen>

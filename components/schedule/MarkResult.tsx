@@ -6,6 +6,7 @@ import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showLength, showWeight } from '@/calculators/schedule/show';
 import { workingOf } from '@/calculators/schedule/working';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Card, Disclosure } from '@/components/common/Card';
 import { Diagram, Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
@@ -17,6 +18,19 @@ interface Props {
   rules: ScheduleRules;
   /** The key of the field being edited. */
   active?: string;
+}
+
+function PinnedSketch({ spec, active }: { spec: MarkReading['spec']; active?: string }): ReactElement {
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={`${shapeTitle(spec.shape)} sketch`}
+      className="justify-center rounded-lg border border-tintLine bg-tint"
+    >
+      <Sketch drawing={letteredSketch(spec)} width={112} height={74} fontSize={11} weight={0.75} active={active} />
+    </View>
+  );
 }
 
 /** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
@@ -36,21 +50,9 @@ export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElem
         />
       </View>
       {!wide && (
-        <View
-          role="img"
-          accessible
-          aria-label={`${shapeTitle(read.spec.shape)} sketch`}
-          className="justify-center rounded-lg border border-tintLine bg-tint"
-        >
-          <Sketch
-            drawing={letteredSketch(read.spec)}
-            width={112}
-            height={74}
-            fontSize={11}
-            weight={0.75}
-            active={active}
-          />
-        </View>
+        <AfterPaint>
+          <PinnedSketch spec={read.spec} active={active} />
+        </AfterPaint>
       )}
     </View>
   );

@@ -1,11 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SIGNS } from '@/calculators/plain/tape';
 import { Icon } from '@/components/common/Icon';
+import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { fractionFor, type FractionKey, type TapeKey } from '@/functions/tape/press';
 import { isSign } from '@/functions/tape/readTape';
-import { useStableCallback } from '@/hooks/useStableCallback';
+
 import type { DecimalMark } from '@/types/measure';
 
 export type PadKey = TapeKey | 'clear';
@@ -25,7 +26,7 @@ function groundOf(key: PadKey): string {
   return key === 'clear' || key === 'backspace' || isSign(key) ? 'border-line bg-well' : 'border-tintLine bg-tint';
 }
 
-const Key = memo(function Key({
+const Key = steady(function Key({
   name: key,
   label,
   onKey,
@@ -66,7 +67,6 @@ interface Props {
 
 /** Each fraction key shows what it will enter: 1/8 at first, and 3/8 once 3 has been tapped. */
 export function Keypad({ keys, mark, onKey }: Props): ReactElement {
-  const press = useStableCallback(onKey);
   const labels: Partial<Record<PadKey, string>> = { ...SIGNS, '.': mark, clear: 'Clear', backspace: 'Backspace' };
   for (const key of FRACTIONS) labels[key] = fractionFor(keys, key)?.split(' ').at(-1) ?? `1${key}`;
   return (
@@ -74,7 +74,7 @@ export function Keypad({ keys, mark, onKey }: Props): ReactElement {
       {ROWS.map((row) => (
         <View key={row[0]} className="flex-1 flex-row">
           {row.map((key) => (
-            <Key key={key} name={key} label={labels[key] ?? key} onKey={press} />
+            <Key key={key} name={key} label={labels[key] ?? key} onKey={onKey} />
           ))}
         </View>
       ))}
