@@ -33,7 +33,6 @@ export function countEffort(app) {
   async function tap(target) {
     const control = typeof target === 'string' ? app.control(target) : target;
     if (!(await comesInSight(control, 8))) effort.scrolls++;
-    console.log('tap', typeof target === 'string' ? target : String(target).slice(0, 70), effort.scrolls);
     effort.taps++;
     await control.click();
   }
