@@ -33,6 +33,8 @@ export const materialLineSchema = z.object({
   density: size,
   /** A bar size (`16 mm`, `#5`), so that a material of that size prices it. */
   size: z.optional(z.string()),
+  /** The custom calculator that it is from, since two of them may give one label to different goods. */
+  customId: z.optional(z.string()),
   /** A price per unit that the calculator itself was given. */
   rate: z.optional(z.number()),
 });

@@ -7,6 +7,7 @@ import { nameProblem } from '@/functions/formula/tokens';
 import type { Basis } from '@/types/basis';
 import type { CustomCalc } from '@/types/customCalc';
 import type { Entries } from '@/types/measure';
+import { UNNAMED_RESULT } from './index';
 
 /** A custom calculator as typed. Each variable and formula is a row, whose entries are keyed `row:part`. */
 export interface CustomDraft {
@@ -20,7 +21,11 @@ const rowEntries = (row: string, parts: object): Entries =>
 
 /** A new calculator starts with two variables and one formula. */
 export function draftOf(custom: CustomCalc | undefined): CustomDraft {
-  const { name = '', variables = [{ name: 'a' }, { name: 'b' }], formulas = [{ label: 'Result' }] } = custom ?? {};
+  const {
+    name = '',
+    variables = [{ name: 'a' }, { name: 'b' }],
+    formulas = [{ label: UNNAMED_RESULT }],
+  } = custom ?? {};
   const [variableRows, formulaRows] = [variables, formulas].map((rows, kind) => rows.map((_, at) => `${kind}.${at}`));
   const entries = Object.assign(
     { name: { text: name } },

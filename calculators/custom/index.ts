@@ -12,11 +12,20 @@ export const customKey = (id: string): string => `custom-${id}`;
 /** The prefix keeps a name such as `__proto__` from meaning anything to the objects that hold entries. */
 const fieldKey = (name: string): string => `variable:${name}`;
 
-/** A result with a unit is a quantity that can be billed. */
-const linesOf = (figures: Figure[]): MaterialLine[] =>
+export const UNNAMED_RESULT = 'Result';
+
+/** A result with a unit is a quantity that can be billed. One that was never named goes by its calculator's name. */
+const linesOf = (figures: Figure[], customId: string, name: string): MaterialLine[] =>
   figures
     .filter(({ unit, value }) => unit && value >= 0 && value <= LIMITS.quantity)
-    .map(({ key, label, value, unit }) => ({ key, kind: 'other', description: label, quantity: value, unit }));
+    .map(({ key, label, value, unit }) => ({
+      key,
+      kind: 'other',
+      description: label === UNNAMED_RESULT ? name : label,
+      quantity: value,
+      unit,
+      customId,
+    }));
 
 /** The user's formulas as a calculator for the shared screen. The first formula is the main result. */
 export const customCalculator = ({ id, name, variables, formulas }: CustomCalc): FormCalculator => ({
@@ -26,7 +35,7 @@ export const customCalculator = ({ id, name, variables, formulas }: CustomCalc):
   group: 'My Custom Calcs',
   icon: 'flask-outline',
   keywords: ['custom formula', ...formulas.map(({ label }) => label)].join(' '),
-  resultLabel: formulas[0]?.label ?? 'Result',
+  resultLabel: formulas[0]?.label ?? UNNAMED_RESULT,
   fields: () =>
     variables.map((variable) =>
       number(fieldKey(variable.name), variable.name, { suffix: variable.unit, min: -LIMITS.quantity }),
@@ -40,6 +49,8 @@ export const customCalculator = ({ id, name, variables, formulas }: CustomCalc):
       results.push(decimalFigure(`result:${label}`, label, result.value, unit, decimalMark));
     }
     const [headline, ...figures] = results;
-    return headline ? ok({ headline, figures, lines: linesOf(results) }) : fail('This calculator has no formula');
+    return headline
+      ? ok({ headline, figures, lines: linesOf(results, id, name) })
+      : fail('This calculator has no formula');
   },
 });

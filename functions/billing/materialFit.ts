@@ -5,7 +5,7 @@ import type { MaterialKind, MaterialLine } from '@/types/takeoff';
 
 /** Names that mention a material and are something else: a cement mixer, tile adhesive, binding wire. */
 const OTHER_GOODS =
-  /\b(adhesive|admixture|angle|ash|bending|binding|blasting|board|breaking|brush|cartage|channel|chair|cleaner|curing|cutting|delivery|demolition|door|dust|fib(er|re)|filling|fixing|freight|gate|glue|grill|grout|hire|labou?r|laying|lime|mesh|mixer|mortar|nail|oil|paper|pipe|placing|plaster|plate|pouring|primer|pump|pumping|purlin|putty|railing|remover|roller|scrap|screed|sealer|sheet|spacer|stainless|structural|thinner|transport|tube|waterproofing|window|wire|flat bar|roof(ing)? tile|steel (beam|column|joist|section)|(white|masonry) cement|sand ?bag)s?\b/;
+  /\b(adhesive|admixture|angle|ash|bending|binding|blasting|board|breaking|brush|cartage|channel|chair|cleaner|curing|cutting|delivery|demolition|door|dust|fib(er|re)|filling|fixing|freight|gate|glue|grill|grout|hire|labou?r|laying|lime|(un)?loading|mesh|mixer|mortar|nail|oil|paper|pipe|placing|plaster|plate|pouring|primer|pump|pumping|purlin|putty|railing|remover|roller|scrap|screed|sealer|sheet|spacer|stainless|structural|test|testing|thinner|transport|tube|waterproofing|window|wire|cover(ing)? block|flat bar|roof(ing)? tile|steel (beam|column|joist|section)|(white|masonry) cement|sand ?bag)s?\b/;
 
 /** In order: a cement block is a block, and cement paint is paint. */
 const MADE_GOODS: [MaterialKind, RegExp][] = [

@@ -19,9 +19,9 @@ export interface BilledLine extends Pick<
 export const QUANTITY_DECIMALS = 3;
 
 /** Names an output across calculations, as a key of `Settings.lastMaterials`. */
-export function outputKey({ kind, size, description }: MaterialLine): string {
+export function outputKey({ kind, size, description, customId }: MaterialLine): string {
   if (kind === 'cement' || kind === 'sand' || kind === 'gravel') return kind;
-  return `${kind}:${size ?? description.trim().toLowerCase()}`;
+  return `${customId ?? kind}:${size ?? description.trim().toLowerCase()}`;
 }
 
 export const lineUnit = (line: MaterialLine, system: UnitSystem): PriceUnit =>

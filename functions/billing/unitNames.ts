@@ -19,14 +19,14 @@ const SPELLINGS: Partial<Record<UnitId, string>> = {
   shortTon: 'uston',
 };
 
-/** Drops what spelling varies in: case, spaces, stops, raised digits and a plural s. */
+/** Drops what spelling varies in: case, spaces, stops, raised digits and a plural s. LS is a lump sum, and not litres. */
 const spellingKey = (text: string): string =>
   text
     .toLowerCase()
     .replace(/[\s.^-]/g, '')
     .replace('²', '2')
     .replace('³', '3')
-    .replace(/([^s])s$/, '$1');
+    .replace(/(.[^s])s$/, '$1');
 
 const UNIT_BY_SPELLING = new Map(
   (Object.keys(UNITS) as UnitId[]).flatMap((id) =>

@@ -1,11 +1,13 @@
 import { describe, expect, it } from '@jest/globals';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { pourOptions, runPour } from '@/calculators/concrete/runPour';
+import { customCalculator } from '@/calculators/custom';
+import { runForm } from '@/calculators/runForm';
 import { mergeLines } from '@/functions/billing/boq';
-import { priceLines } from '@/functions/billing/pricing';
+import { outputKey, priceLines } from '@/functions/billing/pricing';
 import type { Project } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
-import { material, SAND, STEEL } from './goods';
+import { CEMENT, material, SAND, STEEL } from './goods';
 
 const rateOf = (line: MaterialLine, name: string, unit = line.unit) =>
   priceLines([line], [material(name, unit, 7)], {}, 'metric')[0].rate;
@@ -54,6 +56,32 @@ describe('goods of another grade, size or kind', () => {
       expect(rateOf(tiles, name)).toBe(7);
     for (const name of ['Tile 300x300', 'Tile 600 × 600 mm', 'Tile 12x12', 'Roof tile'])
       expect(rateOf(tiles, name)).toBe(0);
+  });
+
+  it.each(['LS', 'L.S.', 'ls', 'lump sum'])('takes a price per %s for no volume', (unit) =>
+    expect(rateOf(SAND, 'Sand', unit)).toBe(0),
+  );
+
+  it('does not take handling, tests or spacers for the goods', () => {
+    const blocks: MaterialLine = { key: 'units', kind: 'masonry', description: 'Block', quantity: 149, unit: 'nos' };
+    expect([rateOf(blocks, 'Concrete blocks'), rateOf(blocks, 'Cover blocks')]).toEqual([7, 0]);
+    for (const name of ['Cement unloading', 'Cement testing']) expect(rateOf(CEMENT, name)).toBe(0);
+    expect(rateOf(SAND, 'Sand loading')).toBe(0);
+  });
+
+  it('remembers a custom result’s material for that calculator alone', () => {
+    const lineOf = (id, name) => {
+      const formulas = [{ label: 'Result', expr: '2', unit: 'm³' }];
+      return runForm(customCalculator({ id, name, variables: [], formulas }), { entries: {} }, FRESH_BASIS).outcome
+        .lines[0];
+    };
+    const [bed, sump] = [lineOf('a', 'Flower bed'), lineOf('b', 'Sump')];
+    const topsoil = material('Topsoil', 'm³', 30);
+    const priced = priceLines([bed, sump], [topsoil], { [outputKey(bed)]: topsoil.id }, 'metric');
+    expect(priced.map(({ description, rate }) => [description, rate])).toEqual([
+      ['Flower bed', 30],
+      ['Sump', 0],
+    ]);
   });
 
   it('does not take other steel for rebar, or work for a material', () => {
