@@ -8,11 +8,27 @@ import { fail, ok, type Result } from '@/types/result';
 import { editingIndex } from './runPour';
 import { SHAPES } from './shapes';
 
-/** Changes the member being edited. The others stay the same objects, so they are not read again. */
+/** A void keeps in step with its member in these, until it is given its own. */
+const FOLLOWED_BY_VOID = ['mix', 'grade', 'support'];
+
+const isVoid = (member?: Member): boolean => member?.entries.role?.text === 'void';
+
+function following(opening: Member, before: Entries, after: Entries): Member {
+  const keys = FOLLOWED_BY_VOID.filter(
+    (key) => after[key] !== before[key] && (opening.entries[key]?.text ?? '') === (before[key]?.text ?? ''),
+  );
+  if (keys.length === 0) return opening;
+  return { ...opening, entries: { ...opening.entries, ...Object.fromEntries(keys.map((key) => [key, after[key]])) } };
+}
+
+/** Changes the member being edited, and the voids right after it. The others stay the same objects, so they are not read again. */
 export function changeMember(state: PourState, change: (member: Member) => Member): PourState {
   const index = editingIndex(state);
   const members = [...state.members];
-  members[index] = change(members[index]);
+  const before = members[index];
+  members[index] = change(before);
+  for (let at = index + 1; !isVoid(before) && isVoid(members[at]); at++)
+    members[at] = following(members[at], before.entries, members[index].entries);
   return { ...state, members };
 }
 
@@ -30,15 +46,12 @@ export function addMember(state: PourState): Result<PourState> {
   return insertMember(state, { id: newId(), shape, entries: {} }, state.members.length);
 }
 
-/** What an opening has in common with the member that it passes through. */
-const SHARED_WITH_VOID = ['thickness', 'mix', 'grade', 'support'];
-
 /** A void right after the member being edited, in that member's mix and thickness. */
 export function addVoid(state: PourState): Result<PourState> {
   const index = editingIndex(state);
   const { shape, entries: own } = state.members[index];
   const entries: Entries = { role: { text: 'void' } };
-  for (const key of SHARED_WITH_VOID) if (own[key]) entries[key] = own[key];
+  for (const key of ['thickness', ...FOLLOWED_BY_VOID]) if (own[key]) entries[key] = own[key];
   return insertMember(state, { id: newId(), shape, entries }, index + 1);
 }
 

@@ -36,7 +36,7 @@ export function MemberEditor({
   onActive,
   onDone,
 }: Props): ReactElement {
-  const { member, shape, reading, baseFields, detailFields, isVoid, problem } = members[index];
+  const { member, shape, reading, baseFields, detailFields, isVoid, grade, problem } = members[index];
   const mark = options.basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
 
@@ -58,7 +58,7 @@ export function MemberEditor({
   };
 
   // A member left alone keeps its role and its own mix in sight while it has them, since they still count.
-  const detailed = members.length > 1 || detailFields.some(({ key }) => member.entries[key]);
+  const detailed = members.length > 1 || grade !== undefined || detailFields.some(({ key }) => member.entries[key]);
   return (
     <>
       <Chips wrap={choosing} label="Shape" options={SHAPE_OPTIONS} value={member.shape} onChange={changeShape} />

@@ -80,3 +80,13 @@ it('offers a saved mix and the last buying unit in the next pour', async () => {
   // 1.54 m³ dry: 0.55 m³ of sand at 1,600 kg/m³, and 0.77 m³ of gravel at 1,500.
   expect(total()).toHaveTextContent(/Sand0\.88 tonneGravel1\.155 tonne/);
 });
+
+it('shows the grade that a lone member took from its own mix, since the order follows it', async () => {
+  await typeSlab();
+  await press('Duplicate');
+  await fill({ 'Own mix': 'M20' });
+  await press('Slab 1');
+  await press('Remove');
+  await press('Ready-mix');
+  expect(field('Own grade')).toHaveDisplayValue('M20');
+});

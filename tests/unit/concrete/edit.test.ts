@@ -52,3 +52,24 @@ it('saves what was typed, with its inputs and outputs', () => {
     outputs: { bags: { value: 12, unit: 'bags' } },
   });
 });
+
+const typing = (state, texts) =>
+  changeMember(state, (own) => ({
+    ...own,
+    entries: { ...own.entries, ...Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, { text }])) },
+  }));
+
+it('keeps a void in the mix and on the formwork that its member is given later', () => {
+  const members = [slab(), member('footing', ['5', '2', '500'])];
+  const opened = typing(addVoid(stateOf(members, { formwork: 'yes' })).value, { length: '2', width: '1' });
+  const { total } = run(typing({ ...opened, editing: members[0].id }, { mix: 'M20', support: 'suspended' }));
+  // 4 × 3 less 2 × 1 is 10 m² of slab, 0.15 m thick.
+  expect(total.portions.map(({ wetM3 }) => wetM3)).toEqual([expect.closeTo(1.5), expect.closeTo(5)]);
+  expect(total.formwork.soffitM2).toBeCloseTo(10);
+});
+
+it('leaves a void with a mix of its own, and the void of another member', () => {
+  const members = [slab(), slab({ role: 'void', mix: 'M10' }), slab(), slab({ role: 'void' })];
+  const mixes = typing(stateOf(members), { mix: 'M20' }).members.map(({ entries }) => entries.mix?.text);
+  expect(mixes).toEqual(['M20', 'M10', undefined, undefined]);
+});
