@@ -13,7 +13,7 @@ function carried(shape, texts, basis = FRESH_BASIS) {
   const reading = readFields([...SHAPES[shape].fields, COUNT], typed(texts), basis);
   const { templates, entries, system } = readPrefill(JSON.stringify(prefillOf(shape, 'M7', reading)));
   const run = runTemplate(TEMPLATES[templates[0]], entries, scheduleRules({ entries: {} }, FRESH_BASIS), 'Unnamed');
-  return { template: templates[0], system, name: run.member.name, ...run.reading.values };
+  return { template: templates[0], system, name: run.member.name, ends: run.reading.texts.ends, ...run.reading.values };
 }
 
 const metres = (sizes) => Object.fromEntries(Object.entries(sizes).map(([key, size]) => [key, `${size} m`]));
@@ -33,6 +33,15 @@ it.each([
 it('a sloped footing is as deep as its base', () => {
   const sizes = metres({ length: 2, width: 2, topLength: 0.5, topWidth: 0.5, baseDepth: 0.25, slopeDepth: 0.3 });
   expect(carried('slopedFooting', sizes)).toMatchObject({ template: 'footing', depth: 0.25 });
+});
+
+// A 12 mm bar needs an end leg of 125 mm. Covers of 50 and the lower layer take 112 mm of the depth.
+it.each([
+  [0.15, 'straight'],
+  [0.23, 'straight'],
+  [0.24, 'bent'],
+])('a footing %s m deep starts with %s ends', (depth, ends) => {
+  expect(carried('footing', metres({ length: 2, width: 2, depth })).ends).toBe(ends);
 });
 
 it('bare digits keep the unit of their own field', () => {
