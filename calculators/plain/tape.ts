@@ -21,7 +21,9 @@ export const lineText = ({ sign, operand }: TapeLine, mark: DecimalMark): string
 
 const quantityOf = (amount: Amount): Quantity => ({ value: shownValue(amount), unit: amount.isLength ? 'in' : '' });
 
-export function tapeTakeoff(lines: TapeLine[], result: Amount, mark: DecimalMark): Takeoff {
+/** The result is that of the tape's last sum, so that sum names it. */
+export function tapeTakeoff(tape: TapeLine[], result: Amount, mark: DecimalMark): Takeoff {
+  const lines = tape.slice(tape.map(({ sign }) => sign).lastIndexOf(undefined));
   const sum = lines
     .filter(({ operand }) => operand)
     .map((line) => lineText(line, mark))

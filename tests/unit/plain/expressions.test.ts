@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
+import { tapeTakeoff } from '@/calculators/plain/tape';
 import { evaluateFormula } from '@/functions/formula/evaluate';
 import { formatAmount } from '@/functions/tape/amount';
 import { press } from '@/functions/tape/press';
@@ -89,5 +90,14 @@ describe('the feet-inches tape', () => {
       }),
       { seed, numRuns: 3000 },
     );
+  });
+});
+
+it('saves a tape of two sums under the last one', () => {
+  const { lines, running } = readTape(["5'", '+', "2'", '=', "3'", '+', "1'", '=']);
+  expect(tapeTakeoff(lines, running, '.')).toMatchObject({
+    title: "3' + 1'",
+    inputs: { first: { value: 36 } },
+    outputs: { result: { value: 48 } },
   });
 });
