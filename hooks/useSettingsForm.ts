@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { readFields } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { settingOf, settingsFields } from '@/calculators/records/settings';
+import { phoneRegionUsesLetter } from '@/services/locale';
 import { flushPending, writeSoon } from '@/stores/pending';
 import { updateSettings, useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
@@ -58,6 +59,9 @@ export function useSettingsForm(): SettingsForm {
     const edit = { entry, value: settingOf(key, readFields([field], { [key]: entry }, basis)) };
     unwritten.current[key] = edit;
     setEdits((now) => ({ ...now, [key]: edit }));
+    // Neither says enough alone: feet are used with A4 in India, where many phones are set to the US.
+    if (key === 'unitSystem' && entry.text === 'imperial' && phoneRegionUsesLetter())
+      change('paper', { text: 'Letter' });
     writeSoon(PENDING, write);
     if (field.kind === 'choice') void flushPending(PENDING);
   }
