@@ -53,6 +53,14 @@ interface Choices {
   billing?: Billing;
 }
 
+/** New inputs update the lines that are in the BOQ, and do not bring back one that the user deleted. */
+function withoutDeleted(billing: Billing, { calculation, items, differs }: NonNullable<Snapshot['earlier']>): Billing {
+  if (!differs || items.length === 0) return billing;
+  const isDeleted = (key: string): boolean =>
+    Boolean(calculation.billedKeys?.includes(key)) && !items.some(({ source }) => source?.key === key);
+  return { ...billing, lines: billing.lines.filter(({ key }) => !isDeleted(key)) };
+}
+
 /** Stores a snapshot. Its ids are made once, so trying again after a failure never makes a second record. */
 export function useSaveWork({
   work,
@@ -67,10 +75,12 @@ export function useSaveWork({
       if (!created.ok) return created;
     }
     const now = new Date().toISOString();
-    const { id, projectId, createdAt } =
-      destination.to === 'earlier' && earlier
-        ? earlier.calculation
-        : { id: fresh.id, projectId: destination.to === 'project' ? destination.id : fresh.projectId, createdAt: now };
+    const over = destination.to === 'earlier' ? earlier : undefined;
+    const { id, projectId, createdAt } = over?.calculation ?? {
+      id: fresh.id,
+      projectId: destination.to === 'project' ? destination.id : fresh.projectId,
+      createdAt: now,
+    };
     const { calculatorKey, state, basis } = work;
     const { summary, inputs, outputs } = takeoff;
     const bars = takeoff.bars?.map((bar) => ({ ...bar, calculationId: id }));
@@ -86,10 +96,13 @@ export function useSaveWork({
       state,
       basis,
       bars,
+      billedKeys: billing?.lines.map(({ key }) => key) ?? over?.calculation.billedKeys,
       createdAt,
       updatedAt: now,
     };
-    const saved = await (billing ? billCalculation(record, billing) : saveCalculation(record));
+    const saved = await (billing
+      ? billCalculation(record, over ? withoutDeleted(billing, over) : billing)
+      : saveCalculation(record));
     if (saved.ok) {
       work.markSaved(saved.value);
       successFeedback();

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { holdWork, openWork, type Opening, type WorkStore } from '@/stores/work';
+import { holdWork, openWork, sameWork, type Opening, type WorkStore } from '@/stores/work';
 import type { Basis } from '@/types/basis';
 import type { CalculatorState } from '@/types/calculation';
 import { useBasis } from './useBasis';
@@ -30,7 +30,7 @@ export function useWork<S extends CalculatorState>(calculatorKey: string, openin
       calculatorKey,
       basis,
       reopened: reopened !== undefined,
-      edited: held.state !== (held.saved?.state ?? fresh),
+      edited: !sameWork(held.state, held.saved?.state ?? fresh),
     }),
     [held, calculatorKey, basis, reopened, fresh],
   );

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Calculation, CalculatorState } from '@/types/calculation';
+import { savedDraftId } from '@/types/stored';
 import { dropDraft, keepDraft, loadDraft } from './drafts';
 
 export interface WorkStore<S extends CalculatorState> {
@@ -21,6 +22,12 @@ export interface Opening<S extends CalculatorState> {
   onDraftFailure: (message: string) => void;
 }
 
+/** Which member of a pour is open is no part of the work. */
+export function sameWork(a: CalculatorState, b: CalculatorState): boolean {
+  if (a.kind !== 'pour' || b.kind !== 'pour') return a === b;
+  return a.members === b.members && a.entries === b.entries && a.system === b.system;
+}
+
 /** The inputs of one open calculator. Every change is also kept as a draft. */
 export function openWork<S extends CalculatorState>({
   draftKey,
@@ -29,11 +36,15 @@ export function openWork<S extends CalculatorState>({
   reopened,
   onDraftFailure,
 }: Opening<S>): StoreApi<WorkStore<S>> {
+  // Reopened work that is saved as new belongs to the new record from then on.
+  const keyOf = (saved?: Calculation): string => (reopened && saved ? savedDraftId(saved.id) : draftKey);
   return createStore<WorkStore<S>>((set, get) => {
     const put = (state: S, saved?: Calculation): void => {
+      const [before, key] = [keyOf(get().saved), keyOf(saved)];
       set({ state, saved });
-      if (state === (saved?.state ?? fresh)) void dropDraft(draftKey);
-      else keepDraft(draftKey, state, onDraftFailure);
+      if (before !== key) void dropDraft(before);
+      if (sameWork(state, saved?.state ?? fresh)) void dropDraft(key);
+      else keepDraft(key, state, onDraftFailure);
     };
     return {
       state: draft ?? (reopened?.state as S | undefined) ?? fresh,

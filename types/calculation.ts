@@ -29,6 +29,8 @@ export const calculationSchema = z.object({
   state: calculatorStateSchema,
   basis: basisSchema,
   bars: z.optional(z.array(bbsBarSchema)),
+  /** The keys of the lines that it last offered to the BOQ. One that the BOQ lacks was deleted by the user. */
+  billedKeys: z.optional(z.array(z.string())),
   createdAt: z.string(),
   updatedAt: z.string(),
 });

@@ -6,7 +6,7 @@ import { noteSchema } from './note';
 import { projectSchema } from './project';
 import { settingsSchema } from './settings';
 
-/** Raise it when an older app would misread or drop part of a record. Later versions must still open this one. */
+/** Raise it when an older app would misread a record, or drop what a user put in it. Later versions must still open this one. */
 export const FORMAT_VERSION = 1;
 
 /** Each kind of thing that is saved whole: a project holds its BOQ items, and a calculation its BBS bars. */

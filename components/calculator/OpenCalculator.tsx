@@ -13,6 +13,7 @@ import { loadDraft } from '@/stores/drafts';
 import type { Opening } from '@/stores/work';
 import type { Calculation, CalculatorState } from '@/types/calculation';
 import type { CustomCalc } from '@/types/customCalc';
+import { savedDraftId } from '@/types/stored';
 import { FormScreen } from './FormScreen';
 
 interface Props {
@@ -46,7 +47,7 @@ function Working({ calculator, opening }: { calculator: Calculator; opening: Ope
 /** Finds a calculator's unfinished work, if any, and then shows its screen. */
 export function OpenCalculator(props: Props): ReactElement {
   const { calculator, custom, reopened } = props;
-  const draftKey = reopened ? `saved:${reopened.id}` : calculator.key;
+  const draftKey = reopened ? savedDraftId(reopened.id) : calculator.key;
   const [found, setFound] = useState<{ draft?: CalculatorState }>();
   useEffect(() => {
     void loadDraft(draftKey).then((draft) => setFound({ draft }));

@@ -2,6 +2,7 @@ import { device, LOGO } from '@/tests/support/device';
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
 
 async function sizeSlab(length = '4') {
@@ -73,6 +74,61 @@ describe('projects', () => {
     // 8 × 3 × 0.15 × 1.54 ÷ 7 × 1440 ÷ 50 = 22.8, so 23 bags.
     expect(screen.getByTestId('subtotal')).toHaveTextContent('$218.50');
     expect(screen.getAllByTestId('boq-line')).toHaveLength(3);
+  });
+
+  it('leaves a deleted line out of an update, and brings it back on Add to BOQ', async () => {
+    await launch();
+    await billSlab();
+    await press('Sand');
+    await press('Delete line');
+    await press('Delete');
+    for (const Length of ['8', '9']) {
+      await openGarage('Calculations');
+      await press(/^Slab/);
+      await fill({ Length });
+      await press('Save to project');
+      await press('Update it and its 2 BOQ lines');
+    }
+    await openGarage('BOQ');
+    expect(screen.getAllByTestId('boq-line')).toHaveLength(2);
+
+    await press('Calculations');
+    await press(/^Slab/);
+    await press('Add to BOQ');
+    await press('Garage');
+    await openGarage('BOQ');
+    expect(screen.getAllByTestId('boq-line')).toHaveLength(3);
+  });
+
+  it('keeps later edits with the copy, once a calculation is saved as new', async () => {
+    await launch();
+    await billSlab();
+    await openGarage('Calculations');
+    await press(/^Slab 4 m/);
+    await fill({ Length: '5' });
+    await press('Save to project');
+    await press('Garage');
+    await fill({ Length: '6' });
+    for (const [title, length] of [
+      [/^Slab 4 m/, '4'],
+      [/^Slab 5 m/, '6'],
+    ]) {
+      await openGarage('Calculations');
+      await press(title);
+      expect(field('Length')).toHaveDisplayValue(length);
+    }
+  });
+
+  it('does not take a look at another member for an edit', async () => {
+    await launch();
+    await sizeSlab();
+    await press('Duplicate');
+    await press('Save to project');
+    await fill({ 'Project name': 'Garage' });
+    await press('Create and save');
+    await press('Slab 1');
+    expect(screen.getByText('Member 1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   it('keeps an old job as it was when a density changes, and uses the new one for new work', async () => {
@@ -218,6 +274,19 @@ describe('export', () => {
 });
 
 describe('settings', () => {
+  it.each([
+    ['US', 'Letter'],
+    ['IN', 'A4'],
+  ])('on a phone in %s, Imperial goes with %s paper', async (regionCode, paper) => {
+    const usual = jest.mocked(getLocales).getMockImplementation();
+    jest.mocked(getLocales).mockImplementation(() => [{ decimalSeparator: '.', regionCode }]);
+    await launch('/settings');
+    await press('Imperial');
+    jest.mocked(getLocales).mockImplementation(usual);
+    await restart('/settings');
+    expect(control(paper)).toBeSelected();
+  });
+
   it('saves valid changes by itself, and leaves a faulty one unsaved', async () => {
     await launch('/settings');
     await press('94 lb');
