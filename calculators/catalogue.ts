@@ -1,3 +1,4 @@
+import { search } from '@/functions/search';
 import type { CustomCalc } from '@/types/customCalc';
 import { CONCRETE_CALCULATORS } from './concrete';
 import { customCalculator } from './custom';
@@ -15,18 +16,11 @@ export const catalogue = (customCalcs: readonly CustomCalc[] = []): Calculator[]
 export const findCalculator = (key: string, customCalcs?: readonly CustomCalc[]): Calculator | undefined =>
   catalogue(customCalcs).find((calculator) => calculator.key === key);
 
-/** The calculators that every word of `query` finds, by group. A plural finds its singular. */
+/** The calculators that `query` finds, by group. */
 export function searchCalculators(
   calculators: readonly Calculator[],
   query: string,
 ): { group: Group; calculators: Calculator[] }[] {
-  const words = query
-    .toLowerCase()
-    .split(/[\s,]+/)
-    .map((word) => (word.length > 3 ? word.replace(/s$/, '') : word));
-  const found = calculators.filter(({ title, group, keywords }) => {
-    const text = `${title} ${group} ${keywords}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  const found = search(calculators, query, ({ title, group, keywords }) => `${title} ${group} ${keywords}`);
   return GROUPS.map((group) => ({ group, calculators: found.filter((calculator) => calculator.group === group) }));
 }

@@ -57,7 +57,7 @@ export interface Outcome {
 /** A calculator that runs on the shared screen. Its `basis.unitSystem` is the screen's own. */
 export interface FormCalculator extends Tile {
   screen: 'form';
-  /** `chosen` gives a choice's current value, or undefined while it is at its default. */
+  /** `chosen` gives a field's typed or remembered text, unchecked, or undefined while it is at its default. */
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
   /** A fault to show even while other fields are still empty. */
   check?: (reading: Reading, basis: Basis) => Failure | undefined;

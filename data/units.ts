@@ -60,3 +60,6 @@ export type UnitId = keyof typeof UNITS;
 
 /** The units that a length field can be in, and that can be typed into one. */
 export type LengthUnit = 'mm' | 'cm' | 'm' | 'in' | 'ft' | 'yd';
+
+/** For covers, legs and other small sizes. */
+export const SHORT_UNIT = { metric: 'mm', imperial: 'in' } as const;

@@ -2,10 +2,8 @@ import { useMemo } from 'react';
 import { basisOf } from '@/calculators/basis';
 import { phoneDecimalMark } from '@/services/locale';
 import { densitiesOf, useMaterials } from '@/stores/materials';
-import { writeSoon } from '@/stores/pending';
-import { updateSettings, useSettings } from '@/stores/settings';
+import { useSettings } from '@/stores/settings';
 import type { Basis } from '@/types/basis';
-import type { Entry } from '@/types/measure';
 
 /** What new work takes from Settings, the library and the phone. It is the same object until one of its values changes. */
 export function useBasis(): Basis {
@@ -16,11 +14,4 @@ export function useBasis(): Basis {
     [settings, materials],
   );
   return useMemo(() => JSON.parse(text), [text]);
-}
-
-/** Makes an entry the default of its field in new work. */
-export function rememberEntry(key: string, entry: Entry): void {
-  writeSoon(`remember:${key}`, () =>
-    updateSettings(({ remembered }) => ({ remembered: { ...remembered, [key]: entry } })),
-  );
 }

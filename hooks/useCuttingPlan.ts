@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { sizeJobs, type CutMark, type Display, type SizeJob, type Stock } from '@/calculators/cutting/jobs';
+import { sizeJobs, type CutMark, type SizeJob, type Stock } from '@/calculators/cutting/jobs';
 import { steelOrder, type SteelOrder } from '@/calculators/cutting/order';
 import { readStock } from '@/calculators/cutting/stock';
 import { Solver } from '@/functions/cutting/solver';
-import { sum } from '@/functions/rebar/cutLength';
-import type { Basis } from '@/types/basis';
+import { sum } from '@/functions/measure/arithmetic';
+import type { Basis, Display } from '@/types/basis';
 import type { Entries } from '@/types/measure';
 import { ok, type Result } from '@/types/result';
 

@@ -1,21 +1,26 @@
 import { isUnpriced } from '@/functions/billing/items';
-import { billTotals, formatAmount, formatMoney, rateDigits, type Money } from '@/functions/billing/money';
+import {
+  billTotals,
+  formatAmount,
+  formatMoney,
+  formatQuantity,
+  rateDigits,
+  type Money,
+} from '@/functions/billing/money';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { BoqItem, Project } from '@/types/project';
+import { right } from './columns';
 import type { Block, Column, Figure, Heading, Report, SheetCell, Workbook } from './types';
 
 const COLUMNS: Column[] = [
   { label: 'No' },
   { label: 'Description', grow: 1 },
-  { label: 'Qty', align: 'right' },
+  right('Qty'),
   { label: 'Unit' },
-  { label: 'Rate', align: 'right' },
-  { label: 'Amount', align: 'right' },
+  right('Rate'),
+  right('Amount'),
 ];
-
-/** All that a typed quantity is likely to have, so that the printed quantity × rate is the printed amount. */
-const QUANTITY_DECIMALS = 6;
 
 const inOrder = ({ items }: Project): BoqItem[] => [...items].sort((a, b) => a.sortOrder - b.sortOrder);
 
@@ -38,7 +43,7 @@ export function boqReport(project: Project, { currency, decimalMark: mark }: Bas
   const rows = items.map((item, at) => [
     String(at + 1),
     item.description,
-    formatNumber(item.quantity, mark, QUANTITY_DECIMALS),
+    formatQuantity(item.quantity, mark),
     item.unit,
     isUnpriced(item) ? 'Not priced' : formatAmount(rateDigits(item), currency, mark),
     { text: isUnpriced(item) ? '–' : formatAmount(amounts[at], currency, mark), strong: true },

@@ -1,18 +1,18 @@
 import { leftText, marksText, offcutText, piecesText, proofText, stockText } from '@/calculators/cutting/describe';
-import type { Display, Stock } from '@/calculators/cutting/jobs';
+import type { Stock } from '@/calculators/cutting/jobs';
 import type { BarPattern, Purchase, SizeOrder, SteelOrder } from '@/calculators/cutting/order';
 import { stretchesOf } from '@/calculators/cutting/picture';
 import { showWeight } from '@/calculators/schedule/show';
 import { colors } from '@/constants/theme';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
+import type { Display } from '@/types/basis';
+import { right } from './columns';
 import { markup, type Html } from './html';
-import type { Block, Cell, Column } from './types';
+import type { Block, Cell } from './types';
 
 const BAR_HEIGHT = 20;
 const FONT_SIZE = 10;
-
-const right = (label: string): Column => ({ label, align: 'right' });
 
 function barSvg(pattern: BarPattern, stock: Stock, width: number): Html {
   const pieces = stretchesOf(pattern, stock, width, FONT_SIZE).map(

@@ -1,7 +1,7 @@
-import type { Display } from '@/calculators/cutting/jobs';
 import type { Purchase, SteelOrder } from '@/calculators/cutting/order';
 import { showTonnage, showWeight } from '@/calculators/schedule/show';
 import { counted } from '@/functions/measure/format';
+import type { Display } from '@/types/basis';
 import type { Settings } from '@/types/settings';
 import { linesOf } from './heading';
 

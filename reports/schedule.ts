@@ -4,7 +4,8 @@ import { HEAD_FIELDS, METHOD_NAMES, type ScheduleRules } from '@/calculators/sch
 import { SCHEDULE_UNITS, showTonnage, showWeight } from '@/calculators/schedule/show';
 import { wastageText } from '@/calculators/schedule/takeoff';
 import { formatNumber } from '@/functions/measure/format';
-import { barTable, lengthAndWeight, lengthAndWeightColumns, right } from './scheduleTable';
+import { right } from './columns';
+import { barTable, lengthAndWeight, lengthAndWeightColumns } from './scheduleTable';
 import type { Block, Cell, Heading, Report } from './types';
 
 /** `project` is that of the saved schedule, which serves unless another is typed. */

@@ -5,10 +5,10 @@ import type { ScheduleTotals, Subtotal } from '@/calculators/schedule/readSchedu
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { SCHEDULE_UNITS } from '@/calculators/schedule/show';
 import { wastageText } from '@/calculators/schedule/takeoff';
-import { SHORT_UNIT } from '@/calculators/steel/fields';
-import { UNITS, type UnitId } from '@/data/units';
+import { SHORT_UNIT, UNITS, type UnitId } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
 import { roundTo, settle } from '@/functions/measure/rounding';
+import { right } from './columns';
 import { scheduleHeading } from './schedule';
 import type { Figure, Sheet, SheetCell, Workbook } from './types';
 
@@ -20,7 +20,7 @@ const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): Fig
 
 const columnsOf = (texts: string[], figures: string[]): Sheet['columns'] => [
   ...texts.map((label) => ({ label })),
-  ...figures.map((label) => ({ label, align: 'right' as const })),
+  ...figures.map(right),
 ];
 
 const sumOf = (rows: number): string => `SUM(R[-${rows}]C:R[-1]C)`;

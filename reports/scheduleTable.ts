@@ -9,14 +9,13 @@ import {
 import { warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { SCHEDULE_UNITS, showBare } from '@/calculators/schedule/show';
+import { sum } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { formatNumber } from '@/functions/measure/format';
-import { sum } from '@/functions/rebar/cutLength';
 import type { BarSpec } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
+import { right } from './columns';
 import type { Cell, Column, Row, Table } from './types';
-
-export const right = (label: string): Column => ({ label, align: 'right' });
 
 export function lengthAndWeightColumns({ unitSystem }: Basis): Column[] {
   const { run, weight } = SCHEDULE_UNITS[unitSystem];

@@ -2,8 +2,10 @@ import { create } from 'zustand';
 import { DEFAULT_SETTINGS } from '@/data/defaults';
 import { timestampAfter } from '@/functions/timestamp';
 import { repository } from '@/services/storage';
+import type { Entry } from '@/types/measure';
 import type { Result } from '@/types/result';
 import type { Settings } from '@/types/settings';
+import { writeSoon } from './pending';
 import { inTurn, save } from './queue';
 
 export const useSettings = create<{ settings: Settings }>(() => ({ settings: DEFAULT_SETTINGS }));
@@ -26,4 +28,11 @@ export function updateSettings(
     useSettings.setState({ settings });
     return settings;
   });
+}
+
+/** Makes an entry the default of its field in new work. */
+export function rememberEntry(key: string, entry: Entry): void {
+  writeSoon(`remember:${key}`, () =>
+    updateSettings(({ remembered }) => ({ remembered: { ...remembered, [key]: entry } })),
+  );
 }

@@ -24,3 +24,6 @@ export const basisSchema = z.object({
   remembered: entriesSchema,
 });
 export type Basis = z.infer<typeof basisSchema>;
+
+/** What decides how a figure is written. */
+export type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;

@@ -18,8 +18,6 @@ export interface DimensionLine {
   to: Point;
   /** Where the line stands, seen along from → to. `on` draws it in place, as across a circle. */
   side: 'left' | 'right' | 'on';
-  /** 2 stands the line further out, beyond another. */
-  tier?: number;
   /** The label alone, beside the edge, as on a bar's sketch. */
   bare?: boolean;
 }

@@ -1,15 +1,8 @@
-import { choice, count } from '@/calculators/fields/build';
+import { choice, count, text } from '@/calculators/fields/build';
 import type { ChoiceField, CountField, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 
-export const NAME: TextField = {
-  kind: 'text',
-  key: 'name',
-  label: 'Name',
-  placeholder: 'Optional',
-  maxLength: LIMITS.name,
-  optional: true,
-};
+export const NAME: TextField = text('name', 'Name', LIMITS.name, { placeholder: 'Optional', optional: true });
 
 export const COUNT: CountField = count('count', 'Count', { initial: '1' });
 

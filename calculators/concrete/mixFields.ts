@@ -1,4 +1,4 @@
-import { choice, number, percent } from '@/calculators/fields/build';
+import { choice, number, percent, text } from '@/calculators/fields/build';
 import { BAG_MASS, WASTAGE } from '@/calculators/fields/shared';
 import type { ChoiceField, Field, Reading, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
@@ -11,20 +11,17 @@ import { typedText } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entry } from '@/types/measure';
 
-export const mixField = (mark: DecimalMark): TextField => ({
-  kind: 'text',
-  key: 'mix',
-  label: 'Mix ratio',
-  help: 'Cement : sand : gravel, by volume',
-  maxLength: LIMITS.typedText,
-  keys: [':'],
-  initial: DEFAULT_MIX,
-  presets: NOMINAL_MIXES.map(({ grade, mix }) => ({ label: grade, entry: { text: ratioText(mix, mark) } })),
-  check(text, typedMark) {
-    const parsed = parseMix(text, typedMark);
-    return parsed.ok ? undefined : parsed.error;
-  },
-});
+export const mixField = (mark: DecimalMark): TextField =>
+  text('mix', 'Mix ratio', LIMITS.typedText, {
+    help: 'Cement : sand : gravel, by volume',
+    keys: [':'],
+    initial: DEFAULT_MIX,
+    presets: NOMINAL_MIXES.map(({ grade, mix }) => ({ label: grade, entry: { text: ratioText(mix, mark) } })),
+    check(text, typedMark) {
+      const parsed = parseMix(text, typedMark);
+      return parsed.ok ? undefined : parsed.error;
+    },
+  });
 
 /** Each unit system remembers its own choice, so that a switch to feet does not leave the sand in m³. */
 const buyingUnitField = ({ unitSystem }: Basis): ChoiceField =>

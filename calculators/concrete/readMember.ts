@@ -1,6 +1,6 @@
-import { sizeText } from '@/calculators/fields/labels';
-import { problemOf, readFields } from '@/calculators/fields/read';
-import type { Field, Reading } from '@/calculators/fields/types';
+import { sizeTexts } from '@/calculators/fields/labels';
+import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
+import type { Field, Reading, Trouble } from '@/calculators/fields/types';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import type { Member } from '@/types/pour';
@@ -10,7 +10,7 @@ import { SHAPES } from './shapes';
 import type { ConcreteShape } from './shapes/types';
 import type { Grade } from './supplies/types';
 
-export interface MemberRun {
+export interface MemberRun extends Trouble {
   member: Member;
   shape: ConcreteShape;
   /** Its sizes, count and name, and what its formwork needs. */
@@ -23,9 +23,6 @@ export interface MemberRun {
   grade?: Grade;
   /** For its whole count. All are positive, also for a void. Absent while there is a problem. */
   amounts?: { m3: number; sidesM2: number; soffitM2: number };
-  problem?: string;
-  /** The problem is a fault in what was typed, and not just an empty field. */
-  faulty: boolean;
 }
 
 function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
@@ -37,10 +34,7 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
   const reading = readFields(fields, member.entries, basis);
   const { values, texts } = reading;
   const misfit = reading.valid ? shape.check?.(values) : undefined;
-  if (misfit?.field) {
-    reading.fields[misfit.field].error = misfit.error;
-    reading.valid = false;
-  }
+  if (misfit) refuse(reading, misfit);
   const run: MemberRun = {
     member,
     shape,
@@ -49,8 +43,7 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
     reading,
     isVoid: texts.role === 'void',
     grade: supply.gradeOf(reading, basis.decimalMark),
-    problem: problemOf(fields, reading),
-    faulty: fields.some(({ key }) => reading.fields[key].error),
+    ...troubleOf(fields, reading),
   };
   if (!reading.valid) return run;
   const soffit = shape.mayRest && texts.support !== 'suspended' ? undefined : shape.soffit;
@@ -83,7 +76,7 @@ export const nameOf = ({ reading, shape, isVoid }: MemberRun, index: number): st
 
 /** "4 m × 3 m × 0.15 m", from the sizes that can be read. */
 export function sizesOf({ shape, reading }: MemberRun, mark: DecimalMark): string {
-  const sizes = shape.fields.flatMap(({ kind, key }) => (kind === 'measure' && sizeText(reading, key, mark)) || []);
+  const sizes = sizeTexts(shape.fields, reading, mark);
   const { steps } = reading.values;
   return [sizes.join(' × '), steps && counted(steps, 'step', mark)].filter(Boolean).join(', ');
 }

@@ -1,12 +1,13 @@
+import { inSystem } from '@/calculators/basis';
 import { measureFigure } from '@/calculators/figures';
 import { RESULT_UNITS } from '@/data/concreteSupply';
+import { sumOf } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
 import type { PourState } from '@/types/pour';
 import { readOptions, type PourOptions } from './options';
 import { portionsOf, type Fault } from './portions';
 import { readMembers, type MemberRun } from './readMember';
 import type { Order, Portion } from './supplies/types';
-import { sumOf } from './writer';
 
 interface PourTotal extends Order {
   portions: Portion[];
@@ -26,7 +27,7 @@ export interface PourRun {
 export type SolvedPour = PourRun & { total: PourTotal };
 
 export const pourOptions = ({ entries, system }: Pick<PourState, 'entries' | 'system'>, basis: Basis): PourOptions =>
-  readOptions(entries, system ? { ...basis, unitSystem: system } : basis);
+  readOptions(entries, inSystem(basis, system));
 
 /** A wrong entry comes before an empty one, and the member being edited before the others. */
 function faultOf(members: MemberRun[], options: PourOptions, editing: number): Fault | undefined {

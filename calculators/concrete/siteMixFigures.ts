@@ -1,5 +1,6 @@
 import type { Reading } from '@/calculators/fields/types';
 import { measureFigure, wholeFigure } from '@/calculators/figures';
+import { cementLine } from '@/calculators/materialLines';
 import type { Figure, Outcome } from '@/calculators/types';
 import { UNITS } from '@/data/units';
 import { ingredientsOf, type Ingredients } from '@/functions/concrete/siteMix';
@@ -43,15 +44,6 @@ export function siteMixFigures(total: Ingredients, reading: Reading, basis: Basi
   const bags = wholeFigure('bags', 'Cement', total.bags, 'bag', mark);
   const [sand, sandLine] = aggregate('sand', 'Sand', total.sandM3, total.bulkedSandM3);
   const [gravel, gravelLine] = aggregate('gravel', 'Gravel', total.gravelM3, total.gravelM3);
-  const cementLine: MaterialLine = {
-    key: 'cement',
-    kind: 'cement',
-    description: 'Cement',
-    quantity: bags.value,
-    unit: 'bag',
-    kgEach: reading.values.bagMass,
-    density: densities.cement,
-  };
   return {
     toBuy: [bags, sand, gravel],
     details: [
@@ -59,7 +51,7 @@ export function siteMixFigures(total: Ingredients, reading: Reading, basis: Basi
       measureFigure('cement', 'Cement volume', total.cementM3, units.fine, mark),
       measureFigure('water', 'Water', total.waterM3, units.water, mark),
     ],
-    lines: [cementLine, sandLine, gravelLine],
+    lines: [cementLine(bags.value, reading.values.bagMass, densities.cement), sandLine, gravelLine],
   };
 }
 

@@ -29,6 +29,3 @@ export function writerFor({ unitSystem, decimalMark: mark }: Basis): Writer {
     plus: (percent) => `(1 + ${number(percent)}%)`,
   };
 }
-
-export const sumOf = <T>(items: readonly T[], amount: (item: T) => number): number =>
-  items.reduce((sum, item) => sum + amount(item), 0);

@@ -1,3 +1,4 @@
+import { steelLine } from '@/calculators/materialLines';
 import type { Billing } from '@/types/takeoff';
 import type { SteelOrder } from './order';
 
@@ -6,13 +7,10 @@ export const stockBilling = ({ stock, sizes }: SteelOrder): Billing => ({
   key: 'stock',
   label: 'Bars to buy',
   lines: sizes.map(({ size, bars }) => ({
-    key: `steel:${size.id}`,
-    kind: 'steel',
+    ...steelLine(size, bars, 'bar'),
     description: `Rebar ${size.label}, ${stock.label} bars`,
-    quantity: bars,
-    unit: 'bar',
+
     kgEach: stock.length * size.kgPerM,
     metresEach: stock.length,
-    size: size.id,
   })),
 });

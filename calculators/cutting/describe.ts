@@ -1,6 +1,7 @@
 import { showLength } from '@/calculators/schedule/show';
 import { counted, formatNumber } from '@/functions/measure/format';
-import type { Display, Stock } from './jobs';
+import type { Display } from '@/types/basis';
+import type { Stock } from './jobs';
 import type { BarCut, BarPattern, Purchase } from './order';
 
 export const isFewest = ({ bars, bound }: Purchase): boolean => bars <= bound;

@@ -3,15 +3,13 @@ import { showLength } from '@/calculators/schedule/show';
 import type { BarSize } from '@/data/barSizes';
 import type { Piece } from '@/functions/cutting/problem';
 import type { Effort } from '@/functions/cutting/solver';
-import { toBase } from '@/functions/measure/convert';
 import { roundDown, roundUp } from '@/functions/measure/rounding';
-import type { Basis } from '@/types/basis';
+import { GRAIN } from '@/functions/rebar/grain';
+import type { Display } from '@/types/basis';
 import type { UnitSystem } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 
 export type CutMark = Pick<ScheduledBar, 'mark' | 'size' | 'cutLength' | 'count'> & { id: string };
-
-export type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;
 
 /** Lengths are in metres. */
 export interface Stock {
@@ -32,13 +30,11 @@ export interface SizeJob {
   pieces: (Piece & { mark: CutMark; cutLength: number })[];
 }
 
-const UNIT: Record<UnitSystem, number> = { metric: 0.001, imperial: toBase(1 / 16, 'in') };
-
 /** The schedule's own unit, unless the lengths are whole only in the other, so that exact fits stay exact. */
 function unitFor(marks: readonly CutMark[], system: UnitSystem): number {
   const isWhole = (unit: number): boolean =>
     marks.every(({ cutLength }) => roundUp(cutLength / unit) === roundDown(cutLength / unit));
-  return [UNIT[system], UNIT.metric, UNIT.imperial].find(isWhole) ?? UNIT[system];
+  return [GRAIN[system], GRAIN.metric, GRAIN.imperial].find(isWhole) ?? GRAIN[system];
 }
 
 function jobOf(marks: readonly CutMark[], stock: Stock, system: UnitSystem): SizeJob {

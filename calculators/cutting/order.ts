@@ -1,6 +1,6 @@
 import type { BarSize } from '@/data/barSizes';
 import type { CutPlan } from '@/functions/cutting/solver';
-import { sum } from '@/functions/rebar/cutLength';
+import { sum } from '@/functions/measure/arithmetic';
 import type { SizeJob, Stock } from './jobs';
 
 /** Equal pieces side by side on a bar. Lengths are in metres. */

@@ -1,8 +1,7 @@
 import { choice, shortLength } from '@/calculators/fields/build';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { problemOf, readFields, refuse } from '@/calculators/fields/read';
 import type { Reading } from '@/calculators/fields/types';
 import { STOCK } from '@/calculators/schedule/rules';
-import { LIMITS } from '@/constants/limits';
 import type { Effort } from '@/functions/cutting/solver';
 import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure } from '@/functions/measure/format';
@@ -37,8 +36,8 @@ export function readStock(entries: Entries, basis: Basis): { reading: Reading; s
   const reading = readFields([...STOCK_FIELDS, EFFORT], entries, basis);
   const { fields, values, texts } = reading;
   const { [STOCK.key]: length, [SAW_CUT.key]: sawCut } = values;
-  if (length > LIMITS.stockM) fields[STOCK.key].error = `Must be at most ${LIMITS.stockM} m`;
-  if (sawCut >= length) fields[SAW_CUT.key].error = 'Must be less than the stock length';
+
+  if (sawCut >= length) refuse(reading, { field: SAW_CUT.key, error: 'Must be less than the stock length' });
   const problem = problemOf(STOCK_FIELDS, reading);
   if (problem) return { reading, stock: fail(problem) };
   const label = stockLabel(length, fields[STOCK.key].entry.unit, basis.decimalMark);

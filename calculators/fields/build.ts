@@ -1,3 +1,4 @@
+import type { UnitId } from '@/data/units';
 import type { ChoiceField, CountField, MeasureField, NumberField, TextField } from './types';
 
 type Extras<F> = Partial<Omit<F, 'kind' | 'key' | 'label'>>;
@@ -52,3 +53,11 @@ export const text = (key: string, label: string, maxLength: number, extras?: Ext
   maxLength,
   ...extras,
 });
+
+/** A default that is a round figure in each system, given as `[text, unit]`. */
+export const usually =
+  (metric: [string, UnitId], imperial: [string, UnitId]): MeasureField['initial'] =>
+  ({ unitSystem }) => {
+    const [text, unit] = unitSystem === 'metric' ? metric : imperial;
+    return { text, unit };
+  };

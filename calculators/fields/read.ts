@@ -7,8 +7,8 @@ import { parseNumber } from '@/functions/measure/parseNumber';
 import { settle } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entries, Entry } from '@/types/measure';
-import { fail, ok, type Result } from '@/types/result';
-import type { CountField, Field, FieldReading, MeasureField, NumberField, Reading } from './types';
+import { fail, ok, type Failure, type Result } from '@/types/result';
+import type { CountField, Field, FieldReading, MeasureField, NumberField, Reading, Trouble } from './types';
 
 /** The user's entry, or the field's default, with its unit filled in. */
 export function entryOf(field: Field, entries: Entries, basis: Basis): Entry {
@@ -33,9 +33,10 @@ function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, 
   if (!parsed.ok) return parsed;
   const value = exact ?? (isLength ? parsed.value : toBase(parsed.value, unit));
   if (value < 0 || (value === 0 && !field.optional)) return fail('Must be greater than 0');
-  if (settle(value) <= LIMITS.dimensionM) return ok(value);
+  const { max = LIMITS.dimensionM } = field;
+  if (settle(value) <= max) return ok(value);
   const base = { length: 'm', area: 'm²', volume: 'm³', mass: 'kg' }[UNITS[unit].dimension];
-  return fail(`Must be at most ${formatNumber(LIMITS.dimensionM, mark)} ${base}`);
+  return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
 }
 
 function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
@@ -112,4 +113,17 @@ export function problemOf(fields: readonly Field[], reading: Reading): string | 
   if (labels.length === 0) return undefined;
   if (labels.length > 3) return `Enter ${labels.slice(0, 2).join(', ')} and ${labels.length - 2} more`;
   return `Enter ${labels.length > 1 ? `${labels.slice(0, -1).join(', ')} and ` : ''}${labels.at(-1)}`;
+}
+
+/** A reading's problem, and whether that is a fault in what was typed and not just an empty field. */
+export const troubleOf = (fields: readonly Field[], reading: Reading): Trouble => ({
+  problem: problemOf(fields, reading),
+  faulty: fields.some(({ key }) => reading.fields[key].error),
+});
+
+/** Makes a reading invalid for a rule that spans its fields, and shows the failure at the field that it names. */
+export function refuse(reading: Reading, { field, error }: Pick<Failure, 'field' | 'error'>): Trouble {
+  if (field && reading.fields[field]) reading.fields[field].error = error;
+  reading.valid = false;
+  return { problem: error, faulty: true };
 }

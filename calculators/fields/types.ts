@@ -32,6 +32,8 @@ export interface MeasureField extends FieldBase {
   units: Record<UnitSystem, readonly UnitId[]>;
   /** In base units. A size outside this range is computed, with a hint to check its unit. */
   likely?: readonly [min: number, max: number];
+  /** In base units, where it is less than the limit of every size. */
+  max?: number;
 }
 
 /** A whole number from 1 to 10,000. */
@@ -91,4 +93,11 @@ export interface Reading {
   missing: string[];
   /** Nothing is missing and no field has an error. */
   valid: boolean;
+}
+
+/** What stands in the way of a result. */
+export interface Trouble {
+  problem?: string;
+  /** The problem is a fault in what was typed, and not just an empty field. */
+  faulty: boolean;
 }

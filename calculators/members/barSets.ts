@@ -1,7 +1,7 @@
+import { shortText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
 import type { ScheduledBar } from '@/calculators/schedule/readMark';
-import { shortText } from '@/calculators/steel/fields';
 import { checkFit } from '@/calculators/steel/fit';
 import { barsInSpan } from '@/functions/rebar/barCount';
 import { isUnder } from '@/functions/rebar/checks';

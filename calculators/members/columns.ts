@@ -1,7 +1,7 @@
 import { count, number, shortLength } from '@/calculators/fields/build';
+import { shortText } from '@/calculators/fields/labels';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
-import { shortText } from '@/calculators/steel/fields';
 import { checkFit } from '@/calculators/steel/fit';
 import { typedText } from '@/functions/measure/format';
 import { spacesInSpan } from '@/functions/rebar/barCount';

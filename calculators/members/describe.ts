@@ -1,4 +1,4 @@
-import { shortText } from '@/calculators/steel/fields';
+import { shortText } from '@/calculators/fields/labels';
 import type { Basis } from '@/types/basis';
 import type { BarSet } from './types';
 

@@ -1,16 +1,13 @@
-import { choice, length, shortLength } from '@/calculators/fields/build';
+import { choice, length, shortLength, usually } from '@/calculators/fields/build';
 import type { ChoiceField, MeasureField } from '@/calculators/fields/types';
 import { barSizeField } from '@/calculators/schedule/barSizeField';
-import { coverField, SHORT_UNIT } from '@/calculators/steel/fields';
-import type { Basis } from '@/types/basis';
-import type { Entry, UnitSystem } from '@/types/measure';
+import { coverField } from '@/calculators/steel/fields';
+import type { UnitSystem } from '@/types/measure';
 
 export const SIZES = 'Member';
 
 /** A default in millimetres or in inches, whichever is in use. */
-export const usual =
-  (mm: string, inches: string) =>
-  ({ unitSystem }: Basis): Entry => ({ text: unitSystem === 'metric' ? mm : inches, unit: SHORT_UNIT[unitSystem] });
+export const usual = (mm: string, inches: string): MeasureField['initial'] => usually([mm, 'mm'], [inches, 'in']);
 
 export const longSide = (key: string, label: string): MeasureField =>
   length(key, label, { section: SIZES, likely: [0.2, 300] });

@@ -1,7 +1,7 @@
 import { shortLength } from '@/calculators/fields/build';
+import { shortText } from '@/calculators/fields/labels';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
-import { shortText } from '@/calculators/steel/fields';
 import { linksInZones } from '@/functions/rebar/barCount';
 import { isUnder } from '@/functions/rebar/checks';
 import { minimumGap } from '@/functions/rebar/spacing';

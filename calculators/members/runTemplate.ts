@@ -1,5 +1,5 @@
-import { count } from '@/calculators/fields/build';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { count, text } from '@/calculators/fields/build';
+import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { isOverStock, readMark, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
@@ -44,15 +44,7 @@ function fieldsOf(template: MemberTemplate, entries: Entries, rules: ScheduleRul
   return [
     ...own.filter(({ section }) => section === SIZES),
     count('count', 'Members', { section: SIZES, initial: '1' }),
-    {
-      kind: 'text',
-      key: 'name',
-      label: 'Name',
-      section: SIZES,
-      maxLength: LIMITS.name,
-      optional: true,
-      placeholder: name,
-    },
+    text('name', 'Name', LIMITS.name, { section: SIZES, optional: true, placeholder: name }),
     ...own.filter(({ section }) => section !== SIZES),
     { ...lapField(rules.basis.unitSystem, 'Laps'), help: `Bars longer than the schedule’s ${stock}stock are lapped.` },
   ];
@@ -133,10 +125,8 @@ export function runTemplate(
   const fields = fieldsOf(template, entries, rules, unnamed);
   const reading = readFields(fields, entries, basis);
   const run = { basis, fields, reading };
-  if (!reading.valid)
-    return { ...run, problem: problemOf(fields, reading), faulty: fields.some(({ key }) => reading.fields[key].error) };
+  if (!reading.valid) return { ...run, ...troubleOf(fields, reading) };
   const member = memberOf(template, reading, rules, reading.texts.name || unnamed);
   if (member.ok) return { ...run, member: member.value, faulty: false };
-  if (member.field && reading.fields[member.field]) reading.fields[member.field].error = member.error;
-  return { ...run, problem: member.error, faulty: true };
+  return { ...run, ...refuse(reading, member) };
 }

@@ -1,6 +1,6 @@
 import { length } from '@/calculators/fields/build';
+import { shortText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
-import { shortText } from '@/calculators/steel/fields';
 import type { Basis } from '@/types/basis';
 import { fail, ok, type Result } from '@/types/result';
 import { ENDS, hookOf, insideCovers, throughBar, type Layer } from './barSets';

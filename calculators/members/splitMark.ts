@@ -1,9 +1,9 @@
+import { shortText } from '@/calculators/fields/labels';
 import { replaceMark } from '@/calculators/schedule/edit';
 import { MARK_LENGTH } from '@/calculators/schedule/markFields';
 import { isOverStock, readMark, type ScheduledBar } from '@/calculators/schedule/readMark';
 import { scheduleRules, type ScheduleRules } from '@/calculators/schedule/rules';
 import { showLength } from '@/calculators/schedule/show';
-import { shortText } from '@/calculators/steel/fields';
 import { LIMITS } from '@/constants/limits';
 import { FREE_SHAPE } from '@/data/shapeCodes';
 import { typedText } from '@/functions/measure/format';

@@ -6,6 +6,7 @@ import { fail, ok } from '@/types/result';
 import { bulkFigure, lineOf } from './measures';
 import { boxSketch } from './sketch';
 import { dimensioner } from '@/calculators/fields/labels';
+import { plusPercent } from '@/functions/measure/arithmetic';
 
 const preset = (share: number, name = ''): Preset => ({
   label: `${name} ${share}%`.trim(),
@@ -59,7 +60,7 @@ export const EARTHWORK: FormCalculator = {
       return ok({ headline, figures: [bulkFigure('void', 'Space to fill', volume, basis)], lines });
     }
     const headline = bulkFigure('excavation', 'Excavation', volume, basis);
-    const loose = bulkFigure('loose', 'Loose soil to cart', volume * (1 + values.bulking / 100), basis);
+    const loose = bulkFigure('loose', 'Loose soil to cart', plusPercent(volume, values.bulking), basis);
     return ok({ headline, figures: [loose], lines: [lineOf(headline), lineOf(loose)] });
   },
   draw: (reading, basis) => {

@@ -35,14 +35,6 @@ export const area = (key: string, label: string, extras?: Partial<MeasureField>)
   ...extras,
 });
 
-/** A default that is a round figure in each system, given as `[text, unit]`. */
-export const usually =
-  (metric: [string, UnitId], imperial: [string, UnitId]): MeasureField['initial'] =>
-  ({ unitSystem }) => {
-    const [text, unit] = unitSystem === 'metric' ? metric : imperial;
-    return { text, unit };
-  };
-
 /** A result as a line of the bill, in the unit that it is shown in. */
 export const lineOf = ({ key, label, value, unit }: Figure, kind: MaterialKind = 'other'): MaterialLine => ({
   key,

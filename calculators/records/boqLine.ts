@@ -1,4 +1,4 @@
-import { number } from '@/calculators/fields/build';
+import { number, text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Field, NumberField, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
@@ -46,15 +46,9 @@ export function lineFields({ entries, anchor }: LineDraft, basis: Basis): Field[
     entry: { text },
   }));
   return [
-    {
-      kind: 'text',
-      key: 'description',
-      label: 'Description',
-      maxLength: LIMITS.description,
-      placeholder: 'Labour, pump hire',
-    },
+    text('description', 'Description', LIMITS.description, { placeholder: 'Labour, pump hire' }),
     QUANTITY,
-    { kind: 'text', key: 'unit', label: 'Unit', maxLength: LIMITS.unit, optional: true, presets },
+    text('unit', 'Unit', LIMITS.unit, { optional: true, presets }),
     { ...RATE, suffix: unit ? `${basis.currency} / ${unit}` : basis.currency },
   ];
 }

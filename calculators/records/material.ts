@@ -1,4 +1,4 @@
-import { choice, number } from '@/calculators/fields/build';
+import { choice, number, text } from '@/calculators/fields/build';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import { COMMON_UNITS } from '@/functions/billing/items';
@@ -20,23 +20,8 @@ export function materialFields(
   const categories = MATERIAL_CATEGORIES.map((value) => ({ value, label: categoryLabel(value) }));
   const presets = COMMON_UNITS[unitSystem].map((text) => ({ label: text, entry: { text } }));
   return [
-    {
-      kind: 'text',
-      key: 'name',
-      label: 'Name',
-      maxLength: LIMITS.name,
-      initial: material?.name,
-      placeholder: 'Cement bag, 12 mm rebar',
-    },
-    {
-      kind: 'text',
-      key: 'unit',
-      label: 'Unit',
-      maxLength: LIMITS.unit,
-      initial: material?.unit,
-      literal: true,
-      presets,
-    },
+    text('name', 'Name', LIMITS.name, { initial: material?.name, placeholder: 'Cement bag, 12 mm rebar' }),
+    text('unit', 'Unit', LIMITS.unit, { initial: material?.unit, literal: true, presets }),
     {
       ...RATE,
       key: 'unitPrice',

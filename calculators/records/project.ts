@@ -1,4 +1,4 @@
-import { percent } from '@/calculators/fields/build';
+import { percent, text } from '@/calculators/fields/build';
 import type { Field, NumberField, Reading, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import type { Entries } from '@/types/measure';
@@ -6,12 +6,12 @@ import type { Project } from '@/types/project';
 
 export type ProjectDetails = Pick<Project, 'name' | 'client' | 'location'>;
 
-export const PROJECT_NAME: TextField = { kind: 'text', key: 'name', label: 'Project name', maxLength: LIMITS.name };
+export const PROJECT_NAME: TextField = text('name', 'Project name', LIMITS.name);
 
 export const PROJECT_FIELDS: Field[] = [
   PROJECT_NAME,
-  { kind: 'text', key: 'client', label: 'Client', maxLength: LIMITS.name, optional: true },
-  { kind: 'text', key: 'location', label: 'Location', maxLength: LIMITS.name, optional: true },
+  text('client', 'Client', LIMITS.description, { optional: true }),
+  text('location', 'Location', LIMITS.description, { optional: true }),
 ];
 
 export const TAX: NumberField = percent('taxPct', 'Tax');

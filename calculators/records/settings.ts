@@ -1,4 +1,4 @@
-import { choice } from '@/calculators/fields/build';
+import { choice, text } from '@/calculators/fields/build';
 import { BAG_MASS, WASTAGE } from '@/calculators/fields/shared';
 import type { Field, Reading, TextField } from '@/calculators/fields/types';
 import { lapField } from '@/calculators/steel/fields';
@@ -9,18 +9,11 @@ const CURRENCIES = ['$', '₹', '£', '€', 'Rs', 'AED', 'R', '₦', '₱'];
 
 /** Each field's key is the name of its setting, and it starts at the stored value. */
 export function settingsFields(settings: Settings): Field[] {
-  const text = (
+  const own = (
     key: 'currency' | 'companyName' | 'contactLines' | 'footer',
     label: string,
     maxLength: number,
-  ): TextField => ({
-    kind: 'text',
-    key,
-    label,
-    maxLength,
-    optional: true,
-    initial: settings[key],
-  });
+  ): TextField => text(key, label, maxLength, { optional: true, initial: settings[key] });
   const within = (section: string, fields: Field[]): Field[] => fields.map((field) => ({ ...field, section }));
   const systems = [
     { value: 'metric', label: 'Metric' },
@@ -31,24 +24,20 @@ export function settingsFields(settings: Settings): Field[] {
     ...within('Units', [
       choice('unitSystem', 'Unit system', systems, { control: 'segments', initial: settings.unitSystem }),
       {
-        ...text('currency', 'Currency symbol', LIMITS.currency),
+        ...own('currency', 'Currency symbol', LIMITS.currency),
         literal: true,
         presets: CURRENCIES.map((symbol) => ({ label: symbol, entry: { text: symbol } })),
       },
     ]),
-    ...within('Defaults for new work', [
-      { ...WASTAGE, key: 'wastagePct' },
-      { ...lapField(settings.unitSystem), key: 'lapMultiplier' },
-      BAG_MASS,
-    ]),
+    ...within('Defaults for new work', [{ ...WASTAGE, key: 'wastagePct' }, lapField(settings.unitSystem), BAG_MASS]),
     ...within('On your reports', [
-      text('companyName', 'Company name', LIMITS.name),
+      own('companyName', 'Company name', LIMITS.name),
       {
-        ...text('contactLines', 'Contact lines', LIMITS.paragraph),
+        ...own('contactLines', 'Contact lines', LIMITS.paragraph),
         multiline: true,
         placeholder: 'Address, phone, tax number',
       },
-      { ...text('footer', 'Footer', LIMITS.paragraph), multiline: true, placeholder: 'Terms, bank details' },
+      { ...own('footer', 'Footer', LIMITS.paragraph), multiline: true, placeholder: 'Terms, bank details' },
       choice('paper', 'Paper size', papers, { control: 'segments', initial: settings.paper }),
     ]),
   ];

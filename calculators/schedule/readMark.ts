@@ -1,4 +1,4 @@
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import type { BarSize } from '@/data/barSizes';
 import { barsInSpan } from '@/functions/rebar/barCount';
@@ -101,18 +101,13 @@ export function readMark(entries: Entries, rules: MarkRules): MarkReading {
 
   if (groups.legs.every(isRead) && groups.hooks.every(isRead)) {
     const result = cutBar(spec, rules, (metres) => showLength(metres, rules.basis));
-    if (!result.ok) {
-      if (result.field) reading.fields[result.field].error = result.error;
-      return { ...read, problem: result.error, faulty: true };
-    }
+    if (!result.ok) return { ...read, ...refuse(reading, result) };
     Object.assign(read, result.value);
   }
-  if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter)) {
-    reading.fields.spacing.error = 'Less than the bar’s own diameter';
-    reading.valid = false;
-  }
+  if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter))
+    refuse(reading, { field: 'spacing', error: 'Less than the bar’s own diameter' });
   if (reading.valid && read.cut) return { ...read, bar: barOf(reading, spec, read.cut, read.flags) };
-  return { ...read, problem: problemOf(fields, reading), faulty: fields.some(({ key }) => reading.fields[key].error) };
+  return { ...read, ...troubleOf(fields, reading) };
 }
 
 export const isOverStock = (

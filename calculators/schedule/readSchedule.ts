@@ -1,4 +1,5 @@
 import type { BarSize } from '@/data/barSizes';
+import { plusPercent } from '@/functions/measure/arithmetic';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { Entries } from '@/types/measure';
@@ -105,5 +106,5 @@ export function readSchedule(state: Omit<ScheduleState, 'kind'>, basis: Basis): 
   const rules = scheduleRules(state, basis);
   const { marks, net, problem } = readMarks(state.marks, rules);
   if (rules.problem || !net) return { rules, marks, bars: net?.bars, problem: rules.problem ?? problem };
-  return { rules, marks, bars: net.bars, totals: { ...net, grossKg: net.netKg * (1 + rules.wastagePct / 100) } };
+  return { rules, marks, bars: net.bars, totals: { ...net, grossKg: plusPercent(net.netKg, rules.wastagePct) } };
 }

@@ -1,4 +1,5 @@
-import { choice, length } from '@/calculators/fields/build';
+import { inSystem } from '@/calculators/basis';
+import { choice, length, text } from '@/calculators/fields/build';
 import { sizeText } from '@/calculators/fields/labels';
 import { entryOf, problemOf, readFields } from '@/calculators/fields/read';
 import { WASTAGE } from '@/calculators/fields/shared';
@@ -44,16 +45,11 @@ export const STOCK: MeasureField = length('stock', 'Stock length', {
   initial: ({ unitSystem }) => (unitSystem === 'metric' ? stockOf('12', 'm') : stockOf('40', 'ft')).entry,
   presets: [stockOf('12', 'm'), stockOf('6', 'm'), stockOf('20', 'ft'), stockOf('40', 'ft'), stockOf('60', 'ft')],
   likely: [3, 25],
+  max: LIMITS.stockM,
 });
 
-const headField = (key: string, label: string): TextField => ({
-  kind: 'text',
-  key,
-  label,
-  maxLength: LIMITS.name,
-  optional: true,
-  section: 'On the print',
-});
+const headField = (key: string, label: string): TextField =>
+  text(key, label, LIMITS.name, { optional: true, section: 'On the print' });
 
 export const HEAD_FIELDS: readonly TextField[] = [
   headField('project', 'Project'),
@@ -98,7 +94,7 @@ export interface ScheduleRules {
 }
 
 export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, base: Basis): ScheduleRules {
-  const basis = state.system ? { ...base, unitSystem: state.system } : base;
+  const basis = inSystem(base, state.system);
   const fields = settingFields(state, basis);
   const reading = readFields(fields, state.entries, basis);
   const { texts, values } = reading;

@@ -1,10 +1,8 @@
 import type { UnitId } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
 import { decimalsFor, formatMeasure, formatNumber } from '@/functions/measure/format';
-import type { Basis } from '@/types/basis';
+import type { Display } from '@/types/basis';
 import type { DecimalMark, UnitSystem } from '@/types/measure';
-
-type Display = Pick<Basis, 'unitSystem' | 'decimalMark'>;
 
 /** The units of a schedule: for one bar, for a run of bars, for a weight and for tonnage. */
 export const SCHEDULE_UNITS: Record<UnitSystem, Record<'bar' | 'run' | 'weight' | 'tonnage', UnitId>> = {

@@ -1,8 +1,9 @@
+import { steelLine } from '@/calculators/materialLines';
 import { UNITS } from '@/data/units';
+import { plusPercent, sum } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
-import { sum } from '@/functions/rebar/cutLength';
 import type { Quantity } from '@/types/measure';
 import type { Billing, Takeoff } from '@/types/takeoff';
 import type { ScheduleTotals } from './readSchedule';
@@ -44,14 +45,7 @@ function weightBilling(
   wastagePct: number,
 ): Billing {
   const unit = SCHEDULE_UNITS[basis.unitSystem].weight;
-  const lines = bySize.map(({ size, kg }): Billing['lines'][number] => ({
-    key: `steel:${size.id}`,
-    kind: 'steel',
-    description: `Rebar ${size.label}`,
-    quantity: fromBase(kg * (1 + wastagePct / 100), unit),
-    unit,
-    size: size.id,
-  }));
+  const lines = bySize.map(({ size, kg }) => steelLine(size, fromBase(plusPercent(kg, wastagePct), unit), unit));
   return { key, label, lines };
 }
 

@@ -2,6 +2,7 @@ import { count, length } from '@/calculators/fields/build';
 import { sizeText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { measureFigure } from '@/calculators/figures';
+import { steelLine } from '@/calculators/materialLines';
 import { barSizeField, barSizeOf } from '@/calculators/schedule/barSizeField';
 import { SCHEDULE_UNITS } from '@/calculators/schedule/show';
 import type { Figure, FormCalculator } from '@/calculators/types';
@@ -67,16 +68,7 @@ export const BAR_WEIGHT: FormCalculator = {
         measureFigure('totalLength', 'Total length', values.length * values.count, run, mark),
         unitWeight(size, basis),
       ],
-      lines: [
-        {
-          key: `steel:${size.id}`,
-          kind: 'steel',
-          description: `Rebar ${size.label}`,
-          size: size.id,
-          quantity: fromBase(kg, weight),
-          unit: UNITS[weight].symbol,
-        },
-      ],
+      lines: [steelLine(size, fromBase(kg, weight), UNITS[weight].symbol)],
     });
   },
 };

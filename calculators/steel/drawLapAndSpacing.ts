@@ -1,4 +1,4 @@
-import { dimensioner } from '@/calculators/fields/labels';
+import { dimensioner, shortText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import { barSizeOf } from '@/calculators/schedule/barSizeField';
 import { findBarSize } from '@/data/barSizes';
@@ -7,7 +7,6 @@ import { barRow, concreteFace, line } from '@/functions/rebar/sectionParts';
 import type { BarRow } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import type { Drawing } from '@/types/drawing';
-import { shortText } from './fields';
 
 export const rowOf = (reading: Reading): BarRow => ({
   width: reading.values.width,

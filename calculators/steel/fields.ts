@@ -2,15 +2,9 @@ import { number, shortLength } from '@/calculators/fields/build';
 import type { MeasureField, NumberField, Preset } from '@/calculators/fields/types';
 import { COVERS, LAPS } from '@/data/lapsAndCovers';
 import { DEFAULT_SETTINGS } from '@/data/defaults';
-import { formatMeasure, typedText } from '@/functions/measure/format';
-import type { Basis } from '@/types/basis';
+import { SHORT_UNIT } from '@/data/units';
+import { typedText } from '@/functions/measure/format';
 import type { UnitSystem } from '@/types/measure';
-
-export const SHORT_UNIT = { metric: 'mm', imperial: 'in' } as const;
-
-/** A cover, a gap or a lap, in millimetres or inches. */
-export const shortText = (metres: number, { unitSystem, decimalMark }: Basis): string =>
-  formatMeasure(metres, SHORT_UNIT[unitSystem], decimalMark);
 
 const ownFirst = (system: UnitSystem): UnitSystem[] => [system, system === 'metric' ? 'imperial' : 'metric'];
 

@@ -1,3 +1,4 @@
+import { shortText } from '@/calculators/fields/labels';
 import { NEVER_LAPPED } from '@/data/lapsAndCovers';
 import type { BarSize } from '@/data/barSizes';
 import { counted } from '@/functions/measure/format';
@@ -5,7 +6,6 @@ import { GRAIN, roundDownTo } from '@/functions/rebar/grain';
 import { fitInRow, type BarRow, type Fit } from '@/functions/rebar/spacing';
 import type { Basis } from '@/types/basis';
 import { fail, ok, type Result } from '@/types/result';
-import { shortText } from './fields';
 
 /** Refuses bars that stand too close, with the gap, the minimum and how many would fit. */
 export function checkFit<F extends Fit>(fit: F, field: string, basis: Basis): Result<F> {

@@ -1,15 +1,17 @@
 import { choice, count, shortLength } from '@/calculators/fields/build';
+import { shortText } from '@/calculators/fields/labels';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { measureFigure } from '@/calculators/figures';
 import { barSizeField, barSizeOf } from '@/calculators/schedule/barSizeField';
 import type { Figure, FormCalculator, Outcome } from '@/calculators/types';
+import { SHORT_UNIT } from '@/data/units';
 import { formatNumber } from '@/functions/measure/format';
 import { lapLength } from '@/functions/rebar/laps';
 import type { Basis } from '@/types/basis';
 import type { UnitSystem } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import { drawLapAndSpacing, rowOf } from './drawLapAndSpacing';
-import { coverField, lapField, SHORT_UNIT, shortText } from './fields';
+import { coverField, lapField } from './fields';
 import { checkRow, lapWarning } from './fit';
 
 const SPACING_KEYS = ['width', 'cover', 'count'];

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { counted } from '@/functions/measure/format';
 import type { Backup, RestorePlan } from '@/types/backup';
 import type { RecordKind, Unreadable } from '@/types/stored';
 
@@ -13,8 +14,6 @@ const NOUNS: Record<RecordKind, string> = {
 };
 const KINDS = Object.keys(NOUNS) as RecordKind[];
 const NAMES_SHOWN = 3;
-
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const listed = (things: string[]): string =>
   things.length > 1 ? `${things.slice(0, -1).join(', ')} and ${things.at(-1)}` : things.join('');

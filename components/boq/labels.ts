@@ -1,10 +1,9 @@
 import { isUnpriced, type ItemFigures } from '@/functions/billing/items';
-import { formatMoney, formatRate, lineAmount } from '@/functions/billing/money';
-import { formatNumber } from '@/functions/measure/format';
+import { formatMoney, formatQuantity, formatRate, lineAmount } from '@/functions/billing/money';
 import type { Basis } from '@/types/basis';
 
 export const quantityText = ({ quantity, unit }: ItemFigures, { decimalMark }: Basis): string =>
-  `${formatNumber(quantity, decimalMark, 6)} ${unit}`.trim();
+  `${formatQuantity(quantity, decimalMark)} ${unit}`.trim();
 
 /** "12 bag × $9.50" */
 export const workingText = (item: ItemFigures, basis: Basis): string =>

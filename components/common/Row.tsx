@@ -8,12 +8,10 @@ import { Text } from './Text';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Takes the subtitle's place, in red. */
-  error?: string;
+
   icon?: IconName;
   tone?: Tone;
-  /** Takes the icon's place. */
-  leading?: ReactNode;
+
   /** A bold figure at the right. */
   value?: string;
   /** Controls of its own, beside the pressable part. */
@@ -22,22 +20,17 @@ interface Props {
 }
 
 /** A list row, for a flush Card or a Sheet. Its accessible name is its title. */
-export function Row({ title, subtitle, error, icon, tone, leading, value, trailing, onPress }: Props): ReactElement {
-  const detail = error ?? subtitle;
+export function Row({ title, subtitle, icon, tone, value, trailing, onPress }: Props): ReactElement {
   return (
     <View className="flex-row items-center bg-card">
       <View className="min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2">
-        {leading ?? (icon && <IconSquare name={icon} tone={tone} />)}
+        {icon && <IconSquare name={icon} tone={tone} />}
         <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
           <View className="shrink grow basis-24">
             <Text variant="label" color="heading" numberOfLines={2}>
               {title}
             </Text>
-            {detail ? (
-              <Text variant="caption" color={error ? 'error' : undefined}>
-                {detail}
-              </Text>
-            ) : null}
+            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           </View>
           {value !== undefined && (
             <Text variant="figure" className="max-w-full text-right">
@@ -45,7 +38,7 @@ export function Row({ title, subtitle, error, icon, tone, leading, value, traili
             </Text>
           )}
         </View>
-        {onPress && <PressCover label={title} hint={[detail, value].filter(Boolean).join(', ')} onPress={onPress} />}
+        {onPress && <PressCover label={title} hint={[subtitle, value].filter(Boolean).join(', ')} onPress={onPress} />}
       </View>
       {trailing}
     </View>

@@ -1,4 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { search } from '@/functions/search';
 import { Card } from './Card';
 import { Hairline } from './Row';
 import { SearchBox } from './SearchBox';
@@ -17,8 +18,7 @@ interface Props<T> {
 /** The first few of a list, and a search for the rest. It suits a sheet, which mounts every row that it is given. */
 export function ShortList<T extends { id: string }>({ items, searchLabel, textOf, children }: Props<T>): ReactElement {
   const [query, setQuery] = useState('');
-  const words = query.toLowerCase().split(/\s+/);
-  const found = items.filter((item) => words.every((word) => textOf(item).toLowerCase().includes(word)));
+  const found = search(items, query, textOf);
   return (
     <>
       {items.length > MOST_SHOWN && <SearchBox label={searchLabel} value={query} onChange={setQuery} />}

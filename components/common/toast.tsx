@@ -3,6 +3,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
+import type { Result } from '@/types/result';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -56,6 +57,12 @@ export const toast = {
   done: (text: string, action?: Action): void => show(false, text, action),
   error: (text: string): void => show(true, text),
 };
+
+/** A result's value. A refusal is shown, and gives nothing. */
+export function accepted<T>(result: Result<T>): T | undefined {
+  if (!result.ok) toast.error(result.error);
+  return result.ok ? result.value : undefined;
+}
 
 /** Toasts stand clear of the footer and the tab bar, or of the keyboard and its extra keys. */
 export function Toasts(): ReactElement {

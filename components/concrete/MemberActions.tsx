@@ -4,7 +4,7 @@ import { addMember, addVoid, duplicateMember, insertMember, removeMember } from 
 import { editingIndex } from '@/calculators/concrete/runPour';
 import { Button } from '@/components/common/Button';
 import { steady } from '@/components/common/steady';
-import { toast } from '@/components/common/toast';
+import { accepted, toast } from '@/components/common/toast';
 import type { PourState } from '@/types/pour';
 import type { Result } from '@/types/result';
 
@@ -12,11 +12,7 @@ type Update = (change: (state: PourState) => PourState) => void;
 
 function attempt(update: Update, change: (state: PourState) => Result<PourState>): void {
   Keyboard.dismiss();
-  update((now) => {
-    const changed = change(now);
-    if (!changed.ok) toast.error(changed.error);
-    return changed.ok ? changed.value : now;
-  });
+  update((now) => accepted(change(now)) ?? now);
 }
 
 /** Undo puts back this member alone, so that what was typed since is kept. */

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { savedPresets, withMix, withoutMix } from '@/calculators/concrete/savedMixes';
+import { text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { TextField } from '@/calculators/fields/types';
 import { Button, IconButton } from '@/components/common/Button';
@@ -40,13 +41,9 @@ export function SavedMixesSheet({ mix, basis, onPick, onClose }: Props): ReactEl
   );
   const [entries, setEntries] = useState<Entries>({});
   const [tried, setTried] = useState(false);
-  const field: TextField = {
-    kind: 'text',
-    key: 'name',
-    label: 'Mix name',
-    maxLength: LIMITS.typedText,
+  const field: TextField = text('name', 'Mix name', LIMITS.typedText, {
     check: (name) => (presets.some(({ label }) => label === name) ? 'You have a mix of this name' : undefined),
-  };
+  });
   const reading = readFields([field], entries, basis);
 
   async function save(): Promise<void> {

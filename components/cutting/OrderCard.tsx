@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isFewest, offcutText, proofText } from '@/calculators/cutting/describe';
-import type { Display } from '@/calculators/cutting/jobs';
 import { showWeight } from '@/calculators/schedule/show';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
-import { toast } from '@/components/common/toast';
+import { ShareOrder } from '@/components/export/ShareOrder';
 import type { Effort } from '@/functions/cutting/solver';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { Planning } from '@/hooks/useCuttingPlan';
-import { useExport } from '@/hooks/useExport';
 import { steelOrderText } from '@/reports/cuttingOrder';
-import { useSettings } from '@/stores/settings';
+import type { Display } from '@/types/basis';
 
 interface Props {
   planning: Planning;
@@ -55,14 +53,6 @@ function Status({ planning: { order, progress }, display, onEffort }: Props): Re
 export function OrderCard(props: Props): ReactElement {
   const { planning, display, title } = props;
   const { order, progress } = planning;
-  const { busy, share } = useExport({
-    text: () => steelOrderText(order, display, useSettings.getState().settings, title),
-  });
-  const send = async (): Promise<void> => {
-    const sent = await share('text');
-    if (sent?.ok === false) toast.error(sent.error);
-    else if (sent?.value === 'copied') toast.done('Order copied');
-  };
   return (
     <Card title="Bars to buy" action={<Text variant="label" color="secondary">{`${order.stock.label} stock`}</Text>}>
       <StatStrip
@@ -80,12 +70,9 @@ export function OrderCard(props: Props): ReactElement {
           note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
         }))}
       />
-      <Button
-        icon="share-outline"
-        label="Share order"
+      <ShareOrder
+        text={(settings) => steelOrderText(order, display, settings, title)}
         disabled={progress !== undefined}
-        busy={busy !== undefined}
-        onPress={send}
       />
     </Card>
   );

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import { leftText, marksText, piecesText } from '@/calculators/cutting/describe';
-import type { Display, Stock } from '@/calculators/cutting/jobs';
+import type { Stock } from '@/calculators/cutting/jobs';
 import type { BarPattern } from '@/calculators/cutting/order';
 import { cutColor, stretchesOf } from '@/calculators/cutting/picture';
 import { Card } from '@/components/common/Card';
@@ -10,6 +10,7 @@ import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { colors, fonts } from '@/constants/theme';
 import { counted } from '@/functions/measure/format';
+import type { Display } from '@/types/basis';
 
 const BAR_HEIGHT = 28;
 const FONT_SIZE = 12;

@@ -5,14 +5,14 @@ import type { IconName } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { Hairline, Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
-import { dismissToast, toast } from '@/components/common/toast';
+import { dismissToast } from '@/components/common/toast';
 import { colors, type Tone } from '@/constants/theme';
 import { useExport, type ExportFormat, type Exports } from '@/hooks/useExport';
 import { CompanyPrompt } from './CompanyPrompt';
 
 const FORMATS: {
   format: ExportFormat;
-  needs: keyof Exports;
+  needs: 'report' | 'workbook';
   title: string;
   subtitle: string;
   icon: IconName;
@@ -42,17 +42,9 @@ const FORMATS: {
     icon: 'grid-outline',
     tone: 'gravel',
   },
-  {
-    format: 'text',
-    needs: 'text',
-    title: 'Text message',
-    subtitle: 'A short order for a supplier',
-    icon: 'chatbubble',
-    tone: 'brand',
-  },
 ];
 
-interface Props extends Exports {
+interface Props extends Omit<Exports, 'text'> {
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -70,7 +62,6 @@ export function ExportSheet({ title, subtitle, onClose, children, ...exports }: 
     setError(undefined);
     const sent = await share(format);
     if (sent && !sent.ok) setError(sent.error);
-    else if (sent?.value === 'copied') toast.done('Copied. Paste it into a message.');
   };
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>

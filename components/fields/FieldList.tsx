@@ -3,7 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
 import { steady } from '@/components/common/steady';
-import { rememberEntry } from '@/hooks/useBasis';
+import { rememberEntry } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { ChoiceInput } from './ChoiceInput';
 import { TypedInput } from './TypedInput';

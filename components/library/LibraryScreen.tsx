@@ -15,6 +15,7 @@ import { Text } from '@/components/common/Text';
 import { formatRate } from '@/functions/billing/money';
 import { formatNumber } from '@/functions/measure/format';
 import { newId } from '@/functions/newId';
+import { search } from '@/functions/search';
 import { useBasis } from '@/hooks/useBasis';
 import { useMaterials } from '@/stores/materials';
 import type { Basis } from '@/types/basis';
@@ -54,8 +55,7 @@ export function LibraryScreen(): ReactElement {
   const materials = useMaterials((store) => store.materials);
   const basis = useBasis();
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
-  const found = materials.filter(({ name, category }) => `${name} ${category}`.toLowerCase().includes(wanted));
+  const found = search(materials, query, ({ name, category }) => `${name} ${category}`);
   const unpriced = found.length > 0 && materials.every(({ unitPrice }) => unitPrice === 0);
   return (
     <Screen

@@ -49,7 +49,7 @@ export function NoteScreen({ project, notes }: OpenProject): ReactElement {
           <TextBox
             aria-label="Title"
             placeholder="Title"
-            maxLength={LIMITS.name}
+            maxLength={LIMITS.description}
             value={note.title}
             onChangeText={(title) => note.edit({ title })}
           />

@@ -8,6 +8,7 @@ import { BODY, Screen } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { TabHeader } from '@/components/common/TabHeader';
 import { counted } from '@/functions/measure/format';
+import { search } from '@/functions/search';
 import { useProjects } from '@/stores/projects';
 import { projectText } from './labels';
 import { ProjectCard } from './ProjectCard';
@@ -19,8 +20,7 @@ const create = (): void => router.navigate('/projects/new');
 export function ProjectsScreen(): ReactElement {
   const projects = useProjects((store) => store.summaries);
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
-  const found = wanted ? projects.filter((project) => projectText(project).toLowerCase().includes(wanted)) : projects;
+  const found = search(projects, query, projectText);
   const any = projects.length > 0;
   return (
     <Screen

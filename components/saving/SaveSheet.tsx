@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { Segments } from '@/components/common/Segments';
@@ -23,7 +24,7 @@ import { UpdateChoices } from './UpdateChoices';
 
 export type Intent = 'save' | 'boq';
 
-const TITLE: Field[] = [{ kind: 'text', key: 'title', label: 'Title', maxLength: LIMITS.description }];
+const TITLE: Field[] = [text('title', 'Title', LIMITS.description)];
 
 function billPreview(billing: Billing, { currency, decimalMark }: Basis): string {
   const lines = priceBilling(billing);

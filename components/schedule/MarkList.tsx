@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/Button';
 import { BODY } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { Text } from '@/components/common/Text';
+import { search } from '@/functions/search';
 import { MarkCard } from './MarkCard';
 import type { MarkEditing } from './useMarkEditing';
 import { useShowAdded } from './useShowAdded';
@@ -18,12 +19,11 @@ const LONG_LIST = 12;
 /** A mark, or the name of the member whose marks follow. */
 type Item = ListedMark | string;
 
-function itemsOf(marks: readonly ListedMark[], search: string): Item[] {
-  const words = search.toLowerCase().split(' ').filter(Boolean);
-  const found = marks.filter(({ read: { reading, spec } }) =>
-    words.every((word) =>
-      `${reading.texts.mark} ${reading.texts.member} ${spec.shape.name}`.toLowerCase().includes(word),
-    ),
+function itemsOf(marks: readonly ListedMark[], query: string): Item[] {
+  const found = search(
+    marks,
+    query,
+    ({ read: { reading, spec } }) => `${reading.texts.mark} ${reading.texts.member} ${spec.shape.name}`,
   );
   const memberAt = (at: number): string | undefined => found[at]?.read.reading.texts.member;
   const named = marks.some(({ read }) => read.reading.texts.member);
@@ -48,8 +48,8 @@ export function MarkList({
   onMemberMenu,
   children,
 }: Props): ReactElement {
-  const [search, setSearch] = useState('');
-  const items = useMemo(() => itemsOf(marks, search), [marks, search]);
+  const [query, setQuery] = useState('');
+  const items = useMemo(() => itemsOf(marks, query), [marks, query]);
   const showAdded = useShowAdded<Item>(marks, (id) => {
     const row = items.findIndex((item) => typeof item !== 'string' && item.id === id);
     return typeof items[row - 1] === 'string' ? row - 1 : row;
@@ -91,8 +91,8 @@ export function MarkList({
       ListHeaderComponent={
         <View className="gap-3">
           {children}
-          {(marks.length >= LONG_LIST || search !== '') && (
-            <SearchBox label="Find a mark or member" value={search} onChange={setSearch} />
+          {(marks.length >= LONG_LIST || query !== '') && (
+            <SearchBox label="Find a mark or member" value={query} onChange={setQuery} />
           )}
         </View>
       }

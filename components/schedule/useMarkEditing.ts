@@ -4,12 +4,11 @@ import { splitMark } from '@/calculators/members/splitMark';
 import { duplicateMark, removeMarks, restoreMarks } from '@/calculators/schedule/edit';
 import { closeEditor, newMark } from '@/calculators/schedule/editor';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
-import { dismissToast, toast } from '@/components/common/toast';
+import { accepted, dismissToast, toast } from '@/components/common/toast';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import { successFeedback } from '@/services/haptics';
 import type { Entries } from '@/types/measure';
-import type { Result } from '@/types/result';
 import type { Mark, ScheduleState } from '@/types/schedule';
 
 /** What the list and the editor can do to marks. Each function stays the same from one render to the next. */
@@ -26,11 +25,6 @@ export interface MarkEditing {
   duplicate: (id: string) => void;
   remove: (ids: readonly string[], what: string) => void;
   split: (id: string) => void;
-}
-
-function accepted<T>(result: Result<T>): T | undefined {
-  if (!result.ok) toast.error(result.error);
-  return result.ok ? result.value : undefined;
 }
 
 export function useMarkEditing({ state, update, basis }: Work<ScheduleState>, rules: ScheduleRules): MarkEditing {

@@ -91,3 +91,6 @@ export function rateDigits(line: PricedLine): string {
 /** A line's rate with its symbol: "$9.50", "$0.0585". */
 export const formatRate = (line: PricedLine, currency: string, mark: DecimalMark): string =>
   withSymbol(formatAmount(rateDigits(line), currency, mark), currency);
+
+/** With all the decimals that a typed quantity is likely to have, so that the quantity × rate shown is the amount shown. */
+export const formatQuantity = (quantity: number, mark: DecimalMark): string => formatNumber(quantity, mark, 6);

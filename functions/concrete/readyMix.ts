@@ -1,5 +1,5 @@
+import { plusPercent } from '@/functions/measure/arithmetic';
 import { roundUp } from '@/functions/measure/rounding';
-import { plusPercent } from './siteMix';
 
 export interface Delivery {
   /** With wastage, before rounding. */

@@ -1,4 +1,5 @@
 import type { Mix } from '@/data/mixes';
+import { plusPercent } from '@/functions/measure/arithmetic';
 
 export interface Mixing {
   wastagePct: number;
@@ -23,8 +24,6 @@ export interface Ingredients {
 }
 
 const WATER_DENSITY = 1000;
-
-export const plusPercent = (amount: number, percent: number): number => amount * (1 + percent / 100);
 
 function share(dryM3: number, [cement, sand, gravel]: Mix, mixing: Mixing): Ingredients {
   const part = dryM3 / (cement + sand + gravel);

@@ -54,17 +54,13 @@ interface PlacedDimension {
   half: Point;
 }
 
-function place(
-  { from, to, side, tier = 1, bare, label }: DimensionLine,
-  scale: number,
-  fontSize: number,
-): PlacedDimension {
+function place({ from, to, side, bare, label }: DimensionLine, scale: number, fontSize: number): PlacedDimension {
   const span = Math.hypot(to[0] - from[0], to[1] - from[1]) || 1;
   const sign = side === 'right' ? -1 : 1;
   const [outX, outY] = [(sign * (from[1] - to[1])) / span, (sign * (to[0] - from[0])) / span];
   const out = ([x, y]: Point, distance: number): Point => [x * scale + outX * distance, y * scale + outY * distance];
   const half: Point = [(label.length * fontSize * LETTER_WIDTH) / 2, fontSize / 2];
-  const offset = (bare || side === 'on' ? 0 : STAND_OFF) + (tier - 1) * (fontSize + 12);
+  const offset = bare || side === 'on' ? 0 : STAND_OFF;
   const clearance = 5 + Math.abs(outX) * half[0] + Math.abs(outY) * half[1];
   const centre = out([(from[0] + to[0]) / 2, (from[1] + to[1]) / 2], offset + clearance);
   const tick = (end: Point): Point[] => [out(end, side === 'on' ? -4 : 3), out(end, offset + 4)];

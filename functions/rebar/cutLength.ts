@@ -1,3 +1,4 @@
+import { sum } from '@/functions/measure/arithmetic';
 import { roundTo, roundUp } from '@/functions/measure/rounding';
 import { fail, ok, type Result } from '@/types/result';
 import { exactAllowance, exactDeduction, gaugeOf, siteDeduction } from './bending';
@@ -7,8 +8,6 @@ import { pathOf } from './path';
 import type { BarSpec, Cut, Method } from './types';
 
 export const BS_STEP = 0.025;
-
-export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** The length to cut, rounded up to `step` where there is one, and the legs that are hard to bend. */
 export function cutBar(

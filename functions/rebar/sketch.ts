@@ -1,8 +1,8 @@
 import type { ShapeCode, Turn } from '@/data/shapeCodes/notation';
 import { proportions } from '@/functions/drawing/shapes';
+import { sum } from '@/functions/measure/arithmetic';
 import type { DimensionLine, Drawing, Outline, Point } from '@/types/drawing';
 import { setback } from './bending';
-import { sum } from './cutLength';
 import { linkHookKey, turnOf } from './path';
 import { sketchArc, sketchHelix, sketchRing, type Sketched } from './sketchCurves';
 import { crown, labelled, trace, withHooks, type LabelOf, type Move } from './sketchPen';

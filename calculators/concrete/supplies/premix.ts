@@ -6,7 +6,7 @@ import { WASTAGE } from '@/calculators/fields/shared';
 import type { MeasureField, Reading } from '@/calculators/fields/types';
 import { measureFigure, wholeFigure } from '@/calculators/figures';
 import { PREMIX_BAGS, PREMIX_YIELD, RESULT_UNITS } from '@/data/concreteSupply';
-import { plusPercent } from '@/functions/concrete/siteMix';
+import { plusPercent } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted, formatMeasure } from '@/functions/measure/format';
 import { roundUp, settle } from '@/functions/measure/rounding';

@@ -1,5 +1,6 @@
 import { wetFigure } from '@/calculators/concrete/siteMixFigures';
-import { sumOf, writerFor } from '@/calculators/concrete/writer';
+import { writerFor } from '@/calculators/concrete/writer';
+import { text } from '@/calculators/fields/build';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { MeasureField, Reading, TextField } from '@/calculators/fields/types';
 import { measureFigure, wholeFigure } from '@/calculators/figures';
@@ -9,6 +10,7 @@ import { READY_MIX_TERMS, RESULT_UNITS } from '@/data/concreteSupply';
 import { UNITS, type UnitId } from '@/data/units';
 import { gradeOf, parseMix, ratioText } from '@/functions/concrete/mix';
 import { deliveryOf, type Delivery } from '@/functions/concrete/readyMix';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted, formatNumber, typedText } from '@/functions/measure/format';
 import { settle } from '@/functions/measure/rounding';
@@ -42,7 +44,7 @@ const truckField = (basis: Basis): MeasureField => supplierField('trucks', 'Truc
 function gradeField(label: string, placeholder: string, entries: Entries, mark: DecimalMark): TextField {
   const mix = parseMix(entries.mix?.text ?? '', mark);
   const initial = mix.ok ? (gradeOf(mix.value) ?? ratioText(mix.value, mark)) : '';
-  return { kind: 'text', key: 'grade', label, placeholder, initial, optional: true, maxLength: LIMITS.typedText };
+  return text('grade', label, LIMITS.typedText, { placeholder, initial, optional: true });
 }
 
 interface Terms {

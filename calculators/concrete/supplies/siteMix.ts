@@ -1,8 +1,9 @@
 import { FINE_MIX_FIELDS, mixField, mixingOf, mixOf, siteMixFields } from '@/calculators/concrete/mixFields';
 import { siteMixFigures, wetFigure } from '@/calculators/concrete/siteMixFigures';
-import { sumOf, writerFor } from '@/calculators/concrete/writer';
+import { writerFor } from '@/calculators/concrete/writer';
 import { mixKey, mixName } from '@/functions/concrete/mix';
 import { ingredientsOf, totalOf } from '@/functions/concrete/siteMix';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { formatNumber } from '@/functions/measure/format';
 import { siteMixWorking } from './siteMixWorking';
 import type { Supply } from './types';

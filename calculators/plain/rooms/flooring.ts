@@ -6,6 +6,7 @@ import { areaFigure, lineOf } from '@/calculators/plain/measures';
 import { RECTANGLE } from '@/calculators/plain/shapes/straight';
 import type { FormCalculator } from '@/calculators/types';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
+import { plusPercent } from '@/functions/measure/arithmetic';
 import { roundUp } from '@/functions/measure/rounding';
 import type { Outline } from '@/types/drawing';
 import { ok } from '@/types/result';
@@ -36,7 +37,7 @@ export const FLOORING: FormCalculator = {
   compute: (reading, basis) => {
     const { length, width, tileLength, tileWidth, wastage } = reading.values;
     const [floor, tile] = [length * width, tileLength * tileWidth];
-    const headline = wholeFigure('tiles', 'Tiles', (floor * (1 + wastage / 100)) / tile, 'tile', basis.decimalMark);
+    const headline = wholeFigure('tiles', 'Tiles', plusPercent(floor, wastage) / tile, 'tile', basis.decimalMark);
     const size = ['tileLength', 'tileWidth'].map((key) => sizeText(reading, key, basis.decimalMark)).join(' × ');
     const key = `tiles:${[tileLength, tileWidth].map((side) => Math.round(side * 1000)).join('x')}`;
     return ok({

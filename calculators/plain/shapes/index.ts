@@ -1,5 +1,5 @@
 import { choice, shortLength } from '@/calculators/fields/build';
-import { sizeText, dimensioner } from '@/calculators/fields/labels';
+import { sizeTexts, dimensioner } from '@/calculators/fields/labels';
 import { measureFigure } from '@/calculators/figures';
 import { areaFigure, lengthFigure, volumeFigure } from '@/calculators/plain/measures';
 import type { Figure, FormCalculator } from '@/calculators/types';
@@ -61,9 +61,7 @@ export const SHAPES_CALCULATOR: FormCalculator = {
     const refusal = shape.refuse?.(reading.values);
     if (refusal) return refusal;
     const [headline, ...figures] = figuresOf(shape.measure(reading.values), reading.values.depth, basis);
-    const sizes = shape.fields.flatMap(
-      ({ kind, key }) => (kind === 'measure' && sizeText(reading, key, basis.decimalMark)) || [],
-    );
+    const sizes = sizeTexts(shape.fields, reading, basis.decimalMark);
     return ok({ title: `${shape.label} ${sizes.slice(0, 3).join(' × ')}`, headline, figures });
   },
   draw: (reading, basis) => shapeOf(reading.texts.shape).draw(reading.values, dimensioner(reading, basis.decimalMark)),

@@ -1,6 +1,6 @@
-import { choice, length } from '@/calculators/fields/build';
+import { choice, length, usually } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
-import { area, countFigure, lengthFigure, lineOf, usually } from '@/calculators/plain/measures';
+import { area, countFigure, lengthFigure, lineOf } from '@/calculators/plain/measures';
 import type { FormCalculator } from '@/calculators/types';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
 import { toBase } from '@/functions/measure/convert';

@@ -1,8 +1,7 @@
 import { siteMixOutcome } from '@/calculators/concrete/siteMixFigures';
-import { choice, length, shortLength } from '@/calculators/fields/build';
+import { choice, length, shortLength, usually } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
 import { measureFigure } from '@/calculators/figures';
-import { usually } from '@/calculators/plain/measures';
 import { boxSketch, openTop } from '@/calculators/plain/sketch';
 import type { FormCalculator } from '@/calculators/types';
 import { arc, cylinder, proportions, TILT } from '@/functions/drawing/shapes';

@@ -1,17 +1,18 @@
-import { choice, length, shortLength } from '@/calculators/fields/build';
+import { choice, length, shortLength, usually } from '@/calculators/fields/build';
 import { entryFor } from '@/calculators/fields/entries';
-import { dimensioner } from '@/calculators/fields/labels';
+import { dimensioner, shortText } from '@/calculators/fields/labels';
 import { BAG_MASS, WASTAGE } from '@/calculators/fields/shared';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { wholeFigure } from '@/calculators/figures';
-import { areaFigure, bulkFigure, lineOf, usually, volumeFigure } from '@/calculators/plain/measures';
+import { cementLine } from '@/calculators/materialLines';
+import { areaFigure, bulkFigure, lineOf, volumeFigure } from '@/calculators/plain/measures';
 import { openingFields, openingOutlines, openingsArea } from '@/calculators/plain/openings';
-import { SHORT_UNIT, shortText } from '@/calculators/steel/fields';
 import type { FormCalculator } from '@/calculators/types';
 import { MASONRY_UNITS, MORTAR_DRY_FACTOR, type MasonryUnit } from '@/data/masonry';
-import { plusPercent } from '@/functions/concrete/siteMix';
+import { SHORT_UNIT } from '@/data/units';
 import { prism, proportions, recede, rectangle } from '@/functions/drawing/shapes';
 import { masonryOf, thicknessOf } from '@/functions/masonry/wall';
+import { plusPercent } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
 import { fail, ok } from '@/types/result';
 
@@ -109,7 +110,7 @@ export const WALL: FormCalculator = {
       ],
       lines: [
         { ...lineOf(headline, 'masonry'), key: `units:${unit.value}`, description: unit.label, unit: 'nos' },
-        { ...lineOf(bags, 'cement'), unit: 'bag', kgEach: values.bagMass, density: densities.cement },
+        cementLine(bags.value, values.bagMass, densities.cement),
         { ...lineOf(sand, 'sand'), density: densities.sand },
       ],
     });

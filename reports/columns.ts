@@ -1,0 +1,4 @@
+import type { Column } from './types';
+
+/** A column of figures. */
+export const right = (label: string): Column => ({ label, align: 'right' });
