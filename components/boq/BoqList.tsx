@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { BODY } from '@/components/common/Screen';
 import { steady } from '@/components/common/steady';
+import { useShowAdded } from '@/components/common/useShowAdded';
 import { showLine } from '@/components/projects/paths';
 import { isUnpriced } from '@/functions/billing/items';
 import { counted } from '@/functions/measure/format';
@@ -37,6 +38,7 @@ export const BoqList = steady(function BoqList({
     [calculations],
   );
   const unpriced = items.filter(isUnpriced).length;
+  const showAdded = useShowAdded<BoqItem>(items, (id) => items.findIndex((item) => item.id === id));
   const open = (id: string): void => showLine(projectId, id);
 
   const row = ({ item, index }: { item: BoqItem; index: number }): ReactElement => {
@@ -58,6 +60,7 @@ export const BoqList = steady(function BoqList({
 
   return (
     <FlatList
+      {...showAdded}
       testID="boq"
       data={items}
       keyExtractor={({ id }) => id}

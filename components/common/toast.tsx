@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
+import { create } from 'zustand';
 import type { Result } from '@/types/result';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -64,17 +66,30 @@ export function accepted<T>(result: Result<T>): T | undefined {
   return result.ok ? result.value : undefined;
 }
 
+const useLift = create(() => 0);
+
+/** Raises toasts over a bar that stands on this screen's footer. */
+export function useToastsAbove(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useLift.setState(height);
+      return () => useLift.setState(0);
+    }, [height]),
+  );
+}
+
 /** Toasts stand clear of the footer and the tab bar, or of the keyboard and its extra keys. */
 export function Toasts(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const lift = useLift();
   // On iOS the library's overlay is modal, and would hold VoiceOver for as long as a toast shows.
   return (
     <Toaster
       position="bottom-center"
       theme="light"
       fullWindowOverlay={false}
-      offset={keyboard ? keyboard + 64 : bottom + 80}
+      offset={keyboard ? keyboard + 64 : bottom + 80 + lift}
     />
   );
 }

@@ -8,10 +8,10 @@ import { IconButton } from '@/components/common/Button';
 import { BODY } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { Text } from '@/components/common/Text';
+import { useShowAdded } from '@/components/common/useShowAdded';
 import { search } from '@/functions/search';
 import { MarkCard } from './MarkCard';
 import type { MarkEditing } from './useMarkEditing';
-import { useShowAdded } from './useShowAdded';
 
 /** From this many marks, the list can be searched. */
 const LONG_LIST = 12;

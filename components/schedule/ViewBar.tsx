@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Segments } from '@/components/common/Segments';
+import { useToastsAbove } from '@/components/common/toast';
 
 const VIEWS = [
   { value: 'marks', label: 'Marks' },
@@ -19,8 +20,10 @@ interface Props {
 
 /** Under the list, within reach of the thumb. */
 export function ViewBar({ view, onView, onAdd }: Props): ReactElement {
+  const [height, setHeight] = useState(0);
+  useToastsAbove(height);
   return (
-    <View className="border-t border-line bg-card">
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} className="border-t border-line bg-card">
       <View className="w-full max-w-[960px] flex-row gap-2 self-center px-3 py-1.5">
         <View className="grow">
           <Segments label="View" options={VIEWS} value={view} onChange={onView} />

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertTidy } from '@/tests/support/audit';
 import { withApp } from '@/tests/support/browser';
+import { comesInSight } from '@/tests/support/effort';
 
 const NAME = 'Two-storey house and boundary wall on the old mill road';
 
@@ -84,4 +85,17 @@ test('each project screen is tidy with long names and large amounts', () =>
     await page.getByTestId('swipe-delete').click();
     await press('Delete');
     await see('No projects yet');
+  }));
+
+test('a BOQ scrolls to the line that was just added', () =>
+  withApp(async (app) => {
+    await app.open('/projects/new');
+    await app.fill({ 'Project name': 'Garage' });
+    for (const name of ['Create project', 'BOQ']) await app.press(name);
+    for (let day = 1; day <= 12; day++) {
+      await app.press('Add line');
+      await app.fill({ Description: `Labour, day ${day}`, Quantity: '8', Rate: '55' });
+      await app.press('Save line');
+      assert.ok(await comesInSight(app.control(`Labour, day ${day}`)), `day ${day}`);
+    }
   }));

@@ -61,5 +61,12 @@ export const ROOM: FormCalculator = {
       ],
     });
   },
-  draw: drawRoom,
+  // Only Paint colours the walls.
+  draw: (reading, basis) => {
+    const { outlines, dimensions } = drawRoom(reading, basis);
+    return {
+      outlines: outlines.map((face) => (face.ink === 'front' || face.ink === 'side' ? { ...face, ink: 'top' } : face)),
+      dimensions,
+    };
+  },
 };

@@ -60,7 +60,7 @@ const typing = (state, texts) =>
   }));
 
 it('keeps a void in the mix and on the formwork that its member is given later', () => {
-  const members = [slab(), member('footing', ['5', '2', '500'])];
+  const members = [slab(), member('footing', ['5', '2', '0.5'])];
   const opened = typing(addVoid(stateOf(members, { formwork: 'yes' })).value, { length: '2', width: '1' });
   const { total } = run(typing({ ...opened, editing: members[0].id }, { mix: 'M20', support: 'suspended' }));
   // 4 × 3 less 2 × 1 is 10 m² of slab, 0.15 m thick.

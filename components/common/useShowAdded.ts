@@ -8,10 +8,10 @@ const MOST_TRIES = 25;
 
 type ListProps<T> = Pick<FlatListProps<T>, 'onScrollToIndexFailed'> & { ref: RefObject<FlatList<T> | null> };
 
-/** Props for a list that scrolls to the first mark that joins it. `rowOf` gives a mark's row, or -1. */
-export function useShowAdded<T>(marks: readonly { id: string }[], rowOf: (id: string) => number): ListProps<T> {
+/** Props for a list that scrolls to the first item that joins it. `rowOf` gives an item's row, or -1. */
+export function useShowAdded<T>(items: readonly { id: string }[], rowOf: (id: string) => number): ListProps<T> {
   const ref = useRef<FlatList<T>>(null);
-  const known = useRef(marks);
+  const known = useRef(items);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const wanted = useRef({ id: '', tries: 0 });
   const scroll = useStableCallback(() => {
@@ -25,12 +25,12 @@ export function useShowAdded<T>(marks: readonly { id: string }[], rowOf: (id: st
 
   useEffect(() => {
     const before = new Set(known.current.map(({ id }) => id));
-    known.current = marks;
-    const added = marks.find(({ id }) => !before.has(id));
+    known.current = items;
+    const added = items.find(({ id }) => !before.has(id));
     if (!added) return;
     wanted.current = { id: added.id, tries: 0 };
     scrollSoon();
-  }, [marks, scrollSoon]);
+  }, [items, scrollSoon]);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   return {
