@@ -1,3 +1,4 @@
+import { headingsOf, type Titled } from '@/functions/billing/headings';
 import { isUnpriced } from '@/functions/billing/items';
 import {
   billTotals,
@@ -24,6 +25,12 @@ const COLUMNS: Column[] = [
 
 const inOrder = ({ items }: Project): BoqItem[] => [...items].sort((a, b) => a.sortOrder - b.sortOrder);
 
+/** With several calculations, each one's lines stand under its title, or their cement would read as billed twice. */
+function underTitles<R>(rows: R[], items: BoqItem[], calculations: readonly Titled[]): (R | { heading: string })[] {
+  if (new Set(items.flatMap(({ calculationId }) => calculationId ?? [])).size < 2) return rows;
+  return headingsOf(items, calculations).flatMap((heading, at) => (heading ? [{ heading }, rows[at]] : [rows[at]]));
+}
+
 const headingOf = ({ name, client, location }: Project): Heading => ({
   title: 'Bill of quantities',
   subject: name,
@@ -33,14 +40,18 @@ const headingOf = ({ name, client, location }: Project): Heading => ({
   ],
 });
 
-export function boqReport(project: Project, { currency, decimalMark: mark }: Basis): Report {
+export function boqReport(
+  project: Project,
+  calculations: readonly Titled[],
+  { currency, decimalMark: mark }: Basis,
+): Report {
   const items = inOrder(project);
   const { amounts, subtotal, tax, total } = billTotals(items, project.taxPct);
   const money = (amount: Money): string => formatMoney(amount, currency, mark);
   const heading = headingOf(project);
   const unpriced = items.filter(isUnpriced).length;
 
-  const rows = items.map((item, at) => [
+  const lines = items.map((item, at) => [
     String(at + 1),
     item.description,
     formatQuantity(item.quantity, mark),
@@ -51,7 +62,11 @@ export function boqReport(project: Project, { currency, decimalMark: mark }: Bas
   const inCurrency = (column: Column): Column =>
     currency.trim() ? { ...column, label: `${column.label} (${currency.trim()})` } : column;
   const blocks: Block[] = [
-    { kind: 'table', columns: [...COLUMNS.slice(0, 4), ...COLUMNS.slice(4).map(inCurrency)], rows },
+    {
+      kind: 'table',
+      columns: [...COLUMNS.slice(0, 4), ...COLUMNS.slice(4).map(inCurrency)],
+      rows: underTitles(lines, items, calculations),
+    },
     {
       kind: 'totals',
       lines: [
@@ -66,13 +81,13 @@ export function boqReport(project: Project, { currency, decimalMark: mark }: Bas
 }
 
 /** Amounts and totals are formulas, so a client who changes a rate or the tax sees the new total. */
-export function boqWorkbook(project: Project, { currency }: Basis): Workbook {
+export function boqWorkbook(project: Project, calculations: readonly Titled[], { currency }: Basis): Workbook {
   const items = inOrder(project);
   const { amounts, subtotal, tax, total } = billTotals(items, project.taxPct);
   const amount = (value: Money, formula: string): Figure => ({ value, decimals: 2, formula });
   const heading = headingOf(project);
 
-  const rows = items.map((item, at): SheetCell[] => {
+  const lines = items.map((item, at): SheetCell[] => {
     const rate = rateDigits(item);
     return [
       at + 1,
@@ -83,8 +98,9 @@ export function boqWorkbook(project: Project, { currency }: Basis): Workbook {
       amount(amounts[at], 'ROUND(RC[-3]*RC[-1],2)'),
     ];
   });
+  const rows = underTitles(lines, items, calculations);
   const totals = [
-    ['', 'Subtotal', '', '', '', amount(subtotal, `SUM(R[-${items.length}]C:R[-1]C)`)],
+    ['', 'Subtotal', '', '', '', amount(subtotal, `SUM(R[-${rows.length}]C:R[-1]C)`)],
     ['', 'Tax', project.taxPct, '%', '', amount(tax, 'ROUND(R[-1]C*RC[-3]/100,2)')],
     ['', 'Grand total', '', '', '', amount(total, 'R[-2]C+R[-1]C')],
   ];

@@ -88,7 +88,7 @@ export interface Sheet {
   /** The tab's name, which is never the user's text. */
   name: string;
   columns: Pick<Column, 'label' | 'align'>[];
-  rows: SheetCell[][];
+  rows: (SheetCell[] | { heading: string })[];
   /** Bold rows straight under the others. */
   totals?: SheetCell[][];
 }

@@ -6,6 +6,7 @@ import { BODY } from '@/components/common/Screen';
 import { steady } from '@/components/common/steady';
 import { useShowAdded } from '@/components/common/useShowAdded';
 import { showLine } from '@/components/projects/paths';
+import { headingsOf } from '@/functions/billing/headings';
 import { isUnpriced } from '@/functions/billing/items';
 import { counted } from '@/functions/measure/format';
 import { useBasis } from '@/hooks/useBasis';
@@ -33,30 +34,23 @@ export const BoqList = steady(function BoqList({
   onPriceAll,
 }: Props): ReactElement {
   const basis = useBasis();
-  const titles = useMemo(
-    () => new Map<string | undefined, string>(calculations.map(({ id, title }) => [id, title])),
-    [calculations],
-  );
+  const headings = useMemo(() => headingsOf(items, calculations), [items, calculations]);
   const unpriced = items.filter(isUnpriced).length;
   const showAdded = useShowAdded<BoqItem>(items, (id) => items.findIndex((item) => item.id === id));
   const open = (id: string): void => showLine(projectId, id);
 
-  const row = ({ item, index }: { item: BoqItem; index: number }): ReactElement => {
-    const [title, above] = [item, items[index - 1]].map((each) => titles.get(each?.calculationId));
-    const startsGroup = item.calculationId !== items[index - 1]?.calculationId;
-    return (
-      <BoqRow
-        id={item.id}
-        number={index + 1}
-        description={item.description}
-        working={workingText(item, basis)}
-        amount={isUnpriced(item) ? undefined : amountText(item, basis)}
-        heading={startsGroup ? (title ?? (above && 'Other lines')) : undefined}
-        onOpen={open}
-        onPrice={onPrice}
-      />
-    );
-  };
+  const row = ({ item, index }: { item: BoqItem; index: number }): ReactElement => (
+    <BoqRow
+      id={item.id}
+      number={index + 1}
+      description={item.description}
+      working={workingText(item, basis)}
+      amount={isUnpriced(item) ? undefined : amountText(item, basis)}
+      heading={headings[index]}
+      onOpen={open}
+      onPrice={onPrice}
+    />
+  );
 
   return (
     <FlatList
@@ -65,6 +59,7 @@ export const BoqList = steady(function BoqList({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={row}
+      className="border-t border-line"
       contentContainerStyle={CONTENT}
       initialNumToRender={8}
       maxToRenderPerBatch={4}

@@ -46,7 +46,7 @@ export function BoqTab({ project, calculations, header, tabs }: Props): ReactEle
               onPress={() => showLine(id, 'new')}
             />
           </View>
-          <BoqExport project={{ ...project, taxPct: tax.pct }} onPrice={priceAll} />
+          <BoqExport project={{ ...project, taxPct: tax.pct }} calculations={calculations} onPrice={priceAll} />
         </>
       }
     >
@@ -54,6 +54,7 @@ export function BoqTab({ project, calculations, header, tabs }: Props): ReactEle
       {pricing && (
         <PriceSheet
           item={pricing}
+          items={items}
           following={queue.length - 1}
           onNext={() => setQueue(queue.slice(1))}
           onClose={() => setQueue([])}

@@ -7,7 +7,7 @@ import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { changeUnit, convertibleUnits, isUnpriced, type ItemFigures } from '@/functions/billing/items';
-import { carryRate, offersFor } from '@/functions/billing/offers';
+import { carryRate, offersFor, rateInBill } from '@/functions/billing/offers';
 import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
 import { useLineDraft } from '@/hooks/useLineDraft';
@@ -19,6 +19,8 @@ import { Offers } from './Offers';
 
 interface Props {
   item: BoqItem;
+  /** All of the BOQ's lines. */
+  items: readonly BoqItem[];
   /** How many more lines wait to be priced after this one. */
   following: number;
   onNext: () => void;
@@ -30,9 +32,10 @@ interface FormProps extends Props {
   onPriced: (item: ItemFigures) => void;
 }
 
-function PriceForm({ item, following, before, onPriced, onNext }: FormProps): ReactElement {
+function PriceForm({ item, items, following, before, onPriced, onNext }: FormProps): ReactElement {
   const basis = useBasis();
-  const form = useLineDraft((before && carryRate(before, item, basis.unitSystem)) ?? item);
+  const offered = rateInBill(items, item, basis.unitSystem) ?? (before && carryRate(before, item, basis.unitSystem));
+  const form = useLineDraft(offered ?? item);
   const materials = useMaterials((store) => store.materials);
   const [busy, run] = useBusy();
   const ready = form.reading.valid && !isUnpriced(form.item);

@@ -7,11 +7,15 @@ import { isUnpriced } from '@/functions/billing/items';
 import { counted } from '@/functions/measure/format';
 import { useBasis } from '@/hooks/useBasis';
 import { boqReport, boqWorkbook } from '@/reports/boq';
-import type { Project } from '@/types/project';
+import type { OpenProject } from '@/stores/projects';
 import { ExportSheet } from './ExportSheet';
 
+interface Props extends Pick<OpenProject, 'project' | 'calculations'> {
+  onPrice: () => void;
+}
+
 /** The BOQ's Export button, for a footer, and its sheet. */
-export function BoqExport({ project, onPrice }: { project: Project; onPrice: () => void }): ReactElement {
+export function BoqExport({ project, calculations, onPrice }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const basis = useBasis();
   const empty = project.items.length === 0;
@@ -32,8 +36,8 @@ export function BoqExport({ project, onPrice }: { project: Project; onPrice: () 
         <ExportSheet
           title="Export the BOQ"
           subtitle={project.name}
-          report={() => boqReport(project, basis)}
-          workbook={() => boqWorkbook(project, basis)}
+          report={() => boqReport(project, calculations, basis)}
+          workbook={() => boqWorkbook(project, calculations, basis)}
           onClose={() => setOpen(false)}
         >
           {unpriced > 0 && (

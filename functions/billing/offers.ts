@@ -1,6 +1,6 @@
 import type { Material } from '@/types/material';
 import type { UnitSystem } from '@/types/measure';
-import { changeUnit, itemOfMaterial, itemUnit, priceItem, type ItemFigures } from './items';
+import { changeUnit, isUnpriced, itemOfMaterial, itemUnit, priceItem, type ItemFigures } from './items';
 import { isOfKind } from './materialFit';
 import { byWeight } from './pricing';
 
@@ -34,4 +34,20 @@ export function carryRate(before: ItemFigures, item: ItemFigures, system: UnitSy
   const steel = [before, item].every(({ source }) => source?.kind === 'steel');
   const carried = steel && byWeight(itemUnit(before, before.unit, system)) && changeUnit(item, before.unit, system);
   return carried ? { ...carried, materialId: undefined, rate: before.rate } : undefined;
+}
+
+const GOODS = ['key', 'description', 'kgEach', 'metresEach', 'customId'] as const;
+
+/** The line at the rate that the same goods last had in this BOQ, if they have had one. */
+export function rateInBill(
+  items: readonly ItemFigures[],
+  item: ItemFigures,
+  system: UnitSystem,
+): ItemFigures | undefined {
+  const { source } = item;
+  const same =
+    source &&
+    items.findLast((other) => !isUnpriced(other) && GOODS.every((fact) => other.source?.[fact] === source[fact]));
+  const converted = same && (same.unit === item.unit ? item : changeUnit(item, same.unit, system));
+  return converted && { ...converted, materialId: undefined, rate: same.rate };
 }

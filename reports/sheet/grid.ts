@@ -45,7 +45,7 @@ function lengthOf(cell: SheetCell = ''): number {
 }
 
 function widthsOf({ columns, rows, totals = [] }: Sheet, firstLeast: number): number[] {
-  const all = [...rows, ...totals];
+  const all = [...rows.filter((row) => Array.isArray(row)), ...totals];
   return columns.map(({ label }, at) => {
     const least = Math.max(label.length, at ? 6 : firstLeast);
     return (
@@ -95,7 +95,7 @@ export function gridsOf(workbook: Workbook, branding: Branding, date: Date): { g
       rows: [
         ...letterhead,
         across(labels, 'head'),
-        ...rows.map((row) => across(row, 'body')),
+        ...rows.map((row) => ('heading' in row ? [cell(row.heading, 'label')] : across(row, 'body'))),
         ...totals.map((row) => across(row, 'total')),
         [],
         ...lines(branding.footer, 'line'),

@@ -22,10 +22,10 @@ export const brandingOf = (text: string, more = {}) => ({
 });
 
 /** `lines` are patches to a line of concrete. */
-export function billOf(lines: object[], more = {}, currency = '$') {
+export function billOf(lines: object[], more = {}, currency = '$', calculations = []) {
   const bill = { ...project('p'), items: lines.map((patch, at) => line('p', at, patch)), ...more };
   const basis = { ...FRESH_BASIS, currency };
-  return { report: () => boqReport(bill, basis), workbook: () => boqWorkbook(bill, basis) };
+  return { report: () => boqReport(bill, calculations, basis), workbook: () => boqWorkbook(bill, calculations, basis) };
 }
 
 /** `textAt` gives the text of each row, and row 0's also heads the report. The pour has a quarter as many members. */

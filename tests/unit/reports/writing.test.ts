@@ -29,6 +29,33 @@ describe('the template', () => {
   });
 });
 
+describe('a bill of several calculations', () => {
+  const titles = [
+    { id: 'a', title: 'Footings' },
+    { id: 'b', title: 'Roof <slab>' },
+  ];
+  const from = (...ids) =>
+    billOf(
+      ids.map((calculationId) => ({ calculationId, description: 'Cement', quantity: 2, rate: 10 })),
+      {},
+      '$',
+      titles,
+    );
+
+  it('prints each one’s title over its lines, which the subtotal still spans', () => {
+    const { report, workbook } = from('a', 'a', 'b', undefined);
+    const order = /Footings.*Cement.*Cement.*Roof &lt;slab&gt;.*Cement.*Other lines.*Cement/s;
+    const { content } = spreadsheetOf('xls', workbook(), brandingOf(''), DATE);
+    expect(printableOf(report(), brandingOf(''), DATE).html).toMatch(order);
+    expect(content).toMatch(order);
+    // Four lines and three titles.
+    expect(content).toContain('=SUM(R[-7]C:R[-1]C)"><Data ss:Type="Number">80');
+  });
+
+  it('needs no title over the lines of one alone', () =>
+    expect(printableOf(from('a', undefined).report(), brandingOf(''), DATE).html).not.toContain('Footings'));
+});
+
 describe('a file’s name', () => {
   const nameOf = (subject) => fileNameOf({ subject, title: 'Pour sheet', facts: [] }, DATE, 'xlsx');
 
