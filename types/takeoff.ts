@@ -52,4 +52,6 @@ export interface Billing {
 export interface Takeoff extends Pick<Calculation, 'title' | 'summary' | 'inputs' | 'outputs'> {
   bars?: Omit<BbsBar, 'calculationId'>[];
   billings: Billing[];
+  /** What its lines leave out, to be said before they are billed. */
+  warning?: string;
 }

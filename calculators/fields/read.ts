@@ -103,13 +103,20 @@ export function readFields(fields: readonly Field[], entries: Entries, basis: Ba
   return reading;
 }
 
+const inSentence = (label: string): string =>
+  /^[A-Z][a-z]/.test(label) ? label[0].toLowerCase() + label.slice(1) : label;
+
+/** A few words for the pinned result where a size is unlikely, since the field's own hint may be out of sight. */
+export function doubtOf(fields: readonly Field[], reading: Reading): string | undefined {
+  const unlikely = fields.find(({ key }) => reading.fields[key].hint);
+  return unlikely && `Check ${inSentence(unlikely.label)}`;
+}
+
 /** What stands between a reading and a result, in one line. */
 export function problemOf(fields: readonly Field[], reading: Reading): string | undefined {
   const faulty = fields.find(({ key }) => reading.fields[key].error);
   if (faulty) return `${faulty.label}: ${reading.fields[faulty.key].error}`;
-  const labels = reading.missing.map((label) =>
-    /^[A-Z][a-z]/.test(label) ? label[0].toLowerCase() + label.slice(1) : label,
-  );
+  const labels = reading.missing.map(inSentence);
   if (labels.length === 0) return undefined;
   if (labels.length > 3) return `Enter ${labels.slice(0, 2).join(', ')} and ${labels.length - 2} more`;
   return `Enter ${labels.length > 1 ? `${labels.slice(0, -1).join(', ')} and ` : ''}${labels.at(-1)}`;

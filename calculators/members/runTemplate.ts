@@ -1,6 +1,6 @@
 import { count, text } from '@/calculators/fields/build';
 import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
-import type { Field, Reading } from '@/calculators/fields/types';
+import type { Field, Reading, Trouble } from '@/calculators/fields/types';
 import { isOverStock, readMark, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showRun } from '@/calculators/schedule/show';
@@ -26,16 +26,12 @@ export interface MemberMark {
   warnings: string[];
 }
 
-interface TemplateRun {
+interface TemplateRun extends Trouble {
   /** With the schedule's lap as the default. */
   basis: Basis;
   fields: Field[];
   reading: Reading;
   member?: { name: string; marks: MemberMark[]; kg: number; summary: string };
-  /** Why there is no member. */
-  problem?: string;
-  /** The problem is a fault in what was typed, and not just an empty field. */
-  faulty: boolean;
 }
 
 function fieldsOf(template: MemberTemplate, entries: Entries, rules: ScheduleRules, name: string): Field[] {
@@ -66,17 +62,17 @@ function entriesOf(set: BarSet, basis: Basis): Entries {
 }
 
 function marksOf(set: BarSet, member: Entries, rules: ScheduleRules): Result<MemberMark[]> {
-  const refuse = (why?: string): Result<never> => fail(`${set.role}: ${why}`, set.field);
+  const failure = (why?: string): Result<never> => fail(`${set.role}: ${why}`, set.field);
   if (set.each > LIMITS.count)
-    return refuse(
+    return failure(
       `a mark holds at most ${formatNumber(LIMITS.count, rules.basis.decimalMark)} bars a member. Check the units.`,
     );
   const whole = { ...entriesOf(set, rules.basis), ...member, mark: { text: '1' } };
   const { bar, problem } = readMark(whole, rules);
-  if (!bar) return refuse(problem);
+  if (!bar) return failure(problem);
   const lapped = isOverStock(bar, rules) ? lappedMarks(whole, bar, rules) : undefined;
   // A link cannot be lapped, and goes in whole with its warning: longer stock cures that.
-  if (lapped && !lapped.ok && !bar.spec.shape.link) return refuse(lapped.error);
+  if (lapped && !lapped.ok && !bar.spec.shape.link) return failure(lapped.error);
   const own = [lapped?.ok && lapWarning(set.size), endWarning(set, bar, rules.basis)].flatMap((text) => text || []);
   return ok(
     (lapped?.ok ? lapped.value : [whole]).map((marked): MemberMark => {
@@ -103,7 +99,7 @@ function memberOf(
     if (!made.ok) return made;
     marks.push(...made.value);
   }
-  const summary = summaryOf(sets.value, rules.basis);
+  const summary = summaryOf(sets.value, reading.values.cover, rules.basis);
   return ok({ name, marks, summary, kg: marks.reduce((total, { bar }) => total + bar.kg, 0) });
 }
 

@@ -65,6 +65,12 @@ function spliceMarks(
 export const appendMarks = (state: ScheduleState, added: readonly Entries[]): Result<ScheduleState> =>
   spliceMarks(state, state.marks.length, 0, added);
 
+/** Puts new marks where a member's own stood. */
+export function replaceMember(state: ScheduleState, member: string, added: readonly Entries[]): Result<ScheduleState> {
+  const old = state.marks.filter((mark) => memberOf(mark) === member);
+  return spliceMarks(removeMarks(state, old), state.marks.indexOf(old[0]), 0, added);
+}
+
 const GONE = 'That mark is no longer in the schedule';
 
 export function replaceMark(state: ScheduleState, id: string, pieces: readonly Entries[]): Result<ScheduleState> {

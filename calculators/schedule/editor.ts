@@ -1,10 +1,10 @@
 import { entryOf } from '@/calculators/fields/read';
 import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
-import type { Entries } from '@/types/measure';
+import type { Entries, Entry } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import type { Mark, ScheduleState } from '@/types/schedule';
-import { nextMark, SCHEDULE_FULL, takenMarks, withMarks } from './edit';
+import { memberOf, nextMark, SCHEDULE_FULL, takenMarks, withMarks } from './edit';
 import { listOf, markFields } from './markFields';
 import { chosenShape, isLetter, shapeFields } from './markShape';
 import type { ScheduleRules } from './rules';
@@ -22,6 +22,14 @@ export function newMark({ marks }: ScheduleState, rules: ScheduleRules, like = m
   entries.size = entryOf(markFields(entries, rules).size, entries, rules.basis);
   entries.mark = { text: nextMark(takenMarks(marks), like?.entries.mark?.text) };
   return ok({ id: newId(), entries });
+}
+
+/** Names a new mark's member. A count of members that came with the old name goes with it. */
+export function withMember(entries: Entries, member: Entry, marks: readonly Mark[]): Entries {
+  const countOf = (name = ''): string =>
+    marks.findLast((mark) => memberOf(mark) === name.trim())?.entries.members?.text ?? '1';
+  const inherited = (entries.members?.text ?? '1') === countOf(entries.member?.text);
+  return { ...entries, member, ...(inherited && { members: { text: countOf(member.text) } }) };
 }
 
 /** Changes the shape. A and B are kept, and so is each other letter that still measures the same thing. */

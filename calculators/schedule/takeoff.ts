@@ -6,6 +6,7 @@ import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Quantity } from '@/types/measure';
 import type { Billing, Takeoff } from '@/types/takeoff';
+import { isOverStock } from './readMark';
 import type { ScheduleTotals } from './readSchedule';
 import type { ScheduleRules } from './rules';
 import { SCHEDULE_UNITS, showTonnage } from './show';
@@ -57,6 +58,15 @@ function scheduleTitle({ byMember }: ScheduleTotals, { texts }: ScheduleRules): 
   return `${SCHEDULE.title} ${named}`.trim();
 }
 
+function lapsWarning({ bars }: ScheduleTotals, rules: ScheduleRules): string | undefined {
+  const [first, ...more] = bars.filter((bar) => isOverStock(bar, rules));
+  if (!first) return undefined;
+  const which = more.length
+    ? `${more.length + 1} marks are longer than stock, so their`
+    : `Mark ${first.mark} is longer than stock, so its`;
+  return `${which} laps are not in these weights. Split with laps first, or choose longer stock.`;
+}
+
 /** `further` are ways to bill it other than by weight. */
 export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules, further: Billing[] = []): Takeoff {
   const { basis, wastagePct } = rules;
@@ -73,6 +83,7 @@ export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules, fu
       tonnage: mass(totals.netKg, units.tonnage),
     },
     bars: totals.bars.map(recordOf),
+    warning: lapsWarning(totals, rules),
     billings: [...(wastagePct ? [gross] : []), weightBilling('net', 'Net weight', totals, rules, 0), ...further],
   };
 }

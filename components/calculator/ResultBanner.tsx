@@ -2,8 +2,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { TotalBanner } from '@/components/common/TotalBanner';
 import { useSettled } from '@/hooks/useSettled';
 
-/** The pinned result. It turns red only once typing has paused on a fault, so that "0." does not flash an error. */
-export function ResultBanner({ faulty, problem, ...props }: ComponentProps<typeof TotalBanner>): ReactElement {
+/** The pinned result. It turns red or amber only once typing has paused on a fault, so that "0." does not flash an error. */
+export function ResultBanner({ faulty, problem, caution, ...props }: ComponentProps<typeof TotalBanner>): ReactElement {
   const fault = useSettled(faulty ? problem : undefined, undefined, true);
-  return <TotalBanner {...props} faulty={fault !== undefined} problem={faulty ? (fault ?? '…') : problem} />;
+  const doubt = useSettled(caution, undefined, true);
+  return (
+    <TotalBanner {...props} caution={doubt} faulty={fault !== undefined} problem={faulty ? (fault ?? '…') : problem} />
+  );
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
 import { steady } from './steady';
 import { Text } from './Text';
@@ -26,13 +26,26 @@ interface ChipProps {
 }
 
 const Chip = steady(function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
+  const place = useRef<LayoutRectangle>(undefined);
+  const tapped = useRef(false);
+  useEffect(() => {
+    // A tapped chip is in sight already, and must not move from under the thumb.
+    if (chosen && !tapped.current && place.current) onPlaced(place.current);
+    tapped.current = false;
+  }, [chosen, onPlaced]);
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
-      onPress={() => onPress()}
-      onLayout={({ nativeEvent: { layout } }) => chosen && onPlaced(layout)}
+      onPress={() => {
+        tapped.current = true;
+        onPress();
+      }}
+      onLayout={({ nativeEvent: { layout } }) => {
+        place.current = layout;
+        if (chosen) onPlaced(layout);
+      }}
       className={clsx(
         'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
         chosen ? 'border-brand bg-brand' : 'border-line bg-card',

@@ -16,6 +16,8 @@ interface Props {
   /** The figure with its unit. Without one, the banner shows `problem`. */
   text?: string;
   note?: string;
+  /** A reason to doubt the figure. It takes the place of the label and the note, and turns the banner amber. */
+  caution?: string;
   /** Up to three smaller figures at the right. */
   aside?: readonly Total[];
   problem?: string;
@@ -47,6 +49,7 @@ export function TotalBanner({
   label,
   text,
   note,
+  caution,
   aside = [],
   problem,
   faulty,
@@ -77,11 +80,12 @@ export function TotalBanner({
       testID="total"
       className={clsx(
         box,
-        'flex-row flex-wrap content-center items-center justify-between gap-x-3 border-deep bg-deep',
+        'flex-row flex-wrap content-center items-center justify-between gap-x-3',
+        caution ? 'border-warning bg-warning' : 'border-deep bg-deep',
       )}
     >
       <View className="shrink">
-        <Caption label={label} note={note} />
+        {caution ? <Caption label={caution} /> : <Caption label={label} note={note} />}
         <Text variant="headline" color="card" aria-live="polite" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
           {text}
         </Text>

@@ -57,7 +57,7 @@ export function OrderCard(props: Props): ReactElement {
     <Card title="Bars to buy" action={<Text variant="label" color="secondary">{`${order.stock.label} stock`}</Text>}>
       <StatStrip
         stats={[
-          { label: 'Bars', text: formatNumber(order.bars, display.decimalMark) },
+          { label: 'Stock bars', text: formatNumber(order.bars, display.decimalMark) },
           { label: 'Weight', text: showWeight(order.kg, display) },
           { label: 'Offcut', text: offcutText(order, display) },
         ]}

@@ -1,22 +1,21 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { doubtOf } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { SIZES } from '@/calculators/members/fields';
 import type { Prefill } from '@/calculators/members/fromConcrete';
 import { freeName, runTemplate } from '@/calculators/members/runTemplate';
 import { TEMPLATES } from '@/calculators/members/templates';
 import { TEMPLATE_KEYS } from '@/calculators/members/types';
-import { appendMarks, memberOf } from '@/calculators/schedule/edit';
+import { appendMarks, memberOf, replaceMember } from '@/calculators/schedule/edit';
 import { scheduleRules } from '@/calculators/schedule/rules';
 import { showWeight } from '@/calculators/schedule/show';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
-import { Button, IconButton } from '@/components/common/Button';
+import { AfterPaint } from '@/components/common/AfterPaint';
+import { IconButton } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { Diagram } from '@/components/common/Diagram';
-import { Notice } from '@/components/common/Notice';
 import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { counted } from '@/functions/measure/format';
@@ -24,6 +23,7 @@ import { useMemberForm, type MemberForm } from '@/hooks/useMemberForm';
 import type { Basis } from '@/types/basis';
 import type { ScheduleState } from '@/types/schedule';
 import { MarksPreview } from './MarksPreview';
+import { TemplateFooter } from './TemplateFooter';
 
 interface Props {
   schedule: ScheduleState;
@@ -65,13 +65,11 @@ function TemplateForm({
   const [sized] = useState(prefill?.templates.includes(form.template) && reading.missing.length === 0);
   const rank = ({ section }: Field): number => (sized && section === SIZES ? 1 : 0);
 
-  const add = (): void => {
+  const add = (replacing = false): void => {
     if (added.current) return;
     if (!member) return setShowMissing(true);
-    const next = appendMarks(
-      schedule,
-      member.marks.map(({ entries }) => entries),
-    );
+    const marks = member.marks.map(({ entries }) => entries);
+    const next = replacing ? replaceMember(schedule, member.name, marks) : appendMarks(schedule, marks);
     if (!next.ok) return toast.error(next.error);
     added.current = true;
     form.change(({ name: _name, count: _count, ...kept }) => kept);
@@ -107,30 +105,22 @@ function TemplateForm({
           text={member && showWeight(member.kg, basis)}
           note={member && counted(member.marks.length, 'mark', basis.decimalMark)}
           aside={flagged ? [{ label: 'To check', text: counted(flagged, 'mark', basis.decimalMark) }] : undefined}
+          caution={doubtOf(fields, reading)}
           problem={problem}
           faulty={faulty}
         />
       }
       footer={
-        <View className="flex-1 gap-1.5">
-          {/* The bars start at defaults further down the form, so they are named beside the button. */}
-          {member && (
-            <Text variant="caption" numberOfLines={3}>
-              {member.summary}
-            </Text>
-          )}
-          <Button label="Add to schedule" icon="add" kind="brand" disabled={faulty} onPress={add} />
-        </View>
+        <TemplateFooter
+          summary={member?.summary}
+          taken={member && names.has(member.name) ? member.name : undefined}
+          disabled={faulty}
+          onAdd={add}
+        />
       }
     >
       <ScrollBody>
         <Chips label="Kind of member" options={OPTIONS} value={form.template} onChange={form.choose} />
-        {member && names.has(member.name) && (
-          <Notice
-            tone="warning"
-            text={`The schedule already has bars for ${member.name}. These will be added to them.`}
-          />
-        )}
         <Columns
           inputs={
             <>
@@ -147,7 +137,11 @@ function TemplateForm({
           results={
             <>
               {wide && diagram}
-              {member && <MarksPreview marks={member.marks} basis={basis} />}
+              {member && (
+                <AfterPaint>
+                  <MarksPreview marks={member.marks} basis={basis} />
+                </AfterPaint>
+              )}
             </>
           }
         />

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
+import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
 import { dismissToast, toast } from '@/components/common/toast';
@@ -93,6 +94,7 @@ export function SaveSheet({
       subtitle={intent === 'boq' && billing ? billPreview(billing, basis) : takeoff.summary}
       onClose={onClose}
     >
+      {intent === 'boq' && takeoff.warning !== undefined && <Notice tone="warning" text={takeoff.warning} />}
       {intent === 'boq' && billings.length > 1 && (
         <Segments
           label="Bill as"

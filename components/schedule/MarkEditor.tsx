@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Field } from '@/calculators/fields/types';
 import { takenMarks } from '@/calculators/schedule/edit';
-import { withShape } from '@/calculators/schedule/editor';
+import { withMember, withShape } from '@/calculators/schedule/editor';
 import { chosenShape, isLetter } from '@/calculators/schedule/markShape';
 import { readMark } from '@/calculators/schedule/readMark';
 import { markKey, withTakenMark } from '@/calculators/schedule/readSchedule';
@@ -49,7 +49,10 @@ export function MarkEditor({ mark: { id, entries }, marks, rules, editing }: Pro
   }, [entries, rules, taken]);
   const { groups, reading } = read;
 
-  const change = (key: string, entry: Entry): void => editing.change((now) => ({ ...now, [key]: entry }));
+  const change = (key: string, entry: Entry): void =>
+    editing.change((now) =>
+      isNew && key === groups.member.key ? withMember(now, entry, marks) : { ...now, [key]: entry },
+    );
   const changeShape = (code: string): void => editing.change((now) => withShape(now, code));
   const addAndNext = (): void => (read.bar ? editing.addAndNext() : setTriedId(id));
   const list = (fields: Field[], more?: { autoFocus?: string; onSubmit?: () => void }): ReactElement => (

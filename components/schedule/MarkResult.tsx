@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { doubtOf } from '@/calculators/fields/read';
 import { fullSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { warningsOf, type MarkReading } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
@@ -12,6 +13,7 @@ import { Diagram, Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { useIsWide } from '@/components/common/Screen';
 import { StatList } from '@/components/common/StatStrip';
+import { counted } from '@/functions/measure/format';
 
 interface Props {
   read: MarkReading;
@@ -44,7 +46,13 @@ export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElem
           narrow={!wide}
           label="Cut length"
           text={cut && !faulty ? showLength(cut.length, basis) : undefined}
-          note={bar && showWeight(bar.kg, basis)}
+          note={
+            bar &&
+            [bar.members > 1 && counted(bar.count, 'bar', basis.decimalMark), showWeight(bar.kg, basis)]
+              .filter(Boolean)
+              .join(', ')
+          }
+          caution={doubtOf(read.fields, read.reading)}
           problem={read.problem}
           faulty={faulty}
         />

@@ -18,14 +18,14 @@ export function TotalsView({ totals, rules }: { totals: ScheduleTotals; rules: S
   const { netKg, grossKg } = totals;
   const weight = (kg: number): string => showWeight(kg, basis);
   const bars = ({ count, length }: Subtotal): string =>
-    `${counted(count, 'bar', basis.decimalMark)}, ${showRun(length, basis)}`;
+    `${counted(count, 'piece', basis.decimalMark)}, ${showRun(length, basis)}`;
   const stats = [
     { label: 'Net weight', text: weight(netKg), note: showTonnage(netKg, basis) },
     ...(wastagePct
       ? [{ label: `With ${wastageText(rules)}`, text: weight(grossKg), note: showTonnage(grossKg, basis) }]
       : []),
     {
-      label: 'Bars',
+      label: 'Cut pieces',
       text: formatNumber(totals.count, basis.decimalMark),
       note: `${counted(totals.bars.length, 'mark', basis.decimalMark)}, ${METHOD_NAMES[rules.method]}`,
     },

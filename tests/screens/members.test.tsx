@@ -94,6 +94,24 @@ describe('Add reinforcement', () => {
     expect(total()).toHaveTextContent(/101\.5 kg/);
   });
 
+  it.each([
+    ['Replace them', /42\.9 kg/],
+    ['Add to them', /128\.6 kg/],
+  ])('a second time, %s is a choice', async (choice, weight) => {
+    await launch('/calculator/beam');
+    await fill({ ...BEAM, Count: '2' });
+    await reinforce();
+    expect(screen.getByText(/25.mm cover/)).toBeOnTheScreen();
+    await press('Add to schedule');
+    await settle();
+    await fill({ Count: '1' });
+    await reinforce();
+    expect(screen.queryByLabelText('Add to schedule')).toBeNull();
+    await press(choice);
+    await restart('/calculator/schedule');
+    expect(total()).toHaveTextContent(weight);
+  });
+
   it('reaches a schedule that is open underneath', async () => {
     keepDraft('schedule', straightBars(1, '1000'));
     await launch('/calculator/schedule');
@@ -123,4 +141,29 @@ it('one tap laps a bar longer than stock, and the lap is in the weight', async (
   expect(total()).toHaveTextContent(/247\.1 kg/);
   expect(screen.getByText(/Piece 2 of 2, lap 640 mm/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Split with laps')).toBeNull();
+});
+
+it('a new mark has the count of members of the member that it names', async () => {
+  await launch('/calculator/schedule');
+  await openBeam();
+  await fill({ Members: '6', Name: 'B1' });
+  await press('Add to schedule');
+  await press('Add mark');
+  for (const [Member, count] of [
+    ['Lintel', '1'],
+    ['B1', '6'],
+  ]) {
+    await fill({ Member });
+    expect(field('Members')).toHaveDisplayValue(count);
+  }
+  await fill({ Members: '3', Member: 'Lintel' });
+  expect(field('Members')).toHaveDisplayValue('3');
+});
+
+it('says before billing that a bar longer than stock has no laps yet', async () => {
+  keepDraft('schedule', straightBars(1, '15 m'));
+  await launch('/calculator/schedule');
+  await press('Add to BOQ');
+  await settle();
+  expect(screen.getByText(/Mark S1 is longer than stock, so its laps are not in/)).toBeOnTheScreen();
 });
