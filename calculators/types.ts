@@ -51,6 +51,8 @@ export interface Outcome {
   lines?: MaterialLine[];
   /** Shown as a donut with a legend. */
   slices?: Figure[];
+  /** A few words for the pinned result, where a warning among the notices must not be missed. */
+  caution?: string;
   notices?: { tone: 'success' | 'warning' | 'info'; text: string }[];
 }
 

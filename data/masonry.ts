@@ -23,6 +23,13 @@ export const MASONRY_UNITS: readonly MasonryUnit[] = [
     joint: METRIC_JOINT,
   },
   {
+    value: 'indianBrick',
+    label: 'Indian brick 230 × 110 × 70 mm',
+    noun: 'brick',
+    size: mm(230, 110, 70),
+    joint: METRIC_JOINT,
+  },
+  {
     value: 'ukBrick',
     label: 'UK brick 215 × 102.5 × 65 mm',
     noun: 'brick',

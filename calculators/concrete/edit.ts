@@ -5,13 +5,12 @@ import type { Basis } from '@/types/basis';
 import type { Entries, UnitSystem } from '@/types/measure';
 import type { Member, PourState } from '@/types/pour';
 import { fail, ok, type Result } from '@/types/result';
+import { isVoid } from './memberFields';
 import { editingIndex } from './runPour';
 import { SHAPES } from './shapes';
 
 /** A void keeps in step with its member in these, until it is given its own. */
 const FOLLOWED_BY_VOID = ['mix', 'grade', 'support'];
-
-const isVoid = (member?: Member): boolean => member?.entries.role?.text === 'void';
 
 function following(opening: Member, before: Entries, after: Entries): Member {
   const keys = FOLLOWED_BY_VOID.filter(

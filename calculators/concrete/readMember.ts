@@ -1,10 +1,10 @@
 import { sizeTexts } from '@/calculators/fields/labels';
-import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
+import { doubtOf, readFields, refuse, troubleOf } from '@/calculators/fields/read';
 import type { Field, Reading, Trouble } from '@/calculators/fields/types';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import type { Member } from '@/types/pour';
-import { COUNT, NAME, ROLE, SUPPORT } from './memberFields';
+import { COUNT, isVoid, NAME, ROLE, SUPPORT, VOID_COUNT } from './memberFields';
 import type { PourOptions } from './options';
 import { SHAPES } from './shapes';
 import type { ConcreteShape } from './shapes/types';
@@ -19,6 +19,7 @@ export interface MemberRun extends Trouble {
   detailFields: Field[];
   reading: Reading;
   isVoid: boolean;
+  doubt?: string;
   /** Set where it has a mix or grade of its own. */
   grade?: Grade;
   /** For its whole count. All are positive, also for a void. Absent while there is a problem. */
@@ -28,7 +29,8 @@ export interface MemberRun extends Trouble {
 function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
   const shape = SHAPES[member.shape];
   const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
-  const baseFields = [...shape.fields, COUNT, NAME, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
+  const count = isVoid(member) ? VOID_COUNT : COUNT;
+  const baseFields = [...shape.fields, count, NAME, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
   const detailFields = [ROLE, ...(ownGrade ? [ownGrade] : [])];
   const fields = [...baseFields, ...detailFields];
   const reading = readFields(fields, member.entries, basis);
@@ -41,8 +43,9 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
     baseFields,
     detailFields,
     reading,
-    isVoid: texts.role === 'void',
+    isVoid: isVoid(member),
     grade: supply.gradeOf(reading, basis.decimalMark),
+    doubt: doubtOf(fields, reading),
     ...troubleOf(fields, reading),
   };
   if (!reading.valid) return run;

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { IconButton } from '@/components/common/Button';
+import { confirm } from '@/components/common/confirm';
 import { Icon } from '@/components/common/Icon';
 import { StackHeader } from '@/components/common/StackHeader';
 import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import type { Work } from '@/hooks/useWork';
+import type { CalculatorState } from '@/types/calculation';
 import type { UnitSystem } from '@/types/measure';
 
 /** Shows the screen's unit system, and changes to the other. */
@@ -43,18 +45,30 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Too much to trust to an Undo that lasts a few seconds. */
+const isLong = (state: CalculatorState): boolean =>
+  (state.kind === 'pour' && state.members.length > 1) || (state.kind === 'schedule' && state.marks.length > 0);
+
 /** Every calculator's header: whether it is saved, a way to start again, and the metric/imperial switch. */
 export function CalculatorHeader({ title, work, system, onSystem, children }: Props): ReactElement {
   const { saved, edited, reopened } = work;
-  const reset = (): void =>
+  async function reset(): Promise<void> {
+    const text = reopened ? 'This goes back to what was saved.' : 'What is typed here has not been saved to a project.';
+    const question = reopened
+      ? { title: 'Discard changes?', action: 'Discard' }
+      : { title: 'Start again?', action: 'Clear' };
+    if (edited && isLong(work.state) && !(await confirm({ ...question, text, danger: true }))) return;
     toast.done(reopened ? 'Back to the saved inputs' : 'Cleared', { label: 'Undo', onPress: work.reset() });
+  }
   const resettable = edited || (saved !== undefined && !reopened);
   return (
     <StackHeader
       title={reopened && saved ? saved.title : title}
       subtitle={saved && (edited ? 'Changes not saved' : 'Saved')}
     >
-      {resettable && <IconButton icon="refresh" label={reopened ? 'Discard changes' : 'Start again'} onPress={reset} />}
+      {resettable && (
+        <IconButton icon="refresh" label={reopened ? 'Discard changes' : 'Start again'} onPress={() => void reset()} />
+      )}
       {system && onSystem && <SystemSwitch system={system} onSystem={onSystem} />}
       {children}
     </StackHeader>

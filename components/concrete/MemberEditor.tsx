@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { changeMember } from '@/calculators/concrete/edit';
+import { nameOf } from '@/calculators/concrete/readMember';
 import type { PourRun } from '@/calculators/concrete/runPour';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { SHAPES } from '@/calculators/concrete/shapes';
@@ -85,7 +86,7 @@ export function MemberEditor({
         )}
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
         <MemberActions removable={members.length > 1} onUpdate={update}>
-          {!isVoid && <AddReinforcement shape={member.shape} name={reading.texts.name} reading={reading} />}
+          {!isVoid && <AddReinforcement shape={member.shape} name={nameOf(members[index], index)} reading={reading} />}
         </MemberActions>
       </Card>
       <AddActions onUpdate={update} />

@@ -16,10 +16,12 @@ export function PourBanner({ pour: { run, cost }, editing, onEdit }: Props): Rea
   const { total, fault, members, options } = run;
   if (total) {
     const stats = total.glance.map(statOf);
-    const aside = cost ? [stats[0], cost.total] : stats;
+    const aside = cost?.complete ? [stats[0], cost.total] : stats;
     // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
     const note = total.headline.key === 'wet' ? undefined : total.headline.note;
-    return <ResultBanner {...statOf(total.headline)} note={note} aside={aside} narrow />;
+    const doubted = members.findIndex(({ doubt }) => doubt);
+    const caution = members[editing ?? -1]?.doubt ?? (doubted < 0 ? undefined : `Check member ${doubted + 1}`);
+    return <ResultBanner {...statOf(total.headline)} note={note} caution={caution} aside={aside} narrow />;
   }
   const { index, message, faulty } = fault!;
   const where = index !== undefined && members.length > 1 ? `${nameOf(members[index], index)} – ` : '';

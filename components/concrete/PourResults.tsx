@@ -53,7 +53,7 @@ function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement
 function Cost({ cost: { lines, total, perVolume, complete } }: { cost: PourCost }): ReactElement {
   return (
     <Card title="Cost">
-      <Figures stats={[total, perVolume]} />
+      <Figures stats={complete ? [total, perVolume] : [total]} />
       <StatList stats={lines} />
       {!complete && <Text variant="caption">Add the missing prices in the Library to see the whole cost.</Text>}
     </Card>

@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
 import { steady } from '@/components/common/steady';
 import { confirmDelete } from '@/components/saving/confirmDelete';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { deleteCalculation, type OpenProject } from '@/stores/projects';
 import type { Calculation } from '@/types/calculation';
 
@@ -21,6 +22,7 @@ const CalculationCard = steady(function CalculationCard({
   billed: boolean;
 }): ReactElement {
   const { id, projectId, title, summary } = calculation;
+  const edited = useHasDraft(id);
   const tile = findCalculator(calculation.calculatorKey);
   const remove = (): Promise<void> =>
     confirmDelete(title, () => deleteCalculation(projectId, id), billed ? 'Its lines stay in the BOQ.' : '');
@@ -30,7 +32,7 @@ const CalculationCard = steady(function CalculationCard({
         icon={(tile?.icon ?? 'calculator') as IconName}
         tone={tile?.tone}
         title={title}
-        subtitle={billed ? `${summary} · in the BOQ` : summary}
+        subtitle={[summary, billed && 'in the BOQ', edited && 'changes not saved'].filter(Boolean).join(' · ')}
         onPress={() => router.navigate(`/projects/${projectId}/calculation/${id}`)}
         trailing={
           <IconButton kind="bare" icon="trash-outline" label={`Delete ${title}`} onPress={() => void remove()} />

@@ -90,3 +90,23 @@ it('shows the grade that a lone member took from its own mix, since the order fo
   await press('Ready-mix');
   expect(field('Own grade')).toHaveDisplayValue('M20');
 });
+
+it('doubts a slab 150 m thick where the result stands, also from another member', async () => {
+  await typeSlab();
+  await fill({ Thickness: '150' });
+  expect(total()).toHaveTextContent(/Check thickness1,800\.00 m³/);
+  await press('Duplicate');
+  await fill({ Thickness: '0.15' });
+  expect(total()).toHaveTextContent(/Check member 1/);
+});
+
+it('asks before it clears several members', async () => {
+  await typeSlab();
+  await press('Duplicate');
+  await press('Start again');
+  await press('Cancel');
+  expect(total()).toHaveTextContent(/3\.60 m³/);
+  await press('Start again');
+  await press('Clear');
+  expect(field('Length')).toHaveDisplayValue('');
+});

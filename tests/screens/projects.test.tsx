@@ -109,6 +109,9 @@ describe('projects', () => {
     await press('Save to project');
     await press('Garage');
     await fill({ Length: '6' });
+    await press('Back');
+    await settle();
+    expect(screen.getAllByText(/changes not saved/)).toHaveLength(1);
     for (const [title, length] of [
       [/^Slab 4 m/, '4'],
       [/^Slab 5 m/, '6'],

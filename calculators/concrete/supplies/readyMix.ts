@@ -72,10 +72,10 @@ export const READY_MIX: Supply = {
   label: 'Ready-mix',
   resultLabel: 'Order',
   fields: (entries, basis) => [
+    gradeField('Grade', 'Such as M25 or 4000 psi', entries, basis.decimalMark),
     WASTAGE,
     stepField(basis),
     truckField(basis),
-    gradeField('Grade', 'Such as M25 or 4000 psi', entries, basis.decimalMark),
   ],
   fineFields: [],
   ownGradeField: (entries, mark) => gradeField('Own grade', 'As the pour', entries, mark),

@@ -79,8 +79,9 @@ export const STAIRCASE: FormCalculator = {
       headline: {
         ...headline,
         label: 'Concrete',
-        note: notice.tone === 'success' ? 'Steps meet the rule' : 'Steps break the rule',
+        note: notice.tone === 'success' ? 'Steps meet the rule' : undefined,
       },
+      caution: notice.tone === 'success' ? undefined : 'Steps break the rule',
       figures: [
         lengthFigure('totalRise', 'Total rise', rise * steps, basis),
         {

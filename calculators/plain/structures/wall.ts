@@ -88,7 +88,10 @@ export const WALL: FormCalculator = {
     const masonry = masonryOf(area, values.thickness, unit);
     if (!masonry) {
       const [one, two] = [1, 2].map((leaves) => shortText(thicknessOf(unit, leaves), basis));
-      return fail(`Whole ${unit.noun}s make a wall of ${one}, ${two} and so on`, 'thickness');
+      return fail(
+        `Whole ${unit.noun}s make a wall of ${one}, ${two} and so on. Choose one, or another size of ${unit.noun}.`,
+        'thickness',
+      );
     }
     const cementM3 = plusPercent(masonry.mortarM3 * MORTAR_DRY_FACTOR, values.wastage) / (1 + Number(texts.mortar));
     const headline = wholeFigure(

@@ -99,6 +99,9 @@ describe('structures', () => {
       { length: 2.5, height: 2, thickness: 200 },
       { units: 500, mortar: 0.2305, sand: (0.2305 * 1.33 * 6) / 7, cement: 2 },
     ));
+  // Two leaves of 15 m², at 0.24 × 0.08 m a brick with its joints.
+  it('a 230 mm wall of Indian bricks', () =>
+    expectFigures('wall', { length: 5, height: 3, unit: 'indianBrick', thickness: 230 }, { units: 1563 }));
   it('a US block wall, at 1.125 a square foot, with a door', () =>
     expectFigures('wall', { length: 20, height: 8, doors: 1 }, { area: 140, units: 158 }, IMPERIAL));
   // 10 × 1 × (0.15 × 0.3 + 0.18 × 0.24 ÷ 2)
