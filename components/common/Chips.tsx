@@ -90,7 +90,7 @@ export const Chips = steady(function Chips<T extends string>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
+      className="shrink-0 grow-0 web:!transform-none"
     >
       {chips}
     </ScrollView>

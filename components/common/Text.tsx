@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { colors, fonts, type ColorName } from '@/constants/theme';
 
 const type = (fontFamily: string, fontSize: number, lineHeight: number, color: ColorName): TextStyle => ({
@@ -15,7 +15,7 @@ const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 /** With Inter's narrow space, 1 1/2 would read as 11/2. */
 const WIDE_SPACES: TextStyle = { ...TABULAR, letterSpacing: 0.3 };
 
-const VARIANTS = {
+const VARIANTS = StyleSheet.create({
   headline: { ...type(fonts.bold, 30, 36, 'heading'), ...TABULAR },
   tabTitle: type(fonts.bold, 22, 28, 'heading'),
   title: type(fonts.bold, 18, 22, 'heading'),
@@ -26,7 +26,7 @@ const VARIANTS = {
   chip: type(fonts.medium, 13, 18, 'body'),
   caption: type(fonts.regular, 13, 18, 'secondary'),
   eyebrow: { ...type(fonts.bold, 12, 16, 'secondary'), textTransform: 'uppercase', letterSpacing: 0.5 },
-} satisfies Record<string, TextStyle>;
+});
 
 /** The system's text size is followed up to this factor. */
 export const MAX_FONT_SCALE = 1.6;

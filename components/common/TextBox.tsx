@@ -1,36 +1,43 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ReactElement, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
 import { InSheet } from './Sheet';
 import { MAX_FONT_SCALE } from './Text';
 
-const STYLE: TextStyle = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: 48,
-  paddingHorizontal: 12,
-  paddingVertical: 12,
-  fontFamily: fonts.medium,
-  fontSize: 16,
-  fontVariant: ['tabular-nums'],
-  color: colors.heading,
-  // The box around it shows the focus.
-  outlineStyle: 'solid',
-  outlineWidth: 0,
-};
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 12,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    fontVariant: ['tabular-nums'],
+    color: colors.heading,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  empty: { fontFamily: fonts.regular },
+});
 
 /** The bare input, to stand in a bordered row. A sheet rises with the keyboard only for its own input, which throws on the web. */
 export function TextBox({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const inSheet = useContext(InSheet) && Platform.OS !== 'web';
   const Input = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
-  return (
+  // A browser lays out the whole page at each key, unless the input is contained and is no flex item.
+  const contained = Platform.OS === 'web' && !props.multiline;
+  const input = (
     <Input
       placeholderTextColor={colors.placeholder}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
-      style={[STYLE, !props.value && { fontFamily: fonts.regular }, style]}
+      className={contained ? 'web:block web:h-12 web:w-full web:scroll-my-8 web:[contain:strict]' : undefined}
+      style={[styles.input, !props.value && styles.empty, style]}
       {...props}
     />
   );
+  return contained ? <div className="min-w-0 flex-1 self-center">{input}</div> : input;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import type { PourRun } from '@/calculators/concrete/runPour';
+import { AfterPaint } from '@/components/common/AfterPaint';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Hairline } from '@/components/common/Row';
@@ -21,7 +22,6 @@ interface Props {
 function rowOf({ members, options, fault }: PourRun, index: number, { editing, onEdit }: Props): ReactElement {
   return (
     <MemberRow
-      key={members[index].member.id}
       run={members[index]}
       index={index}
       basis={options.basis}
@@ -50,7 +50,9 @@ export function NearbyMembers({
         </Text>
         {length > NEARBY && <Button kind="plain" icon="list" label="Show all" onPress={onShowAll} />}
       </View>
-      {Array.from({ length: Math.min(NEARBY, length) }, (_, at) => rowOf(run, first + at, props))}
+      {Array.from({ length: Math.min(NEARBY, length) }, (_, at) => (
+        <AfterPaint key={run.members[first + at].member.id}>{rowOf(run, first + at, props)}</AfterPaint>
+      ))}
     </Card>
   );
 }

@@ -56,6 +56,12 @@ function keyboardOf(field: TypedField): TextInputProps {
   return field.literal ? literal : {};
 }
 
+/** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
+function focusInBrowser(input: HTMLInputElement, { kind }: TypedField): void {
+  input.scrollIntoView({ block: 'nearest' });
+  if (kind !== 'text') input.select();
+}
+
 export const TypedInput = steady(function TypedInput(props: Props): ReactElement {
   const { field, text, unit, understood, last, autoFocus, onChange, onActive, onNext, onInput } = props;
   const { key, label, presets } = field;
@@ -127,8 +133,7 @@ export const TypedInput = steady(function TypedInput(props: Props): ReactElement
           onSelectionChange={({ nativeEvent: { selection } }) => (caret.current = selection.end)}
           onSubmitEditing={field.kind === 'text' && field.multiline ? undefined : () => onNext(key)}
           onFocus={({ target }) => {
-            // The web's selectTextOnFocus acts on a timer, and can swallow the first key.
-            if (Platform.OS === 'web' && field.kind !== 'text') (target as unknown as HTMLInputElement).select();
+            if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement, field);
             focus(true);
           }}
           onBlur={() => focus(false)}
