@@ -54,12 +54,15 @@ export function addVoid(state: PourState): Result<PourState> {
   return insertMember(state, { id: newId(), shape, entries }, index + 1);
 }
 
+/** The copy stands after the member's voids, which would otherwise become the copy's. */
 export function duplicateMember(state: PourState): Result<PourState> {
   const index = editingIndex(state);
   const { shape, entries } = state.members[index];
   const name = entries.name?.text.trim();
   const copy = name ? { ...entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : entries;
-  return insertMember(state, { id: newId(), shape, entries: copy }, index + 1);
+  let place = index + 1;
+  while (isVoid(state.members[place])) place++;
+  return insertMember(state, { id: newId(), shape, entries: copy }, place);
 }
 
 /** A pour always keeps one member. */

@@ -73,3 +73,9 @@ it('leaves a void with a mix of its own, and the void of another member', () => 
   const mixes = typing(stateOf(members), { mix: 'M20' }).members.map(({ entries }) => entries.mix?.text);
   expect(mixes).toEqual(['M20', 'M10', undefined, undefined]);
 });
+
+it('leaves a void with its member when that is duplicated', () => {
+  const copied = duplicateMember(stateOf([slab(), slab({ role: 'void' })])).value;
+  const mixes = typing(copied, { mix: 'M20' }).members.map(({ entries }) => entries.mix?.text);
+  expect(mixes).toEqual([undefined, undefined, 'M20']);
+});
