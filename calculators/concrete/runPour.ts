@@ -5,6 +5,7 @@ import { sumOf } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
 import type { PourState } from '@/types/pour';
 import { readOptions, type PourOptions } from './options';
+import { oversizeVoids } from './oversizeVoids';
 import { portionsOf, type Fault } from './portions';
 import { readMembers, type MemberRun } from './readMember';
 import type { Order, Portion } from './supplies/types';
@@ -12,6 +13,8 @@ import type { Order, Portion } from './supplies/types';
 interface PourTotal extends Order {
   portions: Portion[];
   wetM3: number;
+  /** The places of the voids that are larger than their member. */
+  oversize: number[];
   /** Set where the pour measures its formwork. */
   formwork?: { sidesM2: number; soffitM2: number };
 }
@@ -77,6 +80,6 @@ export function runPour(state: Pick<PourState, 'members' | 'editing'>, options: 
   const portions = faultOf(members, options, editingIndex(state)) ?? portionsOf(members, options);
   if (!Array.isArray(portions)) return { options, members, fault: portions };
   const order = options.supply.order(portions, options.reading, options.basis);
-  const total = { ...order, portions, wetM3: sumOf(portions, ({ wetM3 }) => wetM3) };
+  const total = { ...order, portions, wetM3: sumOf(portions, ({ wetM3 }) => wetM3), oversize: oversizeVoids(members) };
   return { options, members, total: options.withFormwork ? addFormwork(total, members, options.basis) : total };
 }

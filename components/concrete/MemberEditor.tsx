@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function MemberEditor({
-  run: { members, options, fault },
+  run: { members, options, fault, total },
   index,
   work: { update },
   diagram,
@@ -85,6 +85,12 @@ export function MemberEditor({
           />
         )}
         {fault?.index === index && !problem && <Notice tone="error" text={fault.message} />}
+        {total?.oversize.includes(index) && (
+          <Notice
+            tone="warning"
+            text="The voids are larger than the member above them. The rest comes out of other members."
+          />
+        )}
         <MemberActions removable={members.length > 1} onUpdate={update}>
           {!isVoid && <AddReinforcement shape={member.shape} name={nameOf(members[index], index)} reading={reading} />}
         </MemberActions>

@@ -19,8 +19,10 @@ export function PourBanner({ pour: { run, cost }, editing, onEdit }: Props): Rea
     const aside = cost?.complete ? [stats[0], cost.total] : stats;
     // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
     const note = total.headline.key === 'wet' ? undefined : total.headline.note;
-    const doubted = members.findIndex(({ doubt }) => doubt);
-    const caution = members[editing ?? -1]?.doubt ?? (doubted < 0 ? undefined : `Check member ${doubted + 1}`);
+    const doubts = members.map(({ doubt }) => doubt);
+    for (const index of total.oversize) doubts[index] ??= 'Check void size';
+    const doubted = doubts.findIndex(Boolean);
+    const caution = doubts[editing ?? -1] ?? (doubted < 0 ? undefined : `Check member ${doubted + 1}`);
     return <ResultBanner {...statOf(total.headline)} note={note} caution={caution} aside={aside} narrow />;
   }
   const { index, message, faulty } = fault!;

@@ -100,6 +100,18 @@ it('doubts a slab 150 m thick where the result stands, also from another member'
   expect(total()).toHaveTextContent(/Check member 1/);
 });
 
+it('doubts a void that is larger than its own member, and says why', async () => {
+  await typeSlab();
+  await press('Duplicate');
+  await press('Add void');
+  await fill({ Length: '10', Width: '2' });
+  // 2 × 1.8 m³ less 3 m³.
+  expect(total()).toHaveTextContent(/Check void size0\.60 m³/);
+  expectShown(/larger than the member above/);
+  await press('Slab 1');
+  expect(total()).toHaveTextContent(/Check member 3/);
+});
+
 it('asks before it clears several members', async () => {
   await typeSlab();
   await press('Duplicate');
