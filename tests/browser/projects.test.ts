@@ -87,15 +87,24 @@ test('each project screen is tidy with long names and large amounts', () =>
     await see('No projects yet');
   }));
 
-test('a BOQ scrolls to the line that was just added', () =>
+test('a BOQ scrolls to each new line, and still has its rows after it was left in mid-scroll', () =>
   withApp(async (app) => {
     await app.open('/projects/new');
     await app.fill({ 'Project name': 'Garage' });
     for (const name of ['Create project', 'BOQ']) await app.press(name);
-    for (let day = 1; day <= 12; day++) {
+    for (let day = 1; day <= 16; day++) {
       await app.press('Add line');
       await app.fill({ Description: `Labour, day ${day}`, Quantity: '8', Rate: '55' });
       await app.press('Save line');
       assert.ok(await comesInSight(app.control(`Labour, day ${day}`)), `day ${day}`);
     }
+    // The tap comes in the same instant as the last scroll event.
+    await app.control('Add line').evaluate((button) => {
+      document.querySelector('[data-testid=boq]').dispatchEvent(new Event('scroll'));
+      button.click();
+    });
+    await app.page.waitForTimeout(500);
+    await app.press('Back');
+    await app.page.waitForTimeout(500);
+    assert.ok(await comesInSight(app.control('Labour, day 16')));
   }));
