@@ -108,6 +108,24 @@ describe('premix', () => {
   });
 });
 
+describe('a doubted void', () => {
+  // The slab is 1.8 m³, and nine more make sure that the pour has concrete to spare.
+  it.each([
+    ['one void of 2.25 m³', [slab(), opening(['5', '3', '0.15'])], [2]],
+    ['the second of two of 1.35 m³', [slab(), opening(['3', '3', '0.15']), opening(['3', '3', '0.15'])], [3]],
+    ['none that is exactly its member', [slab(), opening(['4', '3', '0.15'])], []],
+    ['none within its member’s whole count', [slab({ count: '2' }), opening(['5', '3', '0.15'])], []],
+    ['none for another member’s voids', [opening(['5', '3', '0.15']), slab(), opening(['3', '3', '0.15'])], []],
+  ])('doubts a void that is larger than its member: %s', (_, members, places) => {
+    expect(pour([slab({ count: '9' }), ...members]).total.oversize).toEqual(places);
+  });
+
+  it('doubts no void of the house, nor one that stands first', () => {
+    expect(pour(membersOf(HOUSE)).total.oversize).toEqual([]);
+    expect(pour([opening(['1', '1', '0.15']), slab()]).total.oversize).toEqual([]);
+  });
+});
+
 describe('a pour with no total', () => {
   it.each([
     [
@@ -131,22 +149,6 @@ describe('a pour with no total', () => {
     const { total, fault } = pour(members);
     expect(total).toBeUndefined();
     expect(fault).toMatchObject({ index, message: expect.stringMatching(message) });
-  });
-
-  // The slab is 1.8 m³, and nine more make sure that the pour has concrete to spare.
-  it.each([
-    ['one void of 2.25 m³', [slab(), opening(['5', '3', '0.15'])], [2]],
-    ['the second of two of 1.35 m³', [slab(), opening(['3', '3', '0.15']), opening(['3', '3', '0.15'])], [3]],
-    ['none that is exactly its member', [slab(), opening(['4', '3', '0.15'])], []],
-    ['none within its member’s whole count', [slab({ count: '2' }), opening(['5', '3', '0.15'])], []],
-    ['none for another member’s voids', [opening(['5', '3', '0.15']), slab(), opening(['3', '3', '0.15'])], []],
-  ])('doubts a void that is larger than its member: %s', (_, members, places) => {
-    expect(pour([slab({ count: '9' }), ...members]).total.oversize).toEqual(places);
-  });
-
-  it('doubts no void of the house, nor one that stands first', () => {
-    expect(pour(membersOf(HOUSE)).total.oversize).toEqual([]);
-    expect(pour([opening(['1', '1', '0.15']), slab()]).total.oversize).toEqual([]);
   });
 
   it('names the option at fault', () => {
