@@ -4,12 +4,12 @@ import type { Takeoff } from '@/types/takeoff';
 import { inSystem } from './basis';
 import { inputsOf } from './fields/entries';
 import { sizeTexts } from './fields/labels';
-import { readFields, refuse, troubleOf } from './fields/read';
-import type { Field, Reading, Trouble } from './fields/types';
+import { readFields, refuse, findProblem } from './fields/read';
+import type { Field, Reading, WithProblem } from './fields/types';
 import { figureText, outputsOf } from './figures';
 import type { FormCalculator, Outcome } from './types';
 
-export interface FormRun extends Trouble {
+export interface FormRun extends WithProblem {
   /** With the screen's own unit system. */
   basis: Basis;
   fields: Field[];
@@ -27,9 +27,9 @@ export function runForm(
   const fields = calculator.fields((key) => (state.entries[key] ?? basis.remembered[key])?.text, basis);
   const reading = readFields(fields, state.entries, basis);
   const fault = calculator.check?.(reading, basis);
-  if (!fault && !reading.valid) return { basis, fields, reading, ...troubleOf(fields, reading) };
+  if (!fault && !reading.valid) return { basis, fields, reading, ...findProblem(fields, reading) };
   const result = fault ?? calculator.compute(reading, basis);
-  if (result.ok) return { basis, fields, reading, faulty: false, outcome: result.value };
+  if (result.ok) return { basis, fields, reading, isError: false, outcome: result.value };
   return { basis, fields, reading, ...refuse(reading, result) };
 }
 

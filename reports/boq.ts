@@ -12,7 +12,7 @@ import { counted, formatNumber } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { BoqItem, Project } from '@/types/project';
 import { right } from './columns';
-import type { Block, Column, Figure, Heading, Report, SheetCell, Workbook } from './types';
+import type { Block, Column, KeyFact, Heading, Report, SheetCell, Workbook } from './types';
 
 const COLUMNS: Column[] = [
   { label: 'No' },
@@ -84,7 +84,7 @@ export function boqReport(
 export function boqWorkbook(project: Project, calculations: readonly Titled[], { currency }: Basis): Workbook {
   const items = inOrder(project);
   const { amounts, subtotal, tax, total } = billTotals(items, project.taxPct);
-  const amount = (value: Money, formula: string): Figure => ({ value, decimals: 2, formula });
+  const amount = (value: Money, formula: string): KeyFact => ({ value, decimals: 2, formula });
   const heading = headingOf(project);
 
   const lines = items.map((item, at): SheetCell[] => {

@@ -10,15 +10,15 @@ import { fromBase } from '@/functions/measure/convert';
 import { roundTo, settle } from '@/functions/measure/rounding';
 import { right } from './columns';
 import { scheduleHeading } from './schedule';
-import type { Figure, Sheet, SheetCell, Workbook } from './types';
+import type { KeyFact, Worksheet, SheetCell, Workbook } from './types';
 
-const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): Figure => ({
+const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): KeyFact => ({
   value: settle(fromBase(base, unit)),
   decimals,
   formula,
 });
 
-const columnsOf = (texts: string[], figures: string[]): Sheet['columns'] => [
+const columnsOf = (texts: string[], figures: string[]): Worksheet['columns'] => [
   ...texts.map((label) => ({ label })),
   ...figures.map(right),
 ];
@@ -26,7 +26,7 @@ const columnsOf = (texts: string[], figures: string[]): Sheet['columns'] => [
 const sumOf = (rows: number): string => `SUM(R[-${rows}]C:R[-1]C)`;
 
 /** Counts, lengths and weights are formulas, so a changed count gives a new total. */
-function barSheet({ bars, netKg }: ScheduleTotals, rules: ScheduleRules): Sheet {
+function barSheet({ bars, netKg }: ScheduleTotals, rules: ScheduleRules): Worksheet {
   const { basis } = rules;
   const { run, weight } = SCHEDULE_UNITS[basis.unitSystem];
   const short = SHORT_UNIT[basis.unitSystem];
@@ -66,9 +66,9 @@ function summarySheet(
   subtotals: [string, Subtotal][],
   totals: ScheduleTotals,
   rules: ScheduleRules,
-): Sheet {
+): Worksheet {
   const { run, weight, tonnage } = SCHEDULE_UNITS[rules.basis.unitSystem];
-  const weights = (kg: number, formula?: string): Figure[] => [
+  const weights = (kg: number, formula?: string): KeyFact[] => [
     figure(kg, weight, formula),
     figure(kg, tonnage, formula, 3),
     figure((kg * totals.grossKg) / totals.netKg, weight, formula),

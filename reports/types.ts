@@ -74,7 +74,7 @@ export interface Report extends Heading {
 }
 
 /** A number, or its plain digits where a number would lose some. */
-export interface Figure {
+export interface KeyFact {
   value: number | string;
   /** Shown grouped, with this many decimals. */
   decimals?: number;
@@ -82,9 +82,9 @@ export interface Figure {
   formula?: string;
 }
 
-export type SheetCell = string | number | Figure;
+export type SheetCell = string | number | KeyFact;
 
-export interface Sheet {
+export interface Worksheet {
   /** The tab's name, which is never the user's text. */
   name: string;
   columns: Pick<Column, 'label' | 'align'>[];
@@ -94,5 +94,5 @@ export interface Sheet {
 }
 
 export interface Workbook extends Heading {
-  sheets: Sheet[];
+  sheets: Worksheet[];
 }

@@ -1,4 +1,4 @@
-import { mergeLines, putItem, refusalOf } from '@/functions/billing/boq';
+import { mergeLines, putItem, checkQuantities } from '@/functions/billing/boq';
 import type { ItemFigures } from '@/functions/billing/items';
 import { outputKey, priceLines, type BilledLine } from '@/functions/billing/pricing';
 import type { Calculation } from '@/types/calculation';
@@ -28,7 +28,7 @@ function rememberMaterials(lines: readonly ItemFigures[]): void {
 /** Saves a calculation and brings its lines into the project's BOQ: both, or neither. */
 export async function billCalculation(calculation: Calculation, billing: Billing): Promise<Result<Calculation>> {
   const lines = priceBilling(billing);
-  const refusal = refusalOf(lines);
+  const refusal = checkQuantities(lines);
   if (refusal) return fail(refusal);
   const origin = { calculationId: calculation.id, billingKey: billing.key };
   const { unitSystem } = useSettings.getState().settings;

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import type { Calculation } from './calculation';
+import type { Calculation, CalculatorState } from './calculation';
+import type { Doubt } from './doubt';
 import type { BbsBar } from './schedule';
 
 const size = z.optional(z.number().check(z.positive()));
@@ -19,6 +20,10 @@ export const materialLineSchema = z.object({
     'masonry',
     'paint',
     'tile',
+    'fill',
+    'membrane',
+    'mesh',
+    'bindingWire',
     'other',
   ]),
   description: z.string(),
@@ -33,6 +38,10 @@ export const materialLineSchema = z.object({
   density: size,
   /** A bar size (`16 mm`, `#5`), so that a material of that size prices it. */
   size: z.optional(z.string()),
+  /** The grade of ready-mix or of steel, as the user typed it. */
+  grade: z.optional(z.string()),
+  /** What one truck of ready-mix holds, in the line's unit. */
+  truckLoad: size,
   /** The custom calculator that it is from, since two of them may give one label to different goods. */
   customId: z.optional(z.string()),
   /** A price per unit that the calculator itself was given. */
@@ -48,10 +57,22 @@ export interface Billing {
   lines: MaterialLine[];
 }
 
+/** The net sizes of a calculation that work is priced by. It has only those that apply to it. */
+export const measuresSchema = z.partial(
+  z.object({ concreteM3: z.number(), steelKg: z.number(), formworkM2: z.number(), areaM2: z.number() }),
+);
+export type Measures = z.infer<typeof measuresSchema>;
+
 /** What a calculator with valid inputs hands over to be saved or billed. */
-export interface Takeoff extends Pick<Calculation, 'title' | 'summary' | 'inputs' | 'outputs'> {
+export interface Takeoff<S extends CalculatorState = CalculatorState> extends Pick<
+  Calculation,
+  'title' | 'summary' | 'inputs' | 'outputs'
+> {
   bars?: Omit<BbsBar, 'calculationId'>[];
   billings: Billing[];
+  measures?: Measures;
+  /** To be asked about before it is saved, billed or shared. */
+  doubts?: Doubt<S>[];
   /** What its lines leave out, to be said before they are billed. */
   warning?: string;
 }

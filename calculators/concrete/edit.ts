@@ -7,7 +7,7 @@ import type { Member, PourState } from '@/types/pour';
 import { fail, ok, type Result } from '@/types/result';
 import { isVoid } from './memberFields';
 import { editingIndex } from './runPour';
-import { SHAPES } from './shapes';
+import { MEMBER_SHAPES } from './shapes';
 
 /** A void keeps in step with its member in these, until it is given its own. */
 const FOLLOWED_BY_VOID = ['mix', 'grade', 'support'];
@@ -80,6 +80,6 @@ export const switchPour = (state: PourState, basis: Basis, system: UnitSystem): 
   system,
   members: state.members.map((member) => ({
     ...member,
-    entries: switchSystem(SHAPES[member.shape].fields, member.entries, basis, system),
+    entries: switchSystem(MEMBER_SHAPES[member.shape].fields, member.entries, basis, system),
   })),
 });

@@ -1,5 +1,5 @@
 import { choice } from '@/calculators/fields/build';
-import { entryOf, problemOf, readFields } from '@/calculators/fields/read';
+import { entryOf, findProblem, readFields } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import type { Basis } from '@/types/basis';
 import type { Entries } from '@/types/measure';
@@ -45,5 +45,5 @@ export function readOptions(entries: Entries, basis: Basis): PourOptions {
   const all = [...fields, ...supply.fineFields];
   const reading = readFields(all, entries, basis);
   const withFormwork = reading.texts.formwork === 'yes';
-  return { basis, supply, withFormwork, fields, reading, problem: problemOf(all, reading) };
+  return { basis, supply, withFormwork, fields, reading, problem: findProblem(all, reading).problem };
 }

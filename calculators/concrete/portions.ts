@@ -10,7 +10,7 @@ export interface Fault {
   /** The place of the member at fault, where it is a member. */
   index?: number;
   /** It is a fault in what was typed, and not just an empty field. */
-  faulty: boolean;
+  isError: boolean;
 }
 
 const UNNAMED: Grade = { key: '', name: '' };
@@ -40,12 +40,12 @@ export function portionsOf(members: readonly MemberRun[], options: PourOptions):
   for (const [index, portion] of voids) {
     portion.voidM3 += members[index].amounts!.m3;
     if (settle(portion.voidM3) > settle(portion.grossM3))
-      return { message: voidFault(portion, byGrade.size > 1, options), index, faulty: true };
+      return { message: voidFault(portion, byGrade.size > 1, options), index, isError: true };
   }
   const portions = [...byGrade.values()]
     .filter(({ grossM3, voidM3 }) => settle(grossM3) > settle(voidM3))
     .map((portion) => ({ ...portion, wetM3: portion.grossM3 - portion.voidM3 }));
   return portions.length
     ? portions
-    : { message: 'The voids leave no concrete', index: voids.at(-1)?.[0], faulty: true };
+    : { message: 'The voids leave no concrete', index: voids.at(-1)?.[0], isError: true };
 }

@@ -1,16 +1,16 @@
 import { sizeTexts } from '@/calculators/fields/labels';
-import { doubtOf, readFields, refuse, troubleOf } from '@/calculators/fields/read';
-import type { Field, Reading, Trouble } from '@/calculators/fields/types';
+import { findDoubts, readFields, refuse, findProblem } from '@/calculators/fields/read';
+import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import type { Member } from '@/types/pour';
 import { COUNT, isVoid, NAME, ROLE, SUPPORT, VOID_COUNT } from './memberFields';
 import type { PourOptions } from './options';
-import { SHAPES } from './shapes';
+import { MEMBER_SHAPES } from './shapes';
 import type { ConcreteShape } from './shapes/types';
 import type { Grade } from './supplies/types';
 
-export interface MemberRun extends Trouble {
+export interface MemberRun extends WithProblem {
   member: Member;
   shape: ConcreteShape;
   /** Its sizes, count and name, and what its formwork needs. */
@@ -27,7 +27,7 @@ export interface MemberRun extends Trouble {
 }
 
 function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
-  const shape = SHAPES[member.shape];
+  const shape = MEMBER_SHAPES[member.shape];
   const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
   const count = isVoid(member) ? VOID_COUNT : COUNT;
   const baseFields = [...shape.fields, count, NAME, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
@@ -45,8 +45,8 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
     reading,
     isVoid: isVoid(member),
     grade: supply.gradeOf(reading, basis.decimalMark),
-    doubt: doubtOf(fields, reading),
-    ...troubleOf(fields, reading),
+    doubt: findDoubts(fields, reading)[0]?.caution,
+    ...findProblem(fields, reading),
   };
   if (!reading.valid) return run;
   const soffit = shape.mayRest && texts.support !== 'suspended' ? undefined : shape.soffit;

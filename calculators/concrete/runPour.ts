@@ -33,14 +33,14 @@ export const pourOptions = ({ entries, system }: Pick<PourState, 'entries' | 'sy
   readOptions(entries, inSystem(basis, system));
 
 /** A wrong entry comes before an empty one, and the member being edited before the others. */
-function faultOf(members: MemberRun[], options: PourOptions, editing: number): Fault | undefined {
+function firstProblem(members: MemberRun[], options: PourOptions, editing: number): Fault | undefined {
   const first = (test: (run: MemberRun) => unknown): Fault | undefined => {
     const index = test(members[editing]) ? editing : members.findIndex(test);
-    return index < 0 ? undefined : { message: members[index].problem!, index, faulty: members[index].faulty };
+    return index < 0 ? undefined : { message: members[index].problem!, index, isError: members[index].isError };
   };
   const wrong = Object.values(options.reading.fields).some(({ error }) => error);
-  const own = options.problem ? { message: options.problem, faulty: wrong } : undefined;
-  return first((run) => run.faulty) ?? (wrong ? own : first((run) => run.problem)) ?? own;
+  const own = options.problem ? { message: options.problem, isError: wrong } : undefined;
+  return first((run) => run.isError) ?? (wrong ? own : first((run) => run.problem)) ?? own;
 }
 
 /** A void's sides have to be formed too, but it takes its share out of the soffit. */
@@ -77,7 +77,7 @@ export const editingIndex = ({ members, editing }: Pick<PourState, 'members' | '
 /** Reads a pour's members and, once all is valid, works out what to order. */
 export function runPour(state: Pick<PourState, 'members' | 'editing'>, options: PourOptions): PourRun {
   const members = readMembers(state.members, options);
-  const portions = faultOf(members, options, editingIndex(state)) ?? portionsOf(members, options);
+  const portions = firstProblem(members, options, editingIndex(state)) ?? portionsOf(members, options);
   if (!Array.isArray(portions)) return { options, members, fault: portions };
   const order = options.supply.order(portions, options.reading, options.basis);
   const total = { ...order, portions, wetM3: sumOf(portions, ({ wetM3 }) => wetM3), oversize: oversizeVoids(members) };

@@ -1,5 +1,5 @@
 import { choice, shortLength } from '@/calculators/fields/build';
-import { problemOf, readFields, refuse } from '@/calculators/fields/read';
+import { findProblem, readFields, refuse } from '@/calculators/fields/read';
 import type { Reading } from '@/calculators/fields/types';
 import { STOCK } from '@/calculators/schedule/rules';
 import type { Effort } from '@/functions/cutting/solver';
@@ -38,7 +38,7 @@ export function readStock(entries: Entries, basis: Basis): { reading: Reading; s
   const { [STOCK.key]: length, [SAW_CUT.key]: sawCut } = values;
 
   if (sawCut >= length) refuse(reading, { field: SAW_CUT.key, error: 'Must be less than the stock length' });
-  const problem = problemOf(STOCK_FIELDS, reading);
+  const { problem } = findProblem(STOCK_FIELDS, reading);
   if (problem) return { reading, stock: fail(problem) };
   const label = stockLabel(length, fields[STOCK.key].entry.unit, basis.decimalMark);
   return { reading, stock: ok({ length, label, sawCut, effort: texts[EFFORT.key] as Effort }) };

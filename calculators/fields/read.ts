@@ -8,7 +8,8 @@ import { settle } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entries, Entry } from '@/types/measure';
 import { fail, ok, type Failure, type Result } from '@/types/result';
-import type { CountField, Field, FieldReading, MeasureField, NumberField, Reading, Trouble } from './types';
+import type { Doubt } from '@/types/doubt';
+import type { CountField, Field, FieldReading, MeasureField, NumberField, Reading, WithProblem } from './types';
 
 /** The user's entry, or the field's default, with its unit filled in. */
 export function entryOf(field: Field, entries: Entries, basis: Basis): Entry {
@@ -73,8 +74,8 @@ function readNumeric(
     field.kind === 'measure' ? formatMeasure(value, unit, mark) : formatNumber(value, mark, 6);
   const [least, most] = (field.kind === 'measure' && field.likely) || [0, Infinity];
   const unlikely = value > 0 && (value < least || value > most);
-  const hint = unlikely ? `${shown()} is unusually ${value < least ? 'small' : 'large'}. Check the unit.` : undefined;
-  return [{ entry, hint, understood: isPlain(text, mark) ? undefined : shown() }, value];
+  const doubt = unlikely ? `${shown()} is unusually ${value < least ? 'small' : 'large'}. Check the unit.` : undefined;
+  return [{ entry, doubt, understood: isPlain(text, mark) ? undefined : shown() }, value];
 }
 
 /** Reads and checks every field. An empty required field is missing, which is not an error to show. */
@@ -106,31 +107,36 @@ export function readFields(fields: readonly Field[], entries: Entries, basis: Ba
 const inSentence = (label: string): string =>
   /^[A-Z][a-z]/.test(label) ? label[0].toLowerCase() + label.slice(1) : label;
 
-/** A few words for the pinned result where a size is unlikely, since the field's own hint may be out of sight. */
-export function doubtOf(fields: readonly Field[], reading: Reading): string | undefined {
-  const unlikely = fields.find(({ key }) => reading.fields[key].hint);
-  return unlikely && `Check ${inSentence(unlikely.label)}`;
+/** The doubt of each field whose entry is legal but unlikely. */
+export function findDoubts(fields: readonly Field[], reading: Reading): Doubt<Entries>[] {
+  return fields.flatMap(({ key, label }) => {
+    const { doubt, cure } = reading.fields[key];
+    if (!doubt) return [];
+    return {
+      caution: `Check ${inSentence(label)}`,
+      text: `${label}: ${doubt}`,
+      cure: cure && { label: cure.label, apply: (entries: Entries) => ({ ...entries, [key]: cure.entry }) },
+    };
+  });
 }
 
-/** What stands between a reading and a result, in one line. */
-export function problemOf(fields: readonly Field[], reading: Reading): string | undefined {
-  const faulty = fields.find(({ key }) => reading.fields[key].error);
-  if (faulty) return `${faulty.label}: ${reading.fields[faulty.key].error}`;
-  const labels = reading.missing.map(inSentence);
+function askFor(missing: readonly string[]): string | undefined {
+  const labels = missing.map(inSentence);
   if (labels.length === 0) return undefined;
   if (labels.length > 3) return `Enter ${labels.slice(0, 2).join(', ')} and ${labels.length - 2} more`;
   return `Enter ${labels.length > 1 ? `${labels.slice(0, -1).join(', ')} and ` : ''}${labels.at(-1)}`;
 }
 
-/** A reading's problem, and whether that is a fault in what was typed and not just an empty field. */
-export const troubleOf = (fields: readonly Field[], reading: Reading): Trouble => ({
-  problem: problemOf(fields, reading),
-  faulty: fields.some(({ key }) => reading.fields[key].error),
-});
+/** What stands between a reading and a result, in one line: the first error, or else the empty fields. */
+export function findProblem(fields: readonly Field[], reading: Reading): WithProblem {
+  const wrong = fields.find(({ key }) => reading.fields[key].error);
+  if (wrong) return { problem: `${wrong.label}: ${reading.fields[wrong.key].error}`, isError: true };
+  return { problem: askFor(reading.missing), isError: false };
+}
 
 /** Makes a reading invalid for a rule that spans its fields, and shows the failure at the field that it names. */
-export function refuse(reading: Reading, { field, error }: Pick<Failure, 'field' | 'error'>): Trouble {
+export function refuse(reading: Reading, { field, error }: Pick<Failure, 'field' | 'error'>): WithProblem {
   if (field && reading.fields[field]) reading.fields[field].error = error;
   reading.valid = false;
-  return { problem: error, faulty: true };
+  return { problem: error, isError: true };
 }

@@ -80,7 +80,9 @@ export interface FieldReading {
   /** What was understood, where the text is more than a plain number. */
   understood?: string;
   /** Set for a legal but unlikely size. */
-  hint?: string;
+  doubt?: string;
+  /** The entry that was probably meant, such as 150 mm for 150 m. */
+  cure?: Preset;
 }
 
 export interface Reading {
@@ -96,8 +98,8 @@ export interface Reading {
 }
 
 /** What stands in the way of a result. */
-export interface Trouble {
+export interface WithProblem {
   problem?: string;
   /** The problem is a fault in what was typed, and not just an empty field. */
-  faulty: boolean;
+  isError: boolean;
 }

@@ -1,6 +1,6 @@
 import { count, text } from '@/calculators/fields/build';
-import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
-import type { Field, Reading, Trouble } from '@/calculators/fields/types';
+import { readFields, refuse, findProblem } from '@/calculators/fields/read';
+import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
 import { isOverStock, readMark, warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showRun } from '@/calculators/schedule/show';
@@ -26,7 +26,7 @@ export interface MemberMark {
   warnings: string[];
 }
 
-interface TemplateRun extends Trouble {
+interface TemplateRun extends WithProblem {
   /** With the schedule's lap as the default. */
   basis: Basis;
   fields: Field[];
@@ -121,8 +121,8 @@ export function runTemplate(
   const fields = fieldsOf(template, entries, rules, unnamed);
   const reading = readFields(fields, entries, basis);
   const run = { basis, fields, reading };
-  if (!reading.valid) return { ...run, ...troubleOf(fields, reading) };
+  if (!reading.valid) return { ...run, ...findProblem(fields, reading) };
   const member = memberOf(template, reading, rules, reading.texts.name || unnamed);
-  if (member.ok) return { ...run, member: member.value, faulty: false };
+  if (member.ok) return { ...run, member: member.value, isError: false };
   return { ...run, ...refuse(reading, member) };
 }

@@ -1,7 +1,7 @@
 import { text, choice, count, length, number, shortLength } from '@/calculators/fields/build';
 import type { Field } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { SHAPES } from '@/data/shapeCodes';
+import { SHAPE_CODES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { linkHookKey, takesHooks } from '@/functions/rebar/path';
 import type { Entries } from '@/types/measure';
@@ -14,7 +14,7 @@ export const MARK_LENGTH = 12;
 const CODE = choice(
   'code',
   'Shape',
-  SHAPES.map(({ code, name }) => ({ value: code, label: name })),
+  SHAPE_CODES.map(({ code, name }) => ({ value: code, label: name })),
 );
 
 const SIZE = {

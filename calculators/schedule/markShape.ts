@@ -1,7 +1,7 @@
 import { number, shortLength, choice } from '@/calculators/fields/build';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { findShape, FREE_SHAPE, SHAPES } from '@/data/shapeCodes';
+import { findShape, FREE_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { linkHookKey } from '@/functions/rebar/path';
 import type { Entries } from '@/types/measure';
@@ -21,7 +21,7 @@ const HANDS = [
   { value: 'right', label: 'Right' },
 ];
 
-export const chosenShape = (entries: Entries): ShapeCode => findShape(entries.code?.text) ?? SHAPES[0];
+export const chosenShape = (entries: Entries): ShapeCode => findShape(entries.code?.text) ?? SHAPE_CODES[0];
 
 /** Whether a field's key is one of a shape's letters. */
 export const isLetter = (key: string): boolean => key.length === 1;

@@ -1,4 +1,4 @@
-import { readFields, refuse, troubleOf } from '@/calculators/fields/read';
+import { readFields, refuse, findProblem } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import type { BarSize } from '@/data/barSizes';
 import { barsInSpan } from '@/functions/rebar/barCount';
@@ -45,7 +45,7 @@ export interface MarkReading {
   /** Why there is no bar. */
   problem?: string;
   /** The problem is a fault in what was typed, and not just an empty field. */
-  faulty: boolean;
+  isError: boolean;
 }
 
 type MarkRules = Pick<ScheduleRules, 'basis' | 'method' | 'step'>;
@@ -96,7 +96,7 @@ export function readMark(entries: Entries, rules: MarkRules): MarkReading {
   const fields = listOf(groups);
   const reading = readFields(fields, entries, rules.basis);
   const spec = specOf(reading);
-  const read: MarkReading = { groups, fields, reading, spec, flags: [], faulty: false };
+  const read: MarkReading = { groups, fields, reading, spec, flags: [], isError: false };
   const isRead = ({ kind, key }: Field): boolean => kind === 'choice' || reading.values[key] !== undefined;
 
   if (groups.legs.every(isRead) && groups.hooks.every(isRead)) {
@@ -107,7 +107,7 @@ export function readMark(entries: Entries, rules: MarkRules): MarkReading {
   if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter))
     refuse(reading, { field: 'spacing', error: 'Less than the bar’s own diameter' });
   if (reading.valid && read.cut) return { ...read, bar: barOf(reading, spec, read.cut, read.flags) };
-  return { ...read, ...troubleOf(fields, reading) };
+  return { ...read, ...findProblem(fields, reading) };
 }
 
 export const isOverStock = (

@@ -48,7 +48,7 @@ export const markKey = (entries: Entries): string => entries.mark?.text.trim().t
 /** The same reading, refused because its mark is not unique. */
 export function withTakenMark(read: MarkReading): MarkReading {
   const fields = { ...read.reading.fields, mark: { ...read.reading.fields.mark, error: MARK_TAKEN } };
-  return { ...read, reading: { ...read.reading, fields }, bar: undefined, problem: MARK_TAKEN, faulty: true };
+  return { ...read, reading: { ...read.reading, fields }, bar: undefined, problem: MARK_TAKEN, isError: true };
 }
 
 /** Remembers an answer for as long as its subject lives and the rules that it was found by hold. */

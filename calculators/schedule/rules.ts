@@ -1,7 +1,7 @@
 import { inSystem } from '@/calculators/basis';
 import { choice, length, text } from '@/calculators/fields/build';
 import { sizeText } from '@/calculators/fields/labels';
-import { entryOf, problemOf, readFields } from '@/calculators/fields/read';
+import { entryOf, findProblem, readFields } from '@/calculators/fields/read';
 import { WASTAGE } from '@/calculators/fields/shared';
 import type { Field, MeasureField, TextField } from '@/calculators/fields/types';
 import { lapField } from '@/calculators/steel/fields';
@@ -107,7 +107,7 @@ export function scheduleRules(state: Pick<ScheduleState, 'entries' | 'system'>, 
     lapMultiplier: values.lap ?? basis.lapMultiplier,
     wastagePct: values.wastage ?? 0,
     texts,
-    problem: problemOf(fields, reading),
+    problem: findProblem(fields, reading).problem,
   };
 }
 

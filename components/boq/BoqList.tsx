@@ -3,7 +3,6 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { BODY } from '@/components/common/Screen';
-import { steady } from '@/components/common/steady';
 import { useShowAdded } from '@/components/common/useShowAdded';
 import { showLine } from '@/components/projects/paths';
 import { headingsOf } from '@/functions/billing/headings';
@@ -26,13 +25,7 @@ interface Props {
   onPriceAll: () => void;
 }
 
-export const BoqList = steady(function BoqList({
-  projectId,
-  items,
-  calculations,
-  onPrice,
-  onPriceAll,
-}: Props): ReactElement {
+export function BoqList({ projectId, items, calculations, onPrice, onPriceAll }: Props): ReactElement {
   const basis = useBasis();
   const headings = useMemo(() => headingsOf(items, calculations), [items, calculations]);
   const unpriced = items.filter(isUnpriced).length;
@@ -86,4 +79,4 @@ export const BoqList = steady(function BoqList({
       }
     />
   );
-});
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { PressCover } from '@/components/common/PressCover';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 
 interface Props {
@@ -19,16 +19,7 @@ interface Props {
 }
 
 /** Takes plain text, so that saving one line redraws no other. */
-export const BoqRow = steady(function BoqRow({
-  id,
-  number,
-  description,
-  working,
-  amount,
-  heading,
-  onOpen,
-  onPrice,
-}: Props): ReactElement {
+export function BoqRow({ id, number, description, working, amount, heading, onOpen, onPrice }: Props): ReactElement {
   return (
     <View testID="boq-line" className="pb-1.5">
       {heading !== undefined && (
@@ -71,4 +62,4 @@ export const BoqRow = steady(function BoqRow({
       </View>
     </View>
   );
-});
+}

@@ -34,7 +34,7 @@ export function BoqTotals({ items, tax }: { items: BoqItem[]; tax: Tax }): React
         text={tax.error ? undefined : money(totals.total)}
         note={counted(items.length, 'line', decimalMark)}
         problem={`Tax: ${tax.error}`}
-        faulty
+        isError
       />
       <View className="flex-row items-center gap-3 pl-1">
         <View className="flex-1">

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { IconButton } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
 import { Icon } from '@/components/common/Icon';
 import { StackHeader } from '@/components/common/StackHeader';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import type { Work } from '@/hooks/useWork';
@@ -12,7 +11,7 @@ import type { CalculatorState } from '@/types/calculation';
 import type { UnitSystem } from '@/types/measure';
 
 /** Shows the screen's unit system, and changes to the other. */
-export const SystemSwitch = steady(function SystemSwitch({
+export function SystemSwitch({
   system,
   onSystem,
 }: {
@@ -34,7 +33,7 @@ export const SystemSwitch = steady(function SystemSwitch({
       </Text>
     </Pressable>
   );
-});
+}
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { switchSystem } from '@/calculators/fields/entries';
-import { doubtOf } from '@/calculators/fields/read';
+import { findDoubts } from '@/calculators/fields/read';
 import { formTakeoff, runForm } from '@/calculators/runForm';
 import type { FormCalculator } from '@/calculators/types';
 import { AfterPaint } from '@/components/common/AfterPaint';
@@ -61,9 +61,9 @@ export function FormScreen({ calculator, work }: { calculator: FormCalculator; w
       pinned={
         <ResultBanner
           {...(outcome ? statOf(outcome.headline) : { label: calculator.resultLabel })}
-          caution={doubtOf(fields, reading) ?? outcome?.caution}
+          caution={findDoubts(fields, reading)[0]?.caution ?? outcome?.caution}
           problem={run.problem}
-          faulty={run.faulty}
+          isError={run.isError}
         />
       }
       footer={

@@ -3,10 +3,20 @@ import { TotalBanner } from '@/components/common/TotalBanner';
 import { useSettled } from '@/hooks/useSettled';
 
 /** The pinned result. It turns red or amber only once typing has paused on a fault, so that "0." does not flash an error. */
-export function ResultBanner({ faulty, problem, caution, ...props }: ComponentProps<typeof TotalBanner>): ReactElement {
-  const fault = useSettled(faulty ? problem : undefined, undefined, true);
+export function ResultBanner({
+  isError,
+  problem,
+  caution,
+  ...props
+}: ComponentProps<typeof TotalBanner>): ReactElement {
+  const fault = useSettled(isError ? problem : undefined, undefined, true);
   const doubt = useSettled(caution, undefined, true);
   return (
-    <TotalBanner {...props} caution={doubt} faulty={fault !== undefined} problem={faulty ? (fault ?? '…') : problem} />
+    <TotalBanner
+      {...props}
+      caution={doubt}
+      isError={fault !== undefined}
+      problem={isError ? (fault ?? '…') : problem}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Segments } from '@/components/common/Segments';
-import { steady } from '@/components/common/steady';
 
 const JOBS = [
   { value: 'barWeight', label: 'Weight' },
@@ -10,7 +9,7 @@ const JOBS = [
 ];
 
 /** One tab for each steel job. Each keeps its own unfinished work. */
-export const SteelTabs = steady(function SteelTabs({ current }: { current: string }): ReactElement {
+export function SteelTabs({ current }: { current: string }): ReactElement {
   return (
     <Segments
       label="Steel"
@@ -19,4 +18,4 @@ export const SteelTabs = steady(function SteelTabs({ current }: { current: strin
       onChange={(calculatorKey) => router.setParams({ calculatorKey })}
     />
   );
-});
+}

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Pressable } from './Pressable';
 import { colors } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 
 const KINDS = {
@@ -26,15 +26,7 @@ interface ButtonProps {
   grow?: boolean;
 }
 
-export const Button = steady(function Button({
-  label,
-  onPress,
-  kind = 'quiet',
-  icon,
-  disabled,
-  busy,
-  grow,
-}: ButtonProps): ReactElement {
+export function Button({ label, onPress, kind = 'quiet', icon, disabled, busy, grow }: ButtonProps): ReactElement {
   const { box, ink } = KINDS[disabled ? 'disabled' : kind];
   return (
     <Pressable
@@ -59,7 +51,7 @@ export const Button = steady(function Button({
       </Text>
     </Pressable>
   );
-});
+}
 
 interface IconButtonProps {
   label: string;
@@ -70,13 +62,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export const IconButton = steady(function IconButton({
-  label,
-  icon,
-  onPress,
-  kind = 'round',
-  disabled,
-}: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, onPress, kind = 'round', disabled }: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -92,4 +78,4 @@ export const IconButton = steady(function IconButton({
       <Icon name={icon} size={22} color={kind === 'danger' ? 'error' : 'body'} />
     </Pressable>
   );
-});
+}

@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { PressCover } from './PressCover';
-import { steady } from './steady';
 import { Text } from './Text';
 
 interface Props {
@@ -15,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-export const Card = steady(function Card({ title, action, flush, children }: Props): ReactElement {
+export function Card({ title, action, flush, children }: Props): ReactElement {
   return (
     <View className={clsx('overflow-hidden rounded-lg border border-line bg-card', !flush && 'gap-3 p-3')}>
       {title !== undefined && (
@@ -29,10 +28,10 @@ export const Card = steady(function Card({ title, action, flush, children }: Pro
       {children}
     </View>
   );
-});
+}
 
 /** A card that opens on a tap. Its children are not rendered while it is closed. `forceOpen` keeps an error in sight. */
-export const Disclosure = steady(function Disclosure({
+export function Disclosure({
   title,
   summary,
   forceOpen,
@@ -58,4 +57,4 @@ export const Disclosure = steady(function Disclosure({
       {open && <View className="gap-3 px-3 pb-3">{children}</View>}
     </Card>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
-import { steady } from './steady';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface Option<T extends string = string> {
@@ -25,7 +25,7 @@ interface ChipProps {
   onPlaced: (place: LayoutRectangle) => void;
 }
 
-const Chip = steady(function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
+function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
   const place = useRef<LayoutRectangle>(undefined);
   const tapped = useRef(false);
   useEffect(() => {
@@ -56,10 +56,10 @@ const Chip = steady(function Chip({ label, chosen, onPress, onPlaced }: ChipProp
       </Text>
     </Pressable>
   );
-});
+}
 
 /** One choice from a row that scrolls sideways, or wraps. */
-export const Chips = steady(function Chips<T extends string>({
+export function Chips<T extends string>({
   label,
   options,
   value,
@@ -95,4 +95,4 @@ export const Chips = steady(function Chips<T extends string>({
       {chips}
     </ScrollView>
   );
-});
+}

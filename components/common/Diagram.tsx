@@ -5,13 +5,12 @@ import { fonts } from '@/constants/theme';
 import { layOut, type Box } from '@/functions/drawing/layout';
 import type { Drawing } from '@/types/drawing';
 import { AfterPaint } from './AfterPaint';
-import { steady } from './steady';
 
 const Line = memo(Path);
 const Label = memo(SvgText);
 
 /** A drawing at a fixed size, as on a tile or in a row. */
-export const Sketch = steady(function Sketch({
+export function Sketch({
   drawing,
   fontSize = 12,
   ...size
@@ -47,7 +46,7 @@ export const Sketch = steady(function Sketch({
       ))}
     </Svg>
   );
-});
+}
 
 interface Props {
   drawing: Drawing;

@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Pressable } from './Pressable';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import { tapFeedback } from '@/services/haptics';
-import { steady } from './steady';
 import { Text } from './Text';
 
 interface Typing {
@@ -29,7 +29,7 @@ export const KEEP_FOCUS: object =
 const NAMES: Record<string, string> = { "'": 'ft', '"': 'in', ' ': 'space' };
 
 /** The keys that a phone's number pad lacks, docked on top of it. */
-export const KeyBar = steady(function KeyBar(): ReactElement | null {
+export function KeyBar(): ReactElement | null {
   const { typing } = useTyping();
   const onThisScreen = useIsFocused();
   const keyboardUp = useKeyboardState(({ isVisible }) => isVisible);
@@ -58,4 +58,4 @@ export const KeyBar = steady(function KeyBar(): ReactElement | null {
       {bar}
     </KeyboardStickyView>
   ) : null;
-});
+}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { steady } from './steady';
 import { Text } from './Text';
 
 const TONES = {
@@ -12,7 +11,7 @@ const TONES = {
 } as const;
 
 /** A tinted message. Children, such as a button, stand under it. */
-export const Notice = steady(function Notice({
+export function Notice({
   tone,
   text,
   children,
@@ -33,4 +32,4 @@ export const Notice = steady(function Notice({
       {children}
     </View>
   );
-});
+}

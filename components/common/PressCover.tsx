@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { steady } from './steady';
+import { Pressable } from './Pressable';
 
 interface Props {
   label: string;
@@ -11,7 +10,7 @@ interface Props {
 }
 
 /** Makes the whole of its parent one control, named by the parent's title and not by all of its text. It goes last. */
-export const PressCover = steady(function PressCover({ label, hint, expanded, checked, onPress }: Props): ReactElement {
+export function PressCover({ label, hint, expanded, checked, onPress }: Props): ReactElement {
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -23,4 +22,4 @@ export const PressCover = steady(function PressCover({ label, hint, expanded, ch
       className="absolute bottom-0 left-0 right-0 top-0 bg-transparent active:bg-deep/10"
     />
   );
-});
+}

@@ -4,7 +4,6 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_SCREEN } from '@/constants/theme';
 import { KeyBar } from './KeyBar';
-import { steady } from './steady';
 
 const CENTRED: ViewStyle = { width: '100%', maxWidth: 960, alignSelf: 'center' };
 
@@ -23,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-export const Screen = steady(function Screen({ header, overTabs, pinned, footer, children }: Props): ReactElement {
+export function Screen({ header, overTabs, pinned, footer, children }: Props): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
   const clear = overTabs ? 0 : bottom;
   return (
@@ -47,15 +46,13 @@ export const Screen = steady(function Screen({ header, overTabs, pinned, footer,
       )}
     </View>
   );
-});
+}
 
 /** Room under the focused field for its message and the extra keys. */
 const FIELD_CLEARANCE = 88;
 
 /** Scrolls, and keeps the focused field above the keyboard. It also serves as a FlatList's `renderScrollComponent`. */
-export const ScrollBody = steady(function ScrollBody(
-  props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> },
-): ReactElement {
+export function ScrollBody(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FIELD_CLEARANCE}
@@ -64,18 +61,12 @@ export const ScrollBody = steady(function ScrollBody(
       {...props}
     />
   );
-});
+}
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_SCREEN;
 
 /** Inputs over results on a phone, and side by side on a tablet. */
-export const Columns = steady(function Columns({
-  inputs,
-  results,
-}: {
-  inputs: ReactNode;
-  results: ReactNode;
-}): ReactElement {
+export function Columns({ inputs, results }: { inputs: ReactNode; results: ReactNode }): ReactElement {
   const wide = useIsWide();
   const column = wide ? 'flex-1 gap-3' : 'gap-3';
   return (
@@ -84,4 +75,4 @@ export const Columns = steady(function Columns({
       <View className={column}>{results}</View>
     </View>
   );
-});
+}

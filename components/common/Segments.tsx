@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { Animated, Platform, Pressable, View, type ViewStyle } from 'react-native';
+import { Animated, Platform, View, type ViewStyle } from 'react-native';
+import { Pressable } from './Pressable';
 import { colors, radii } from '@/constants/theme';
 import type { ChoiceProps } from './Chips';
-import { steady } from './steady';
 import { Text } from './Text';
 
 const INSET = 3;
@@ -18,12 +18,7 @@ const THUMB: ViewStyle = {
 const SLIDE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
 /** Two to four choices in one track. The thumb belongs to the chosen one, and slides there from the last. */
-export const Segments = steady(function Segments<T extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<T>): ReactElement {
+export function Segments<T extends string>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
   const places = useRef(new Map<T | undefined, number>());
   const last = useRef(value);
@@ -58,4 +53,4 @@ export const Segments = steady(function Segments<T extends string>({
       })}
     </View>
   );
-});
+}

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { steady } from './steady';
 import { Text } from './Text';
 
 interface Props {
@@ -26,7 +25,7 @@ function BackGuard({ onBack }: { onBack: () => void }): null {
   return null;
 }
 
-export const StackHeader = steady(function StackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+export function StackHeader({ title, subtitle, onBack, children }: Props): ReactElement {
   return (
     <View
       className="flex-row items-center gap-2 border-b border-line bg-card px-3 pb-1"
@@ -47,4 +46,4 @@ export const StackHeader = steady(function StackHeader({ title, subtitle, onBack
       {children}
     </View>
   );
-});
+}

@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { steady } from './steady';
 import { Text } from './Text';
 import type { Total } from './TotalBanner';
 
 /** Two or three centred figures split by hairlines. */
-export const StatStrip = steady(function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement {
+export function StatStrip({ stats }: { stats: readonly Total[] }): ReactElement {
   return (
     <View className="flex-row rounded-md bg-page py-2">
       {stats.map(({ label, text, note }, at) => (
@@ -26,7 +25,7 @@ export const StatStrip = steady(function StatStrip({ stats }: { stats: readonly 
       ))}
     </View>
   );
-});
+}
 
 interface Stat extends Total {
   /** The colour of its share in a chart. */

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable } from './Pressable';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii } from '@/constants/theme';
 import { Icon } from './Icon';

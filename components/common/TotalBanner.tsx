@@ -22,7 +22,7 @@ interface Props {
   aside?: readonly Total[];
   problem?: string;
   /** The problem is a fault, and not just an empty field. */
-  faulty?: boolean;
+  isError?: boolean;
   /** It shares its row with something else. */
   narrow?: boolean;
   /** Leads to the fault. */
@@ -52,7 +52,7 @@ export function TotalBanner({
   caution,
   aside = [],
   problem,
-  faulty,
+  isError,
   onProblem,
   narrow,
 }: Props): ReactElement {
@@ -61,12 +61,12 @@ export function TotalBanner({
     return (
       <View
         testID="total"
-        className={clsx(box, 'justify-center', faulty ? 'border-error bg-errorTint' : 'border-tintLine bg-tint')}
+        className={clsx(box, 'justify-center', isError ? 'border-error bg-errorTint' : 'border-tintLine bg-tint')}
       >
-        <Text variant="eyebrow" color={faulty ? 'error' : 'deep'}>
+        <Text variant="eyebrow" color={isError ? 'error' : 'deep'}>
           {label}
         </Text>
-        <Text variant="label" color={faulty ? 'error' : 'deep'} aria-live="polite">
+        <Text variant="label" color={isError ? 'error' : 'deep'} aria-live="polite">
           {problem}
         </Text>
         {onProblem && <PressCover label="Show the problem" onPress={onProblem} />}

@@ -3,7 +3,6 @@ import { Keyboard, View } from 'react-native';
 import { addMember, addVoid, duplicateMember, insertMember, removeMember } from '@/calculators/concrete/edit';
 import { editingIndex } from '@/calculators/concrete/runPour';
 import { Button } from '@/components/common/Button';
-import { steady } from '@/components/common/steady';
 import { accepted, toast } from '@/components/common/toast';
 import type { PourState } from '@/types/pour';
 import type { Result } from '@/types/result';
@@ -30,7 +29,7 @@ function remove(update: Update): void {
 }
 
 /** A row of buttons that act on the member being edited. Its child takes the room that is left. */
-export const MemberActions = steady(function MemberActions({
+export function MemberActions({
   removable,
   onUpdate,
   children,
@@ -46,13 +45,13 @@ export const MemberActions = steady(function MemberActions({
       <View className="grow">{children}</View>
     </View>
   );
-});
+}
 
-export const AddActions = steady(function AddActions({ onUpdate }: { onUpdate: Update }): ReactElement {
+export function AddActions({ onUpdate }: { onUpdate: Update }): ReactElement {
   return (
     <View className="flex-row gap-3">
       <Button grow icon="add" label="Add member" onPress={() => attempt(onUpdate, addMember)} />
       <Button grow icon="remove" label="Add void" onPress={() => attempt(onUpdate, addVoid)} />
     </View>
   );
-});
+}

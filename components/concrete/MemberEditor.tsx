@@ -4,7 +4,7 @@ import { changeMember } from '@/calculators/concrete/edit';
 import { nameOf } from '@/calculators/concrete/readMember';
 import type { PourRun } from '@/calculators/concrete/runPour';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { Card } from '@/components/common/Card';
 import { Chips } from '@/components/common/Chips';
 import { Notice } from '@/components/common/Notice';
@@ -16,7 +16,7 @@ import type { Entry } from '@/types/measure';
 import { SHAPE_KEYS, type PourState, type ShapeKey } from '@/types/pour';
 import { AddActions, MemberActions } from './MemberActions';
 
-const SHAPE_OPTIONS = SHAPE_KEYS.map((value) => ({ value, label: SHAPES[value].title }));
+const SHAPE_OPTIONS = SHAPE_KEYS.map((value) => ({ value, label: MEMBER_SHAPES[value].title }));
 
 interface Props {
   run: PourRun;

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { describeMember, nameOf, type MemberRun } from '@/calculators/concrete/readMember';
 import { writerFor } from '@/calculators/concrete/writer';
 import { PressCover } from '@/components/common/PressCover';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { useSettled } from '@/hooks/useSettled';
 import type { Basis } from '@/types/basis';
@@ -20,9 +19,9 @@ interface Props {
 }
 
 /** A member and its subtotal. The row being edited keeps to one line, so that typing never moves the fields under it. */
-export const MemberRow = steady(function MemberRow({ run, index, basis, editing, fault, onEdit }: Props): ReactElement {
-  const { amounts, isVoid, problem, faulty, member, shape } = run;
-  const error = useSettled(problem ? (faulty || !editing ? problem : undefined) : fault, run, editing);
+export function MemberRow({ run, index, basis, editing, fault, onEdit }: Props): ReactElement {
+  const { amounts, isVoid, problem, isError, member, shape } = run;
+  const error = useSettled(problem ? (isError || !editing ? problem : undefined) : fault, run, editing);
   const name = nameOf(run, index);
   const detail = error ?? (describeMember(run, basis.decimalMark) || shape.title);
   const volume = amounts && writerFor(basis).shown(isVoid ? -amounts.m3 : amounts.m3);
@@ -47,4 +46,4 @@ export const MemberRow = steady(function MemberRow({ run, index, basis, editing,
       <PressCover label={name} hint={[detail, volume].filter(Boolean).join(', ')} onPress={() => onEdit(member.id)} />
     </View>
   );
-});
+}

@@ -25,14 +25,14 @@ export function PourBanner({ pour: { run, cost }, editing, onEdit }: Props): Rea
     const caution = doubts[editing ?? -1] ?? (doubted < 0 ? undefined : `Check member ${doubted + 1}`);
     return <ResultBanner {...statOf(total.headline)} note={note} caution={caution} aside={aside} narrow />;
   }
-  const { index, message, faulty } = fault!;
+  const { index, message, isError } = fault!;
   const where = index !== undefined && members.length > 1 ? `${nameOf(members[index], index)} – ` : '';
   const elsewhere = index !== undefined && index !== editing;
   return (
     <ResultBanner
       label={options.supply.resultLabel}
       problem={where + message + (elsewhere ? '. Tap to go there.' : '')}
-      faulty={faulty}
+      isError={isError}
       onProblem={elsewhere ? () => onEdit(members[index].member.id) : undefined}
     />
   );

@@ -4,7 +4,6 @@ import type { PourOptions } from '@/calculators/concrete/options';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
-import { steady } from '@/components/common/steady';
 import { FieldList } from '@/components/fields/FieldList';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
@@ -16,7 +15,7 @@ interface Props {
 }
 
 /** What holds for the whole pour. It is not drawn again while a member is typed. */
-export const PourOptionsCard = steady(function PourOptionsCard({ options, onChange }: Props): ReactElement {
+export function PourOptionsCard({ options, onChange }: Props): ReactElement {
   const { reading, supply, basis } = options;
   const mark = basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
@@ -57,4 +56,4 @@ export const PourOptionsCard = steady(function PourOptionsCard({ options, onChan
       )}
     </>
   );
-});
+}

@@ -8,7 +8,6 @@ import { statOf } from '@/components/calculator/Results';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
 import { SharePour } from './SharePour';
@@ -84,7 +83,7 @@ interface Props {
   onWorking: () => void;
 }
 
-export const PourResults = steady(function PourResults({ pour, cost, title, onWorking }: Props): ReactElement {
+export function PourResults({ pour, cost, title, onWorking }: Props): ReactElement {
   const { headline, stats, details } = pour.total;
   return (
     <>
@@ -104,4 +103,4 @@ export const PourResults = steady(function PourResults({ pour, cost, title, onWo
       <AtTheMixer pour={pour} />
     </>
   );
-});
+}

@@ -6,7 +6,6 @@ import type { Stock } from '@/calculators/cutting/jobs';
 import type { BarPattern } from '@/calculators/cutting/order';
 import { cutColor, stretchesOf } from '@/calculators/cutting/picture';
 import { Card } from '@/components/common/Card';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { colors, fonts } from '@/constants/theme';
 import { counted } from '@/functions/measure/format';
@@ -25,13 +24,7 @@ interface Props {
 }
 
 /** One way to cut a bar, to scale, and how many bars to cut so. The lines under the drawing say all that it shows. */
-export const PatternCard = steady(function PatternCard({
-  pattern,
-  sizeLabel,
-  stock,
-  display,
-  width,
-}: Props): ReactElement {
+export function PatternCard({ pattern, sizeLabel, stock, display, width }: Props): ReactElement {
   return (
     <Card>
       <View className="gap-2">
@@ -83,4 +76,4 @@ export const PatternCard = steady(function PatternCard({
       </View>
     </Card>
   );
-});
+}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { ChoiceField } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { Segments } from '@/components/common/Segments';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Entry } from '@/types/measure';
 import { ListPicker } from './ListPicker';
@@ -17,7 +16,7 @@ interface Props {
 
 const CONTROLS = { chips: Chips, segments: Segments, list: ListPicker };
 
-export const ChoiceInput = steady(function ChoiceInput({ field, value, error, onChange }: Props): ReactElement {
+export function ChoiceInput({ field, value, error, onChange }: Props): ReactElement {
   const Control = CONTROLS[field.control ?? 'chips'];
   const message = error ?? field.help;
   return (
@@ -36,4 +35,4 @@ export const ChoiceInput = steady(function ChoiceInput({ field, value, error, on
       ) : null}
     </View>
   );
-});
+}

@@ -2,7 +2,6 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
-import { steady } from '@/components/common/steady';
 import { rememberEntry } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { ChoiceInput } from './ChoiceInput';
@@ -33,9 +32,9 @@ function bySection(fields: readonly Field[]): Field[][] {
   return sections;
 }
 
-const Stack = steady(function Stack({ children }: { children: ReactNode }): ReactElement {
+function Stack({ children }: { children: ReactNode }): ReactElement {
   return <View className="gap-3">{children}</View>;
-});
+}
 
 /** The controls for a list of fields. Only the field that changed is drawn again. */
 export function FieldList({
@@ -64,7 +63,7 @@ export function FieldList({
   };
 
   const control = (field: Field): ReactElement => {
-    const { entry, error, hint, understood } = reading.fields[field.key];
+    const { entry, error, doubt, understood } = reading.fields[field.key];
     if (field.kind === 'choice')
       return <ChoiceInput key={field.key} field={field} value={entry.text} error={error} onChange={change} />;
     const missing = showMissing && !field.optional && !entry.text.trim();
@@ -75,7 +74,7 @@ export function FieldList({
         text={entry.text}
         unit={entry.unit}
         error={missing ? 'Required' : error}
-        hint={hint}
+        doubt={doubt}
         understood={understood}
         last={field.key === typedKeys.at(-1)}
         autoFocus={field.key === autoFocus}

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import type { ChoiceProps } from '@/components/common/Chips';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';

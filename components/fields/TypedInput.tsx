@@ -4,7 +4,6 @@ import { Platform, View, type TextInput, type TextInputProps } from 'react-nativ
 import type { ChoiceField, Field } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { offerKeys } from '@/components/common/KeyBar';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { useSettled } from '@/hooks/useSettled';
@@ -19,7 +18,7 @@ interface Props {
   text: string;
   unit?: string;
   error?: string;
-  hint?: string;
+  doubt?: string;
   understood?: string;
   last: boolean;
   autoFocus: boolean;
@@ -62,7 +61,7 @@ function focusInBrowser(input: HTMLInputElement, { kind }: TypedField): void {
   if (kind !== 'text') input.select();
 }
 
-export const TypedInput = steady(function TypedInput(props: Props): ReactElement {
+export function TypedInput(props: Props): ReactElement {
   const { field, text, unit, understood, last, autoFocus, onChange, onActive, onNext, onInput } = props;
   const { key, label, presets } = field;
   const input = useRef<TextInput>(null);
@@ -70,7 +69,7 @@ export const TypedInput = steady(function TypedInput(props: Props): ReactElement
   const inserted = useRef<number>(undefined);
   const [focused, setFocused] = useState(false);
   const error = useSettled(props.error, text, focused);
-  const hint = useSettled(props.hint, text, focused);
+  const doubt = useSettled(props.doubt, text, focused);
 
   const insert = useStableCallback((typed: string) => {
     const at = Math.min(caret.current ?? text.length, text.length);
@@ -98,7 +97,7 @@ export const TypedInput = steady(function TypedInput(props: Props): ReactElement
     setFocused(now);
     onActive?.(now ? key : undefined);
   };
-  const message = error ?? hint ?? field.help;
+  const message = error ?? doubt ?? field.help;
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -149,7 +148,7 @@ export const TypedInput = steady(function TypedInput(props: Props): ReactElement
         <Text
           variant="caption"
           role={error ? 'alert' : undefined}
-          color={error ? 'error' : hint ? 'warning' : undefined}
+          color={error ? 'error' : doubt ? 'warning' : undefined}
         >
           {message}
         </Text>
@@ -166,4 +165,4 @@ export const TypedInput = steady(function TypedInput(props: Props): ReactElement
       )}
     </View>
   );
-});
+}

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import type { MeasureField } from '@/calculators/fields/types';
 import { KEEP_FOCUS } from '@/components/common/KeyBar';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { UNITS, type UnitId } from '@/data/units';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The units of the system that the field is now in, largest first. */
-export const UnitToggle = steady(function UnitToggle({ field, unit, onChange }: Props): ReactElement {
+export function UnitToggle({ field, unit, onChange }: Props): ReactElement {
   const current = unit as UnitId;
   const offered = Object.values(field.units).find((units) => units.includes(current)) ?? [
     current,
@@ -52,4 +52,4 @@ export const UnitToggle = steady(function UnitToggle({ field, unit, onChange }: 
         ))}
     </View>
   );
-});
+}

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { thumbnailOf } from '@/calculators/thumbnail';
 import type { Calculator } from '@/calculators/types';
 import { Sketch } from '@/components/common/Diagram';
 import { IconSquare, type IconName } from '@/components/common/Icon';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import type { Tone } from '@/constants/theme';
 
@@ -49,13 +49,7 @@ export function IconTile({ icon, tone, ...tile }: TileProps & { icon: IconName; 
   );
 }
 
-export const CalculatorTile = steady(function CalculatorTile({
-  calculator,
-  columns,
-}: {
-  calculator: Calculator;
-  columns: number;
-}): ReactElement {
+export function CalculatorTile({ calculator, columns }: { calculator: Calculator; columns: number }): ReactElement {
   const tile = { title: calculator.title, columns, onPress: () => router.navigate(`/calculator/${calculator.key}`) };
   const drawing = thumbnailOf(calculator);
   if (!drawing) return <IconTile {...tile} icon={calculator.icon as IconName} tone={calculator.tone} />;
@@ -64,4 +58,4 @@ export const CalculatorTile = steady(function CalculatorTile({
       <Sketch drawing={drawing} width={76} height={PICTURE} weight={0.8} />
     </Tile>
   );
-});
+}

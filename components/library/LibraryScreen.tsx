@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Row } from '@/components/common/Row';
 import { BODY, Screen } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
-import { steady } from '@/components/common/steady';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
 import { formatRate } from '@/functions/billing/money';
@@ -24,13 +23,7 @@ import { materialIcon } from './materialIcon';
 
 const show = (id: string): void => router.navigate(`/library/${id}`);
 
-const MaterialCard = steady(function MaterialCard({
-  material,
-  basis,
-}: {
-  material: Material;
-  basis: Basis;
-}): ReactElement {
+function MaterialCard({ material, basis }: { material: Material; basis: Basis }): ReactElement {
   const { id, name, category, unit, unitPrice, density } = material;
   const { currency, decimalMark } = basis;
   const facts = [
@@ -49,7 +42,7 @@ const MaterialCard = steady(function MaterialCard({
       />
     </Card>
   );
-});
+}
 
 export function LibraryScreen(): ReactElement {
   const materials = useMaterials((store) => store.materials);

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { doubtOf } from '@/calculators/fields/read';
+import { findDoubts } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { SIZES } from '@/calculators/members/fields';
 import type { Prefill } from '@/calculators/members/fromConcrete';
@@ -54,7 +54,7 @@ function TemplateForm({
   const rules = useMemo(() => scheduleRules(schedule, base), [schedule, base]);
   const names = useMemo(() => new Set(schedule.marks.map(memberOf)), [schedule.marks]);
   const template = TEMPLATES[form.template];
-  const { basis, fields, reading, member, problem, faulty } = runTemplate(
+  const { basis, fields, reading, member, problem, isError } = runTemplate(
     template,
     form.entries,
     rules,
@@ -105,16 +105,16 @@ function TemplateForm({
           text={member && showWeight(member.kg, basis)}
           note={member && counted(member.marks.length, 'mark', basis.decimalMark)}
           aside={flagged ? [{ label: 'To check', text: counted(flagged, 'mark', basis.decimalMark) }] : undefined}
-          caution={doubtOf(fields, reading)}
+          caution={findDoubts(fields, reading)[0]?.caution}
           problem={problem}
-          faulty={faulty}
+          isError={isError}
         />
       }
       footer={
         <TemplateFooter
           summary={member?.summary}
           taken={member && names.has(member.name) ? member.name : undefined}
-          disabled={faulty}
+          disabled={isError}
           onAdd={add}
         />
       }

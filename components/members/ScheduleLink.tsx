@@ -3,14 +3,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { SCHEDULE } from '@/calculators/schedule/tile';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
-import { steady } from '@/components/common/steady';
 import { counted } from '@/functions/measure/format';
 import { findWork } from '@/stores/work';
 
 export const openSchedule = (): void => router.navigate(`/calculator/${SCHEDULE.key}`, { withAnchor: true });
 
 /** A pour's BOQ lines hold no steel, so the pour points to the unfinished schedule while that has marks. */
-export const ScheduleLink = steady(function ScheduleLink(): ReactElement | null {
+export function ScheduleLink(): ReactElement | null {
   const [marks, setMarks] = useState(0);
   useFocusEffect(
     useCallback(() => {
@@ -28,4 +27,4 @@ export const ScheduleLink = steady(function ScheduleLink(): ReactElement | null 
       />
     </Card>
   );
-});
+}

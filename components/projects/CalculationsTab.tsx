@@ -8,19 +8,12 @@ import { EmptyState } from '@/components/common/EmptyState';
 import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
-import { steady } from '@/components/common/steady';
 import { confirmDelete } from '@/components/saving/confirmDelete';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { deleteCalculation, type OpenProject } from '@/stores/projects';
 import type { Calculation } from '@/types/calculation';
 
-const CalculationCard = steady(function CalculationCard({
-  calculation,
-  billed,
-}: {
-  calculation: Calculation;
-  billed: boolean;
-}): ReactElement {
+function CalculationCard({ calculation, billed }: { calculation: Calculation; billed: boolean }): ReactElement {
   const { id, projectId, title, summary } = calculation;
   const edited = useHasDraft(id);
   const tile = findCalculator(calculation.calculatorKey);
@@ -40,7 +33,7 @@ const CalculationCard = steady(function CalculationCard({
       />
     </Card>
   );
-});
+}
 
 const toCalculators = (): void => router.navigate('/');
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
-import { steady } from '@/components/common/steady';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
 import { confirmDelete } from '@/components/saving/confirmDelete';
@@ -23,7 +22,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   );
 }
 
-export const ProjectCard = steady(function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
+export function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, client, location, updatedAt } = project;
   const remove = (): void =>
     void confirmDelete(name, () => deleteProject(id), 'Its calculations, BOQ and notes are deleted with it.');
@@ -55,4 +54,4 @@ export const ProjectCard = steady(function ProjectCard({ project }: { project: P
       )}
     </SwipeRow>
   );
-});
+}

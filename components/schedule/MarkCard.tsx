@@ -11,7 +11,6 @@ import { Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { PressCover } from '@/components/common/PressCover';
 import { StatStrip } from '@/components/common/StatStrip';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
@@ -30,13 +29,7 @@ const SKETCH_ROOM = 16;
 const countText = ({ members, each, count }: ScheduledBar, { decimalMark }: Basis): string =>
   `${members > 1 ? `${members} × ${each} = ` : ''}${counted(count, 'bar', decimalMark)}`;
 
-export const MarkCard = steady(function MarkCard({
-  listed: { id, read },
-  rules,
-  onOpen,
-  onMenu,
-  onSplit,
-}: Props): ReactElement {
+export function MarkCard({ listed: { id, read }, rules, onOpen, onMenu, onSplit }: Props): ReactElement {
   const { basis } = rules;
   const { bar, spec, problem } = read;
   const title = `Mark ${read.reading.texts.mark}`.trim();
@@ -94,4 +87,4 @@ export const MarkCard = steady(function MarkCard({
       </View>
     </Card>
   );
-});
+}

@@ -12,7 +12,6 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Columns, Screen, ScrollBody } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
-import { steady } from '@/components/common/steady';
 import { FieldList } from '@/components/fields/FieldList';
 import type { Entry } from '@/types/measure';
 import type { Mark } from '@/types/schedule';
@@ -27,14 +26,14 @@ interface Props {
   editing: MarkEditing;
 }
 
-const NameRow = steady(function NameRow({ member, mark }: { member: ReactNode; mark: ReactNode }): ReactElement {
+function NameRow({ member, mark }: { member: ReactNode; mark: ReactNode }): ReactElement {
   return (
     <View className="flex-row gap-3">
       <View className="flex-[2]">{member}</View>
       <View className="flex-1">{mark}</View>
     </View>
   );
-});
+}
 
 export function MarkEditor({ mark: { id, entries }, marks, rules, editing }: Props): ReactElement {
   const [active, setActive] = useState<string>();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { doubtOf } from '@/calculators/fields/read';
+import { findDoubts } from '@/calculators/fields/read';
 import { fullSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
 import { warningsOf, type MarkReading } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
@@ -37,7 +37,7 @@ function PinnedSketch({ spec, active }: { spec: MarkReading['spec']; active?: st
 
 /** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
 export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElement {
-  const { cut, bar, faulty } = read;
+  const { cut, bar, isError } = read;
   const wide = useIsWide();
   return (
     <View className="flex-row gap-2">
@@ -45,16 +45,16 @@ export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElem
         <ResultBanner
           narrow={!wide}
           label="Cut length"
-          text={cut && !faulty ? showLength(cut.length, basis) : undefined}
+          text={cut && !isError ? showLength(cut.length, basis) : undefined}
           note={
             bar &&
             [bar.members > 1 && counted(bar.count, 'bar', basis.decimalMark), showWeight(bar.kg, basis)]
               .filter(Boolean)
               .join(', ')
           }
-          caution={doubtOf(read.fields, read.reading)}
+          caution={findDoubts(read.fields, read.reading)[0]?.caution}
           problem={read.problem}
-          faulty={faulty}
+          isError={isError}
         />
       </View>
       {!wide && (

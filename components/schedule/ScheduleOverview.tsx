@@ -80,7 +80,7 @@ export function ScheduleOverview({ work, editing, onPanel }: Props): ReactElemen
           aside={[{ label: 'Marks', text: formatNumber(marks.length, basis.decimalMark) }]}
           problem={schedule.problem}
           onProblem={firstFault}
-          faulty
+          isError
         />
       }
       footer={<SaveFooter work={work} takeoff={takeoff} />}

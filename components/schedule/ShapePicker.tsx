@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { shapeTitle } from '@/calculators/schedule/describe';
 import { Sketch } from '@/components/common/Diagram';
 import { Icon } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
 import { Sheet } from '@/components/common/Sheet';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { COMMON_SHAPES, OTHER_SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
@@ -55,7 +55,7 @@ function ShapeGrid({
 }
 
 /** The chosen shape, which opens the grid of all of them. */
-export const ShapePicker = steady(function ShapePicker({ shape, onChange }: Props): ReactElement {
+export function ShapePicker({ shape, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const choose = (code: string): void => {
     setOpen(false);
@@ -80,4 +80,4 @@ export const ShapePicker = steady(function ShapePicker({ shape, onChange }: Prop
       )}
     </>
   );
-});
+}

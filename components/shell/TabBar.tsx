@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { shadows } from '@/constants/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '@/components/common/Pressable';
 import { SIGNS } from '@/calculators/plain/tape';
 import { Icon } from '@/components/common/Icon';
-import { steady } from '@/components/common/steady';
 import { Text } from '@/components/common/Text';
 import { fractionFor, type FractionKey, type TapeKey } from '@/functions/tape/press';
 import { isSign } from '@/functions/tape/readTape';
@@ -26,15 +26,7 @@ function groundOf(key: PadKey): string {
   return key === 'clear' || key === 'backspace' || isSign(key) ? 'border-line bg-well' : 'border-tintLine bg-tint';
 }
 
-const Key = steady(function Key({
-  name: key,
-  label,
-  onKey,
-}: {
-  name: PadKey;
-  label: string;
-  onKey: (key: PadKey) => void;
-}): ReactElement {
+function Key({ name: key, label, onKey }: { name: PadKey; label: string; onKey: (key: PadKey) => void }): ReactElement {
   return (
     <Pressable
       role="button"
@@ -56,7 +48,7 @@ const Key = steady(function Key({
       </View>
     </Pressable>
   );
-});
+}
 
 interface Props {
   /** The tape so far. */

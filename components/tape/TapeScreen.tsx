@@ -47,7 +47,7 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
           label={unfinished && !fault ? 'So far' : 'Result'}
           text={running && !fault ? formatAmount(running, mark) : undefined}
           problem={fault ?? problem ?? `For 5' 7 3/8", tap 5, ft, 7, in, 3, 3/8`}
-          faulty={fault !== undefined}
+          isError={fault !== undefined}
         />
       }
       footer={<SaveFooter work={work} billable={false} takeoff={result && (() => tapeTakeoff(lines, result, mark))} />}

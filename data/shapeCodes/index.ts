@@ -76,6 +76,6 @@ export const OTHER_SHAPES: readonly ShapeCode[] = [
   FREE_SHAPE,
 ];
 
-export const SHAPES: readonly ShapeCode[] = [...COMMON_SHAPES, ...OTHER_SHAPES];
+export const SHAPE_CODES: readonly ShapeCode[] = [...COMMON_SHAPES, ...OTHER_SHAPES];
 
-export const findShape = (code: string): ShapeCode | undefined => SHAPES.find((one) => one.code === code);
+export const findShape = (code: string): ShapeCode | undefined => SHAPE_CODES.find((one) => one.code === code);

@@ -51,7 +51,7 @@ function updated(item: BoqItem, line: BilledLine, system: UnitSystem): ItemFigur
 }
 
 /** Why these lines cannot enter a BOQ, if they cannot. */
-export function refusalOf(lines: readonly BilledLine[]): string | undefined {
+export function checkQuantities(lines: readonly BilledLine[]): string | undefined {
   const faulty = lines.find(({ quantity }) => !(quantity >= 0 && quantity <= LIMITS.quantity));
   return faulty && `${faulty.description}: a quantity must be from 0 to ${formatNumber(LIMITS.quantity, '.')}`;
 }

@@ -1,4 +1,4 @@
-import { FREE_SHAPE, SHAPES } from '@/data/shapeCodes';
+import { FREE_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import type { ShapeCode, Turn } from '@/data/shapeCodes/notation';
 import { roundTo } from '@/functions/measure/rounding';
 import { radians } from './bending';
@@ -15,7 +15,7 @@ export interface Corner {
 /** A chair is not flat, so no run of legs and turns is ever one. */
 export const CHAIR = '98';
 
-const OPEN_SHAPES = SHAPES.filter(
+const OPEN_SHAPES = SHAPE_CODES.filter(
   (one) => one.form === 'bent' && !one.link && one !== FREE_SHAPE && one.code !== CHAIR,
 );
 

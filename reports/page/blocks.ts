@@ -3,19 +3,19 @@ import type { Block, Stats, Totals } from '@/reports/types';
 import type { Flow, Strip } from './paginate';
 import { SPACE } from './styles';
 import { tableParts } from './table';
-import { paragraph, stacked, tallest, textWidth, type Piece, type TypeName } from './text';
+import { paragraph, stacked, tallest, textWidth, type Box, type TypeName } from './text';
 
 const PANEL_TRIM = 2 * SPACE.panel + 1;
 
 /** Labelled values side by side, in rows of at most `across`. A longer value gets a wider place. */
-export function panels(all: Stats['stats'], type: TypeName, width: number, across: number): Piece[] {
+export function panels(all: Stats['stats'], type: TypeName, width: number, across: number): Box[] {
   const perRow = Math.ceil(all.length / Math.ceil(all.length / across));
-  const rows: Piece[] = [];
+  const rows: Box[] = [];
   for (let first = 0; first < all.length; first += perRow) {
     const stats = all.slice(first, first + perRow);
     const wanted = stats.map(({ value }) => Math.min(Math.max(textWidth(value, type) + PANEL_TRIM, 120), 320));
     const scale = width / wanted.reduce((sum, one) => sum + one);
-    const places = stats.map(({ label, value, note }, at): Piece => {
+    const places = stats.map(({ label, value, note }, at): Box => {
       const outer = Math.floor(wanted[at] * scale);
       const inner = outer - PANEL_TRIM;
       const { html, height } = stacked([
@@ -37,7 +37,7 @@ function totalsStrip({ lines, total, note }: Totals, room: number): Strip {
   const trim = 2 * SPACE.cellX + SPACE.gap;
   const needed = trim + textWidth(total.label, 'section') + textWidth(total.value, 'figure');
   const width = Math.min(room, Math.max(SPACE.totalsWidth, needed));
-  const line = ({ label, value }: Totals['total'], band?: boolean): Piece => {
+  const line = ({ label, value }: Totals['total'], band?: boolean): Box => {
     const [labelType, valueType] = band ? (['section', 'figure'] as const) : (['body', 'strong'] as const);
     const labelWidth = Math.max(width - trim - textWidth(value, valueType), width / 4);
     const sides = [paragraph(label, labelType, labelWidth), paragraph(value, valueType, width - trim - labelWidth)];
@@ -57,7 +57,7 @@ function totalsStrip({ lines, total, note }: Totals, room: number): Strip {
 /** Measures a block for a page whose content is `width` wide. */
 export function flowOf(block: Block, width: number): Flow {
   const title = block.kind === 'totals' ? undefined : block.title;
-  const titled = (continued: boolean): Piece =>
+  const titled = (continued: boolean): Box =>
     paragraph(title && continued ? `${title} (continued)` : title, 'section', width);
   const flow = (strips: Strip[], headHeight = 0, wrap = (inside: Html[]): Html | Html[] => inside): Flow => ({
     strips,

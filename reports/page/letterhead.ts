@@ -3,12 +3,12 @@ import { markup, type Html } from '@/reports/html';
 import type { Branding, Heading } from '@/reports/types';
 import { panels } from './blocks';
 import { SPACE } from './styles';
-import { paragraph, stacked, tallest, type Piece } from './text';
+import { paragraph, stacked, tallest, type Box } from './text';
 
 const MOST_LINES = 6;
 
 /** Small lines as they were typed, or run together where there are too many for the head or foot of a page. */
-function smallPrint(text: string, width: number): Piece {
+function smallPrint(text: string, width: number): Box {
   const lines = linesOf(text);
   return stacked(
     (lines.length > MOST_LINES ? [lines.join(' · ')] : lines).map((line) => paragraph(line, 'small', width)),
@@ -16,7 +16,7 @@ function smallPrint(text: string, width: number): Piece {
 }
 
 /** The first page's banner and strip of facts. With no company to name, the title takes its place on the left. */
-export function firstHead(heading: Heading, branding: Branding, date: Date, width: number): Piece {
+export function firstHead(heading: Heading, branding: Branding, date: Date, width: number): Box {
   const { logo, companyName, contactLines } = branding;
   const plateRoom = logo ? SPACE.logoWidth + 2 * SPACE.plate + SPACE.gap : 0;
   const half = (width - 2 * SPACE.banner - plateRoom - SPACE.gap) / 2;
@@ -35,7 +35,7 @@ export function firstHead(heading: Heading, branding: Branding, date: Date, widt
 }
 
 /** The line that opens each later page. */
-export function runningHead({ title, subject }: Heading, { companyName }: Branding, width: number): Piece {
+export function runningHead({ title, subject }: Heading, { companyName }: Branding, width: number): Box {
   const half = (width - SPACE.gap) / 2;
   const sides = [
     paragraph(companyName.trim() || title, 'strong', half),

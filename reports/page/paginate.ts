@@ -1,8 +1,8 @@
 import { markup, type Html } from '@/reports/html';
-import type { Piece } from './text';
+import type { Box } from './text';
 
 /** A piece that a page never splits. */
-export interface Strip extends Piece {
+export interface Strip extends Box {
   staysWithNext?: boolean;
   staysWithLast?: boolean;
 }

@@ -3,7 +3,7 @@ import { markup } from '@/reports/html';
 import type { Cell, Column, Row, Table } from '@/reports/types';
 import type { Strip } from './paginate';
 import { SPACE } from './styles';
-import { paragraph, stacked, tallest, textWidth, type Piece } from './text';
+import { paragraph, stacked, tallest, textWidth, type Box } from './text';
 
 const PADDING = 2 * SPACE.cellX;
 /** The padding above and below a row's content, and the rule under it. */
@@ -35,7 +35,7 @@ function widthsOf({ columns, rows }: Table, width: number): number[] {
   return wanted.map((one, at) => Math.floor(Math.min(one, cap) + shares[at] * perShare));
 }
 
-function contentOf(cell: Cell, width: number, bold: boolean): Piece {
+function contentOf(cell: Cell, width: number, bold: boolean): Box {
   if (typeof cell === 'string') return paragraph(cell, bold ? 'strong' : 'body', width);
   if ('text' in cell)
     return stacked([contentOf(cell.text, width, bold || Boolean(cell.strong)), paragraph(cell.note, 'small', width)]);
@@ -48,7 +48,7 @@ function contentOf(cell: Cell, width: number, bold: boolean): Piece {
 const alignment = ({ align }: Column): string => align ?? '';
 
 /** A table's head, and a strip for each of its rows. */
-export function tableParts(table: Table, width: number): { head: Piece; strips: Strip[] } {
+export function tableParts(table: Table, width: number): { head: Box; strips: Strip[] } {
   const { columns, rows } = table;
   const widths = widthsOf(table, width);
   const labels = columns.map(({ label }, at) => paragraph(label, 'label', widths[at] - PADDING));

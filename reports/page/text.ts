@@ -72,13 +72,13 @@ function lineCount(text: string, type: TypeName, width: number): number {
 }
 
 /** Markup with the most height that it can take. */
-export interface Piece {
+export interface Box {
   html: Html;
   height: number;
 }
 
 /** Text that wraps in `width`. It takes its direction from its own first letter, and leaves its neighbours' alone. */
-export function paragraph(text: string | undefined, type: TypeName, width: number): Piece {
+export function paragraph(text: string | undefined, type: TypeName, width: number): Box {
   if (!text) return { html: markup``, height: 0 };
   return {
     html: markup`<p class="${type}"><bdi>${text}</bdi></p>`,
@@ -86,9 +86,9 @@ export function paragraph(text: string | undefined, type: TypeName, width: numbe
   };
 }
 
-export const stacked = (pieces: Piece[]): Piece => ({
+export const stacked = (pieces: Box[]): Box => ({
   html: markup`${pieces.map(({ html }) => html)}`,
   height: pieces.reduce((sum, { height }) => sum + height, 0),
 });
 
-export const tallest = (pieces: Piece[]): number => pieces.reduce((most, { height }) => Math.max(most, height), 0);
+export const tallest = (pieces: Box[]): number => pieces.reduce((most, { height }) => Math.max(most, height), 0);

@@ -1,6 +1,6 @@
 import { colors } from '@/constants/theme';
 import { factsOf, linesOf } from '@/reports/heading';
-import type { Branding, Figure, Sheet, SheetCell, Workbook } from '@/reports/types';
+import type { Branding, KeyFact, Worksheet, SheetCell, Workbook } from '@/reports/types';
 
 /** How a cell looks. Both file formats write their styles from this. */
 export interface Style {
@@ -14,7 +14,7 @@ export interface Style {
 }
 
 export interface GridCell {
-  content: string | Figure;
+  content: string | KeyFact;
   /** An index into the workbook's styles. */
   style: number;
 }
@@ -44,7 +44,7 @@ function lengthOf(cell: SheetCell = ''): number {
   return Math.ceil(Number(cell.value).toFixed(0).length * 1.4) + cell.decimals + 1;
 }
 
-function widthsOf({ columns, rows, totals = [] }: Sheet, firstLeast: number): number[] {
+function widthsOf({ columns, rows, totals = [] }: Worksheet, firstLeast: number): number[] {
   const all = [...rows.filter((row) => Array.isArray(row)), ...totals];
   return columns.map(({ label }, at) => {
     const least = Math.max(label.length, at ? 6 : firstLeast);

@@ -1,5 +1,5 @@
 import { FRESH_BASIS } from '@/calculators/basis';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { findProblem, readFields } from '@/calculators/fields/read';
 import type { Field } from '@/calculators/fields/types';
 import { QUANTITY, RATE } from '@/calculators/records/boqLine';
 import { TAX } from '@/calculators/records/project';
@@ -10,7 +10,7 @@ import type { Handlers } from './job';
 function read(fields: Field[], typed: (number | string)[]): Result<number[]> {
   const entries = Object.fromEntries(fields.map(({ key }, at) => [key, { text: String(typed[at]) }]));
   const reading = readFields(fields, entries, FRESH_BASIS);
-  const problem = problemOf(fields, reading);
+  const { problem } = findProblem(fields, reading);
   return problem ? fail(problem) : ok(fields.map(({ key }) => reading.values[key]));
 }
 

@@ -1,6 +1,6 @@
 import { FRESH_BASIS } from '@/calculators/basis';
 import { length } from '@/calculators/fields/build';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { findProblem, readFields } from '@/calculators/fields/read';
 import { runForm } from '@/calculators/runForm';
 import { BAR_WEIGHT } from '@/calculators/steel/barWeight';
 import { LAP_SPACING } from '@/calculators/steel/lapSpacing';
@@ -34,7 +34,7 @@ function figureOf(calculator: FormCalculator, job: Job, figureKey: string, answe
 function lengthsOf(job: Job, keys: string[]): Result<Record<string, number>> {
   const fields = keys.map((key) => length(key, key));
   const reading = readFields(fields, entriesOf(job), FRESH_BASIS);
-  return reading.valid ? ok(reading.values) : fail(problemOf(fields, reading)!);
+  return reading.valid ? ok(reading.values) : fail(findProblem(fields, reading).problem!);
 }
 
 export const memberJobs: Handlers = {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { assertTidy } from '../support/audit';
 import { withApp } from '../support/browser';
 import { printedPage, readPdf } from '../support/documents';
@@ -13,8 +13,8 @@ async function typeJob(app, job) {
     if (at === 0) await app.press('Add member');
     if (at < 2) await app.page.getByRole('button', { name: new RegExp(`^\\w+ ${at + 1}$`) }).click();
     else await app.press(more?.void ? 'Add void' : 'Add member');
-    await app.press(SHAPES[shape].title);
-    for (const [place, size] of sizes.entries()) await app.fill({ [SHAPES[shape].fields[place].label]: size });
+    await app.press(MEMBER_SHAPES[shape].title);
+    for (const [place, size] of sizes.entries()) await app.fill({ [MEMBER_SHAPES[shape].fields[place].label]: size });
     await app.fill({ Name, ...(more?.count && { Count: more.count }) });
     if (more?.mix) await app.fill({ 'Own mix': more.mix });
   }

@@ -1,7 +1,7 @@
 // Two jobs from an empty app to the shared files, by taps and typing alone. Each has a budget of effort.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { withApp } from '../support/browser';
 import { downloaded, printedPage, readPdf, readSpreadsheet } from '../support/documents';
 import { comesInSight, countEffort } from '../support/effort';
@@ -17,10 +17,10 @@ function jobOn(app) {
     pdf,
     async member([Name, shape, sizes, more], at) {
       if (at > 0) await tap(more?.void ? 'Add void' : 'Add member');
-      if (at > 0 && !more?.void) await tap(SHAPES[shape].title);
+      if (at > 0 && !more?.void) await tap(MEMBER_SHAPES[shape].title);
       // A void takes its slab's thickness.
       const typed = sizes.slice(0, more?.void ? 2 : undefined);
-      await type(Object.fromEntries(typed.map((size, place) => [SHAPES[shape].fields[place].label, size])));
+      await type(Object.fromEntries(typed.map((size, place) => [MEMBER_SHAPES[shape].fields[place].label, size])));
       await type({ ...(more?.count && { Count: more.count }), Name });
       await next();
     },

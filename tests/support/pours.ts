@@ -1,6 +1,6 @@
 import { FRESH_BASIS } from '@/calculators/basis';
 import { pourOptions, runPour } from '@/calculators/concrete/runPour';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { figureText } from '@/calculators/figures';
 import { FORMAT_VERSION } from '@/types/stored';
 import { HOUSE } from './pourJobs';
@@ -16,7 +16,10 @@ let made = 0;
 export const member = (shape, sizes, more = {}) => ({
   id: `m${made++}`,
   shape,
-  entries: entriesOf({ ...Object.fromEntries(sizes.map((size, at) => [SHAPES[shape].fields[at].key, size])), ...more }),
+  entries: entriesOf({
+    ...Object.fromEntries(sizes.map((size, at) => [MEMBER_SHAPES[shape].fields[at].key, size])),
+    ...more,
+  }),
 });
 
 export const membersOf = (job) =>

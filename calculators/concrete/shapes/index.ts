@@ -5,7 +5,7 @@ import { CIRCULAR_SLAB, LANDING, SLAB } from './slabs';
 import { SOLID_STEPS, STAIR } from './stairs';
 import type { ConcreteShape } from './types';
 
-export const SHAPES: Record<ShapeKey, ConcreteShape> = {
+export const MEMBER_SHAPES: Record<ShapeKey, ConcreteShape> = {
   slab: SLAB,
   footing: FOOTING,
   column: COLUMN,

@@ -11,7 +11,7 @@ import { BOX, CONE, CYLINDER, SPHERE } from './solids';
 import { L_SHAPE, PARALLELOGRAM, POLYGON, RECTANGLE, RHOMBUS, SQUARE, TRAPEZOID, TRIANGLE } from './straight';
 
 const SOLIDS = [BOX, CYLINDER, CONE, SPHERE];
-const SHAPES = [
+const SOLIDS_AND_PLANES = [
   ...[RECTANGLE, SQUARE, CIRCLE, TRIANGLE, TRAPEZOID, PARALLELOGRAM],
   ...[ELLIPSE, SECTOR, ANNULUS, RHOMBUS, POLYGON, L_SHAPE],
   ...SOLIDS,
@@ -20,11 +20,11 @@ const SHAPES = [
 const SHAPE = choice(
   'shape',
   'Shape',
-  SHAPES.map(({ key, label }) => ({ value: key, label })),
+  SOLIDS_AND_PLANES.map(({ key, label }) => ({ value: key, label })),
 );
 const DEPTH = shortLength('depth', 'Depth', { optional: true, help: 'Add a depth to get the volume too' });
 
-const shapeOf = (key: string | undefined): Shape => SHAPES.find((shape) => shape.key === key) ?? RECTANGLE;
+const shapeOf = (key: string | undefined): Shape => SOLIDS_AND_PLANES.find((shape) => shape.key === key) ?? RECTANGLE;
 
 function volumeFigures(volume: number, basis: Basis): Figure[] {
   const [label, unit] =
@@ -49,7 +49,7 @@ export const SHAPES_CALCULATOR: FormCalculator = {
   title: 'Shapes',
   group: 'Area & Volume',
   icon: 'shapes-outline',
-  keywords: `area volume perimeter surface geometry plot ring oval hexagon octagon trapezium sqft sqm cft ${SHAPES.map(({ label }) => label).join(' ')}`,
+  keywords: `area volume perimeter surface geometry plot ring oval hexagon octagon trapezium sqft sqm cft ${SOLIDS_AND_PLANES.map(({ label }) => label).join(' ')}`,
   resultLabel: 'Area or volume',
   billable: false,
   fields: (chosen) => {

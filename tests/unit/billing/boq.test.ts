@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
-import { mergeLines, putItem, refusalOf } from '@/functions/billing/boq';
+import { mergeLines, putItem, checkQuantities } from '@/functions/billing/boq';
 import { changeUnit, priceItem } from '@/functions/billing/items';
 import { priceLines } from '@/functions/billing/pricing';
 import type { Material } from '@/types/material';
@@ -104,7 +104,7 @@ describe('billing a calculation again', () => {
     ));
 
   it('refuses a quantity too large to bill', () =>
-    expect(refusalOf(priceLines([{ ...SAND, quantity: 1e12 }], [], {}, 'metric'))).toMatch('Sand: a quantity'));
+    expect(checkQuantities(priceLines([{ ...SAND, quantity: 1e12 }], [], {}, 'metric'))).toMatch('Sand: a quantity'));
 });
 
 describe('one line', () => {

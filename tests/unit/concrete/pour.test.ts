@@ -154,7 +154,7 @@ describe('a pour with no total', () => {
   it('names the option at fault', () => {
     expect(pour([slab()], { dryFactor: '154' }).fault).toEqual({
       message: 'Dry factor: Must be at most 2',
-      faulty: true,
+      isError: true,
     });
   });
 });

@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { switchPour } from '@/calculators/concrete/edit';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { workingOf } from '@/calculators/concrete/working';
 import { BUYING_UNITS } from '@/data/concreteSupply';
 import { SHAPE_KEYS } from '@/types/pour';
@@ -32,7 +32,9 @@ const inMm = (inches) => ({ text: (inches * 25.4).toFixed(1), unit: 'mm' });
 const inFeet = (inches) => ({ text: `${Math.floor(inches / 12)}' ${inches % 12}"`, unit: 'ft' });
 
 function typed({ shape, inches, count, mix: own }, write = inMm) {
-  const sizes = SHAPES[shape].fields.map(({ kind }, at) => (kind === 'count' ? String(inches[at]) : write(inches[at])));
+  const sizes = MEMBER_SHAPES[shape].fields.map(({ kind }, at) =>
+    kind === 'count' ? String(inches[at]) : write(inches[at]),
+  );
   return member(shape, sizes, { count: String(count), mix: own });
 }
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { searchCalculators } from '@/calculators/catalogue';
 import { CONCRETE_CALCULATORS } from '@/calculators/concrete';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { readFields } from '@/calculators/fields/read';
 import { layOut } from '@/functions/drawing/layout';
 import { SHAPE_KEYS } from '@/types/pour';
@@ -29,7 +29,7 @@ describe('each shape', () => {
   });
 
   it.each(SHAPE_KEYS)('%s is drawn inside its box with every field labelled, whatever its sizes', (key) => {
-    const { fields, draw } = SHAPES[key];
+    const { fields, draw } = MEMBER_SHAPES[key];
     const size = fc.constantFrom('', 'x', '0.001', '0.2', '1', '3', '12', '250', '9000');
     fc.assert(
       fc.property(fc.array(size, { minLength: fields.length, maxLength: fields.length }), (sizes) => {
@@ -55,7 +55,7 @@ it('refuses a sloped footing whose top is larger than its base', () => {
 
 it('hints at the unit of a slab 150 m thick, and still computes it', () => {
   const solved = pour([member('slab', ['4', '3', '150'])]);
-  expect(solved.members[0].reading.fields.thickness.hint).toMatch(/unusually large/);
+  expect(solved.members[0].reading.fields.thickness.doubt).toMatch(/unusually large/);
   expect(values(solved).wet).toBe(1800);
 });
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { count, length, percent, shortLength } from '@/calculators/fields/build';
 import { switchSystem } from '@/calculators/fields/entries';
-import { problemOf, readFields } from '@/calculators/fields/read';
+import { findProblem, readFields } from '@/calculators/fields/read';
 import { formatNumber, formatSixteenths, formatVolume } from '@/functions/measure/format';
 import { roundTo, roundUp } from '@/functions/measure/rounding';
 
@@ -17,7 +17,7 @@ describe('reading fields', () => {
     const reading = readFields(fields, {}, FRESH_BASIS);
     expect(reading).toMatchObject({ valid: false, values: { wastage: 0 } });
     expect(reading.fields.length.error).toBeUndefined();
-    expect(problemOf(fields, reading)).toBe('Enter length and width');
+    expect(findProblem(fields, reading).problem).toBe('Enter length and width');
   });
 
   it.each([
@@ -29,10 +29,10 @@ describe('reading fields', () => {
     [percent('a', 'A'), '-1', 'Cannot be negative'],
   ])('holds limit %#', (field, text, error) => expect(readOne(field, text).error).toBe(error));
 
-  it('computes an unlikely size, with a hint', () => {
+  it('computes an unlikely size, with a doubt', () => {
     const thickness = length('thickness', 'Thickness', { likely: [0.02, 2] });
-    expect(readOne(thickness, '150', 'm')).toMatchObject({ hint: '150 m is unusually large. Check the unit.' });
-    expect(readOne(thickness, '150', 'mm').hint).toBeUndefined();
+    expect(readOne(thickness, '150', 'm')).toMatchObject({ doubt: '150 m is unusually large. Check the unit.' });
+    expect(readOne(thickness, '150', 'mm').doubt).toBeUndefined();
   });
 
   it('says what it understood only where the text is more than a plain number', () => {

@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { COUNT } from '@/calculators/concrete/memberFields';
-import { SHAPES } from '@/calculators/concrete/shapes';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { readFields } from '@/calculators/fields/read';
 import { prefillOf, readPrefill } from '@/calculators/members/fromConcrete';
 import { runTemplate } from '@/calculators/members/runTemplate';
@@ -10,7 +10,7 @@ import { scheduleRules } from '@/calculators/schedule/rules';
 import { IMPERIAL, typed } from './support';
 
 function carried(shape, texts, basis = FRESH_BASIS) {
-  const reading = readFields([...SHAPES[shape].fields, COUNT], typed(texts), basis);
+  const reading = readFields([...MEMBER_SHAPES[shape].fields, COUNT], typed(texts), basis);
   const { templates, entries, system } = readPrefill(JSON.stringify(prefillOf(shape, 'M7', reading)));
   const run = runTemplate(TEMPLATES[templates[0]], entries, scheduleRules({ entries: {} }, FRESH_BASIS), 'Unnamed');
   return { template: templates[0], system, name: run.member.name, ends: run.reading.texts.ends, ...run.reading.values };

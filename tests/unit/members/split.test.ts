@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { splitMark } from '@/calculators/members/splitMark';
 import { readSchedule } from '@/calculators/schedule/readSchedule';
-import { SHAPES } from '@/data/shapeCodes';
+import { SHAPE_CODES } from '@/data/shapeCodes';
 import { IMPERIAL, inches, mm, typed } from './support';
 
 const scheduleOf = (texts, settings = {}) => ({
@@ -98,7 +98,7 @@ describe('splitting a bar longer than stock', () => {
 });
 
 describe('for any open shape, method, step and stock', () => {
-  const OPEN = SHAPES.filter(({ form, link, code }) => form === 'bent' && !link && code !== '98');
+  const OPEN = SHAPE_CODES.filter(({ form, link, code }) => form === 'bent' && !link && code !== '98');
   const hook = fc.constantFrom(0, 90, 135, 180);
   const cases = fc.record({
     shape: fc.constantFrom(...OPEN),

@@ -194,8 +194,8 @@ describe('what cannot be built is an error on its field', () => {
     ['roundColumn', { mainCount: 15 }, 'mainCount', /room for 14 bars/],
     ['roundColumn', { hoops: 'helix', pitch: 20 }, 'pitch', /do not fit/],
   ])('%s %j', (template, texts, field, message) => {
-    const { member, faulty, reading } = run(template, { ...SIZES, ...texts });
-    expect([member, faulty]).toEqual([undefined, true]);
+    const { member, isError, reading } = run(template, { ...SIZES, ...texts });
+    expect([member, isError]).toEqual([undefined, true]);
     expect(reading.fields[field].error).toMatch(message);
   });
 

@@ -103,19 +103,19 @@ describe('a bar that cannot exist', () => {
     ['A', { code: '67', A: 7000, R: 1000 }, 'more than a full circle'],
     ['spacing', { A: 900, countBy: 'spacing', span: 3, spacing: 0.15 }, 'own diameter'],
   ])('is an error on %s of %j', (key, texts, message) => {
-    const { bar, faulty, reading } = markOf(texts);
-    expect([bar, faulty]).toEqual([undefined, true]);
+    const { bar, isError, reading } = markOf(texts);
+    expect([bar, isError]).toEqual([undefined, true]);
     expect(reading.fields[key].error).toContain(message);
   });
 
   it('is no error where slight bends fit on very short legs', () => {
     const slight = { code: '99', size: '10 mm', A: 3, turn1: 10, B: 6, turn2: 10, C: 3 };
     expect(cutMm(slight)).toBeCloseTo(12 - (20 / 45) * 10, 6);
-    expect(markOf({ ...slight, B: 1 }).faulty).toBe(true);
+    expect(markOf({ ...slight, B: 1 }).isError).toBe(true);
   });
 
   it('is not yet an error while a leg is empty', () => {
-    expect(markOf({ code: '21', A: 300 })).toMatchObject({ faulty: false, problem: 'Enter B and C' });
+    expect(markOf({ code: '21', A: 300 })).toMatchObject({ isError: false, problem: 'Enter B and C' });
   });
 });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { letteredSketch } from '@/calculators/schedule/describe';
 import { BAR_SIZES, findBarSize } from '@/data/barSizes';
-import { FREE_SHAPE, SHAPES } from '@/data/shapeCodes';
+import { FREE_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import { layOut } from '@/functions/drawing/layout';
 import { markOf } from './typing';
 
@@ -31,10 +31,10 @@ const ordinaryBars = (shape) =>
       return { ...texts, code: shape.code, size: size.id };
     });
 
-it('has 36 codes, each once', () => expect(new Set(SHAPES.map(({ code }) => code)).size).toBe(36));
+it('has 36 codes, each once', () => expect(new Set(SHAPE_CODES.map(({ code }) => code)).size).toBe(36));
 
 // Codes 46 and 47 are given more room, for the reasons beside them in data/shapeCodes.
-describe.each(SHAPES)('code $code', (shape) => {
+describe.each(SHAPE_CODES)('code $code', (shape) => {
   it('has a BS length within max(3d, 25 mm, 0.5%) of its exact length', () => {
     const agrees = (texts) => {
       const [bs, exact] = ['bs8666', 'exact'].map((method) => markOf(texts, { method }).cut);

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { readMark } from '@/calculators/schedule/readMark';
-import { SHAPES } from '@/data/shapeCodes';
+import { SHAPE_CODES } from '@/data/shapeCodes';
 
 describe.each(['site', 'exact', 'bs8666'] as const)('legs too short for their bends, by the %s method', (method) => {
   const read = (texts: object) =>
@@ -23,14 +23,14 @@ describe.each(['site', 'exact', 'bs8666'] as const)('legs too short for their be
   it('never give a cut length of zero or less', () =>
     fc.assert(
       fc.property(
-        fc.constantFrom(...SHAPES),
+        fc.constantFrom(...SHAPE_CODES),
         fc.array(fc.integer({ min: 1, max: 400 }), { minLength: 7, maxLength: 7 }),
         ({ code }, legs) => {
-          const { bar, faulty } = read({
+          const { bar, isError } = read({
             code,
             ...Object.fromEntries([...'ABCDEFR'].map((letter, at) => [letter, legs[at]])),
           });
-          expect(bar ? bar.cutLength > 0 : faulty).toBe(true);
+          expect(bar ? bar.cutLength > 0 : isError).toBe(true);
         },
       ),
       { seed: 7, numRuns: 500 },
