@@ -5,6 +5,13 @@ import { entriesSchema, unitSystemSchema } from './measure';
 export const markSchema = z.object({ id: z.string(), entries: entriesSchema });
 export type Mark = z.infer<typeof markSchema>;
 
+/** A mark that a member's reinforcement makes. Only its number and the user's edit are stored. */
+export const derivedMarkSchema = z.object({
+  mark: z.string(),
+  /** `entries` stand over the derived ones. `over` is what was derived then, to tell when the member has changed since. */
+  edit: z.optional(z.object({ entries: entriesSchema, over: entriesSchema })),
+});
+
 export const scheduleStateSchema = z.object({
   kind: z.literal('schedule'),
   /** Set once the user switches this schedule's units; until then it follows the basis. */
