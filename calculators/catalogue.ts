@@ -21,6 +21,7 @@ export function searchCalculators(
   calculators: readonly Calculator[],
   query: string,
 ): { group: Group; calculators: Calculator[] }[] {
-  const found = search(calculators, query, ({ title, group, keywords }) => `${title} ${group} ${keywords}`);
+  const listed = query.trim() ? calculators : calculators.filter(({ searchOnly }) => !searchOnly);
+  const found = search(listed, query, ({ title, group, keywords }) => `${title} ${group} ${keywords}`);
   return GROUPS.map((group) => ({ group, calculators: found.filter((calculator) => calculator.group === group) }));
 }

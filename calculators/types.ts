@@ -28,6 +28,8 @@ export interface Tile {
   tone?: Tone;
   /** The trade's words for it, for search. */
   keywords: string;
+  /** Left off the grid until a search finds it, as a second way into another tile's screen is. */
+  searchOnly?: boolean;
 }
 
 /** One result. `text` is `value` as shown, without its unit. */
@@ -75,7 +77,7 @@ export interface FormCalculator extends Tile {
 
 /** A calculator with a screen of its own. */
 export interface OwnScreenCalculator extends Tile {
-  screen: 'pour' | 'schedule' | 'tape';
+  screen: 'job' | 'pour' | 'schedule' | 'tape';
   thumbnail?: () => Drawing;
 }
 
