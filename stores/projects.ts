@@ -8,8 +8,10 @@ import type { Calculation } from '@/types/calculation';
 import type { Note } from '@/types/note';
 import type { Project, ProjectSummary } from '@/types/project';
 import type { Result } from '@/types/result';
+import type { Settings } from '@/types/settings';
 import { including, newestFirst, without } from './lists';
-import { inTurn, Refusal, save } from './queue';
+import { inTurn, Refusal, save, withinLimits } from './queue';
+import { storedSettings } from './settings';
 
 export interface OpenProject {
   project: Project;
@@ -18,6 +20,8 @@ export interface OpenProject {
 }
 
 type Change = (project: Project) => Project;
+
+const unchanged: Change = (project) => project;
 
 /** Every list is newest first. `open` has the contents of the projects that `openProject` has loaded. */
 export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<string, OpenProject> }>(() => ({
@@ -35,7 +39,7 @@ async function storedProject(id: string): Promise<Project> {
   throw new Refusal(NOT_FOUND);
 }
 
-async function changed(id: string, change: Change = (project) => project): Promise<Project> {
+async function changed(id: string, change: Change = unchanged): Promise<Project> {
   const before = await storedProject(id);
   return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt) };
 }
@@ -77,18 +81,23 @@ export async function loadProjects(): Promise<void> {
 export const openProject = (id: string): Promise<Result<OpenProject>> =>
   inTurn(async () => useProjects.getState().open[id] ?? loadContents(await storedProject(id)), NOT_FOUND);
 
+type ProjectFields = Pick<Project, 'name'> & Partial<Omit<Project, 'items' | 'createdAt' | 'updatedAt'>>;
+
+/** An empty project as it would be created. Nothing is stored. */
+export function newProject(fields: ProjectFields, { currency }: Pick<Settings, 'currency'>): Project {
+  const now = timestampAfter();
+  const project = { id: newId(), currency, taxPct: 0, ...fields, items: [], createdAt: now, updatedAt: now };
+  return project;
+}
+
 /** A form that passes its own `id` makes one project however often it is submitted. */
-export function createProject(
-  fields: Pick<Project, 'name'> & Partial<Pick<Project, 'id' | 'client' | 'location' | 'taxPct'>>,
-): Promise<Result<Project>> {
+export function createProject(fields: ProjectFields): Promise<Result<Project>> {
   return inTurn(async () => {
-    const { id = newId(), taxPct = 0 } = fields;
-    const existing = await repository.get('project', id);
+    const project = newProject(fields, await storedSettings());
+    const existing = await repository.get('project', project.id);
     if (existing) return existing;
-    const now = timestampAfter();
-    const project = { ...fields, id, taxPct, items: [], createdAt: now, updatedAt: now };
     await save({ kind: 'project', data: project });
-    useProjects.setState(({ open }) => ({ open: { ...open, [id]: { project, calculations: [], notes: [] } } }));
+    useProjects.setState(({ open }) => ({ open: { ...open, [project.id]: { project, calculations: [], notes: [] } } }));
     show(project);
     return project;
   });
@@ -110,14 +119,46 @@ export function deleteProject(id: string): Promise<Result<void>> {
   });
 }
 
-/** With `change`, the calculation and the project's BOQ are saved together or not at all. */
-export function saveCalculation(edited: Calculation, change?: Change): Promise<Result<Calculation>> {
+function showCalculation(project: Project, calculation: Calculation): Calculation {
+  show(project, ({ calculations }) => ({ calculations: newestFirst(including(calculations, calculation)) }));
+  return calculation;
+}
+
+/**
+ * One write saves the calculation, makes `change` to its project and drops its draft.
+ * With `created`, that write also makes the project, unless it is there already.
+ */
+export function saveCalculation(
+  edited: Calculation,
+  change: Change = unchanged,
+  created?: Pick<Project, 'name'>,
+): Promise<Result<Calculation>> {
   return inTurn(async () => {
-    const project = await changed(edited.projectId, change);
+    const id = edited.projectId;
+    const project =
+      created && !(await repository.get('project', id))
+        ? change(newProject({ id, name: created.name }, await storedSettings()))
+        : await changed(id, change);
     const calculation = { ...edited, updatedAt: project.updatedAt };
+    const records = withinLimits({ kind: 'calculation', data: calculation }, { kind: 'project', data: project });
+    await repository.delete('draft', [calculation.id], records);
+    return showCalculation(project, calculation);
+  });
+}
+
+/** Changes a saved calculation, as in a rename. Its draft stays. */
+export function changeCalculation(
+  projectId: string,
+  id: string,
+  change: (calculation: Calculation) => Calculation,
+): Promise<Result<Calculation>> {
+  return inTurn(async () => {
+    const project = await changed(projectId);
+    const before = await repository.get('calculation', projectId, id);
+    if (!before) throw new Refusal('This calculation was deleted, or cannot be read.');
+    const calculation = { ...change(before), id, projectId, updatedAt: project.updatedAt };
     await save({ kind: 'calculation', data: calculation }, { kind: 'project', data: project });
-    show(project, ({ calculations }) => ({ calculations: newestFirst(including(calculations, calculation)) }));
-    return calculation;
+    return showCalculation(project, calculation);
   });
 }
 

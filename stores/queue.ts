@@ -20,9 +20,12 @@ export function inTurn<T>(task: () => Promise<T>, failure: string = MESSAGES.sav
   return result;
 }
 
-/** Saves all of the records or none. Call it within a turn. */
-export async function save(...records: StoredRecord[]): Promise<void> {
+/** Ends the task if one of the records is past a limit. */
+export function withinLimits(...records: StoredRecord[]): StoredRecord[] {
   const broken = records.map(limitBrokenBy).find(Boolean);
   if (broken) throw new Refusal(broken);
-  await repository.put(records);
+  return records;
 }
+
+/** Saves all of the records or none. Call it within a turn. */
+export const save = async (...records: StoredRecord[]): Promise<void> => repository.put(withinLimits(...records));

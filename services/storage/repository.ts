@@ -1,5 +1,5 @@
 import type { ProjectSummary } from '@/types/project';
-import { savedDraftId, type RecordKind, type RecordOf, type StoredRecord, type Unreadable } from '@/types/stored';
+import type { RecordKind, RecordOf, StoredRecord, Unreadable } from '@/types/stored';
 import { isWritable } from './checks';
 import { childIdOf, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
 import { attempt, type KeyValueStore } from './keyValue';
@@ -106,7 +106,7 @@ export class Repository {
   }
 
   private async draftsOf(keys: string[]): Promise<string[]> {
-    const drafts = new Set(keys.map((key) => keyOf('draft', [savedDraftId(childIdOf(key))])));
+    const drafts = new Set(keys.map((key) => keyOf('draft', [childIdOf(key)])));
     return (await this.texts.keys()).filter((key) => drafts.has(key));
   }
 
