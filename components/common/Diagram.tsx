@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { fonts } from '@/constants/theme';
 import { layOut, type Box } from '@/functions/drawing/layout';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
 import type { Drawing } from '@/types/drawing';
-import { AfterPaint } from './AfterPaint';
 
 const Line = memo(Path);
 const Label = memo(SvgText);
@@ -57,7 +57,9 @@ interface Props {
   height?: number;
 }
 
-function Fitted({ drawing, label, active, height = 136 }: Props): ReactElement {
+/** The live drawing in its tinted card, as wide as there is room. It follows a size once typing has paused. */
+export function Diagram({ active, height = 136, ...live }: Props): ReactElement {
+  const { drawing, label } = useAfterTyping(live);
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -70,14 +72,5 @@ function Fitted({ drawing, label, active, height = 136 }: Props): ReactElement {
     >
       {width > 0 && <Sketch drawing={drawing} width={width - 12} height={height - 8} active={active} />}
     </View>
-  );
-}
-
-/** The live drawing in its tinted card, as wide as there is room. */
-export function Diagram(props: Props): ReactElement {
-  return (
-    <AfterPaint>
-      <Fitted {...props} />
-    </AfterPaint>
   );
 }

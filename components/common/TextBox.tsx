@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
+import { endTyping, keepTyping } from '@/hooks/useAfterTyping';
 import { InSheet } from './Sheet';
 import { MAX_FONT_SCALE } from './Text';
 
@@ -12,6 +13,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 12,
     paddingVertical: 12,
+    // One font, empty or not: a change lays the input out again, and Android then selects what was just typed.
     fontFamily: fonts.medium,
     fontSize: 16,
     fontVariant: ['tabular-nums'],
@@ -20,11 +22,15 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  empty: { fontFamily: fonts.regular },
 });
 
 /** The bare input, to stand in a bordered row. A sheet rises with the keyboard only for its own input, which throws on the web. */
-export function TextBox({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
+export function TextBox({
+  style,
+  onChangeText,
+  onBlur,
+  ...props
+}: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const inSheet = useContext(InSheet) && Platform.OS !== 'web';
   const Input = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   // A browser lays out the whole page at each key, unless the input is contained and is no flex item.
@@ -35,7 +41,15 @@ export function TextBox({ style, ...props }: TextInputProps & { ref?: Ref<TextIn
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
       className={contained ? 'web:block web:h-12 web:w-full web:scroll-my-8 web:[contain:strict]' : undefined}
-      style={[styles.input, !props.value && styles.empty, style]}
+      style={[styles.input, style]}
+      onChangeText={(text) => {
+        keepTyping();
+        onChangeText?.(text);
+      }}
+      onBlur={(event) => {
+        endTyping();
+        onBlur?.(event);
+      }}
       {...props}
     />
   );

@@ -21,11 +21,13 @@ interface Props {
   /** Up to three smaller figures at the right. */
   aside?: readonly Total[];
   problem?: string;
-  /** The problem is a fault, and not just an empty field. */
+  /** The problem is an error, and not just an empty field. */
   isError?: boolean;
   /** It shares its row with something else. */
   narrow?: boolean;
-  /** Leads to the fault. */
+  /** Lower, over a list that needs the room. It has space for two figures at the right. */
+  compact?: boolean;
+  /** Leads to the problem. */
   onProblem?: () => void;
 }
 
@@ -55,8 +57,9 @@ export function TotalBanner({
   isError,
   onProblem,
   narrow,
+  compact,
 }: Props): ReactElement {
-  const box = 'min-h-[78px] rounded-lg border px-4 py-2';
+  const box = compact ? 'min-h-[52px] rounded-md border px-3 py-0.5' : 'min-h-[78px] rounded-lg border px-4 py-2';
   if (text === undefined) {
     return (
       <View
@@ -74,7 +77,7 @@ export function TotalBanner({
     );
   }
   // A long figure is set smaller, so that it is never broken across lines.
-  const fontSize = Math.max(14, Math.min(30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
+  const fontSize = Math.max(14, Math.min(compact ? 22 : 30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
   return (
     <View
       testID="total"
@@ -86,7 +89,13 @@ export function TotalBanner({
     >
       <View className="shrink">
         {caution ? <Caption label={caution} /> : <Caption label={label} note={note} />}
-        <Text variant="headline" color="card" aria-live="polite" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
+        <Text
+          variant="headline"
+          color="card"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={{ fontSize, lineHeight: compact ? 26 : 36 }}
+        >
           {text}
         </Text>
       </View>

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { createStore } from 'zustand';
+import { useStableCallback } from './useStableCallback';
+
+/** Longer than the gap between two digits of one number. */
+export const TYPING_PAUSE_MS = 350;
+
+const typing = createStore(() => false);
+let pause: ReturnType<typeof setTimeout> | undefined;
+
+/** Releases every held value. A pause, a tap and leaving the field all do this. */
+export function endTyping(): void {
+  clearTimeout(pause);
+  typing.setState(false);
+}
+
+/** Called for each key, before the key changes anything. */
+export function keepTyping(): void {
+  clearTimeout(pause);
+  pause = setTimeout(endTyping, TYPING_PAUSE_MS);
+  typing.setState(true);
+}
+
+/**
+ * While keys are coming, gives `value` as it was before the first of them. Any other change shows at once.
+ * It is for detail that a key need not draw. Nothing is saved or billed from a held value.
+ */
+export function useAfterTyping<T>(value: T): T {
+  const [held, setHeld] = useState<{ value: T }>();
+  const follow = useStableCallback((isTyping: boolean) => setHeld(isTyping ? { value } : undefined));
+  useEffect(() => typing.subscribe(follow), [follow]);
+  return held ? held.value : value;
+}
