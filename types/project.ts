@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/constants/limits';
+import { itemQuoteFields, quoteFields } from './quote';
 import { materialLineSchema } from './takeoff';
 
 export const boqItemSchema = z.object({
@@ -18,6 +19,7 @@ export const boqItemSchema = z.object({
   unit: z.string(),
   rate: z.number().check(z.gte(0)),
   sortOrder: z.int(),
+  ...itemQuoteFields,
 });
 export type BoqItem = z.infer<typeof boqItemSchema>;
 
@@ -31,6 +33,7 @@ export const projectSchema = z.object({
   updatedAt: z.string(),
   taxPct: z.number().check(z.gte(0), z.lte(100)),
   items: z.array(boqItemSchema),
+  ...quoteFields,
 });
 export type Project = z.infer<typeof projectSchema>;
 
