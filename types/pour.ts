@@ -12,6 +12,8 @@ export const SHAPE_KEYS = [
   'slopedFooting',
   'solidSteps',
   'landing',
+  'wall',
+  'thickenedSlab',
 ] as const;
 export type ShapeKey = (typeof SHAPE_KEYS)[number];
 

@@ -30,7 +30,7 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
   const shape = MEMBER_SHAPES[member.shape];
   const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
   const count = isVoid(member) ? VOID_COUNT : COUNT;
-  const baseFields = [...shape.fields, count, NAME, ...(withFormwork && shape.mayRest ? [SUPPORT] : [])];
+  const baseFields = [...shape.fields, count, NAME, ...(withFormwork && shape.footprint ? [SUPPORT] : [])];
   const detailFields = [ROLE, ...(ownGrade ? [ownGrade] : [])];
   const fields = [...baseFields, ...detailFields];
   const reading = readFields(fields, member.entries, basis);
@@ -49,7 +49,7 @@ function read(member: Member, { basis, supply, withFormwork }: PourOptions): Mem
     ...findProblem(fields, reading),
   };
   if (!reading.valid) return run;
-  const soffit = shape.mayRest && texts.support !== 'suspended' ? undefined : shape.soffit;
+  const soffit = shape.footprint && texts.support !== 'suspended' ? undefined : shape.soffit;
   const amounts = {
     m3: values.count * shape.volume.of(values),
     sidesM2: values.count * shape.sides.of(values),

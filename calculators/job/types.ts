@@ -17,7 +17,7 @@ export interface Geometry {
 /** What a member's steel needs to know of it. It stays the same object while the member and its slab are unchanged. */
 export interface SizedMember {
   member: Member;
-  /** The user's name for it, or one made from its shape. */
+  /** The user's name for it, or one made from its shape. Empty where it has neither. */
   name: string;
   /** Absent while it cannot be read. */
   count?: number;

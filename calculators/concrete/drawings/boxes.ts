@@ -32,7 +32,8 @@ const boxOf =
 
 export const drawSlab = boxOf(['length', 'thickness', 'width'], { length: 4, width: 3, thickness: 0.35 });
 export const drawFooting = boxOf(['length', 'depth', 'width'], { length: 1.5, width: 1.5, depth: 0.55 });
-export const drawBeam = boxOf(['length', 'depth', 'width'], { length: 3, width: 0.6, depth: 0.6 });
+export const drawWall = boxOf(['length', 'height', 'thickness'], { length: 3, height: 1.7, thickness: 0.5 });
+export const drawBareBeam = boxOf(['length', 'depth', 'width'], { length: 3, width: 0.6, depth: 0.6 });
 
 /** A slab, with the first steps of the next flight dashed in behind it. */
 export function drawLanding(reading: Reading, mark: DecimalMark): Drawing {

@@ -1,7 +1,7 @@
 import type { ShapeKey } from '@/types/pour';
 import { FOOTING, SLOPED_FOOTING } from './footings';
-import { BEAM, COLUMN, ROUND_COLUMN } from './frame';
-import { CIRCULAR_SLAB, LANDING, SLAB } from './slabs';
+import { BEAM, COLUMN, ROUND_COLUMN, WALL } from './frame';
+import { CIRCULAR_SLAB, LANDING, SLAB, THICKENED_SLAB } from './slabs';
 import { SOLID_STEPS, STAIR } from './stairs';
 import type { ConcreteShape } from './types';
 
@@ -16,4 +16,6 @@ export const MEMBER_SHAPES: Record<ShapeKey, ConcreteShape> = {
   slopedFooting: SLOPED_FOOTING,
   solidSteps: SOLID_STEPS,
   landing: LANDING,
+  wall: WALL,
+  thickenedSlab: THICKENED_SLAB,
 };

@@ -1,37 +1,54 @@
 import { drawLanding, drawSlab } from '@/calculators/concrete/drawings/boxes';
 import { drawCircularSlab } from '@/calculators/concrete/drawings/circularSlab';
+import { drawThickenedSlab } from '@/calculators/concrete/drawings/thickenedSlab';
+import { SOLIDS } from '@/functions/concrete/solids';
+import { settle } from '@/functions/measure/rounding';
+import { fail } from '@/types/result';
 import { layer, span } from './sizes';
 import type { ConcreteShape } from './types';
 
 const THICKNESS = layer('thickness', 'Thickness', 0.025, 1.2);
 
 export const SLAB: ConcreteShape = {
+  ...SOLIDS.slab,
   title: 'Slab',
-  keywords: 'floor roof patio driveway pavement raft mat pad screed wall',
+  keywords: 'floor roof patio driveway garage sidewalk pavement raft mat pad screed',
   fields: [span('length', 'Length', 0.2, 200), span('width', 'Width', 0.2, 100), THICKNESS],
-  volume: { of: (s) => s.length * s.width * s.thickness, formula: '{length} × {width} × {thickness}' },
-  sides: { of: (s) => 2 * (s.length + s.width) * s.thickness, formula: '2 × ({length} + {width}) × {thickness}' },
-  soffit: { of: (s) => s.length * s.width, formula: '{length} × {width}' },
-  mayRest: true,
+  extent: (s) => [s.length, s.width, s.thickness],
   draw: drawSlab,
 };
 
 export const LANDING: ConcreteShape = {
-  ...SLAB,
+  ...SOLIDS.landing,
   title: 'Landing',
-  keywords: 'landing',
+  keywords: 'half quarter',
   fields: [span('length', 'Length', 0.5, 12), span('width', 'Width', 0.5, 12), THICKNESS],
-  mayRest: false,
+  extent: SLAB.extent,
   draw: drawLanding,
 };
 
 export const CIRCULAR_SLAB: ConcreteShape = {
+  ...SOLIDS.circularSlab,
   title: 'Circular slab',
   keywords: 'round circle disc base cover',
   fields: [span('diameter', 'Diameter', 0.1, 100), THICKNESS],
-  volume: { of: (s) => Math.PI * (s.diameter / 2) ** 2 * s.thickness, formula: 'π × ({diameter} ÷ 2)² × {thickness}' },
-  sides: { of: (s) => Math.PI * s.diameter * s.thickness, formula: 'π × {diameter} × {thickness}' },
-  soffit: { of: (s) => Math.PI * (s.diameter / 2) ** 2, formula: 'π × ({diameter} ÷ 2)²' },
-  mayRest: true,
+  extent: (s) => [s.diameter, s.diameter, s.thickness],
   draw: drawCircularSlab,
+};
+
+export const THICKENED_SLAB: ConcreteShape = {
+  ...SOLIDS.thickenedSlab,
+  title: 'Thickened-edge slab',
+  keywords: 'thickened edge monolithic turned down turndown haunch toe garage',
+  fields: [...SLAB.fields, layer('edgeWidth', 'Edge width', 0.1, 2), layer('edgeDepth', 'Edge depth', 0.1, 2)],
+  check(s) {
+    if (settle(s.edgeDepth) <= settle(s.thickness))
+      return fail('Measure it from the top: it must be more than the thickness', 'edgeDepth');
+    const reach = s.edgeWidth + s.edgeDepth - s.thickness;
+    return settle(2 * reach) > settle(Math.min(s.length, s.width))
+      ? fail('The edges and their 45° haunches would overlap in the middle', 'edgeWidth')
+      : undefined;
+  },
+  extent: SLAB.extent,
+  draw: drawThickenedSlab,
 };

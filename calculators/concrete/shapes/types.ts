@@ -1,31 +1,20 @@
 import type { Field, Reading } from '@/calculators/fields/types';
+import type { Sizes, Solid } from '@/functions/concrete/solids';
 import type { Drawing } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
 import type { Failure } from '@/types/result';
 
-/** A shape's sizes by field key, lengths in metres. */
-export type Sizes = Record<string, number>;
-
-/** An area or a volume, with the formula that the working prints. `{key}` stands for a size. */
-interface Rule {
-  of: (sizes: Sizes) => number;
-  formula: string;
-}
-
-export interface ConcreteShape {
+export interface ConcreteShape extends Solid {
   title: string;
   /** The trade's words for it, for search. */
   keywords: string;
   fields: Field[];
-  /** A refusal for sizes that are each legal but do not make this shape. */
+  /** The error of sizes that are each legal but do not make this shape. */
   check?: (sizes: Sizes) => Failure | undefined;
-  volume: Rule;
-  /** The upright formwork. */
-  sides: Rule;
-  /** The formwork underneath. */
-  soffit?: Rule;
-  /** It may be cast on the ground, where it has no soffit to form. */
-  mayRest?: boolean;
+  /** The two sides of the face that a void opens in, and the way through. */
+  extent: (sizes: Sizes) => [length: number, width: number, thickness: number];
+  /** Its voids pass through it sideways, so they have a height in place of a width. */
+  upright?: boolean;
   /** Called with any reading, so sizes may be absent. */
   draw: (reading: Reading, mark: DecimalMark) => Drawing;
 }

@@ -1,0 +1,96 @@
+// Each edit leaves the other members the same objects, so that they are not read again.
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import { LIMITS } from '@/constants/limits';
+import { newId } from '@/functions/newId';
+import type { JobState, Member, Void } from '@/types/job';
+import type { Entry } from '@/types/measure';
+import type { ShapeKey } from '@/types/pour';
+import { fail, ok, type Result } from '@/types/result';
+import { emptyMember } from './freshJob';
+
+export const findMember = (job: JobState, id: string): Member | undefined =>
+  job.members.find((member) => member.id === id);
+
+export const changeMember = (job: JobState, id: string, change: (member: Member) => Member): JobState => ({
+  ...job,
+  members: job.members.map((member) => (member.id === id ? change(member) : member)),
+});
+
+/** A thickness typed for the slab above takes the place of the slab that was followed. */
+export const setMemberEntry = (job: JobState, id: string, key: string, entry: Entry): JobState =>
+  changeMember(job, id, (member) => {
+    const entries = { ...member.entries, [key]: entry };
+    if (key === 'slab') delete entries.slabFrom;
+    return { ...member, entries };
+  });
+
+/** Puts a beam or a column under one of the job's slabs, or under none. */
+export const followSlab = (job: JobState, id: string, slabId: string | undefined): JobState =>
+  changeMember(job, id, ({ entries: { slab: _typed, slabFrom: _followed, ...entries }, ...member }) => ({
+    ...member,
+    entries: slabId ? { ...entries, slabFrom: { text: slabId } } : entries,
+  }));
+
+/** Also undoes a removal: the member comes back with its id, so with its mark numbers and the links to it. */
+export function insertMember(job: JobState, member: Member, index = job.members.length): Result<JobState> {
+  if (findMember(job, member.id)) return ok(job);
+  if (job.members.length >= LIMITS.pourMembers)
+    return fail(`A job holds at most ${LIMITS.pourMembers} members. Save this one and start another.`);
+  return ok({ ...job, members: [...job.members.slice(0, index), member, ...job.members.slice(index)] });
+}
+
+export const addMember = (job: JobState, shape: ShapeKey | undefined, id = newId()): Result<JobState> =>
+  insertMember(job, emptyMember(id, shape));
+
+/** The copy stands after the member, with its voids and steel. Its marks have no numbers until the job is numbered. */
+export function duplicateMember(job: JobState, id: string, copyId = newId()): Result<JobState> {
+  const member = findMember(job, id);
+  if (!member) return ok(job);
+  const name = member.entries.name?.text.trim();
+  const copy: Member = {
+    ...member,
+    id: copyId,
+    entries: name ? { ...member.entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : member.entries,
+    voids: member.voids.map((opening) => ({ ...opening, id: newId() })),
+    derived: Object.fromEntries(
+      Object.entries(member.derived).flatMap(([key, { edit }]) => (edit ? [[key, { mark: '', edit }]] : [])),
+    ),
+    marks: member.marks.map(({ entries: { mark: _number, ...entries } }) => ({ id: newId(), entries })),
+  };
+  return insertMember(job, copy, job.members.indexOf(member) + 1);
+}
+
+export const removeMember = (job: JobState, id: string): JobState => ({
+  ...job,
+  members: job.members.filter((member) => member.id !== id),
+});
+
+/** Moves a member by so many places, as far as the list goes. */
+export function moveMember(job: JobState, id: string, by: number): JobState {
+  const member = findMember(job, id);
+  if (!member) return job;
+  const { members } = removeMember(job, id);
+  members.splice(Math.max(0, job.members.indexOf(member) + by), 0, member);
+  return { ...job, members };
+}
+
+/** The shape of a rectangular void in a member. */
+export const rectangularVoid = (shape: ShapeKey): ShapeKey => (MEMBER_SHAPES[shape].upright ? 'wall' : 'slab');
+
+export function addVoid(job: JobState, memberId: string, id = newId()): Result<JobState> {
+  const member = findMember(job, memberId);
+  if (!member?.shape) return ok(job);
+  if (member.voids.length >= LIMITS.memberVoids)
+    return fail(`A member holds at most ${LIMITS.memberVoids} voids. Give like voids a count.`);
+  const opening: Void = { id, shape: rectangularVoid(member.shape), entries: {} };
+  return ok(changeMember(job, memberId, () => ({ ...member, voids: [...member.voids, opening] })));
+}
+
+export const changeVoid = (job: JobState, memberId: string, id: string, change: (opening: Void) => Void): JobState =>
+  changeMember(job, memberId, (member) => ({
+    ...member,
+    voids: member.voids.map((opening) => (opening.id === id ? change(opening) : opening)),
+  }));
+
+export const removeVoid = (job: JobState, memberId: string, id: string): JobState =>
+  changeMember(job, memberId, (member) => ({ ...member, voids: member.voids.filter((opening) => opening.id !== id) }));
