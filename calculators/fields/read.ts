@@ -1,20 +1,21 @@
 import { LIMITS } from '@/constants/limits';
-import { UNITS, type LengthUnit, type UnitId } from '@/data/units';
-import { isUnitId, toBase } from '@/functions/measure/convert';
-import { formatMeasure, formatNumber } from '@/functions/measure/format';
-import { parseLength } from '@/functions/measure/parseLength';
-import { parseNumber } from '@/functions/measure/parseNumber';
-import { settle } from '@/functions/measure/rounding';
+import { isUnitId } from '@/functions/measure/convert';
 import type { Basis } from '@/types/basis';
-import type { DecimalMark, Entries, Entry } from '@/types/measure';
-import { fail, ok, type Failure, type Result } from '@/types/result';
 import type { Doubt } from '@/types/doubt';
-import type { CountField, Field, FieldReading, MeasureField, NumberField, Reading, WithProblem } from './types';
+import type { DecimalMark, Entries, Entry } from '@/types/measure';
+import type { Failure } from '@/types/result';
+import { readNumeric } from './readNumeric';
+import type { ChoiceField, Field, FieldReading, Reading, TextField, WithProblem } from './types';
 
-/** The user's entry, or the field's default, with its unit filled in. */
+/** The most characters that a field holds. It is over the limit, so that a long paste is an error and can be cut down. */
+export const capOf = (field: Field): number => LIMITS.typedText + (field.kind === 'text' ? field.maxLength * 2 : 1);
+
+const storedEntry = ({ key }: Field, entries: Entries): Entry | undefined =>
+  Object.hasOwn(entries, key) ? entries[key] : undefined;
+
+/** The user's entry, or the field's default, with its unit filled in. For a choice it is always an option. */
 export function entryOf(field: Field, entries: Entries, basis: Basis): Entry {
-  const typed = Object.hasOwn(entries, field.key) ? entries[field.key] : undefined;
-  const candidates = [typed, field.remember ? basis.remembered[field.key] : undefined];
+  const candidates = [storedEntry(field, entries), field.remember ? basis.remembered[field.key] : undefined];
   const initial = (): Entry | undefined =>
     typeof field.initial === 'string' ? { text: field.initial } : field.initial?.(basis);
   if (field.kind === 'choice') {
@@ -28,54 +29,20 @@ export function entryOf(field: Field, entries: Entries, basis: Basis): Entry {
   return isUnitId(entry.unit) && (entry.text || units.includes(entry.unit)) ? entry : { ...entry, unit: units[0] };
 }
 
-function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, mark: DecimalMark): Result<number> {
-  const isLength = UNITS[unit].dimension === 'length';
-  const parsed = isLength ? parseLength(text, unit as LengthUnit, mark) : parseNumber(text, mark);
-  if (!parsed.ok) return parsed;
-  const value = exact ?? (isLength ? parsed.value : toBase(parsed.value, unit));
-  if (value < 0 || (value === 0 && !field.optional)) return fail('Must be greater than 0');
-  const { max = LIMITS.dimensionM } = field;
-  if (settle(value) <= max) return ok(value);
-  const base = { length: 'm', area: 'm²', volume: 'm³', mass: 'kg' }[UNITS[unit].dimension];
-  return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
+function readChoice(field: ChoiceField, entry: Entry, stored: Entry | undefined): FieldReading {
+  if (!stored || stored.text === entry.text || field.elsewhere?.includes(stored.text)) return { entry };
+  return { entry: stored, error: `“${stored.text.slice(0, LIMITS.unit)}” is not offered. Choose again.` };
 }
 
-function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
-  const parsed = parseNumber(field.kind === 'number' && field.suffix === '%' ? text.replace(/%\s*$/, '') : text, mark);
-  if (!parsed.ok) return parsed;
-  const { value } = parsed;
-  if (field.kind === 'count') {
-    const least = field.optional ? 0 : 1;
-    const fits = Number.isInteger(value) && value >= least && value <= LIMITS.count;
-    return fits ? parsed : fail(`Enter a whole number from ${least} to ${formatNumber(LIMITS.count, mark)}`);
-  }
-  const { min = field.optional ? 0 : undefined, max = LIMITS.quantity } = field;
-  if (min === undefined && value <= 0) return fail('Must be greater than 0');
-  if (min !== undefined && value < min)
-    return fail(min === 0 ? 'Cannot be negative' : `Must be at least ${formatNumber(min, mark, 6)}`);
-  return value > max ? fail(`Must be at most ${formatNumber(max, mark, 6)}`) : parsed;
-}
-
-/** Digits with at most the phone's own decimal mark need no echo. */
-const isPlain = (text: string, mark: DecimalMark): boolean => (mark === '.' ? /^\d*\.?\d*$/ : /^\d*,?\d*$/).test(text);
-
-function readNumeric(
-  field: MeasureField | CountField | NumberField,
-  entry: Entry,
-  mark: DecimalMark,
-): [FieldReading, number?] {
+function readText(field: TextField, entry: Entry, mark: DecimalMark): FieldReading {
   const text = entry.text.trim();
-  if (!text) return [{ entry }, field.optional ? 0 : undefined];
-  const unit = entry.unit as UnitId;
-  const read = field.kind === 'measure' ? readMeasure(field, entry, unit, mark) : readNumber(field, text, mark);
-  if (!read.ok) return [{ entry, error: read.error }];
-  const { value } = read;
-  const shown = (): string =>
-    field.kind === 'measure' ? formatMeasure(value, unit, mark) : formatNumber(value, mark, 6);
-  const [least, most] = (field.kind === 'measure' && field.likely) || [0, Infinity];
-  const unlikely = value > 0 && (value < least || value > most);
-  const doubt = unlikely ? `${shown()} is unusually ${value < least ? 'small' : 'large'}. Check the unit.` : undefined;
-  return [{ entry, doubt, understood: isPlain(text, mark) ? undefined : shown() }, value];
+  if (!text) return { entry };
+  const tooLong = text.length > field.maxLength || entry.text.length >= capOf(field);
+  const error = tooLong ? `Type at most ${field.maxLength} characters` : field.check?.(text, mark);
+  if (error) return { entry, error };
+  const doubt = field.doubt?.(text, mark);
+  const cure = doubt?.cure ? { label: doubt.cure, entry: { text: doubt.cure } } : undefined;
+  return { entry, understood: field.echo?.(text, mark), doubt: doubt?.text, cure };
 }
 
 /** Reads and checks every field. An empty required field is missing, which is not an error to show. */
@@ -84,13 +51,13 @@ export function readFields(fields: readonly Field[], entries: Entries, basis: Ba
   for (const field of fields) {
     const entry = entryOf(field, entries, basis);
     const text = entry.text.trim();
-    let read: FieldReading = { entry };
-    if (field.kind === 'choice' || field.kind === 'text') {
-      reading.texts[field.key] = field.kind === 'choice' ? entry.text : text;
-      if (field.kind === 'text' && text) {
-        const tooLong = text.length > field.maxLength;
-        read.error = tooLong ? `Type at most ${field.maxLength} characters` : field.check?.(text, basis.decimalMark);
-      }
+    let read: FieldReading;
+    if (field.kind === 'choice') {
+      reading.texts[field.key] = entry.text;
+      read = readChoice(field, entry, storedEntry(field, entries));
+    } else if (field.kind === 'text') {
+      reading.texts[field.key] = text;
+      read = readText(field, entry, basis.decimalMark);
     } else {
       const [numeric, value] = readNumeric(field, entry, basis.decimalMark);
       read = numeric;

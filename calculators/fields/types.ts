@@ -23,15 +23,20 @@ interface FieldBase {
   placeholder?: string;
   /** The title of the card that holds the field. Neighbours with the same section share a card. */
   section?: string;
+  /** Stands beside a neighbour that is also half, and takes the whole row without one. */
+  half?: boolean;
 }
+
+/** An entry outside this range is computed, with a doubt. */
+export type Likely = readonly [min: number, max: number];
 
 /** A length, area, volume or mass, read in base units: m, m², m³, kg. */
 export interface MeasureField extends FieldBase {
   kind: 'measure';
   /** What the unit toggle steps through. The first of each system is its default. */
   units: Record<UnitSystem, readonly UnitId[]>;
-  /** In base units. A size outside this range is computed, with a hint to check its unit. */
-  likely?: readonly [min: number, max: number];
+  /** In base units. */
+  likely?: Likely;
   /** In base units, where it is less than the limit of every size. */
   max?: number;
 }
@@ -39,6 +44,7 @@ export interface MeasureField extends FieldBase {
 /** A whole number from 1 to 10,000. */
 export interface CountField extends FieldBase {
   kind: 'count';
+  likely?: Likely;
 }
 
 export interface NumberField extends FieldBase {
@@ -47,6 +53,7 @@ export interface NumberField extends FieldBase {
   /** Inclusive. With no `min`, the number must be above 0. */
   min?: number;
   max?: number;
+  likely?: Likely;
 }
 
 export interface ChoiceField extends FieldBase {
@@ -57,6 +64,11 @@ export interface ChoiceField extends FieldBase {
   control?: 'segments' | 'list';
   /** Its default follows the unit system but is a physical thing, such as a bar size, so a switch of system keeps it. */
   pinned?: boolean;
+  /**
+   * Values that it offers under another choice, as the converter's units follow the category. An entry that holds one
+   * gives way to the default. Any other entry that is not an option is an error.
+   */
+  elsewhere?: readonly string[];
 }
 
 export interface TextField extends FieldBase {
@@ -65,10 +77,14 @@ export interface TextField extends FieldBase {
   multiline?: boolean;
   /** No capitals or corrections from the keyboard, as for a unit or a formula. */
   literal?: boolean;
-  /** Shows a number pad, with these extra keys. */
+  /** Extra keys over the keyboard, which is a number pad unless the field is `literal`. Seven fit in a row. */
   keys?: readonly string[];
   /** The message for text that is not acceptable. */
   check?: (text: string, mark: DecimalMark) => string | undefined;
+  /** What acceptable text was read as, to show beside it. */
+  echo?: (text: string, mark: DecimalMark) => string | undefined;
+  /** Why acceptable text is unlikely, and the text that was probably meant. */
+  doubt?: (text: string, mark: DecimalMark) => { text: string; cure?: string } | undefined;
 }
 
 export type Field = MeasureField | CountField | NumberField | ChoiceField | TextField;
@@ -79,7 +95,7 @@ export interface FieldReading {
   error?: string;
   /** What was understood, where the text is more than a plain number. */
   understood?: string;
-  /** Set for a legal but unlikely size. */
+  /** Set for a legal but unlikely entry. */
   doubt?: string;
   /** The entry that was probably meant, such as 150 mm for 150 m. */
   cure?: Preset;
@@ -89,7 +105,7 @@ export interface Reading {
   fields: Record<string, FieldReading>;
   /** Each number that could be read, measures in base units. */
   values: Record<string, number>;
-  /** Each choice's value and each text, trimmed. */
+  /** Each text, trimmed, and each choice's value. A choice that has an error gives its default, for drawing only. */
   texts: Record<string, string>;
   /** The labels of the required fields that are still empty. */
   missing: string[];
@@ -100,6 +116,6 @@ export interface Reading {
 /** What stands in the way of a result. */
 export interface WithProblem {
   problem?: string;
-  /** The problem is a fault in what was typed, and not just an empty field. */
+  /** The problem is an error in what was typed, and not just an empty field. */
   isError: boolean;
 }

@@ -18,6 +18,8 @@ const CATEGORIES: { value: Dimension; label: string; from: UnitId; to: UnitId }[
   { value: 'mass', label: 'Weight', from: 'kg', to: 'lb' },
 ];
 
+const EVERY_UNIT = [...Object.keys(UNITS), 'bag'];
+
 function unitOptions(dimension: Dimension, { bagMass, decimalMark }: Basis): ChoiceField['options'] {
   const options = Object.entries(UNITS)
     .filter(([, unit]) => unit.dimension === dimension)
@@ -44,8 +46,8 @@ export const CONVERTER: FormCalculator = {
     return [
       choice('category', 'Category', CATEGORIES, { control: 'segments' }),
       number('value', 'Value', { min: 0, suffix: converterUnit(from, basis.bagMass).symbol }),
-      choice('from', 'From', options, { control: 'list', initial: category.from }),
-      choice('to', 'To', options, { control: 'list', initial: category.to }),
+      choice('from', 'From', options, { control: 'list', initial: category.from, elsewhere: EVERY_UNIT }),
+      choice('to', 'To', options, { control: 'list', initial: category.to, elsewhere: EVERY_UNIT }),
     ];
   },
   compute: ({ values, texts }, { bagMass, decimalMark }) => {

@@ -1,25 +1,27 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { Pressable } from './Pressable';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import { tapFeedback } from '@/services/haptics';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Typing {
-  /** Tells one field's offer from the next one's. */
-  owner: object;
   keys: readonly string[];
   insert: (key: string) => void;
 }
 
 const useTyping = create<{ typing?: Typing }>(() => ({}));
 
+/** In a browser the bar is part of the layout, and the page must not move under the tap that took the focus. */
+const LINGER_MS = 250;
+
 /** Shows a focused field's extra keys. The returned function takes them away. */
 export function offerKeys(typing: Typing): () => void {
   useTyping.setState({ typing });
-  return () => useTyping.setState((now) => (now.typing?.owner === typing.owner ? { typing: undefined } : now));
+  const withdraw = (): void => useTyping.setState((now) => (now.typing === typing ? { typing: undefined } : now));
+  return Platform.OS === 'web' ? () => void setTimeout(withdraw, LINGER_MS) : withdraw;
 }
 
 /** In a browser, pressing a control would take the focus from the field that is being typed in. */
@@ -35,19 +37,22 @@ export function KeyBar(): ReactElement | null {
   const keyboardUp = useKeyboardState(({ isVisible }) => isVisible);
   if (!typing || !onThisScreen) return null;
   const bar = (
-    <View {...KEEP_FOCUS} className="flex-row justify-center gap-1 border-t border-line bg-well p-1">
+    <View {...KEEP_FOCUS} className="flex-row flex-wrap justify-center border-t border-line bg-well px-0.5">
       {typing.keys.map((key) => (
         <Pressable
           key={key}
+          repeats
           role="button"
           aria-label={NAMES[key] ?? key}
           onPress={() => {
             tapFeedback();
             typing.insert(key);
           }}
-          className="min-h-12 min-w-12 max-w-32 grow items-center justify-center rounded-sm border border-line bg-card active:bg-tint"
+          className="min-h-12 min-w-12 max-w-32 grow px-0.5 py-1 active:opacity-60"
         >
-          <Text variant="cardTitle">{NAMES[key] ? `${NAMES[key]} ${key}`.trim() : key}</Text>
+          <View className="grow items-center justify-center rounded-sm border border-line bg-card">
+            <Text variant={key === ' ' ? 'chip' : 'cardTitle'}>{NAMES[key] ? `${NAMES[key]} ${key}`.trim() : key}</Text>
+          </View>
         </Pressable>
       ))}
     </View>

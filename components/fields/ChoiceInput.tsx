@@ -1,38 +1,27 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
-import type { ChoiceField } from '@/calculators/fields/types';
 import { Chips } from '@/components/common/Chips';
 import { Segments } from '@/components/common/Segments';
 import { Text } from '@/components/common/Text';
 import type { Entry } from '@/types/measure';
+import type { ChoiceControl } from './controls';
 import { ListPicker } from './ListPicker';
 
 interface Props {
-  field: ChoiceField;
-  value: string;
-  error?: string;
+  control: ChoiceControl;
   onChange: (key: string, entry: Entry) => void;
 }
 
-const CONTROLS = { chips: Chips, segments: Segments, list: ListPicker };
+const CHOOSERS = { chips: Chips, segments: Segments, list: ListPicker };
 
-export function ChoiceInput({ field, value, error, onChange }: Props): ReactElement {
-  const Control = CONTROLS[field.control ?? 'chips'];
-  const message = error ?? field.help;
+export const ChoiceInput = memo(function ChoiceInput({ control, onChange }: Props): ReactElement {
+  const { key, label, options, entry } = control;
+  const Chooser = CHOOSERS[control.control ?? 'chips'];
   return (
-    <View className="gap-1">
-      <Text variant="label">{field.label}</Text>
-      <Control
-        label={field.label}
-        options={field.options}
-        value={value}
-        onChange={(text) => onChange(field.key, { text })}
-      />
-      {message ? (
-        <Text variant="caption" role={error ? 'alert' : undefined} color={error ? 'error' : undefined}>
-          {message}
-        </Text>
-      ) : null}
+    <View className="flex-1 gap-1">
+      <Text variant="label">{label}</Text>
+      <Chooser label={label} options={options} value={entry.text} onChange={(text) => onChange(key, { text })} />
     </View>
   );
-}
+}, isEqual);

@@ -1,11 +1,12 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { Keyboard, View, type TextInput } from 'react-native';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
-import { rememberEntry } from '@/stores/settings';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
-import { ChoiceInput } from './ChoiceInput';
-import { TypedInput } from './TypedInput';
+import { arrangeControls, type ControlSection } from './controls';
+import { FieldRow, type FieldActions } from './FieldRow';
 
 interface Props {
   /** The fields to show: all of the reading's, or some. */
@@ -24,77 +25,41 @@ interface Props {
   bare?: boolean;
 }
 
-function bySection(fields: readonly Field[]): Field[][] {
-  const sections: Field[][] = [];
-  fields.forEach((field, at) =>
-    at > 0 && fields[at - 1].section === field.section ? sections.at(-1)!.push(field) : sections.push([field]),
-  );
-  return sections;
-}
-
-function Stack({ children }: { children: ReactNode }): ReactElement {
-  return <View className="gap-3">{children}</View>;
-}
-
-/** The controls for a list of fields. Only the field that changed is drawn again. */
-export function FieldList({
-  fields,
-  reading,
-  onChange,
-  onActive,
-  onSubmit,
-  autoFocus,
-  showMissing,
+const Section = memo(function Section({
+  title,
+  rows,
   bare,
-}: Props): ReactElement {
-  const inputs = useRef(new Map<string, TextInput | null>());
-  const typedKeys = fields.filter(({ kind }) => kind !== 'choice').map(({ key }) => key);
-  const register = (key: string, input: TextInput | null): void => void inputs.current.set(key, input);
+  actions,
+}: ControlSection & { bare?: boolean; actions: FieldActions }): ReactElement {
+  const drawn = rows.map((controls) => <FieldRow key={controls[0].key} controls={controls} actions={actions} />);
+  return bare ? <>{drawn}</> : <Card title={title}>{drawn}</Card>;
+}, isEqual);
 
-  const change = (key: string, entry: Entry): void => {
-    onChange(key, entry);
-    if (fields.find((field) => field.key === key)?.remember) rememberEntry(key, entry);
-  };
-  const next = (key: string): void => {
-    const following = inputs.current.get(typedKeys[typedKeys.indexOf(key) + 1]);
+/** The controls for a list of fields. Only a field that changed is drawn again, so no prop needs to be stable. */
+export function FieldList(props: Props): ReactElement {
+  const { fields, reading, autoFocus, showMissing, bare } = props;
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const onChange = useStableCallback(props.onChange);
+  const onActive = useStableCallback((key?: string) => props.onActive?.(key));
+  const onNext = useStableCallback((key: string) => {
+    const typedKeys = fields.filter(({ kind }) => kind !== 'choice').map((field) => field.key);
+    const following = inputs.get(typedKeys[typedKeys.indexOf(key) + 1]);
     if (following) return following.focus();
     Keyboard.dismiss();
-    onSubmit?.();
-  };
-
-  const control = (field: Field): ReactElement => {
-    const { entry, error, doubt, understood } = reading.fields[field.key];
-    if (field.kind === 'choice')
-      return <ChoiceInput key={field.key} field={field} value={entry.text} error={error} onChange={change} />;
-    const missing = showMissing && !field.optional && !entry.text.trim();
-    return (
-      <TypedInput
-        key={field.key}
-        field={field}
-        text={entry.text}
-        unit={entry.unit}
-        error={missing ? 'Required' : error}
-        doubt={doubt}
-        understood={understood}
-        last={field.key === typedKeys.at(-1)}
-        autoFocus={field.key === autoFocus}
-        onChange={change}
-        onActive={onActive}
-        onNext={next}
-        onInput={register}
-      />
-    );
-  };
+    props.onSubmit?.();
+  });
+  const [actions] = useState<FieldActions>({
+    onChange,
+    onActive,
+    onNext,
+    onInput: (key, input) => void inputs.set(key, input),
+  });
 
   return (
-    <Stack>
-      {bare
-        ? fields.map(control)
-        : bySection(fields).map((section, at) => (
-            <Card key={at} title={section[0].section}>
-              {section.map(control)}
-            </Card>
-          ))}
-    </Stack>
+    <View className="gap-3">
+      {arrangeControls(fields, reading, { autoFocus, showMissing }).map((section, at) => (
+        <Section key={at} {...section} bare={bare} actions={actions} />
+      ))}
+    </View>
   );
 }

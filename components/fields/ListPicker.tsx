@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { Pressable } from '@/components/common/Pressable';
 import type { ChoiceProps } from '@/components/common/Chips';
 import { Icon } from '@/components/common/Icon';
+import { Pressable } from '@/components/common/Pressable';
 import { Text } from '@/components/common/Text';
 import { colors, fonts } from '@/constants/theme';
 
@@ -27,7 +27,7 @@ export function ListPicker({ label, options, value, onChange }: ChoiceProps<stri
           className="min-h-12 flex-row items-center gap-2 px-3 active:bg-well"
         >
           <Text variant="cardTitle" className="flex-1">
-            {chosen}
+            {chosen ?? 'Choose'}
           </Text>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} />
         </Pressable>
@@ -42,6 +42,7 @@ export function ListPicker({ label, options, value, onChange }: ChoiceProps<stri
           itemStyle={{ color: colors.heading }}
           style={wheel ? undefined : [CLOSED, Platform.OS === 'web' && IN_BROWSER]}
         >
+          {chosen === undefined && <Picker.Item value={value} label="Choose" />}
           {options.map((option) => (
             <Picker.Item key={option.value} {...option} />
           ))}

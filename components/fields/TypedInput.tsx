@@ -1,114 +1,71 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
-import type { ChoiceField, Field } from '@/calculators/fields/types';
-import { Chips } from '@/components/common/Chips';
-import { offerKeys } from '@/components/common/KeyBar';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
+import type { UnitId } from '@/data/units';
 import { useSettled } from '@/hooks/useSettled';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import type { Entry } from '@/types/measure';
-import { UnitToggle } from './UnitToggle';
-
-type TypedField = Exclude<Field, ChoiceField>;
+import type { TypedControl } from './controls';
+import type { FieldActions } from './FieldRow';
+import { UnitStepper, UnitToggle } from './UnitToggle';
+import { useExtraKeys } from './useExtraKeys';
 
 interface Props {
-  field: TypedField;
-  text: string;
-  unit?: string;
-  error?: string;
-  doubt?: string;
-  understood?: string;
-  last: boolean;
-  autoFocus: boolean;
-  onChange: (key: string, entry: Entry) => void;
-  onActive?: (key: string | undefined) => void;
-  onNext: (key: string) => void;
-  /** Handed the input, for the Next key of the field before. */
-  onInput: (key: string, input: TextInput | null) => void;
+  control: TypedControl;
+  /** Stands beside the label. */
+  echo?: string;
+  half: boolean;
+  focused: boolean;
+  actions: FieldActions;
 }
 
-const TAPE_KEYS = ["'", '"', ' ', '/', '+'];
+const LITERAL = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+const NUMBER_PAD = { ...LITERAL, selectTextOnFocus: Platform.OS !== 'web' };
 
-function keysOf(field: TypedField, unit?: string): readonly string[] {
-  if (field.kind === 'text') return field.keys ?? [];
-  if (field.kind === 'number') return (field.min ?? 0) < 0 ? ['-'] : [];
-  return unit === 'ft' || unit === 'in' ? TAPE_KEYS : [];
-}
-
-function keyboardOf(field: TypedField): TextInputProps {
-  const literal = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
-  if (field.kind !== 'text' || field.keys)
-    return {
-      ...literal,
-      inputMode: field.kind === 'count' ? 'numeric' : 'decimal',
-      selectTextOnFocus: Platform.OS !== 'web',
-    };
-  if (field.multiline)
-    return {
-      multiline: true,
-      submitBehavior: 'newline',
-      returnKeyType: 'default',
-      style: { minHeight: 96, textAlignVertical: 'top' },
-    };
-  return field.literal ? literal : {};
-}
+const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
+  numeric: { ...NUMBER_PAD, inputMode: 'numeric' },
+  decimal: { ...NUMBER_PAD, inputMode: 'decimal' },
+  literal: LITERAL,
+  line: {},
+  paragraph: {
+    multiline: true,
+    submitBehavior: 'newline',
+    returnKeyType: 'default',
+    style: { minHeight: 96, textAlignVertical: 'top' },
+  },
+};
 
 /** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
-function focusInBrowser(input: HTMLInputElement, { kind }: TypedField): void {
-  input.scrollIntoView({ block: 'nearest' });
-  if (kind !== 'text') input.select();
+function focusInBrowser(input: HTMLInputElement): void {
+  // By the next frame, the key bar has taken its room.
+  requestAnimationFrame(() => input.scrollIntoView({ block: 'nearest' }));
+  if (input.inputMode) input.select();
 }
 
-export function TypedInput(props: Props): ReactElement {
-  const { field, text, unit, understood, last, autoFocus, onChange, onActive, onNext, onInput } = props;
-  const { key, label, presets } = field;
+export const TypedInput = memo(function TypedInput({ control, echo, half, focused, actions }: Props): ReactElement {
+  const { key, label, keyboard, cap, units, suffix } = control;
+  const { text, unit } = control.entry;
+  const { onChange, onActive, onNext, onInput } = actions;
   const input = useRef<TextInput>(null);
-  const caret = useRef<number>(undefined);
-  const inserted = useRef<number>(undefined);
-  const [focused, setFocused] = useState(false);
-  const error = useSettled(props.error, text, focused);
-  const doubt = useSettled(props.doubt, text, focused);
-
-  const insert = useStableCallback((typed: string) => {
-    const at = Math.min(caret.current ?? text.length, text.length);
-    caret.current = inserted.current = at + typed.length;
-    onChange(key, { text: text.slice(0, at) + typed + text.slice(at), unit });
-  });
-  // Given new text, Android keeps the selection: the next digit would replace the text that was selected on focus.
-  useEffect(() => {
-    if (inserted.current !== undefined && Platform.OS !== 'web')
-      input.current?.setSelection(inserted.current, inserted.current);
-    inserted.current = undefined;
-  }, [text]);
-  const changeUnit = (chosen: string): void => onChange(key, { text, unit: chosen });
-  const keys = keysOf(field, unit).join('');
-  useEffect(
-    () => (focused && keys ? offerKeys({ owner: input, keys: [...keys], insert }) : undefined),
-    [focused, keys, insert],
-  );
+  const error = useSettled(control.error, text, focused);
+  const changeText = (typed: string): void => onChange(key, { text: typed.slice(0, cap), unit });
+  const changeUnit = useStableCallback((chosen: UnitId) => onChange(key, { text, unit: chosen }));
+  const followCaret = useExtraKeys(input, control, focused, changeText);
   useEffect(() => {
     onInput(key, input.current);
     return () => onInput(key, null);
   }, [key, onInput]);
 
-  const focus = (now: boolean): void => {
-    setFocused(now);
-    onActive?.(now ? key : undefined);
-  };
-  const message = error ?? doubt ?? field.help;
+  const Units = half ? UnitStepper : UnitToggle;
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+    <View className="flex-1 gap-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
         <Text variant="label" className="shrink">
           {label}
         </Text>
-        {understood !== undefined && (
-          <Text variant="chip" color="deep">
-            {`= ${understood}`}
-          </Text>
-        )}
+        {echo ? <Text variant="chip" color="deep">{`= ${echo}`}</Text> : null}
       </View>
       <View
         className={clsx(
@@ -122,47 +79,28 @@ export function TypedInput(props: Props): ReactElement {
           aria-invalid={error !== undefined}
           accessibilityHint={error}
           value={text}
-          placeholder={field.placeholder}
-          autoFocus={autoFocus}
-          returnKeyType={last ? 'done' : 'next'}
+          placeholder={control.placeholder}
+          autoFocus={control.autoFocus}
+          returnKeyType={control.last ? 'done' : 'next'}
           submitBehavior="submit"
           blurOnSubmit={false}
-          {...keyboardOf(field)}
-          onChangeText={(typed) => onChange(key, { text: typed, unit })}
-          onSelectionChange={({ nativeEvent: { selection } }) => (caret.current = selection.end)}
-          onSubmitEditing={field.kind === 'text' && field.multiline ? undefined : () => onNext(key)}
+          {...KEYBOARDS[keyboard]}
+          onChangeText={changeText}
+          onSelectionChange={followCaret}
+          onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}
           onFocus={({ target }) => {
-            if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement, field);
-            focus(true);
+            if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement);
+            onActive(key);
           }}
-          onBlur={() => focus(false)}
+          onBlur={() => onActive(undefined)}
         />
-        {field.kind === 'measure' && <UnitToggle field={field} unit={unit} onChange={changeUnit} />}
-        {field.kind === 'number' && field.suffix ? (
-          <Text variant="label" color="secondary" className="max-w-[50%] self-center px-3">
-            {field.suffix}
+        {units && <Units label={label} units={units} unit={unit as UnitId} onChange={changeUnit} />}
+        {suffix ? (
+          <Text variant="label" color="secondary" className="max-w-[50%] self-center pr-3">
+            {suffix}
           </Text>
         ) : null}
       </View>
-      {message ? (
-        <Text
-          variant="caption"
-          role={error ? 'alert' : undefined}
-          color={error ? 'error' : doubt ? 'warning' : undefined}
-        >
-          {message}
-        </Text>
-      ) : null}
-      {presets && presets.length > 0 && (
-        <View className="mt-1">
-          <Chips
-            label={`${label} presets`}
-            options={presets.map((preset, at) => ({ value: String(at), label: preset.label }))}
-            value={String(presets.findIndex(({ entry }) => entry.text === text.trim() && entry.unit === unit))}
-            onChange={(at) => onChange(key, presets[Number(at)].entry)}
-          />
-        </View>
-      )}
     </View>
   );
-}
+}, isEqual);

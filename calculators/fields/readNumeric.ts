@@ -1,0 +1,83 @@
+import { LIMITS } from '@/constants/limits';
+import { UNITS, type LengthUnit, type UnitId } from '@/data/units';
+import { toBase } from '@/functions/measure/convert';
+import { formatMeasure, formatNumber } from '@/functions/measure/format';
+import { parseLength } from '@/functions/measure/parseLength';
+import { parseNumber } from '@/functions/measure/parseNumber';
+import { settle } from '@/functions/measure/rounding';
+import type { DecimalMark, Entry } from '@/types/measure';
+import { fail, ok, type Result } from '@/types/result';
+import type { CountField, FieldReading, Likely, MeasureField, NumberField, Preset } from './types';
+
+/** The units that a field's toggle offers: those of the system that its entry is in. */
+export const unitsBeside = ({ units }: MeasureField, unit: UnitId): readonly UnitId[] =>
+  Object.values(units).find((system) => system.includes(unit)) ?? [unit, units.metric[0]];
+
+function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, mark: DecimalMark): Result<number> {
+  const isLength = UNITS[unit].dimension === 'length';
+  const parsed = isLength ? parseLength(text, unit as LengthUnit, mark) : parseNumber(text, mark);
+  if (!parsed.ok) return parsed;
+  const value = exact ?? (isLength ? parsed.value : toBase(parsed.value, unit));
+  if (value < 0 || (value === 0 && !field.optional)) return fail('Must be greater than 0');
+  const { max = LIMITS.dimensionM } = field;
+  if (settle(value) <= max) return ok(value);
+  const base = { length: 'm', area: 'm²', volume: 'm³', mass: 'kg' }[UNITS[unit].dimension];
+  return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
+}
+
+function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
+  const parsed = parseNumber(field.kind === 'number' && field.suffix === '%' ? text.replace(/%\s*$/, '') : text, mark);
+  if (!parsed.ok) return parsed;
+  const { value } = parsed;
+  if (field.kind === 'count') {
+    const least = field.optional ? 0 : 1;
+    const fits = Number.isInteger(value) && value >= least && value <= LIMITS.count;
+    return fits ? parsed : fail(`Enter a whole number from ${least} to ${formatNumber(LIMITS.count, mark)}`);
+  }
+  const { min = field.optional ? 0 : undefined, max = LIMITS.quantity } = field;
+  if (min === undefined && value <= 0) return fail('Must be greater than 0');
+  if (min !== undefined && value < min)
+    return fail(min === 0 ? 'Cannot be negative' : `Must be at least ${formatNumber(min, mark, 6)}`);
+  return value > max ? fail(`Must be at most ${formatNumber(max, mark, 6)}`) : parsed;
+}
+
+const isLikely = (value: number, [least, most]: Likely): boolean => settle(value) >= least && settle(value) <= most;
+
+/** The same digits in the unit that brings them nearest to the middle of the likely range. Centimetres come last. */
+function findCure(field: MeasureField, likely: Likely, { text, unit }: Entry, mark: DecimalMark): Preset | undefined {
+  const middle = Math.sqrt((likely[0] || likely[1] / 100) * likely[1]);
+  const [best] = unitsBeside(field, unit as UnitId)
+    .flatMap((other) => {
+      const read = readMeasure(field, { text }, other, mark);
+      if (!read.ok || !isLikely(read.value, likely)) return [];
+      const distance = Math.abs(Math.log(read.value / middle)) + (other === 'cm' ? 1 : 0);
+      return { distance, cure: { label: formatMeasure(read.value, other, mark), entry: { text, unit: other } } };
+    })
+    .sort((a, b) => a.distance - b.distance);
+  return best?.cure;
+}
+
+/** Digits with at most the phone's own decimal mark need no echo. */
+const isPlain = (text: string, mark: DecimalMark): boolean => (mark === '.' ? /^\d*\.?\d*$/ : /^\d*,?\d*$/).test(text);
+
+/** A measure, count or number as its field shows it, and its value where it can be read. */
+export function readNumeric(
+  field: MeasureField | CountField | NumberField,
+  entry: Entry,
+  mark: DecimalMark,
+): [FieldReading, number?] {
+  const text = entry.text.trim();
+  if (!text) return [{ entry }, field.optional ? 0 : undefined];
+  const unit = entry.unit as UnitId;
+  const read = field.kind === 'measure' ? readMeasure(field, entry, unit, mark) : readNumber(field, entry.text, mark);
+  if (!read.ok) return [{ entry, error: read.error }];
+  const { value } = read;
+  const shown = (): string =>
+    field.kind === 'measure' ? formatMeasure(value, unit, mark) : formatNumber(value, mark, 6);
+  const reading: FieldReading = { entry, understood: isPlain(text, mark) ? undefined : shown() };
+  const { likely } = field;
+  if (!likely || value === 0 || isLikely(value, likely)) return [reading, value];
+  const doubt = `${shown()} is unusually ${value < likely[0] ? 'small' : 'large'}.`;
+  if (field.kind !== 'measure') return [{ ...reading, doubt }, value];
+  return [{ ...reading, doubt: `${doubt} Check the unit.`, cure: findCure(field, likely, entry, mark) }, value];
+}
