@@ -1,8 +1,9 @@
 // The writers of every format, which the app loads when the first report is asked for.
-import { fileNameOf } from './heading';
+import { inSteps, type Pausing, type Steps } from '@/functions/steps';
+import { fileNameOf, stationeryOf } from './heading';
 import { xlsOf } from './sheet/xls';
 import { xlsxOf } from './sheet/xlsx';
-import type { Branding, Workbook } from './types';
+import type { Branding, OutgoingFile, Workbook } from './types';
 
 export { printableOf } from './page/document';
 
@@ -11,12 +12,22 @@ const SPREADSHEETS = {
   xlsx: { write: xlsxOf, mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' },
 };
 
-export function spreadsheetOf(
+/** A row is made, fitted and written. */
+const PAUSES_PER_ROW = 3;
+
+export function* spreadsheetOf(
   format: keyof typeof SPREADSHEETS,
   workbook: Workbook,
-  branding: Branding,
-  date: Date,
-): { name: string; mimeType: string; content: string | Uint8Array } {
+  current: Branding,
+  today: Date,
+): Steps<OutgoingFile> {
   const { write, mimeType } = SPREADSHEETS[format];
-  return { name: fileNameOf(workbook, date, format), mimeType, content: write(workbook, branding, date) };
+  const [branding, date] = stationeryOf(workbook, current, today);
+  const writing: Pausing<OutgoingFile['content']> = write(workbook, branding, date);
+  const rows = workbook.sheets.reduce((sum, sheet) => sum + sheet.rows.length, 1);
+  return {
+    name: fileNameOf(workbook, date, format),
+    mimeType,
+    content: yield* inSteps(writing, PAUSES_PER_ROW * rows),
+  };
 }

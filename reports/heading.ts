@@ -1,10 +1,26 @@
 import { format } from 'date-fns/format';
-import type { Fact, Heading } from './types';
+import type { Branding, Fact, Heading } from './types';
+
+/** Noon of a day written as 2027-01-06, wherever the phone is. */
+export function dateOfDay(day: string): Date {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, 12);
+}
+
+export const dayOf = (date: Date): string => format(date, 'yyyy-MM-dd');
+
+export const dateText = (date: Date): string => format(date, 'd MMM yyyy');
+
+/** The letterhead and the date that a report goes out with. */
+export function stationeryOf({ issued, forClient }: Heading, current: Branding, today: Date): [Branding, Date] {
+  const branding = { ...current, ...issued?.letterhead };
+  return [forClient ? branding : { ...branding, footer: '' }, issued ? dateOfDay(issued.day) : today];
+}
 
 /** The facts that have a value, then the date. */
 export const factsOf = ({ facts }: Heading, date: Date): Required<Fact>[] => [
   ...facts.flatMap(({ label, value }) => (value?.trim() ? [{ label, value }] : [])),
-  { label: 'Date', value: format(date, 'd MMM yyyy') },
+  { label: 'Date', value: dateText(date) },
 ];
 
 export const linesOf = (text: string): string[] =>
@@ -27,5 +43,5 @@ export function fileNameOf({ subject, title }: Heading, date: Date, extension: s
     .slice(0, SUBJECT_LENGTH)
     .join('')
     .trim();
-  return `${lead && `${lead} - `}${title.replace(UNUSABLE, ' ')} ${format(date, 'yyyy-MM-dd')}.${extension}`;
+  return `${lead && `${lead} - `}${title.replace(UNUSABLE, ' ')} ${dayOf(date)}.${extension}`;
 }

@@ -1,4 +1,5 @@
 import type { Drawing } from '@/types/drawing';
+import type { Revision } from '@/types/quote';
 import type { Settings } from '@/types/settings';
 import type { Html } from './html';
 
@@ -18,7 +19,16 @@ export interface Heading {
   /** What it is for: the name of a project or a pour. It leads the file's name. */
   subject: string;
   facts: Fact[];
+  /** It goes out with no letterhead. */
+  bare?: boolean;
+  /** Only a client's copy carries the company's footer, which holds its terms and bank details. */
+  forClient?: boolean;
+  /** An issued copy keeps its own date and letterhead. */
+  issued?: Pick<Revision, 'day' | 'letterhead'>;
 }
+
+/** Given as a function, it is made when its turn comes, so that a long report never holds up the screen. */
+export type Lazy<T> = T | (() => T);
 
 /** Text wraps, and `note` is a smaller line under it. Sizes are in CSS pixels; a picture fills its column. */
 export type Cell =
@@ -35,14 +45,30 @@ export interface Column {
   width?: number;
 }
 
-/** A line of cells, a heading across the table, or a bold line of sums. */
-export type Row = Cell[] | { heading: string } | { sums: Cell[] };
+/** A heading across a table. A minor one stands under another. */
+export interface HeadingRow {
+  heading: string;
+  minor?: boolean;
+}
+
+/** A line of cells, a heading, or a bold line of sums. */
+export type Row = Cell[] | HeadingRow | { sums: Cell[] };
 
 export interface Table {
   kind: 'table';
   title?: string;
   columns: Column[];
-  rows: Row[];
+  rows: readonly Lazy<Row>[];
+  /** Tight rows, 5 pixels taller than their content and not 13. */
+  dense?: boolean;
+}
+
+/** Equal labels to be cut apart, `across` by `down` on each page. It is a report's only block. */
+export interface Tags {
+  kind: 'tags';
+  across: number;
+  down: number;
+  tags: readonly { paint: (width: number, height: number) => Html }[];
 }
 
 /** Right-aligned lines that end in the tinted band. It stays with the row before it. */
@@ -66,10 +92,18 @@ export interface Paragraphs {
   lines: string[];
 }
 
-export type Block = Table | Totals | Stats | Paragraphs;
+/** Ruled places to sign, side by side. */
+export interface Signatures {
+  kind: 'signatures';
+  parties: string[];
+}
+
+export type Block = Table | Tags | Totals | Stats | Paragraphs | Signatures;
 
 export interface Report extends Heading {
   landscape?: boolean;
+  /** A working print: narrow margins, and a letterhead of a few lines in place of the banner. */
+  slim?: boolean;
   blocks: Block[];
 }
 
@@ -84,15 +118,25 @@ export interface KeyFact {
 
 export type SheetCell = string | number | KeyFact;
 
+export type SheetRow = SheetCell[] | HeadingRow | { sums: SheetCell[] };
+
 export interface Worksheet {
   /** The tab's name, which is never the user's text. */
   name: string;
   columns: Pick<Column, 'label' | 'align'>[];
-  rows: (SheetCell[] | { heading: string })[];
+  rows: readonly Lazy<SheetRow>[];
   /** Bold rows straight under the others. */
   totals?: SheetCell[][];
+  /** Paragraphs under the table. */
+  notes?: Omit<Paragraphs, 'kind'>[];
 }
 
 export interface Workbook extends Heading {
   sheets: Worksheet[];
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array;
 }

@@ -1,9 +1,11 @@
+import type { Pausing } from '@/functions/steps';
 import { markup, type Html } from '@/reports/html';
-import type { Block, Stats, Totals } from '@/reports/types';
+import type { Block, Signatures, Stats, Totals } from '@/reports/types';
 import type { Flow, Strip } from './paginate';
 import { SPACE } from './styles';
 import { tableParts } from './table';
-import { paragraph, stacked, tallest, textWidth, type Box, type TypeName } from './text';
+import { tagStrips } from './tags';
+import { cutText, paragraph, stacked, tallest, textWidth, type Box, type TypeName } from './text';
 
 const PANEL_TRIM = 2 * SPACE.panel + 1;
 
@@ -54,9 +56,29 @@ function totalsStrip({ lines, total, note }: Totals, room: number): Strip {
   return { html: markup`<div class="totals" style="width:${width}px">${html}</div>`, height, staysWithLast: true };
 }
 
-/** Measures a block for a page whose content is `width` wide. */
-export function flowOf(block: Block, width: number): Flow {
-  const title = block.kind === 'totals' ? undefined : block.title;
+function textStrip(text: string, width: number): Strip {
+  const cut: Strip['cut'] = (room) => {
+    const parts = cutText(text, 'body', width, room);
+    return parts && [textStrip(parts[0], width), textStrip(parts[1], width)];
+  };
+  return { ...paragraph(text, 'body', width), cut };
+}
+
+function signatureStrip({ parties }: Signatures, width: number): Strip {
+  const each = width / parties.length - 3 * SPACE.gap;
+  const places = parties.map((party) =>
+    stacked([paragraph(party, 'strong', each), paragraph('Signature and date', 'small', each)]),
+  );
+  return {
+    html: markup`<div class="split signatures">${places.map(({ html }) => markup`<div>${html}</div>`)}</div>`,
+    height: tallest(places) + SPACE.signature + SPACE.cellY + 1,
+    staysWithLast: true,
+  };
+}
+
+/** Measures a block for pages that have `width` by at least `room` for their content. */
+export function* flowOf(block: Block, width: number, room: number): Pausing<Flow> {
+  const title = 'title' in block ? block.title : undefined;
   const titled = (continued: boolean): Box =>
     paragraph(title && continued ? `${title} (continued)` : title, 'section', width);
   const flow = (strips: Strip[], headHeight = 0, wrap = (inside: Html[]): Html | Html[] => inside): Flow => ({
@@ -68,14 +90,23 @@ export function flowOf(block: Block, width: number): Flow {
 
   switch (block.kind) {
     case 'table': {
-      const { head, strips } = tableParts(block, width);
-      return flow(strips, head.height, (rows) => markup`<table>${head.html}<tbody>${rows}</tbody></table>`);
+      const { head, strips } = yield* tableParts(block, width);
+      const look = block.dense && 'dense';
+      return flow(
+        strips,
+        head.height,
+        (rows) => markup`<table class="${look}">${head.html}<tbody>${rows}</tbody></table>`,
+      );
     }
+    case 'tags':
+      return flow(yield* tagStrips(block, width, room - SPACE.gap));
     case 'totals':
       return flow([totalsStrip(block, width)]);
     case 'stats':
       return flow(panels(block.stats, 'figure', width, 4));
     case 'text':
-      return flow(block.lines.map((line) => paragraph(line, 'body', width)));
+      return flow(block.lines.map((line) => textStrip(line, width)));
+    case 'signatures':
+      return flow([signatureStrip(block, width)]);
   }
 }

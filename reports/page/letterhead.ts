@@ -22,7 +22,7 @@ export function firstHead(heading: Heading, branding: Branding, date: Date, widt
   const half = (width - 2 * SPACE.banner - plateRoom - SPACE.gap) / 2;
   const sender = stacked([paragraph(companyName.trim(), 'figure', half), smallPrint(contactLines, half)]);
   const title = stacked([paragraph(heading.title, 'title', half), paragraph(heading.subject, 'body', half)]);
-  const plate = logo && markup`<figure class="plate"><img src="${logo}" alt="Logo"></figure>`;
+  const plate = logo && markup`<figure class="plate"><img class="logo" src="${logo}" alt="Logo"></figure>`;
   const words = sender.height
     ? markup`<div>${sender.html}</div><div class="right">${title.html}</div>`
     : markup`<div>${title.html}</div>`;
@@ -44,6 +44,23 @@ export function runningHead({ title, subject }: Heading, { companyName }: Brandi
   return {
     html: markup`<header class="running split"><div>${sides[0].html}</div><div class="right">${sides[1].html}</div></header>`,
     height: tallest(sides) + SPACE.cellY + 2,
+  };
+}
+
+/** The head of a working print's first page: the running head, with the facts and the contact lines under it. */
+export function slimHead(heading: Heading, branding: Branding, date: Date, width: number): Box {
+  const { logo, contactLines } = branding;
+  const words = width - (logo ? SPACE.logoWidth + SPACE.gap : 0);
+  const facts = factsOf(heading, date).map(({ label, value }) => `${label}: ${value}`);
+  const { html, height } = stacked([
+    runningHead(heading, branding, words),
+    paragraph(facts.join(' · '), 'body', words),
+    paragraph(linesOf(contactLines).join(' · '), 'small', words),
+  ]);
+  const picture = logo && markup`<img class="logo" src="${logo}" alt="Logo">`;
+  return {
+    html: markup`<div class="split">${picture}<div>${html}</div></div>`,
+    height: Math.max(height + SPACE.cellY, logo ? SPACE.logoHeight : 0),
   };
 }
 

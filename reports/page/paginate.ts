@@ -1,10 +1,13 @@
+import { mapPausing, type Pausing } from '@/functions/steps';
 import { markup, type Html } from '@/reports/html';
 import type { Box } from './text';
 
-/** A piece that a page never splits. */
+/** A piece that stays on one page, unless it can be cut. */
 export interface Strip extends Box {
   staysWithNext?: boolean;
   staysWithLast?: boolean;
+  /** A start that is at most `room` high, and the rest. */
+  cut?: (room: number) => [Strip, Strip] | undefined;
 }
 
 /** Strips that may run over several pages, with a frame (a title, a table's head) that each page repeats. */
@@ -38,31 +41,51 @@ const heightAfter = (open: Flow | undefined, chain: Placed[]): number =>
     return sum + strip.height + (framed ? 0 : flow.frameHeight);
   }, 0);
 
-function pageBody(page: Placed[]): Html {
+function cutChain(open: Flow | undefined, chain: Placed[], room: number): [Placed[], Placed[]] | undefined {
+  for (let at = chain.length - 1; at >= 0; at--) {
+    const { flow, strip } = chain[at];
+    const parts = strip.cut?.(room - heightAfter(open, chain.slice(0, at + 1)) + strip.height);
+    if (!parts) continue;
+    return [
+      [...chain.slice(0, at), { flow, strip: parts[0] }],
+      [{ flow, strip: parts[1] }, ...chain.slice(at + 1)],
+    ];
+  }
+  return undefined;
+}
+
+function pageBody(page: Placed[], carried: Flow | undefined): Html {
   const flows = [...new Set(page.map(({ flow }) => flow))];
-  return markup`${flows.map((flow) => {
-    const strips = page.filter((placed) => placed.flow === flow).map(({ strip }) => strip);
-    return flow.frame(
-      strips.map(({ html }) => html),
-      strips[0] !== flow.strips[0],
-    );
-  })}`;
+  return markup`${flows.map((flow) =>
+    flow.frame(
+      page.filter((placed) => placed.flow === flow).map(({ strip }) => strip.html),
+      flow === carried,
+    ),
+  )}`;
 }
 
 /** Fills pages in order and gives each one's body. WebKit repeats no table head and numbers no page, so this must. */
-export function paginate(flows: Flow[], firstRoom: number, laterRoom: number): Html[] {
+export function* paginate(flows: Flow[], firstRoom: number, laterRoom: number): Pausing<Html[]> {
   const pages: Placed[][] = [[]];
+  const waiting = chainsOf(flows).reverse();
   let left = firstRoom;
-  for (const chain of chainsOf(flows)) {
+  for (let chain = waiting.pop(); chain; chain = waiting.pop()) {
     const page = pages[pages.length - 1];
-    const needed = heightAfter(page.at(-1)?.flow, chain);
-    if (needed <= left || (page.length === 0 && needed > laterRoom)) {
+    const open = page.at(-1)?.flow;
+    const needed = heightAfter(open, chain);
+    const parts = needed > left ? cutChain(open, chain, left) : undefined;
+    const fitsNowhere = page.length === 0 && needed > laterRoom && !parts;
+    if (needed <= left || fitsNowhere) {
       page.push(...chain);
       left -= needed;
-    } else {
-      pages.push(chain);
-      left = laterRoom - heightAfter(undefined, chain);
+      continue;
     }
+    const [start, rest] = parts ?? [[], chain];
+    page.push(...start);
+    waiting.push(rest);
+    pages.push([]);
+    left = laterRoom;
+    yield;
   }
-  return pages.map(pageBody);
+  return yield* mapPausing(pages, (page, at) => pageBody(page, pages[at - 1]?.at(-1)?.flow));
 }

@@ -51,7 +51,16 @@ export function textWidth(text: string, type: TypeName): number {
   return Math.ceil(ems * size * (bold ? BOLDER : 1));
 }
 
+/** As much of a text as fits on one line, for a picture, in which text cannot wrap. */
+export function clipText(text: string, type: TypeName, width: number): string {
+  if (textWidth(text, type) <= width) return text;
+  const letters = Array.from(text);
+  while (letters.length && textWidth(`${letters.join('')}…`, type) > width) letters.pop();
+  return `${letters.join('').trimEnd()}…`;
+}
+
 function lineCount(text: string, type: TypeName, width: number): number {
+  if (text.includes('\n')) return text.split('\n').reduce((sum, line) => sum + lineCount(line, type, width), 0);
   if (textWidth(text, type) <= width) return 1;
   const space = textWidth(' ', type);
   // A word that is broken can leave up to a letter's room empty on each line.
@@ -71,15 +80,34 @@ function lineCount(text: string, type: TypeName, width: number): number {
   return lines;
 }
 
+const LEAST_LINES = 3;
+
+/** Cuts a long text so that its start is at most `height` high. Neither part is left with only a line or two. */
+export function cutText(text: string, type: TypeName, width: number, height: number): [string, string] | undefined {
+  const lines = Math.min(Math.floor(height / TYPES[type].leading), lineCount(text, type, width) - LEAST_LINES);
+  if (lines < LEAST_LINES) return undefined;
+  // Words, and pieces of a run that has no spaces.
+  const words = text.match(/\S{1,20}\s*|\s+/gu)!;
+  let [fits, over] = [0, words.length];
+  while (over - fits > 1) {
+    const middle = (fits + over) >> 1;
+    if (lineCount(words.slice(0, middle).join('').trimEnd(), type, width) <= lines) fits = middle;
+    else over = middle;
+  }
+  return fits ? [words.slice(0, fits).join('').trimEnd(), words.slice(fits).join('')] : undefined;
+}
+
 /** Markup with the most height that it can take. */
 export interface Box {
   html: Html;
   height: number;
 }
 
+export const NOTHING: Box = { html: markup``, height: 0 };
+
 /** Text that wraps in `width`. It takes its direction from its own first letter, and leaves its neighbours' alone. */
 export function paragraph(text: string | undefined, type: TypeName, width: number): Box {
-  if (!text) return { html: markup``, height: 0 };
+  if (!text) return NOTHING;
   return {
     html: markup`<p class="${type}"><bdi>${text}</bdi></p>`,
     height: lineCount(text, type, width) * TYPES[type].leading,

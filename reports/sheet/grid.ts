@@ -1,6 +1,9 @@
 import { colors } from '@/constants/theme';
+import { mapPausing, type Pausing } from '@/functions/steps';
 import { factsOf, linesOf } from '@/reports/heading';
-import type { Branding, KeyFact, Worksheet, SheetCell, Workbook } from '@/reports/types';
+import { made } from '@/reports/lazy';
+import type { Branding, KeyFact, SheetCell, Workbook } from '@/reports/types';
+import { heightFor, lengthOf, widthFor } from './sizes';
 
 /** How a cell looks. Both file formats write their styles from this. */
 export interface Style {
@@ -9,7 +12,6 @@ export interface Style {
   ink: string;
   ground?: string;
   right: boolean;
-  wrap: boolean;
   format: string;
 }
 
@@ -19,46 +21,52 @@ export interface GridCell {
   style: number;
 }
 
+export interface GridRow {
+  cells: GridCell[];
+  /** Its last cell runs to the table's right edge. */
+  merged?: boolean;
+  /** In points, where it is more than one line. */
+  height?: number;
+}
+
 export interface Grid {
   name: string;
   /** In characters. */
   widths: number[];
-  rows: GridCell[][];
+  rows: GridRow[];
 }
 
 const LOOKS = {
-  title: { size: 14, bold: true, ink: colors.heading, wrap: false },
-  label: { size: 11, bold: true, ink: colors.secondary, wrap: false },
-  line: { size: 11, bold: false, ink: colors.body, wrap: false },
-  head: { size: 11, bold: true, ink: colors.card, ground: colors.deep, wrap: true },
-  body: { size: 11, bold: false, ink: colors.body, wrap: true },
-  total: { size: 11, bold: true, ink: colors.heading, ground: colors.tint, wrap: true },
+  title: { size: 14, bold: true, ink: colors.heading },
+  label: { size: 11, bold: true, ink: colors.secondary },
+  head: { size: 11, bold: true, ink: colors.card, ground: colors.deep },
+  heading: { size: 11, bold: true, ink: colors.heading, ground: colors.line },
+  minor: { size: 11, bold: true, ink: colors.deep },
+  body: { size: 11, bold: false, ink: colors.body },
+  total: { size: 11, bold: true, ink: colors.heading, ground: colors.tint },
 };
 type Look = keyof typeof LOOKS;
 
-const WIDEST = 50;
+/** In characters: room for a letterhead over a narrow table. */
+const LEAST_TABLE = 64;
 
-function lengthOf(cell: SheetCell = ''): number {
-  if (typeof cell !== 'object') return String(cell).length;
-  if (cell.decimals === undefined) return String(cell.value).length;
-  return Math.ceil(Number(cell.value).toFixed(0).length * 1.4) + cell.decimals + 1;
-}
-
-function widthsOf({ columns, rows, totals = [] }: Worksheet, firstLeast: number): number[] {
-  const all = [...rows.filter((row) => Array.isArray(row)), ...totals];
-  return columns.map(({ label }, at) => {
-    const least = Math.max(label.length, at ? 6 : firstLeast);
-    return (
-      Math.min(
-        WIDEST,
-        all.reduce((most, row) => Math.max(most, lengthOf(row[at])), least),
-      ) + 3
-    );
+function fitted(row: GridRow, widths: number[], styles: Style[]): GridRow {
+  const heights = row.cells.map(({ content, style }, at) => {
+    if (typeof content !== 'string') return 0;
+    const runsOn = row.merged && at === row.cells.length - 1;
+    const scale = styles[style].size / LOOKS.body.size;
+    const width = runsOn ? widths.slice(at).reduce((sum, one) => sum + one, 0) : widths[at];
+    return Math.round((heightFor(content, width / scale) ?? 0) * scale);
   });
+  return { ...row, height: Math.max(0, ...heights) || undefined };
 }
 
-/** Places each sheet's letterhead, table and footer in cells. */
-export function gridsOf(workbook: Workbook, branding: Branding, date: Date): { grids: Grid[]; styles: Style[] } {
+/** Places each sheet's letterhead, table, notes and footer in cells. */
+export function* gridsOf(
+  workbook: Workbook,
+  branding: Branding,
+  date: Date,
+): Pausing<{ grids: Grid[]; styles: Style[] }> {
   const styles: Style[] = [];
   const known = new Map<string, number>();
   function cell(value: SheetCell, look: Look, right = false): GridCell {
@@ -72,35 +80,51 @@ export function gridsOf(workbook: Workbook, branding: Branding, date: Date): { g
     return { content, style: known.get(key)! };
   }
 
-  const lines = (text: string, look: Look): GridCell[][] => linesOf(text).map((line) => [cell(line, look)]);
-  const facts = factsOf(workbook, date);
-  const sender = [...lines(branding.companyName, 'title'), ...lines(branding.contactLines, 'line')];
+  const gap: GridRow = { cells: [] };
+  const across = (text: string, look: Look): GridRow => ({ cells: [cell(text, look)], merged: true });
+  const lines = (text: string, look: Look): GridRow[] => linesOf(text).map((line) => across(line, look));
+  const facts = workbook.bare ? [] : factsOf(workbook, date);
+  const sender = [...lines(branding.companyName, 'title'), ...lines(branding.contactLines, 'body')];
   const letterhead = [
     ...sender,
-    ...(sender.length ? [[]] : []),
+    ...(sender.length ? [gap] : []),
     ...lines(workbook.title, 'title'),
     ...lines(workbook.subject, 'label'),
-    ...facts.map(({ label, value }) => [cell(label, 'label'), cell(value, 'line')]),
-    [],
+    ...facts.map(({ label, value }) => ({ cells: [cell(label, 'label'), cell(value, 'body')], merged: true })),
+    gap,
   ];
 
-  const grids = workbook.sheets.map((sheet): Grid => {
-    const { name, columns, rows, totals = [] } = sheet;
-    const across = (row: SheetCell[], look: Look): GridCell[] =>
-      columns.map(({ align }, at) => cell(row[at] ?? '', look, align === 'right'));
+  const grids: Grid[] = [];
+  for (const { name, columns, rows, totals = [], notes = [] } of workbook.sheets) {
+    const longest = columns.map((_, at) => Math.max(6, ...(at ? [] : facts.map(({ label }) => label.length))));
+    const inColumns = (row: SheetCell[], look: Look): GridRow => ({
+      cells: columns.map(({ align }, at) => {
+        longest[at] = Math.max(longest[at], lengthOf(row[at]));
+        return cell(row[at] ?? '', look, align === 'right');
+      }),
+    });
     const labels = columns.map(({ label }) => label);
-    return {
-      name,
-      widths: widthsOf(sheet, Math.max(...facts.map(({ label }) => label.length))),
-      rows: [
-        ...letterhead,
-        across(labels, 'head'),
-        ...rows.map((row) => ('heading' in row ? [cell(row.heading, 'label')] : across(row, 'body'))),
-        ...totals.map((row) => across(row, 'total')),
-        [],
-        ...lines(branding.footer, 'line'),
-      ],
-    };
-  });
+    const body = yield* mapPausing(rows, (lazy) => {
+      const row = made(lazy);
+      if ('heading' in row) return across(row.heading, row.minor ? 'minor' : 'heading');
+      return 'sums' in row ? inColumns(row.sums, 'total') : inColumns(row, 'body');
+    });
+    const all = [
+      ...(workbook.bare ? [] : letterhead),
+      inColumns(labels, 'head'),
+      ...body,
+      ...totals.map((row) => inColumns(row, 'total')),
+      ...[...notes, { title: undefined, lines: linesOf(branding.footer) }]
+        .filter((note) => note.lines.length)
+        .flatMap((note) => [
+          gap,
+          ...lines(note.title ?? '', 'label'),
+          ...note.lines.map((line) => across(line, 'body')),
+        ]),
+    ];
+    const widths = longest.map(widthFor);
+    widths[widths.indexOf(Math.max(...widths))] += Math.max(0, LEAST_TABLE - widths.reduce((sum, one) => sum + one));
+    grids.push({ name, widths, rows: yield* mapPausing(all, (row) => fitted(row, widths, styles)) });
+  }
   return { grids, styles };
 }

@@ -1,31 +1,42 @@
+import { colors } from '@/constants/theme';
+import { mapPausing, type Pausing } from '@/functions/steps';
 import { markup, type Html } from '@/reports/html';
 import type { Branding, Workbook } from '@/reports/types';
-import { gridsOf, type Grid, type GridCell, type Style } from './grid';
+import { gridsOf, type Grid, type GridCell, type GridRow, type Style } from './grid';
 
 const POINTS_PER_CHARACTER = 5.6;
 
-const styleXml = ({ size, bold, ink, ground, right, wrap, format }: Style, id: number): Html =>
-  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${right ? 'Right' : 'Left'}" ss:Vertical="Top" ss:WrapText="${Number(wrap)}"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/>${ground && markup`<Interior ss:Color="${ground}" ss:Pattern="Solid"/>`}<NumberFormat ss:Format="${format}"/></Style>`;
+/** LibreOffice gives a style with no fill the first fill in the file, so each has its own. */
+const styleXml = ({ size, bold, ink, ground, right, format }: Style, id: number): Html =>
+  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${right ? 'Right' : 'Left'}" ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
 
-function cellXml({ content, style }: GridCell): Html {
-  if (content === '') return markup`<Cell ss:StyleID="s${style}"/>`;
-  if (typeof content === 'string')
-    return markup`<Cell ss:StyleID="s${style}"><Data ss:Type="String">${content}</Data></Cell>`;
+function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
+  const look = markup`ss:StyleID="s${style}"${mergeAcross > 0 && markup` ss:MergeAcross="${mergeAcross}"`}`;
+  if (content === '') return markup`<Cell ${look}/>`;
+  if (typeof content === 'string') return markup`<Cell ${look}><Data ss:Type="String">${content}</Data></Cell>`;
   const formula = content.formula && markup` ss:Formula="=${content.formula}"`;
-  return markup`<Cell ss:StyleID="s${style}"${formula}><Data ss:Type="Number">${content.value}</Data></Cell>`;
+  return markup`<Cell ${look}${formula}><Data ss:Type="Number">${content.value}</Data></Cell>`;
 }
 
-const sheetXml = ({ name, widths, rows }: Grid): Html => markup`<Worksheet ss:Name="${name}"><Table>
+const rowXml = ({ cells, merged, height }: GridRow, columns: number): Html =>
+  markup`<Row${height && markup` ss:AutoFitHeight="0" ss:Height="${height}"`}>${cells.map((cell, at) => cellXml(cell, merged && at === cells.length - 1 ? columns - cells.length : 0))}</Row>\n`;
+
+function* sheetXml({ name, widths, rows }: Grid): Pausing<Html> {
+  const data = yield* mapPausing(rows, (row) => rowXml(row, widths.length));
+  return markup`<Worksheet ss:Name="${name}"><Table>
 ${widths.map((width) => markup`<Column ss:Width="${Math.round(width * POINTS_PER_CHARACTER)}"/>`)}
-${rows.map((cells) => markup`<Row>${cells.map(cellXml)}</Row>\n`)}</Table></Worksheet>`;
+${data}</Table><WorksheetOptions xmlns="urn:schemas-microsoft-com:office:excel"><FitToPage/><Print><FitHeight>0</FitHeight></Print></WorksheetOptions></Worksheet>`;
+}
 
 /** The workbook as SpreadsheetML 2003, for a file named .xls. */
-export function xlsOf(workbook: Workbook, branding: Branding, date: Date): string {
-  const { grids, styles } = gridsOf(workbook, branding, date);
+export function* xlsOf(workbook: Workbook, branding: Branding, date: Date): Pausing<string> {
+  const { grids, styles } = yield* gridsOf(workbook, branding, date);
+  const sheets: Html[] = [];
+  for (const grid of grids) sheets.push(yield* sheetXml(grid));
   return String(markup`<?xml version="1.0" encoding="UTF-8"?>
 <?mso-application progid="Excel.Sheet"?>
 <Workbook xmlns="urn:schemas-microsoft-com:office:spreadsheet" xmlns:ss="urn:schemas-microsoft-com:office:spreadsheet">
 <Styles>${styles.map(styleXml)}</Styles>
-${grids.map(sheetXml)}
+${sheets}
 </Workbook>`);
 }

@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { mapPausing, type Pausing } from '@/functions/steps';
 import { markup, type Html } from '@/reports/html';
 import type { Branding, Workbook } from '@/reports/types';
 import { gridsOf, type Grid, type GridCell, type Style } from './grid';
@@ -10,6 +11,9 @@ const PART_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 /** Lower numbers belong to the formats that are built in. */
 const FIRST_FORMAT = 164;
 
+/** One time on every part, so that the same workbook is the same bytes. */
+const ZIP_TIME = new Date(2000, 0, 1);
+
 const columnName = (at: number): string =>
   (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
@@ -19,7 +23,9 @@ const inA1 = (formula: string, row: number, column: number): string =>
     (_, down = 0, across = 0) => `${columnName(column + Number(across))}${row + Number(down) + 1}`,
   );
 
-function sheetXml({ widths, rows }: Grid, strings: Map<string, number>): Html {
+const PAPER_CODES = { Letter: 1, A4: 9 };
+
+function* sheetXml({ widths, rows }: Grid, strings: Map<string, number>, { paper }: Branding): Pausing<Html> {
   function cellXml({ content, style }: GridCell, row: number, column: number): Html {
     const place = markup`r="${columnName(column)}${row + 1}" s="${style + 1}"`;
     if (content === '') return markup`<c ${place}/>`;
@@ -33,10 +39,17 @@ function sheetXml({ widths, rows }: Grid, strings: Map<string, number>): Html {
   const columns = widths.map(
     (width, at) => markup`<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`,
   );
-  const data = rows.map(
-    (cells, row) => markup`<row r="${row + 1}">${cells.map((cell, at) => cellXml(cell, row, at))}</row>`,
+  const data = yield* mapPausing(
+    rows,
+    ({ cells, height }, row) =>
+      markup`<row r="${row + 1}"${height && markup` ht="${height}" customHeight="1"`}>${cells.map((cell, at) => cellXml(cell, row, at))}</row>`,
   );
-  return markup`<worksheet xmlns="${MAIN}"><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><cols>${columns}</cols><sheetData>${data}</sheetData><pageSetup fitToHeight="0"/></worksheet>`;
+  const merges = rows.flatMap(({ cells, merged }, row) =>
+    merged && cells.length < widths.length
+      ? markup`<mergeCell ref="${columnName(cells.length - 1)}${row + 1}:${columnName(widths.length - 1)}${row + 1}"/>`
+      : [],
+  );
+  return markup`<worksheet xmlns="${MAIN}"><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><cols>${columns}</cols><sheetData>${data}</sheetData>${merges.length > 0 && markup`<mergeCells count="${merges.length}">${merges}</mergeCells>`}<pageSetup paperSize="${PAPER_CODES[paper]}" fitToHeight="0"/></worksheet>`;
 }
 
 /** Readers expect the first font, the first two fills and the first cell format to be the defaults. */
@@ -44,9 +57,9 @@ function stylesXml(styles: Style[]): Html {
   const argb = (color: string): string => `FF${color.slice(1)}`;
   const formats = [...new Set(styles.map(({ format }) => format))].filter((format) => format !== 'General');
   const grounds = [...new Set(styles.flatMap(({ ground }) => ground ?? []))];
-  const cellFormats = styles.map(({ format, ground, right, wrap }, at) => {
+  const cellFormats = styles.map(({ format, ground, right }, at) => {
     const formatId = formats.includes(format) ? FIRST_FORMAT + formats.indexOf(format) : 0;
-    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" vertical="top" wrapText="${Number(wrap)}"/></xf>`;
+    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" vertical="top" wrapText="1"/></xf>`;
   });
   return markup`<styleSheet xmlns="${MAIN}">
 ${formats.length > 0 && markup`<numFmts count="${formats.length}">${formats.map((format, at) => markup`<numFmt numFmtId="${FIRST_FORMAT + at}" formatCode="${format}"/>`)}</numFmts>`}
@@ -67,15 +80,13 @@ const relationshipsXml = (targets: { path: string; kind: string }[]): Html =>
   markup`<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${targets.map(({ path, kind }, at) => markup`<Relationship Id="rId${at + 1}" Type="${RELATIONSHIPS}/${kind}" Target="${path}"/>`)}</Relationships>`;
 
 /** The workbook as an Office Open XML file. Each formula carries its value, since phone viewers do not calculate. */
-export function xlsxOf(workbook: Workbook, branding: Branding, date: Date): Uint8Array {
-  const { grids, styles } = gridsOf(workbook, branding, date);
+export function* xlsxOf(workbook: Workbook, branding: Branding, date: Date): Pausing<Uint8Array> {
+  const { grids, styles } = yield* gridsOf(workbook, branding, date);
   const strings = new Map<string, number>();
+  const sheets: Html[] = [];
+  for (const grid of grids) sheets.push(yield* sheetXml(grid, strings, branding));
   const parts = [
-    ...grids.map((grid, at) => ({
-      path: `worksheets/sheet${at + 1}.xml`,
-      kind: 'worksheet',
-      xml: sheetXml(grid, strings),
-    })),
+    ...sheets.map((xml, at) => ({ path: `worksheets/sheet${at + 1}.xml`, kind: 'worksheet', xml })),
     { path: 'styles.xml', kind: 'styles', xml: stylesXml(styles) },
     {
       path: 'sharedStrings.xml',
@@ -98,5 +109,6 @@ export function xlsxOf(workbook: Workbook, branding: Branding, date: Date): Uint
     path,
     strToU8(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`),
   ]);
-  return zipSync(Object.fromEntries(bytes), { level: 1 });
+  yield;
+  return zipSync(Object.fromEntries(bytes), { level: 1, mtime: ZIP_TIME });
 }

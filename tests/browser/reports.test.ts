@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
-import { printableOf, spreadsheetOf } from '@/reports/files';
 import { launchChromium } from '../support/browser';
 import { readPdf, readSpreadsheet } from '../support/documents';
-import { billOf, brandingOf, DATE, everyReport } from '../support/reports';
+import { billOf, brandingOf, fileOf, pageOf, everyReport } from '../support/reports';
 import { LOGO, times } from '../unit/storage/samples';
 
 let browser;
 before(async () => (browser = await launchChromium()));
 after(() => browser.close());
 
-const print = (report, branding, name) => readPdf(browser, printableOf(report, branding, DATE).html, name);
+const print = (report, branding, name) => readPdf(browser, pageOf(report, branding).html, name);
 const count = (text, part) => text.split(part).length - 1;
 
 for (const [paper, points] of Object.entries({ A4: [595, 842], Letter: [612, 792] })) {
@@ -71,7 +70,7 @@ async function paragraphsOf(html) {
 test('users’ text is the same text in every PDF', async () => {
   const reports = await everyReport(ALL.length * 4, textAt);
   for (const [name, { report }] of Object.entries(reports)) {
-    const { html } = printableOf(report(), brandingOf(ALL.join(' ')), DATE);
+    const { html } = pageOf(report(), brandingOf(ALL.join(' ')));
     const rows = (await paragraphsOf(html)).filter((text) => text !== EXPECTED.join(' '));
     for (const text of EXPECTED)
       assert.ok(
@@ -87,7 +86,7 @@ test('users’ text is the same text in every PDF', async () => {
 test('users’ text is the same text in the head, the units and the currency of a bill', async () => {
   for (const [at, text] of ALL.entries()) {
     const bill = billOf([{ description: text, unit: text }], { name: text, client: text, location: text }, text);
-    const paragraphs = await paragraphsOf(printableOf(bill.report(), brandingOf(text), DATE).html);
+    const paragraphs = await paragraphsOf(pageOf(bill.report(), brandingOf(text)).html);
     // Company, contact, subject, three facts, description, unit and footer.
     assert.equal(paragraphs.filter((each) => each === EXPECTED[at]).length, 9, text);
     assert.ok(paragraphs.includes(`Amount (${EXPECTED[at]})`), text);
@@ -97,7 +96,7 @@ test('users’ text is the same text in the head, the units and the currency of 
 for (const format of ['xls', 'xlsx'] as const) {
   test(`users’ text is the same text in each .${format}, and figures are numbers`, async () => {
     const branding = brandingOf(ALL.join('\n'), { companyName: ALL[0] });
-    const read = ({ workbook }) => readSpreadsheet(spreadsheetOf(format, workbook(), branding, DATE));
+    const read = ({ workbook }) => readSpreadsheet(fileOf(format, workbook(), branding));
 
     const lines = ALL.map((text) => ({ description: text, unit: text, quantity: 1.005, rate: 1 }));
     const { BOQ } = read(billOf(lines, { name: ALL.join(''), client: ALL[1], taxPct: 12.5 }, '=1&'));

@@ -1,9 +1,11 @@
 // Every kind of report, at any size, with one text in each place where a user can type.
 import { FRESH_BASIS } from '@/calculators/basis';
 import { readSchedule } from '@/calculators/schedule/readSchedule';
+import type { Steps } from '@/functions/steps';
 import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
 import { boqReport, boqWorkbook } from '@/reports/boq';
 import { cuttingSections } from '@/reports/cutting';
+import { printableOf, spreadsheetOf } from '@/reports/files';
 import { pourSheet } from '@/reports/pourSheet';
 import { scheduleReport } from '@/reports/schedule';
 import { scheduleWorkbook } from '@/reports/scheduleSheets';
@@ -12,6 +14,19 @@ import { scheduleOf } from '../unit/schedule/typing';
 import { line, project, times } from '../unit/storage/samples';
 
 export const DATE = new Date(2026, 2, 2);
+
+/** Runs all of a file's steps at once. */
+export function finish<T>(steps: Steps<T>): T {
+  for (;;) {
+    const next = steps.next();
+    if (next.done) return next.value;
+  }
+}
+
+export const pageOf = (report, branding = brandingOf(''), date = DATE) => finish(printableOf(report, branding, date));
+
+export const fileOf = (format, workbook, branding = brandingOf(''), date = DATE) =>
+  finish(spreadsheetOf(format, workbook, branding, date));
 
 export const brandingOf = (text: string, more = {}) => ({
   companyName: text,

@@ -1,11 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
-import { printableOf, spreadsheetOf } from '@/reports/files';
 import { fileNameOf } from '@/reports/heading';
 import { markup } from '@/reports/html';
 import { paginate } from '@/reports/page/paginate';
-import { billOf, brandingOf, DATE } from '@/tests/support/reports';
+import { billOf, brandingOf, DATE, fileOf, finish, pageOf } from '@/tests/support/reports';
 
 const seeded = { seed: 7, numRuns: 300 };
 const codeUnits = fc.oneof(fc.nat(0x9f), fc.nat(0xffff), fc.integer({ min: 0xd800, max: 0xdfff }));
@@ -45,15 +44,15 @@ describe('a bill of several calculations', () => {
   it('prints each one’s title over its lines, which the subtotal still spans', () => {
     const { report, workbook } = from('a', 'a', 'b', undefined);
     const order = /Footings.*Cement.*Cement.*Roof &lt;slab&gt;.*Cement.*Other lines.*Cement/s;
-    const { content } = spreadsheetOf('xls', workbook(), brandingOf(''), DATE);
-    expect(printableOf(report(), brandingOf(''), DATE).html).toMatch(order);
+    const { content } = fileOf('xls', workbook(), brandingOf(''));
+    expect(pageOf(report(), brandingOf('')).html).toMatch(order);
     expect(content).toMatch(order);
     // Four lines and three titles.
     expect(content).toContain('=SUM(R[-7]C:R[-1]C)"><Data ss:Type="Number">80');
   });
 
   it('needs no title over the lines of one alone', () =>
-    expect(printableOf(from('a', undefined).report(), brandingOf(''), DATE).html).not.toContain('Footings'));
+    expect(pageOf(from('a', undefined).report(), brandingOf('')).html).not.toContain('Footings'));
 });
 
 describe('a file’s name', () => {
@@ -82,7 +81,7 @@ describe('pagination', () => {
     frameHeight: 10,
     frame: (inside, continued) => markup`${continued ? '+' : '^'}${inside}`,
   });
-  const pagesOf = (flows, first, later) => paginate(flows.map(flowOf), first, later).map(String);
+  const pagesOf = (flows, first, later) => finish(paginate(flows.map(flowOf), first, later)).map(String);
   const row = { height: 20 };
 
   it('repeats the frame, and keeps a heading with its row and a total with the row before', () => {
@@ -109,7 +108,7 @@ describe('pagination', () => {
     ['A4', true, 842, 595],
   ])('gives the printer the size of %s (landscape: %s)', (paper, landscape, width, height) => {
     const report = { ...billOf([{}]).report(), landscape };
-    expect(printableOf(report, brandingOf('', { paper }), DATE)).toMatchObject({ width, height });
+    expect(pageOf(report, brandingOf('', { paper }))).toMatchObject({ width, height });
   });
 });
 
@@ -118,7 +117,7 @@ describe('the BOQ’s spreadsheets', () => {
     { description: 'Sand', quantity: 0.792, rate: 45.5, sortOrder: 1 },
     { description: 'Cement', quantity: 12, rate: 9.5, sortOrder: 0 },
   ];
-  const write = (format) => spreadsheetOf(format, billOf(lines, { taxPct: 8.25 }).workbook(), brandingOf(''), DATE);
+  const write = (format) => fileOf(format, billOf(lines, { taxPct: 8.25 }).workbook(), brandingOf(''));
 
   it('has the six columns, in the user’s order of lines, and a row of totals in SpreadsheetML', () => {
     const cells = [...write('xls').content.matchAll(/<Data ss:Type="(\w+)">([^<]*)/g)];
