@@ -58,7 +58,7 @@ export const UNITS = {
 
 export type UnitId = keyof typeof UNITS;
 
-/** The units that a length field can be in, and that can be typed into one. */
+/** The units that a length field can be in. */
 export type LengthUnit = 'mm' | 'cm' | 'm' | 'in' | 'ft' | 'yd';
 
 /** For covers, legs and other small sizes. */

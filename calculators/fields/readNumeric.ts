@@ -1,9 +1,8 @@
 import { LIMITS } from '@/constants/limits';
-import { UNITS, type LengthUnit, type UnitId } from '@/data/units';
-import { toBase } from '@/functions/measure/convert';
+import { UNITS, type UnitId } from '@/data/units';
+import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure, formatNumber } from '@/functions/measure/format';
-import { parseLength } from '@/functions/measure/parseLength';
-import { parseNumber } from '@/functions/measure/parseNumber';
+import { parseMeasure, parseSum } from '@/functions/measure/parseSum';
 import { settle } from '@/functions/measure/rounding';
 import type { DecimalMark, Entry } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
@@ -14,10 +13,9 @@ export const unitsBeside = ({ units }: MeasureField, unit: UnitId): readonly Uni
   Object.values(units).find((system) => system.includes(unit)) ?? [unit, units.metric[0]];
 
 function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, mark: DecimalMark): Result<number> {
-  const isLength = UNITS[unit].dimension === 'length';
-  const parsed = isLength ? parseLength(text, unit as LengthUnit, mark) : parseNumber(text, mark);
+  const parsed = parseMeasure(text, unit, mark);
   if (!parsed.ok) return parsed;
-  const value = exact ?? (isLength ? parsed.value : toBase(parsed.value, unit));
+  const value = exact ?? parsed.value;
   if (value < 0 || (value === 0 && !field.optional)) return fail('Must be greater than 0');
   const { max = LIMITS.dimensionM } = field;
   if (settle(value) <= max) return ok(value);
@@ -25,8 +23,14 @@ function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, 
   return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
 }
 
+function parseAs({ suffix, unit }: NumberField, text: string, mark: DecimalMark): Result<number> {
+  if (!unit) return parseSum(suffix === '%' ? text.replace(/%\s*$/, '') : text, mark);
+  const base = parseMeasure(text, unit, mark);
+  return base.ok ? ok(settle(fromBase(base.value, unit))) : base;
+}
+
 function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
-  const parsed = parseNumber(field.kind === 'number' && field.suffix === '%' ? text.replace(/%\s*$/, '') : text, mark);
+  const parsed = field.kind === 'number' ? parseAs(field, text, mark) : parseSum(text, mark);
   if (!parsed.ok) return parsed;
   const { value } = parsed;
   if (field.kind === 'count') {
@@ -72,8 +76,10 @@ export function readNumeric(
   const read = field.kind === 'measure' ? readMeasure(field, entry, unit, mark) : readNumber(field, entry.text, mark);
   if (!read.ok) return [{ entry, error: read.error }];
   const { value } = read;
-  const shown = (): string =>
-    field.kind === 'measure' ? formatMeasure(value, unit, mark) : formatNumber(value, mark, 6);
+  const shown = (): string => {
+    if (field.kind === 'measure') return formatMeasure(value, unit, mark);
+    return formatNumber(value, mark, 6) + (field.kind === 'number' && field.unit ? ` ${UNITS[field.unit].symbol}` : '');
+  };
   const reading: FieldReading = { entry, understood: isPlain(text, mark) ? undefined : shown() };
   const { likely } = field;
   if (!likely || value === 0 || isLikely(value, likely)) return [reading, value];

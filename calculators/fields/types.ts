@@ -50,6 +50,10 @@ export interface CountField extends FieldBase {
 export interface NumberField extends FieldBase {
   kind: 'number';
   suffix?: string;
+  /** The unit that the number is in. A size typed in another, such as 5' 6" or 50 cft, is converted to it. */
+  unit?: UnitId;
+  /** Extra keys over the number pad, before + and ×. */
+  keys?: readonly string[];
   /** Inclusive. With no `min`, the number must be above 0. */
   min?: number;
   max?: number;

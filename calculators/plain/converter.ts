@@ -45,7 +45,12 @@ export const CONVERTER: FormCalculator = {
     const from = (options.find(({ value }) => value === chosen('from'))?.value ?? category.from) as ConverterUnit;
     return [
       choice('category', 'Category', CATEGORIES, { control: 'segments' }),
-      number('value', 'Value', { min: 0, suffix: converterUnit(from, basis.bagMass).symbol }),
+      number('value', 'Value', {
+        min: 0,
+        suffix: converterUnit(from, basis.bagMass).symbol,
+        unit: from === 'bag' ? undefined : from,
+        keys: category.value === 'length' ? ["'", '"', ' ', '/'] : [' ', '/'],
+      }),
       choice('from', 'From', options, { control: 'list', initial: category.from, elsewhere: EVERY_UNIT }),
       choice('to', 'To', options, { control: 'list', initial: category.to, elsewhere: EVERY_UNIT }),
     ];

@@ -44,7 +44,7 @@ function keyboardOf(field: Exclude<Field, ChoiceField>, unit?: string): Pick<Typ
     case 'measure':
       return { keyboard: 'decimal', keys: unit === 'ft' || unit === 'in' ? TAPE_KEYS : SUM_KEYS };
     case 'number': {
-      const keys = field.suffix === '%' ? [] : SUM_KEYS;
+      const keys = field.suffix === '%' ? [] : [...(field.keys ?? []), ...SUM_KEYS];
       return { keyboard: 'decimal', keys: (field.min ?? 0) < 0 ? ['-', ...keys] : keys };
     }
     case 'text': {

@@ -53,3 +53,12 @@ export function formatMeasure(base: number, unit: UnitId, mark: DecimalMark): st
 /** "1 bag", "12 bags". */
 export const counted = (count: number, noun: string, mark: DecimalMark = '.'): string =>
   `${formatNumber(count, mark)} ${noun}${count === 1 ? '' : 's'}`;
+
+const COUNTED_UNITS = /\b(bag|bar|block|brick|day|hour|load|piece|roll|sack|sheet|tile|ton|tonne|trip|truck)$/i;
+
+/** A line's quantity and unit as running text: "12 bags", "0.792 m³", "40 × 25kg Bags". */
+export function quantityWithUnit(quantity: number, unit: string, mark: DecimalMark): string {
+  const times = /^\d/.test(unit) ? '× ' : '';
+  const plural = roundTo(quantity, 3) !== 1 && COUNTED_UNITS.test(unit) ? 's' : '';
+  return `${formatNumber(quantity, mark, 3)} ${times}${unit}${plural}`.trim();
+}

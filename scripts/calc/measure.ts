@@ -1,7 +1,7 @@
 import { FRESH_BASIS } from '@/calculators/basis';
 import { length } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
-import { parseNumber } from '@/functions/measure/parseNumber';
+import { parseSum } from '@/functions/measure/parseSum';
 import type { DecimalMark } from '@/types/measure';
 import { fail, ok } from '@/types/result';
 import type { Handlers } from './job';
@@ -16,7 +16,7 @@ export const measureJobs: Handlers = {
     return valid ? ok(values) : fail(fields.m.error ?? 'Enter length');
   },
   number: ({ text, decimalMark = '.' }: { text: string; decimalMark?: DecimalMark }) => {
-    const parsed = parseNumber(text, decimalMark);
+    const parsed = parseSum(text, decimalMark);
     return parsed.ok ? ok({ value: parsed.value }) : parsed;
   },
 };
