@@ -13,6 +13,9 @@ const IOS = 'ios/ConstructionEstimator';
 const generated = (path) => readFileSync(join(copy, path), 'utf8');
 const plist = (name) => generated(`${IOS}/${name}`).replace(/>\s+</g, '><');
 
+/** 2.1.3 gives 20103. */
+const buildNumberOf = (version) => version.split('.').reduce((number, part) => number * 100 + Number(part), 0);
+
 function expo(...args) {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   return execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
@@ -100,4 +103,33 @@ test('the app has its own name, icon, splash screen and light theme', () => {
   ]) {
     assert.ok(existsSync(join(copy, image)), image);
   }
+});
+
+test('no phone recolours the app, or mirrors it for a language that runs from the right', () => {
+  const theme = /<style name="AppTheme".*?<\/style>/s.exec(generated(`${ANDROID}/main/res/values/styles.xml`))[0];
+  assert.match(theme, /"android:forceDarkAllowed"[^>]*>false</);
+  assert.match(generated(`${ANDROID}/main/res/values/strings.xml`), /"ExpoLocalization_supportsRTL"[^>]*>false</);
+  assert.match(plist('Info.plist'), /<key>ExpoLocalization_supportsRTL<\/key><false\/>/);
+});
+
+test('iOS starts the app in a scene, which its SDK requires from version 27', () => {
+  assert.match(plist('Info.plist'), /<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</);
+  const delegate = generated(`${IOS}/AppDelegate.swift`);
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /UIWindow\(frame:/);
+});
+
+test('both stores get the package’s version, and a build number that grows with it', () => {
+  const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const gradle = generated('android/app/build.gradle');
+  assert.ok(gradle.includes(`versionName "${version}"`));
+  assert.ok(gradle.includes(`versionCode ${buildNumberOf(version)}\n`));
+  assert.ok(plist('Info.plist').includes(`<key>CFBundleShortVersionString</key><string>${version}<`));
+  assert.ok(plist('Info.plist').includes(`<key>CFBundleVersion</key><string>${buildNumberOf(version)}<`));
+});
+
+// The SDK names 4.5.1, with which an open sheet can vanish while the share chooser pauses JavaScript.
+test('Reanimated is a release that keeps a settled value until React has it', () => {
+  const { version } = JSON.parse(readFileSync('node_modules/react-native-reanimated/package.json', 'utf8'));
+  assert.ok(buildNumberOf(version) >= buildNumberOf('4.5.5'), version);
 });
