@@ -10,11 +10,17 @@ const UNCOMPILED = [
   'nanoid',
 ];
 
+const COMPONENTS = '^(?!.*/node_modules/).*/(app|components|hooks)/.*\\.tsx?$';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneMocks.js'],
+  // Metro tells Babel to run React Compiler on the app's own code, and the preset does not.
+  transform: {
+    [COMPONENTS]: ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
   moduleNameMapper,
 });
