@@ -39,6 +39,11 @@ const WHOLE_PACKAGES = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/in
   name,
   message: 'Import one entry (date-fns/format, zod/mini): the whole package would be bundled.',
 }));
+const OTHER_TOUCHABLES = {
+  group: ['react-native', 'react-native-gesture-handler', '@gorhom/bottom-sheet', 'expo-router'],
+  importNamePattern: '^(Pressable|Touchable\\w+|\\w*Button|Switch|Link)$',
+  message: 'Use components/common/Pressable, which makes a double tap act once.',
+};
 
 const layerRules = LAYERS.map((layer, depth) => ({
   files: [`${layer}/**`],
@@ -53,6 +58,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
             regex: `^@/(${['tests', 'bench', 'scripts', ...LAYERS.slice(0, depth)].join('|')})/`,
             message: `${layer}/ imports only from the layers below it.`,
           },
+          OTHER_TOUCHABLES,
           ...(layer === 'services' ? [] : [DEVICE]),
           ...(depth >= FIRST_PURE ? [FRAMEWORK] : []),
         ],

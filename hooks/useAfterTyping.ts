@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createStore } from 'zustand';
+import { TYPING_PAUSE_MS } from '@/constants/touch';
 import { useStableCallback } from './useStableCallback';
-
-/** Longer than the gap between two digits of one number. */
-export const TYPING_PAUSE_MS = 350;
 
 const typing = createStore(() => false);
 let pause: ReturnType<typeof setTimeout> | undefined;

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -28,18 +28,19 @@ interface ChipProps {
 function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
   const place = useRef<LayoutRectangle>(undefined);
   const tapped = useRef(false);
+  const reveal = useEffectEvent(onPlaced);
   useEffect(() => {
     // A tapped chip is in sight already, and must not move from under the thumb.
-    if (chosen && !tapped.current && place.current) onPlaced(place.current);
+    if (chosen && !tapped.current && place.current) reveal(place.current);
     tapped.current = false;
-  }, [chosen, onPlaced]);
+  }, [chosen]);
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
       onPress={() => {
-        tapped.current = true;
+        tapped.current = !chosen;
         onPress();
       }}
       onLayout={({ nativeEvent: { layout } }) => {

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -12,6 +13,7 @@ import { create } from 'zustand';
 import { colors, radii } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { IconButton } from './Button';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export const InSheet = createContext(false);
@@ -34,16 +36,22 @@ const WIDEST = 560;
 const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
 
 // The library's own parts announce themselves as sliders, and would hide the content from a screen reader.
-const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-  />
-);
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={() => close()} className="flex-1" />
+    </BottomSheetBackdrop>
+  );
+}
 const Surface = ({ style }: BottomSheetBackgroundProps): ReactElement => (
   <View style={[style, SURFACE, { pointerEvents: 'none' }]} />
 );

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from './Pressable';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii } from '@/constants/theme';
@@ -15,7 +15,7 @@ interface Props {
 /** Swiping left shows Delete. It is hidden from screen readers: each screen also offers a way that needs no swipe. */
 export function SwipeRow({ onPress, onDelete, children }: Props): ReactElement {
   const row = useRef<SwipeableMethods>(null);
-  const swiped = useRef(false);
+  const [swiped, setSwiped] = useState(false);
   const remove = (): void => {
     row.current?.close();
     onDelete();
@@ -25,8 +25,8 @@ export function SwipeRow({ onPress, onDelete, children }: Props): ReactElement {
       ref={row}
       overshootRight={false}
       containerStyle={{ borderRadius: radii.lg }}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
-      onSwipeableClose={() => (swiped.current = false)}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
         <Pressable
           testID="swipe-delete"
@@ -42,8 +42,7 @@ export function SwipeRow({ onPress, onDelete, children }: Props): ReactElement {
         </Pressable>
       )}
     >
-      {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a press, not while rendering */}
-      {children(() => !swiped.current && onPress())}
+      {children(() => !swiped && onPress())}
     </Swipeable>
   );
 }

@@ -31,7 +31,7 @@ const VARIANTS = StyleSheet.create({
 /** The system's text size is followed up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
 
-interface Props extends TextProps {
+interface Props extends Omit<TextProps, 'onPress'> {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
 }

@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import sirv from 'sirv';
+import { DOUBLE_TAP } from '@/constants/touch';
 
 export const SCREENS = {
   small: { width: 360, height: 640 },
@@ -38,6 +39,18 @@ function findChromium() {
 
 export const launchChromium = () => chromium.launch({ executablePath: findChromium(), args: QUIET });
 
+/** Waits for as long as a tap on this control would be half of a double tap, as a person who means two taps does. */
+async function outwaitDoubleTap(control) {
+  await control.scrollIntoViewIfNeeded();
+  const left = await control.evaluate((element, { ms, points }) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const last = window.lastClick;
+    const near = last && Math.hypot(x + width / 2 - last.clientX, y + height / 2 - last.clientY) < 2 * points;
+    return near ? last.timeStamp + ms - performance.now() : 0;
+  }, DOUBLE_TAP);
+  if (left > 0) await control.page().waitForTimeout(left);
+}
+
 function drive(page, origin) {
   const named = (role, name) => page.getByRole(role, { name, exact: true });
   const app = {
@@ -50,14 +63,20 @@ function drive(page, origin) {
         .reduce((all, one) => all.or(one))
         .last(),
     field: (label) => named('textbox', label).last(),
-    press: (name) => app.control(name).click(),
+    /** Taps a locator. A bare `click()` can come so soon after the last that the app takes the two for a double tap. */
+    async tap(control) {
+      // A control that is replaced meanwhile is found again by the click.
+      await outwaitDoubleTap(control).catch((error) => assert.match(error.message, /not attached/, error));
+      await control.click();
+    },
+    press: (name) => app.tap(app.control(name)),
     /** Types into fields by label: `fill({ Length: '4' })`. */
     async fill(texts) {
       for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
     },
     /** Taps one of the units of a field's toggle. */
     unit: (label, symbol) =>
-      named('radiogroup', `${label} unit`).last().getByRole('radio', { name: symbol, exact: true }).click(),
+      app.tap(named('radiogroup', `${label} unit`).last().getByRole('radio', { name: symbol, exact: true })),
     /** Waits until this text is on show. */
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     /** The pinned result or grand total. */
@@ -75,9 +94,8 @@ function drive(page, origin) {
   return app;
 }
 
-/** Runs `job` on a fresh install of the web build. `options` go to the browser context. */
-export async function withApp(job, options = {}) {
-  const folder = process.env.DIST ?? 'dist';
+/** Runs `job` on a fresh install of the web build in `folder`. The other options go to the browser context. */
+export async function withApp(job, { folder = process.env.DIST ?? 'dist', ...options } = {}) {
   assert.ok(existsSync(join(folder, 'index.html')), 'Run "npm run build" first.');
   const server = createServer(sirv(folder, { single: true }));
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
@@ -95,6 +113,7 @@ export async function withApp(job, options = {}) {
         return route.abort();
       },
     );
+    await context.addInitScript(`addEventListener('click', (event) => (window.lastClick = event), true)`);
     const page = await context.newPage();
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     page.on('pageerror', (error) => faults.push(String(error)));
