@@ -74,9 +74,20 @@ function drive(page, origin) {
     async fill(texts) {
       for (const [label, text] of Object.entries(texts)) await app.field(label).fill(text);
     },
-    /** Taps one of the units of a field's toggle. */
-    unit: (label, symbol) =>
-      app.tap(named('radiogroup', `${label} unit`).last().getByRole('radio', { name: symbol, exact: true })),
+    /** Chooses a field's unit. A wide field shows them all, and a narrow one has a button that steps through them. */
+    async unit(label, symbol) {
+      const toggle = named('radiogroup', `${label} unit`).last();
+      const stepper = page
+        .getByRole('button')
+        .and(page.locator(`[aria-label^="${label} unit: "]`))
+        .last();
+      await stepper.or(toggle).first().waitFor();
+      if (!(await stepper.count())) return app.tap(toggle.getByRole('radio', { name: symbol, exact: true }));
+      for (let steps = 0; (await stepper.getAttribute('aria-label')) !== `${label} unit: ${symbol}`; steps++) {
+        assert.ok(steps < 8, `${label} does not offer ${symbol}`);
+        await app.tap(stepper);
+      }
+    },
     /** Waits until this text is on show. */
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     /** The pinned result or grand total. */
