@@ -6,6 +6,7 @@ const builtIn = (id: keyof Densities, name: string, category: Material['category
   id,
   name,
   category,
+  goods: { kind: id },
   unit,
   unitPrice: 0,
   density: DEFAULT_DENSITIES[id],

@@ -34,6 +34,8 @@ export const materialLineSchema = z.object({
   kgEach: size,
   /** The length of one bar, so that a bar of another length never prices it. */
   metresEach: size,
+  /** The area of one roll or sheet, so that the line can be priced by area. */
+  m2Each: size,
   /** The bulk density in kg/m³, so that the line can be priced by volume or by weight. */
   density: size,
   /** A bar size (`16 mm`, `#5`), so that a material of that size prices it. */
@@ -62,6 +64,9 @@ export const measuresSchema = z.partial(
   z.object({ concreteM3: z.number(), steelKg: z.number(), formworkM2: z.number(), areaM2: z.number() }),
 );
 export type Measures = z.infer<typeof measuresSchema>;
+
+export const measureKeySchema = z.keyof(measuresSchema);
+export type MeasureKey = keyof Measures;
 
 /** What a calculator with valid inputs hands over to be saved or billed. */
 export interface Takeoff<S extends CalculatorState = CalculatorState> extends Pick<

@@ -1,14 +1,13 @@
 import { UNITS } from '@/data/units';
 import { parseNumber } from '@/functions/measure/parseNumber';
-import type { Dimension, UnitSystem } from '@/types/measure';
-import { countAlike, nounNamed, unitNamed } from './unitNames';
+import type { Dimension } from '@/types/measure';
+import { countAlike, nounNamed, sureUnit } from './unitNames';
 
 /** How much there is in one of a unit, in metres, square metres, cubic metres or kilograms. */
 export type Contents = Partial<Record<Dimension, number>>;
 
 /** What a rate is per, read from free text: "cum", "25 kg bag", "1000 nos", "day". */
 export interface PriceUnit {
-  /** As it should be written on a bill: as typed, unless that could be read two ways. */
   label: string;
   /** Set for things that are counted. */
   noun?: string;
@@ -26,9 +25,9 @@ export interface StatedSize {
 const SIZE = /(^|[^\w#.,])(\d+(?:[.,]\d+)?)[ -]?((?:(?:sq|cu|us|imp|short|metric)\.? ?)?[a-z]+[23²³]?|['#])/gi;
 
 /** The first size of a pack or bar in a text, such as the 25 kg of "Cement 25kg". Millimetres and inches are gauges. */
-export function statedSize(text: string, system: UnitSystem): StatedSize | undefined {
+export function statedSize(text: string): StatedSize | undefined {
   for (const [match, before, digits, spelling] of text.matchAll(SIZE)) {
-    const id = unitNamed(spelling, system)?.id;
+    const id = spelling === '#' ? 'lb' : sureUnit(spelling);
     const amount = parseNumber(digits, '.');
     if (!id || id === 'mm' || id === 'cm' || id === 'in' || !amount.ok || amount.value === 0) continue;
     return { text: match.slice(before.length), holds: { [UNITS[id].dimension]: amount.value * UNITS[id].factor } };
@@ -36,15 +35,15 @@ export function statedSize(text: string, system: UnitSystem): StatedSize | undef
   return undefined;
 }
 
-export function readUnit(typed: string, system: UnitSystem): PriceUnit {
-  const label = typed.trim().replace(/^(per\s+|\/\s*)/i, '');
-  const named = unitNamed(label, system);
+export function readUnit(typed: string): PriceUnit {
+  const label = typed.trim();
+  const named = sureUnit(label);
   if (named) {
-    const { dimension, factor, symbol } = UNITS[named.id];
-    return { label: named.assumed ? symbol : label, lot: 1, holds: { [dimension]: factor } };
+    const { dimension, factor } = UNITS[named];
+    return { label, lot: 1, holds: { [dimension]: factor } };
   }
   if (/^(quintals?|qtl)$/i.test(label)) return { label, lot: 1, holds: { mass: 100 } };
-  const size = statedSize(label, system);
+  const size = statedSize(label);
   if (size) {
     const rest = label.replace(size.text, '').replace(/\bof\b|[\s(),/]/gi, '');
     return { label, noun: rest ? nounNamed(rest) : undefined, lot: 1, holds: size.holds };
@@ -56,6 +55,12 @@ export function readUnit(typed: string, system: UnitSystem): PriceUnit {
 /** A unit that counts things of no stated size takes their size from elsewhere. */
 export const withContents = (unit: PriceUnit, holds: Contents): PriceUnit =>
   unit.noun !== undefined && Object.keys(unit.holds).length === 0 ? { ...unit, holds } : unit;
+
+/** A unit with the pack that is stated beside it. */
+export const packedUnit = ({ unit, pack }: { unit: string; pack?: string }): PriceUnit =>
+  withContents(readUnit(unit), statedSize(pack ?? '')?.holds ?? {});
+
+export const byWeight = ({ noun, holds }: PriceUnit): boolean => noun === undefined && holds.mass !== undefined;
 
 // 94 lb and 42.6 kg are the same bag.
 const SAME_SIZE = 0.005;

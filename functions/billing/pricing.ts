@@ -1,115 +1,92 @@
-import { roundTo, roundUp } from '@/functions/measure/rounding';
-import type { Material } from '@/types/material';
-import type { UnitSystem } from '@/types/measure';
-import type { BoqItem } from '@/types/project';
-import type { Settings } from '@/types/settings';
+import { findBarSize } from '@/data/barSizes';
+import { UNITS } from '@/data/units';
+import { roundTo, roundUp, settle } from '@/functions/measure/rounding';
+import type { Price } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
-import { isOfKind, specFit } from './materialFit';
-import { readUnit, sameThing, statedSize, unitRatio, withContents, type PriceUnit } from './priceUnit';
+import { packedUnit, readUnit, sameThing, unitRatio, withContents, type PriceUnit } from './priceUnit';
 import { EACH } from './unitNames';
-
-/** A material line in the unit that it is priced in. An unpriced line has rate 0. */
-export interface BilledLine extends Pick<
-  BoqItem,
-  'description' | 'quantity' | 'unit' | 'rate' | 'materialId' | 'density'
-> {
-  source: MaterialLine;
-}
 
 export const QUANTITY_DECIMALS = 3;
 
-/** Names an output across calculations, as a key of `Settings.lastMaterials`. */
-export function outputKey({ kind, size, description, customId }: MaterialLine): string {
-  if (kind === 'cement' || kind === 'sand' || kind === 'gravel') return kind;
-  return `${customId ?? kind}:${size ?? description.trim().toLowerCase()}`;
+/** A quantity at a rate, in the unit that a bill shows them in. */
+export interface Figures {
+  quantity: number;
+  unit: string;
+  rate: number;
 }
 
-export const lineUnit = (line: MaterialLine, system: UnitSystem): PriceUnit =>
-  withContents(readUnit(line.unit, system), { mass: line.kgEach, length: line.metresEach });
+function areaEach({ kind, key, m2Each }: MaterialLine): number | undefined {
+  const sidesMm = kind === 'tile' ? key.match(/\d+/g) : null;
+  return sidesMm?.length === 2 ? (Number(sidesMm[0]) * Number(sidesMm[1])) / 1e6 : m2Each;
+}
 
-/** A bag or bar whose size is in the material's name has that size. */
-const materialUnit = (material: Material, system: UnitSystem): PriceUnit =>
-  withContents(readUnit(material.unit, system), statedSize(material.name, system)?.holds ?? {});
+/** A unit as it applies to a line: a bare bag is the line's bag, and a weight of one bar size is also a length. */
+export function unitFor(line: MaterialLine, stated: Pick<Price, 'unit' | 'pack'> = line): PriceUnit {
+  const own = withContents(readUnit(line.unit), { mass: line.kgEach, length: line.metresEach, area: areaEach(line) });
+  const named = stated === line ? own : packedUnit(stated);
+  const unit = sameThing(own, named) ? withContents(named, own.holds) : named;
+  const kgPerM = line.kind === 'steel' && findBarSize(line.size ?? '')?.kgPerM;
+  if (!kgPerM) return unit;
+  const { length, mass = length && length * kgPerM } = unit.holds;
+  return { ...unit, holds: { mass, length: length ?? (mass && mass / kgPerM) } };
+}
 
-/** The line's quantity in another unit, as it enters a bill. `density` is that of the material bought. */
-export function quantityIn(
-  line: MaterialLine,
-  to: PriceUnit,
-  system: UnitSystem,
-  density?: number,
-): number | undefined {
-  const from = lineUnit(line, system);
-  // Bars are cut to a plan: two short ones do not stand in for a long one, nor a weight for a count.
-  if (line.kind === 'steel' && to.noun !== undefined && !sameThing(from, to)) return undefined;
+/** How many of `to` make one of `from`, for this line's goods. `density` is that of the material bought. */
+export function ratioFor(line: MaterialLine, from: PriceUnit, to: PriceUnit, density?: number): number | undefined {
   // A line in tonnes was worked out from a volume at its own density, which alone gives that volume back.
-  const ratio = unitRatio(from, to, from.holds.mass ? (line.density ?? density) : (density ?? line.density));
+  const weighed = unitFor(line).holds.mass !== undefined;
+  return unitRatio(from, to, weighed ? (line.density ?? density) : (density ?? line.density));
+}
+
+/** The line's quantity in another unit, as it enters a bill. Packs of another size are bought whole. */
+export function quantityIn(line: MaterialLine, per: Omit<Price, 'rate'>): number | undefined {
+  const [from, to] = [unitFor(line), unitFor(line, per)];
+  const repacked = to.noun !== undefined && !sameThing(from, to);
+  // Bars are cut to a plan: two short ones do not stand in for a long one, nor a weight for a count.
+  if (repacked && (line.kind === 'steel' || line.kind === 'readyMix')) return undefined;
+  const ratio = ratioFor(line, from, to, per.density);
   if (ratio === undefined) return undefined;
-  const whole = to.noun !== undefined && to.lot === 1 && !sameThing(from, to);
-  return whole ? roundUp(line.quantity * ratio) : roundTo(line.quantity * ratio, QUANTITY_DECIMALS);
+  return repacked && to.lot === 1 ? roundUp(line.quantity * ratio) : roundTo(line.quantity * ratio, QUANTITY_DECIMALS);
 }
 
-export const byWeight = ({ noun, holds }: PriceUnit): boolean => noun === undefined && holds.mass !== undefined;
-
-/** The line as one material prices it, or undefined where their units do not convert. */
-export function priceWith(source: MaterialLine, material: Material, system: UnitSystem): BilledLine | undefined {
-  const [from, to] = [lineUnit(source, system), materialUnit(material, system)];
-  const counted = to.noun !== undefined;
-  if (source.kind === 'steel' && !byWeight(to) && specFit(source, material) === 'other') return undefined;
-  const quantity = quantityIn(source, to, system, material.density);
-  if (quantity === undefined) return undefined;
-  const priced = { source, quantity, rate: material.unitPrice, materialId: material.id, density: material.density };
-  if (!counted || sameThing(from, to))
-    return { ...priced, description: source.description, unit: to.label || source.unit };
-  // The pack is not the calculation's, so the bill says which it is.
-  const size = statedSize(material.unit, system) ? undefined : statedSize(material.name, system);
-  const pack = to.noun === EACH ? (from.noun ?? 'pack') : to.label;
-  return { ...priced, description: material.name, unit: size ? `${size.text} ${pack}` : to.label };
+/** Whether the price is for a pack that is not the calculation's. */
+export function isRepacked(line: MaterialLine, price: Omit<Price, 'rate'>): boolean {
+  const to = unitFor(line, price);
+  return to.noun !== undefined && !sameThing(unitFor(line), to);
 }
 
-function fitsUnasked(line: MaterialLine, material: Material, system: UnitSystem): boolean {
-  if (!isOfKind(material, line.kind)) return false;
-  const spec = specFit(line, material);
-  if (spec === 'other') return false;
-  const unit = materialUnit(material, system);
-  // A price per bar or per metre holds for one size only, and a price per bag is not one for a truckload.
-  if (line.kind === 'steel') return byWeight(unit) || spec === 'same';
-  const counted = unit.noun !== undefined;
-  return line.kind === 'readyMix' || line.kind === 'premix' ? counted === (line.kind === 'premix') : true;
+/** A price's unit as a bill writes it. It names a pack that is not the calculation's. */
+export function unitLabel(line: MaterialLine, price: Omit<Price, 'rate'>): string {
+  const { noun, holds } = readUnit(price.unit);
+  if (!price.pack || Object.keys(holds).length > 0 || !isRepacked(line, price)) return price.unit;
+  return `${price.pack} ${noun === EACH ? (unitFor(line).noun ?? 'pack') : price.unit}`;
 }
 
-function libraryPrice(
-  line: MaterialLine,
-  priced: readonly Material[],
-  lastId: string | undefined,
-  system: UnitSystem,
-): BilledLine | undefined {
-  const offers = (materials: readonly Material[]): BilledLine[] =>
-    materials.flatMap((material) => priceWith(line, material, system) ?? []);
-  const [last] = offers(priced.filter(({ id }) => id === lastId));
-  if (last) return last;
-  const name = line.description.trim().toLowerCase();
-  const named = offers(priced.filter((material) => material.name.trim().toLowerCase() === name));
-  if (named.length === 1) return named[0];
-  const fitting = priced.filter((material) => fitsUnasked(line, material, system));
-  const exact = offers(fitting.filter((material) => specFit(line, material) === 'same'));
-  const best = exact.length > 0 ? exact : offers(fitting);
-  return best.length === 1 ? best[0] : undefined;
+/** The line at a price, or undefined where their units do not convert. */
+export function figuresAt(line: MaterialLine, price: Price): Figures | undefined {
+  const quantity = quantityIn(line, price);
+  if (quantity !== undefined) return { quantity, unit: unitLabel(line, price), rate: price.rate };
+  // A weight of steel is no count of bars, but the price of a bar gives that of its weight.
+  const from = unitFor(line);
+  const bars = line.kind === 'steel' && from.noun === undefined ? unitRatio(from, unitFor(line, price)) : undefined;
+  if (bars === undefined) return undefined;
+  return { quantity: roundTo(line.quantity, QUANTITY_DECIMALS), unit: line.unit, rate: settle(price.rate * bars) };
 }
 
-/**
- * Prices each line from the material last used for that output, else the material of that name, else the only priced
- * material that fits by kind and unit. Any other line keeps its own unit, at rate 0. `system` settles a bare "ton".
- */
-export function priceLines(
-  lines: readonly MaterialLine[],
-  materials: readonly Material[],
-  lastMaterials: Settings['lastMaterials'],
-  system: UnitSystem,
-): BilledLine[] {
-  const priced = materials.filter(({ unitPrice }) => unitPrice > 0);
-  return lines.map((source) => {
-    const { description, unit, rate = 0 } = source;
-    const found = rate > 0 ? undefined : libraryPrice(source, priced, lastMaterials[outputKey(source)], system);
-    return found ?? { source, description, unit, rate, quantity: roundTo(source.quantity, QUANTITY_DECIMALS) };
-  });
+/** What one bare bag, bar or roll of this line holds, in the unit that makes it a round figure: "94 lb", "12 m". */
+export function packOf(line: MaterialLine, unit: string): string | undefined {
+  const named = readUnit(unit);
+  const size = line.metresEach ?? line.kgEach ?? line.m2Each;
+  if (!size || Object.keys(named.holds).length > 0 || !sameThing(unitFor(line), named)) return undefined;
+  const [metric, imperial] = line.metresEach
+    ? [UNITS.m, UNITS.ft]
+    : line.kgEach
+      ? [UNITS.kg, UNITS.lb]
+      : [UNITS.m2, UNITS.ft2];
+  const { factor, symbol } = Number.isInteger(roundTo(size / imperial.factor, 4)) ? imperial : metric;
+  return `${roundTo(size / factor, 4)} ${symbol}`;
 }
+
+/** @deprecated Use `costOfLines`. */
+export const priceLines = (lines: readonly MaterialLine[], ..._rest: unknown[]): (MaterialLine & Figures)[] =>
+  lines.map((line) => ({ ...line, rate: line.rate ?? 0 }));

@@ -1,49 +1,25 @@
-import { UNITS, type UnitId } from '@/data/units';
+import type { UnitId } from '@/data/units';
+import { spellingKey, unitNamed } from '@/functions/measure/unitNames';
 import type { UnitSystem } from '@/types/measure';
 
-/** How the trade writes each unit, beyond its symbol and name, without spaces, stops or a plural s. */
-const SPELLINGS: Partial<Record<UnitId, string>> = {
-  m: 'meter mtr rm rmt lm runningmetre runningmeter linearmetre linearmeter',
-  ft: "' feet rft lf lft linft runningfoot runningfeet linearfoot linearfeet",
-  m2: 'sqm smt sqmt sqmtr sqmetre sqmeter squaremeter',
-  ft2: 'sqft sft sf sqfeet squarefeet',
-  yd2: 'sqyd sy sqyard',
-  L: 'liter ltr lt lit',
-  m3: 'cum cbm cmt cumt cumtr cubicm cubicmeter',
-  ft3: 'cft cuft cf cubicfoot cubicfeet cubicft',
-  yd3: 'cy cuyd cyd cuyard cubicyd',
-  boardFoot: 'bf fbm boardfeet',
-  kg: 'kilo kilogramme',
-  lb: '#',
-  tonne: 't mt mton metricton metrictonne',
-  shortTon: 'uston',
-};
+/** Metres or tonnes; a number or a pound; centimetres or cubic metres. Only MT in capitals is surely a tonne. */
+const isAmbiguous = (text: string): boolean =>
+  /^(#|CM)$/.test(text) || (spellingKey(text) === 'mt' && !/^M\.? ?T\.?$/.test(text));
 
-/** Drops what spelling varies in: case, spaces, stops, raised digits and a plural s. LS is a lump sum, and not litres. */
-const spellingKey = (text: string): string =>
-  text
-    .toLowerCase()
-    .replace(/[\s.^-]/g, '')
-    .replace('²', '2')
-    .replace('³', '3')
-    .replace(/(.[^s])s$/, '$1');
-
-const UNIT_BY_SPELLING = new Map(
-  (Object.keys(UNITS) as UnitId[]).flatMap((id) =>
-    [UNITS[id].symbol, UNITS[id].name, ...(SPELLINGS[id]?.split(' ') ?? [])].map(
-      (spelling) => [spellingKey(spelling), id] as const,
-    ),
-  ),
-);
-
-/** The unit that a spelling names. `assumed` is set where it could name two: a bare ton follows the unit system. */
-export function unitNamed(text: string, system: UnitSystem): { id: UnitId; assumed?: boolean } | undefined {
-  const key = spellingKey(text);
-  if (key === 'ton') return { id: system === 'metric' ? 'tonne' : 'shortTon', assumed: true };
-  if (key === 'gal' || key === 'gallon') return { id: 'usGal', assumed: true };
-  const id = UNIT_BY_SPELLING.get(key);
-  return id && { id };
+/** The unit that a spelling names, unless it could name two. */
+export function sureUnit(text: string): UnitId | undefined {
+  const named = unitNamed(text, 'metric');
+  return named?.assumed || isAmbiguous(text.trim()) ? undefined : named?.id;
 }
+
+/** A unit as it is stored: a bare ton or gallon is spelled out, so that no later setting changes what it means. */
+export const spellUnit = (typed: string, system: UnitSystem): string =>
+  typed
+    .trim()
+    .replace(/^(per\s+|\/\s*)/i, '')
+    .replace(/(^|\d)[ -]?tons?\b\.?/i, `$1 ${system === 'metric' ? 'tonne' : 'short ton'}`)
+    .replace(/(^|\d)[ -]?gal(lon)?s?\b\.?/i, '$1 US gal')
+    .trim();
 
 /** The noun of a unit that does not say what it counts. */
 export const EACH = 'each';

@@ -1,0 +1,57 @@
+import { roundTo } from '@/functions/measure/rounding';
+import type { Material } from '@/types/material';
+import type { BoqItem, Price, Project } from '@/types/project';
+import { isUnpriced, withPrice } from './items';
+import { materialPrice } from './library';
+import { packOf, QUANTITY_DECIMALS, quantityIn, unitLabel } from './pricing';
+import { rateKeys } from './rates';
+
+/** A line of which only the figures are known. `density` is that of the material that priced it, in kg/m³. */
+export type BareItem = BoqItem & { density?: number };
+
+function priceBehind({ source, rate, unit, density }: BareItem, material?: Material): Price {
+  const listed = material && materialPrice(material);
+  const asListed = listed && (source ? unitLabel(source, listed) : listed.unit) === unit;
+  const per = asListed ? listed : { unit, pack: source && packOf(source, unit), material: listed?.material };
+  return { ...per, rate, density };
+}
+
+function explain(bare: BareItem, material?: Material): BoqItem {
+  const { density, ...item } = bare;
+  const { source, quantity, unit, description } = item;
+  const price = item.rate > 0 ? priceBehind(bare, material) : undefined;
+  if (!source || !item.calculationId) return { ...item, source: undefined, price };
+  const computed = [source.quantity, roundTo(source.quantity, QUANTITY_DECIMALS)].map((each) =>
+    quantityIn({ ...source, quantity: each }, { unit, density }),
+  );
+  return {
+    ...item,
+    price,
+    typed: computed.includes(quantity) ? undefined : { quantity, unit, pack: packOf(source, unit) },
+    ownDescription: description !== source.description || undefined,
+  };
+}
+
+/**
+ * A bill from lines that hold only their figures, none of which changes. A rate of 0 is no price, and a quantity that
+ * is not its source's was typed. The first price of each goods becomes the project's, and a line at another keeps it.
+ */
+export function adoptLines(project: Project, lines: readonly BareItem[], materials: readonly Material[]): Project {
+  const byId = new Map<string | undefined, Material>(materials.map((material) => [material.id, material]));
+  const rates: Record<string, Price> = {};
+  const billed = { ...project.billed };
+  const items = lines.map((bare) => {
+    const item = explain(bare, byId.get(bare.materialId));
+    const { source, calculationId, price } = item;
+    if (!source || !calculationId) return item;
+    billed[calculationId] ??= { deleted: [] };
+    const [key] = rateKeys(item);
+    if (key && isUnpriced(item)) return item;
+    if (key && price && quantityIn(source, price) !== undefined) rates[key] ??= price;
+    const usual = source.rate === undefined ? rates[key] : { rate: source.rate, unit: source.unit };
+    const shared = usual && withPrice(item, usual);
+    const agrees = shared?.rate === item.rate && shared.unit === item.unit && usual.density === price?.density;
+    return agrees ? item : { ...item, ownPrice: true };
+  });
+  return { ...project, rates, billed, items };
+}

@@ -1,0 +1,131 @@
+// How a bill follows its calculations. Nothing here reads a clock or draws an id, so a preview is the write itself.
+import { MEASURES } from '@/data/goods';
+import { roundTo } from '@/functions/measure/rounding';
+import { leaveSection } from '@/functions/quote/sections';
+import type { Library } from '@/types/material';
+import type { BoqItem, Project } from '@/types/project';
+import type { MaterialLine, MeasureKey, Measures } from '@/types/takeoff';
+import { isLineOf, withItems } from './boq';
+import { goodsOf, priceOf, withoutPrice, withPrice } from './items';
+import { QUANTITY_DECIMALS } from './pricing';
+import { atProjectRate, rateKeys, withLibraryRate, withRates } from './rates';
+
+/** What a bill needs of a calculation. */
+export interface Billable {
+  id: string;
+  lines: readonly MaterialLine[];
+  measures?: Measures;
+}
+
+/** One of a calculation's measures as the source of a line. One that it no longer has is 0. */
+export function measureLine(measure: MeasureKey, measures: Measures = {}): MaterialLine {
+  const { label, unit } = MEASURES[measure];
+  return { key: measure, kind: 'other', description: label, quantity: measures[measure] ?? 0, unit };
+}
+
+export const isBilled = (project: Project, calculationId: string): boolean =>
+  project.billed?.[calculationId] !== undefined;
+
+/** The calculation's lines that the user deleted from the bill. */
+export const deletedLines = (project: Project, { id, lines }: Billable): MaterialLine[] =>
+  lines.filter(({ key }) => project.billed?.[id]?.deleted.includes(key));
+
+const wantedLines = (project: Project, { id, lines }: Billable): MaterialLine[] =>
+  lines.filter(({ key }) => project.billed?.[id]?.deleted.includes(key) === false);
+
+function newItem(project: Project, calculationId: string, source: MaterialLine): BoqItem {
+  let id = `${calculationId}-${source.key.replace(/[^a-z\d]/gi, (sign) => `_${sign.charCodeAt(0)}_`)}`;
+  while (project.items.some((item) => item.id === id)) id += '-';
+  const { description, quantity, unit } = source;
+  return { id, projectId: project.id, calculationId, source, description, quantity, unit, rate: 0, sortOrder: -1 };
+}
+
+/** The item on a new source, at its own price or its calculator's. Any other is left for the project's rates. */
+function onSource(before: BoqItem, source: MaterialLine): BoqItem {
+  const item = { ...before, source };
+  const unit = before.unit === before.source?.unit ? source.unit : before.unit;
+  // An own price was given for the goods as they were, and gives way to a rate that is changed in the calculator.
+  if (before.ownPrice && source.rate === before.source?.rate && rateKeys(item)[0] === rateKeys(before)[0]) {
+    const price = priceOf(before);
+    const kept = price ? withPrice(item, price) : withoutPrice(item, unit);
+    if (kept) return kept;
+  }
+  const shared = { ...item, ownPrice: undefined };
+  const given = source.rate !== undefined && withPrice(shared, { rate: source.rate, unit: source.unit });
+  return given || withoutPrice(shared, unit);
+}
+
+/**
+ * Brings a calculation's lines, and those tied to it, up to date. Lines are updated in place, those that it no longer
+ * yields go, and new ones follow the last of its own. Goods that the project has no rate for take the Library's.
+ */
+export function followCalculation(project: Project, calculation: Billable, library: Library): Project {
+  const { id, measures } = calculation;
+  if (!isBilled(project, id) && !project.items.some((item) => item.calculationId === id)) return project;
+  const waiting = new Map(wantedLines(project, calculation).map((line) => [line.key, line]));
+  const held = project.rates ?? {};
+  let rates = held;
+  const follow = (before: BoqItem, source: MaterialLine): BoqItem => {
+    const item = onSource(before, source);
+    if (item.ownPrice) return item;
+    rates = withLibraryRate(rates, item, library.materials, project.currency);
+    return atProjectRate(item, rates) ?? item;
+  };
+
+  const items: BoqItem[] = [];
+  let end: number | undefined;
+  for (const item of project.items) {
+    if (item.source && isLineOf(item, id)) {
+      const line = waiting.get(item.source.key);
+      waiting.delete(item.source.key);
+      if (line) items.push(follow(item, line));
+      end = items.length;
+    } else {
+      items.push(item.calculationId === id && item.measure ? follow(item, measureLine(item.measure, measures)) : item);
+    }
+  }
+  const added = [...waiting.values()].map((line) => follow(newItem(project, id, line), line));
+  items.splice(end ?? items.length, 0, ...added);
+  const followed = withItems(project, items);
+  return rates === held ? followed : withRates(followed, rates);
+}
+
+/** Add to BOQ: all of the calculation's lines enter the bill, deleted ones too, and follow it from now on. */
+export const billCalculation = (project: Project, calculation: Billable, library: Library): Project =>
+  followCalculation(
+    { ...project, billed: { ...project.billed, [calculation.id]: { deleted: [] } } },
+    calculation,
+    library,
+  );
+
+/** For a calculation that is deleted. Its lines stay, as if they had been typed, and still share their goods' rates. */
+export function dropCalculation(project: Project, calculationId: string): Project {
+  const left = leaveSection(project, calculationId);
+  const { [calculationId]: _own, ...billed } = left.billed ?? {};
+  const untie = (item: BoqItem): BoqItem => {
+    const { calculationId: _id, source: _source, measure: _measure, ownDescription: _worded, ...rest } = item;
+    const typed = { quantity: item.quantity, unit: item.unit, pack: item.price?.pack };
+    return { ...rest, typed, goods: goodsOf(item) };
+  };
+  const items = left.items.map((item) => (item.calculationId === calculationId ? untie(item) : item));
+  return { ...left, billed, items };
+}
+
+const isSameNeed = (a: MaterialLine, b: MaterialLine): boolean =>
+  a.unit === b.unit &&
+  roundTo(a.quantity, QUANTITY_DECIMALS) === roundTo(b.quantity, QUANTITY_DECIMALS) &&
+  (['rate', 'kgEach', 'metresEach'] as const).every((fact) => roundTo(a[fact] ?? -1, 6) === roundTo(b[fact] ?? -1, 6));
+
+/** The bill's lines that no longer say what their calculation does. */
+export function staleItems(project: Project, { id, lines, measures }: Billable): BoqItem[] {
+  return project.items.filter(({ calculationId, source, measure }) => {
+    if (calculationId !== id || !source) return false;
+    const now = measure ? measureLine(measure, measures) : lines.find(({ key }) => key === source.key);
+    return !now || !isSameNeed(source, now);
+  });
+}
+
+export function isOutOfDate(project: Project, calculation: Billable): boolean {
+  const present = project.items.filter((item) => isLineOf(item, calculation.id));
+  return present.length < wantedLines(project, calculation).length || staleItems(project, calculation).length > 0;
+}
