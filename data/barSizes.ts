@@ -12,7 +12,7 @@ export interface BarSize {
   number: number;
   /** Nominal: a US size is eighths of an inch. */
   diameter: number;
-  /** Differs from the nominal diameter from #9 up. Only the exact method uses it. */
+  /** Differs from the nominal diameter from #9 up, and in D13 and D19. Only the exact method uses it. */
   trueDiameter: number;
   kgPerM: number;
   /** The inside radius of a bend, in diameters. */
@@ -58,20 +58,36 @@ function metricBar(mm: number, kgPerM: number, radiusMm: number, ...tabledMm: nu
   };
 }
 
+/** A Japanese or Korean bar that is lighter than the plain metric one of its number. */
+const japaneseBar = (mm: number, kgPerM: number, radiusMm: number, trueMm: number): BarSize => ({
+  ...metricBar(mm, kgPerM, radiusMm),
+  id: `D${mm}`,
+  label: `D${mm} (JIS)`,
+  trueDiameter: trueMm / 1000,
+});
+
 /** Each system's sizes, thinnest first. */
 export const BAR_SIZES: Record<UnitSystem, readonly BarSize[]> = {
   metric: [
     metricBar(6, 0.222, 12, 110, 110, 45),
     metricBar(8, 0.395, 16, 115, 115, 60),
+    metricBar(9, 0.499, 18),
     metricBar(10, 0.617, 20, 120, 130, 70),
     metricBar(12, 0.888, 24, 125, 155, 85),
+    metricBar(13, 1.04, 26),
+    japaneseBar(13, 0.995, 26, 12.7),
     metricBar(14, 1.21, 28),
     metricBar(16, 1.58, 32, 140, 210, 115),
     metricBar(18, 2.0, 63),
+    metricBar(19, 2.23, 66.5),
+    japaneseBar(19, 2.25, 66.5, 19.1),
     metricBar(20, 2.47, 70, 190, 290, 200),
     metricBar(22, 2.98, 77),
+    metricBar(24, 3.55, 84),
     metricBar(25, 3.85, 87, 235, 365, 250),
+    metricBar(26, 4.17, 91),
     metricBar(28, 4.83, 98),
+    metricBar(30, 5.55, 105),
     metricBar(32, 6.31, 112, 305, 465, 320),
     metricBar(36, 7.99, 126),
     metricBar(40, 9.86, 140, 380, 580, 400),
@@ -90,6 +106,12 @@ export const BAR_SIZES: Record<UnitSystem, readonly BarSize[]> = {
     usBar(14, 7.65, 5, 1.693),
     usBar(18, 13.6, 5, 2.257),
   ],
+};
+
+/** The sizes that most yards stock. */
+export const USUAL_SIZES: Record<UnitSystem, readonly number[]> = {
+  metric: [8, 10, 12, 16, 20, 25, 32],
+  imperial: [3, 4, 5, 6, 7, 8],
 };
 
 const BY_ID = new Map([...BAR_SIZES.metric, ...BAR_SIZES.imperial].map((size) => [size.id, size]));

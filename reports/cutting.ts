@@ -1,5 +1,5 @@
 import { leftText, marksText, offcutText, piecesText, proofText, stockText } from '@/calculators/cutting/describe';
-import type { Stock } from '@/calculators/cutting/jobs';
+import type { Stock } from '@/calculators/cutting/lists';
 import type { BarPattern, Purchase, SizeOrder, SteelOrder } from '@/calculators/cutting/order';
 import { stretchesOf } from '@/calculators/cutting/picture';
 import { showWeight } from '@/calculators/schedule/show';

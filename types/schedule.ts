@@ -7,10 +7,13 @@ export type Mark = z.infer<typeof markSchema>;
 
 /** A mark that a member's reinforcement makes. Only its number and the user's edit are stored. */
 export const derivedMarkSchema = z.object({
-  mark: z.string(),
+  /** A copy has none until it is numbered. */
+  mark: z.optional(z.string()),
   /** `entries` stand over the derived ones. `over` is what was derived then, to tell when the member has changed since. */
   edit: z.optional(z.object({ entries: entriesSchema, over: entriesSchema })),
 });
+
+export type KeptMark = z.infer<typeof derivedMarkSchema>;
 
 export const scheduleStateSchema = z.object({
   kind: z.literal('schedule'),

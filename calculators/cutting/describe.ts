@@ -1,7 +1,7 @@
-import { showLength } from '@/calculators/schedule/show';
+import { showFine, showLength } from '@/calculators/schedule/show';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { Display } from '@/types/basis';
-import type { Stock } from './jobs';
+import type { Stock } from './lists';
 import type { BarCut, BarPattern, Purchase } from './order';
 
 export const isFewest = ({ bars, bound }: Purchase): boolean => bars <= bound;
@@ -17,7 +17,7 @@ export const offcutText = ({ kg, netKg }: Purchase, { decimalMark }: Display): s
   `${formatNumber(Math.max(0, 100 - (100 * netKg) / kg), decimalMark, 1, 1)}%`;
 
 export const stockText = ({ label, sawCut }: Stock, display: Display): string =>
-  `${label} stock, ${sawCut ? `${showLength(sawCut, display)} saw cut` : 'no saw cut'}`;
+  `${label} stock, ${sawCut ? `${showFine(sawCut, display)} saw cut` : 'no saw cut'}`;
 
 export const leftText = ({ offcut }: BarPattern, display: Display): string =>
   offcut ? `${showLength(offcut, display)} left` : 'No offcut';

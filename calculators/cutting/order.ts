@@ -1,7 +1,7 @@
 import type { BarSize } from '@/data/barSizes';
 import type { CutPlan } from '@/functions/cutting/solver';
 import { sum } from '@/functions/measure/arithmetic';
-import type { SizeJob, Stock } from './jobs';
+import type { CutList, Stock } from './lists';
 
 /** Equal pieces side by side on a bar. Lengths are in metres. */
 export interface BarCut {
@@ -39,7 +39,7 @@ export interface SteelOrder extends Purchase {
 }
 
 /** Hands out the pieces of each length to its marks, in the order of the schedule. */
-function cutter({ pieces }: SizeJob): (units: number, copies: number, repeat: number) => BarCut {
+function cutter({ pieces }: CutList): (units: number, copies: number, repeat: number) => BarCut {
   const owed = new Map<number, { length: number; marks: BarCut['marks'] }>();
   for (const { length, cutLength, mark, count } of pieces) {
     const { length: longest = 0, marks = [] } = owed.get(length) ?? {};
@@ -60,9 +60,9 @@ function cutter({ pieces }: SizeJob): (units: number, copies: number, repeat: nu
   };
 }
 
-function sizeOrder(job: SizeJob, { patterns, bars, bound }: CutPlan): SizeOrder {
-  const { size, stock, pieces } = job;
-  const cutOf = cutter(job);
+function sizeOrder(list: CutList, { patterns, bars, bound }: CutPlan): SizeOrder {
+  const { size, stock, pieces } = list;
+  const cutOf = cutter(list);
   const patternOf = ({ repeat, lengths }: CutPlan['patterns'][number]): BarPattern => {
     const cuts = [...new Set(lengths)].map((units) =>
       cutOf(units, lengths.lastIndexOf(units) - lengths.indexOf(units) + 1, repeat),
@@ -80,9 +80,9 @@ function sizeOrder(job: SizeJob, { patterns, bars, bound }: CutPlan): SizeOrder 
   };
 }
 
-/** Turns the solver's plans, one for each job, back into marks, metres and kilograms. */
-export function steelOrder(jobs: SizeJob[], plans: CutPlan[], stock: Stock): SteelOrder {
-  const sizes = jobs.map((job, at) => sizeOrder(job, plans[at]));
+/** Turns the solver's plans, one for each list, back into marks, metres and kilograms. */
+export function steelOrder(lists: CutList[], plans: CutPlan[], stock: Stock): SteelOrder {
+  const sizes = lists.map((list, at) => sizeOrder(list, plans[at]));
   const total = (key: keyof Purchase): number => sum(sizes.map((size) => size[key]));
   return { stock, sizes, bars: total('bars'), bound: total('bound'), kg: total('kg'), netKg: total('netKg') };
 }

@@ -1,5 +1,5 @@
 import { series } from '@/constants/theme';
-import type { Stock } from './jobs';
+import type { Stock } from './lists';
 import type { BarPattern } from './order';
 
 /** A stretch of a drawn bar, in pixels from its left end. */

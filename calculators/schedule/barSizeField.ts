@@ -1,14 +1,18 @@
 import { choice } from '@/calculators/fields/build';
 import type { ChoiceField, Reading } from '@/calculators/fields/types';
-import { BAR_SIZES, findBarSize, type BarSize } from '@/data/barSizes';
+import { BAR_SIZES, findBarSize, USUAL_SIZES, type BarSize } from '@/data/barSizes';
 import type { UnitSystem } from '@/types/measure';
 
+const isUsual = ({ system, number }: BarSize): boolean => USUAL_SIZES[system].includes(number);
+
 const optionsOf = (...systems: UnitSystem[]): ChoiceField['options'] =>
-  systems.flatMap((system) => BAR_SIZES[system].map(({ id, label }) => ({ value: id, label })));
+  systems
+    .flatMap((system) => [...BAR_SIZES[system].filter(isUsual), ...BAR_SIZES[system].filter((size) => !isUsual(size))])
+    .map(({ id, label }) => ({ value: id, label }));
 
 const OPTIONS = { metric: optionsOf('metric', 'imperial'), imperial: optionsOf('imperial', 'metric') };
 
-/** Every bar size, those of `system` first. `usual` is each system's default. */
+/** Every bar size: the usual ones of `system`, its others, then the other system's. `usual` is each system's default. */
 export const barSizeField = (
   key: string,
   label: string,

@@ -1,7 +1,7 @@
 import { text, choice, count, length, number, shortLength } from '@/calculators/fields/build';
 import type { Field } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { SHAPE_CODES } from '@/data/shapeCodes';
+import { NO_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { linkHookKey, takesHooks } from '@/functions/rebar/path';
 import type { Entries } from '@/types/measure';
@@ -11,10 +11,12 @@ import type { ScheduleRules } from './rules';
 
 export const MARK_LENGTH = 12;
 
+const half = true;
+
 const CODE = choice(
   'code',
   'Shape',
-  SHAPE_CODES.map(({ code, name }) => ({ value: code, label: name })),
+  [...SHAPE_CODES, NO_SHAPE].map(({ code, name }) => ({ value: code, label: name })),
 );
 
 const SIZE = {
@@ -24,24 +26,24 @@ const SIZE = {
 
 const HOOKS = ['0', '90', '135', '180'].map((value) => ({ value, label: value === '0' ? 'None' : `${value}°` }));
 
-const HOOK_ENDS = [
-  { hook: choice('hookStart', 'Start hook', HOOKS, { control: 'segments' }), allowance: 'allowanceStart' },
-  { hook: choice('hookEnd', 'End hook', HOOKS, { control: 'segments' }), allowance: 'allowanceEnd' },
-];
-
 const allowanceField = (key: string, label: string): Field =>
-  number(key, label, { suffix: '× d', min: 1, max: 100, optional: true, help: 'Leave empty for the standard one.' });
+  number(key, label, { suffix: '× d', min: 1, max: 100, optional: true, placeholder: 'Usual', half });
+
+const HOOK_ENDS = ['Start', 'End'].map((end) => ({
+  hook: choice(`hook${end}`, `${end} hook`, HOOKS, { control: 'segments' }),
+  allowance: allowanceField(`allowance${end}`, `${end} allowance`),
+}));
+
+const LINK_ALLOWANCE = allowanceField('allowance', 'Hook allowance');
+
+export const isHookKey = (key: string): boolean => /^(hook|allowance)/.test(key);
 
 function hookFields(shape: ShapeCode, entries: Entries, bySiteRule: boolean): Field[] {
   const linkHook = linkHookKey(shape);
-  if (linkHook)
-    return bySiteRule && !entries[linkHook]?.text.trim() ? [allowanceField('allowance', 'Hook allowance')] : [];
+  if (linkHook) return bySiteRule && !entries[linkHook]?.text.trim() ? [LINK_ALLOWANCE] : [];
   if (!takesHooks(shape)) return [];
-  return HOOK_ENDS.flatMap(({ hook, allowance }) =>
-    bySiteRule && Number(entries[hook.key]?.text)
-      ? [hook, allowanceField(allowance, `${hook.label} allowance`)]
-      : [hook],
-  );
+  const hooked = HOOK_ENDS.filter(({ hook }) => bySiteRule && Number(entries[hook.key]?.text));
+  return [...HOOK_ENDS.map(({ hook }) => hook), ...hooked.map(({ allowance }) => allowance)];
 }
 
 const COUNT_BY = choice(
@@ -53,17 +55,18 @@ const COUNT_BY = choice(
   ],
   { control: 'segments' },
 );
-const MEMBERS = count('members', 'Members', { initial: '1' });
-const BY_NUMBER = [COUNT_BY, count('each', 'Bars in each'), MEMBERS];
+const BY_NUMBER = [count('each', 'Bars in each', { half })];
 const BY_SPACING = [
-  COUNT_BY,
-  length('span', 'Span', { help: 'From the first bar to the last, inside the covers.' }),
-  shortLength('spacing', 'Spacing', { likely: [0.025, 1.5] }),
-  MEMBERS,
+  length('span', 'Span', { help: 'First bar to last', half }),
+  shortLength('spacing', 'Spacing', { likely: [0.025, 1.5], half }),
 ];
 
-export const MEMBER = text('member', 'Member', LIMITS.name, { optional: true, placeholder: 'Such as Beam B1' });
-const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true });
+/** While it is empty the mark follows its member's count. A typed one cannot be 0. */
+const membersField = (entries: Entries): Field =>
+  count('members', 'Members', { optional: !entries.members?.text.trim(), half });
+
+const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true, half });
+const STATED = shortLength('stated', 'Stated length', { optional: true, half });
 const NOTE = text('note', 'Note', LIMITS.description, { optional: true });
 
 /** A mark's fields, in the groups that its editor shows. */
@@ -72,10 +75,10 @@ export interface MarkFields {
   size: Field;
   legs: Field[];
   count: Field[];
+  members: Field;
+  countBy: Field;
   hooks: Field[];
-  member: Field;
-  mark: Field;
-  note: Field;
+  labels: Field[];
 }
 
 export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRules, 'basis' | 'method'>): MarkFields {
@@ -85,10 +88,10 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
     size: SIZE[basis.unitSystem],
     legs: shapeFields(shape, entries),
     count: entries.countBy?.text === 'spacing' ? BY_SPACING : BY_NUMBER,
+    members: membersField(entries),
+    countBy: COUNT_BY,
     hooks: hookFields(shape, entries, method === 'site'),
-    member: MEMBER,
-    mark: MARK,
-    note: NOTE,
+    labels: [MARK, STATED, NOTE],
   };
 }
 

@@ -1,13 +1,13 @@
 import { number, shortLength, choice } from '@/calculators/fields/build';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { findShape, FREE_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
+import { findShape, FREE_SHAPE, NO_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { linkHookKey } from '@/functions/rebar/path';
 import type { Entries } from '@/types/measure';
 
 /** The legs that code 99 can have. */
-const FREE_LEGS = [...'ABCDEFGHIJKLMNOP'];
+export const FREE_LEGS = [...'ABCDEFGHIJKLMNOP'];
 
 const LEG_COUNT = choice(
   'legs',
@@ -38,13 +38,16 @@ function meaningOf(shape: ShapeCode, letter: string): string | undefined {
   return slope ? `rise of ${slope.leg}` : width ? 'width of loop' : 'inside radius';
 }
 
+const half = true;
+
 function letterField(shape: ShapeCode, letter: string): Field {
+  if (shape === NO_SHAPE) return shortLength(letter, 'Cut length', { likely: [0.02, 100] });
   const meaning = meaningOf(shape, letter);
   const label = meaning ? `${letter} (${meaning})` : letter;
-  if (isTurnCount(shape, letter)) return number(letter, label, { max: LIMITS.count });
+  if (isTurnCount(shape, letter)) return number(letter, label, { max: LIMITS.count, half });
   if (meaning === 'hook')
-    return shortLength(letter, label, { optional: true, help: 'Leave empty for a standard hook.' });
-  return shortLength(letter, label, { likely: [0.02, shape.form === 'arc' ? 500 : 100] });
+    return shortLength(letter, label, { optional: true, placeholder: 'Usual', half });
+  return shortLength(letter, label, { likely: [0.02, shape.form === 'arc' ? 500 : 100], half });
 }
 
 function freeFields(entries: Entries): Field[] {
@@ -54,8 +57,8 @@ function freeFields(entries: Entries): Field[] {
     if (at === 0) return [leg];
     const corner = `${FREE_LEGS[at - 1]} to ${letter}`;
     return [
-      number(`turn${at}`, `Turn from ${corner}`, { suffix: '°', max: 180, initial: '90' }),
-      choice(`hand${at}`, `Hand from ${corner}`, HANDS, { control: 'segments' }),
+      number(`turn${at}`, `Turn from ${corner}`, { suffix: '°', max: 180, initial: '90', half }),
+      choice(`hand${at}`, `Hand from ${corner}`, HANDS, { control: 'segments', half }),
       leg,
     ];
   });

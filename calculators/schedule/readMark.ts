@@ -1,54 +1,39 @@
-import { readFields, refuse, findProblem } from '@/calculators/fields/read';
-import type { Field, Reading } from '@/calculators/fields/types';
-import type { BarSize } from '@/data/barSizes';
+import { findDoubts, findProblem, readFields, refuse } from '@/calculators/fields/read';
+import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
 import { barsInSpan } from '@/functions/rebar/barCount';
 import { isUnder } from '@/functions/rebar/checks';
 import { cutBar } from '@/functions/rebar/cutLength';
 import type { BarSpec, Cut } from '@/functions/rebar/types';
+import type { Doubt } from '@/types/doubt';
 import type { Entries } from '@/types/measure';
 import { barSizeOf } from './barSizeField';
+import { cachedBy } from './cachedBy';
 import { listOf, markFields, type MarkFields } from './markFields';
 import { shapeOf } from './markShape';
 import type { ScheduleRules } from './rules';
-import { showLength } from './show';
+import { weighBar, type ScheduledBar } from './scheduledBar';
+import { showFine } from './show';
 
-/** A mark that can be cut. Lengths are in metres. */
-export interface ScheduledBar {
-  mark: string;
-  member: string;
-  note: string;
-  size: BarSize;
-  code: string;
-  members: number;
-  each: number;
-  /** members × each */
-  count: number;
-  cutLength: number;
-  totalLength: number;
-  kg: number;
-  /** The legs that are hard to bend. */
-  flags: string[];
-  spec: BarSpec;
-  cut: Cut;
-}
-
-export interface MarkReading {
+export interface MarkReading extends WithProblem {
   groups: MarkFields;
-  fields: Field[];
   reading: Reading;
   /** As far as it is typed, so sizes may be absent. */
   spec: BarSpec;
   /** Known as soon as the shape is sized, before the count. */
   cut?: Cut;
   flags: string[];
-  bar?: ScheduledBar;
-  /** Why there is no bar. */
-  problem?: string;
-  /** The problem is a fault in what was typed, and not just an empty field. */
-  isError: boolean;
+  doubts: Doubt<Entries>[];
 }
 
 type MarkRules = Pick<ScheduleRules, 'basis' | 'method' | 'step'>;
+
+/** All that a reading takes from the rules. Stock and lap are not among it, so changing them reads no mark again. */
+export const readingRules = ({ basis, method, step }: MarkRules): unknown[] => [
+  basis.unitSystem,
+  basis.decimalMark,
+  method,
+  step,
+];
 
 function specOf(reading: Reading): BarSpec {
   const { texts, values } = reading;
@@ -65,58 +50,31 @@ function specOf(reading: Reading): BarSpec {
   };
 }
 
-function barOf({ texts, values }: Reading, spec: BarSpec, cut: Cut, flags: string[]): ScheduledBar {
-  const { mark, member, note, code } = texts;
-  const { members, each = barsInSpan(values.span, values.spacing) } = values;
-  const { size } = spec;
-  const count = members * each;
-  const totalLength = count * cut.length;
-  const kg = totalLength * size.kgPerM;
-  return {
-    mark,
-    member,
-    note,
-    size,
-    code,
-    members,
-    each,
-    count,
-    cutLength: cut.length,
-    totalLength,
-    kg,
-    flags,
-    spec,
-    cut,
-  };
-}
-
-/** Reads what was typed for one mark and, as far as that allows, cuts and counts its bar. */
-export function readMark(entries: Entries, rules: MarkRules): MarkReading {
+/** Reads what was typed for one mark and, as far as that allows, cuts its bar. */
+export const readMark = cachedBy((entries: Entries, rules: MarkRules): MarkReading => {
   const groups = markFields(entries, rules);
   const fields = listOf(groups);
   const reading = readFields(fields, entries, rules.basis);
   const spec = specOf(reading);
-  const read: MarkReading = { groups, fields, reading, spec, flags: [], isError: false };
-  const isRead = ({ kind, key }: Field): boolean => kind === 'choice' || reading.values[key] !== undefined;
+  const read = { groups, reading, spec, flags: [], doubts: findDoubts(fields, reading) };
+  const isRead = ({ kind, key }: Field): boolean =>
+    kind === 'choice' ? !reading.fields[key].error : reading.values[key] !== undefined;
 
-  if (groups.legs.every(isRead) && groups.hooks.every(isRead)) {
-    const result = cutBar(spec, rules, (metres) => showLength(metres, rules.basis));
-    if (!result.ok) return { ...read, ...refuse(reading, result) };
-    Object.assign(read, result.value);
-  }
+  const sized = [groups.code, groups.size, ...groups.legs, ...groups.hooks].every(isRead);
+  const cutting = sized ? cutBar(spec, rules, (metres) => showFine(metres, rules.basis)) : undefined;
+  if (cutting && !cutting.ok) return { ...read, ...refuse(reading, cutting) };
   if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter))
     refuse(reading, { field: 'spacing', error: 'Less than the bar’s own diameter' });
-  if (reading.valid && read.cut) return { ...read, bar: barOf(reading, spec, read.cut, read.flags) };
-  return { ...read, ...findProblem(fields, reading) };
-}
+  return { ...read, ...cutting?.value, ...findProblem(fields, reading) };
+}, readingRules);
 
-export const isOverStock = (
-  { cutLength }: Pick<ScheduledBar, 'cutLength'>,
-  { stock }: Pick<ScheduleRules, 'stock'>,
-): boolean => isUnder(stock, cutLength);
-
-/** All that the yard should be warned of. The stock length is no part of a reading, so changing it re-reads no mark. */
-export function warningsOf({ cut, flags }: Pick<MarkReading, 'cut' | 'flags'>, rules: ScheduleRules): string[] {
-  if (!cut || !isOverStock({ cutLength: cut.length }, rules)) return flags;
-  return [`Longer than the ${rules.stockText} stock`, ...flags];
+/** The whole bar of a mark that has no problem. `memberCount` serves unless the mark has a count of members of its own. */
+export function barOf({ reading, spec, cut, flags }: MarkReading, memberCount?: number): ScheduledBar | undefined {
+  const { texts, values } = reading;
+  const members = values.members || memberCount;
+  if (!reading.valid || !cut || !members) return undefined;
+  const { span, spacing, each = barsInSpan(span, spacing) } = values;
+  const spaced = spacing ? { span, spacing } : undefined;
+  const stated = values.stated || undefined;
+  return weighBar({ mark: texts.mark, note: texts.note, spec, cut, members, each, spaced, stated, flags });
 }

@@ -1,110 +1,124 @@
-import type { BarSize } from '@/data/barSizes';
-import { plusPercent } from '@/functions/measure/arithmetic';
+import type { WithProblem } from '@/calculators/fields/types';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import { plusPercent, sumOf } from '@/functions/measure/arithmetic';
 import { counted } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
-import type { Entries } from '@/types/measure';
-import type { Mark, ScheduleState } from '@/types/schedule';
-import { readMark, type MarkReading, type ScheduledBar } from './readMark';
+import type { JobState } from '@/types/job';
+import { cachedBy } from './cachedBy';
+import type { ListedMark } from './listMark';
+import { hasSteel, readSteel, type MemberSteel } from './readSteel';
 import { scheduleRules, type ScheduleRules } from './rules';
+import type { ScheduledBar } from './scheduledBar';
+import { sumAll, sumBySize, type SizeSubtotal } from './subtotals';
 
-const MARK_TAKEN = 'Another bar has this mark';
-
-export interface Subtotal {
-  count: number;
-  /** In metres. */
-  length: number;
-  kg: number;
-}
+export const MARK_TAKEN = 'Another bar has this mark';
 
 export interface ScheduleTotals {
-  bars: (ScheduledBar & { id: string })[];
-  /** Thinnest first. */
-  bySize: (Subtotal & { size: BarSize })[];
-  byMember: (Subtotal & { member: string })[];
+  bySize: SizeSubtotal[];
+  /** Whole bars: a lapped mark is one. */
+  marks: number;
+  /** Cut pieces. */
   count: number;
   netKg: number;
   /** With wastage. */
   grossKg: number;
+  wireKg: number;
 }
 
-export interface ListedMark {
-  id: string;
-  read: MarkReading;
-}
-
-export interface ScheduleReading {
+export interface Schedule extends WithProblem {
   rules: ScheduleRules;
-  marks: ListedMark[];
-  /** Absent while the schedule is empty or a mark is wrong. */
-  bars?: ScheduleTotals['bars'];
-  /** Absent too while a setting is wrong. */
+  /** Those that have steel. */
+  members: MemberSteel[];
+  /** Absent while there is a problem. */
   totals?: ScheduleTotals;
-  problem?: string;
+  /** The mark, or the member's reinforcement, that the problem is in. */
+  problemAt?: { memberId: string; markId?: string };
 }
 
-/** Marks are told apart whatever their case. */
-export const markKey = (entries: Entries): string => entries.mark?.text.trim().toLowerCase() ?? '';
+/** Every piece to cut, in the order of the schedule. */
+export const barsOf = (members: readonly MemberSteel[]): ScheduledBar[] =>
+  members.flatMap(({ marks }) => marks.flatMap(({ bars }) => bars));
 
-/** The same reading, refused because its mark is not unique. */
-export function withTakenMark(read: MarkReading): MarkReading {
-  const fields = { ...read.reading.fields, mark: { ...read.reading.fields.mark, error: MARK_TAKEN } };
-  return { ...read, reading: { ...read.reading, fields }, bar: undefined, problem: MARK_TAKEN, isError: true };
-}
-
-/** Remembers an answer for as long as its subject lives and the rules that it was found by hold. */
-function cached<K extends object, V>(find: (subject: K, rules: ScheduleRules) => V): typeof find {
-  const answers = new WeakMap<K, { signature: string; answer: V }>();
-  return (subject, rules) => {
-    const signature = `${rules.basis.unitSystem}${rules.basis.decimalMark}${rules.method}${rules.step}`;
-    const known = answers.get(subject);
-    if (known?.signature === signature) return known.answer;
-    const answer = find(subject, rules);
-    answers.set(subject, { signature, answer });
-    return answer;
+export function totalSteel(members: readonly MemberSteel[], rules: ScheduleRules): ScheduleTotals {
+  const bySize = sumBySize(members.flatMap((member) => member.bySize));
+  const { count, kg } = sumAll(bySize);
+  return {
+    bySize,
+    marks: sumOf(members, ({ marks }) => marks.length),
+    count,
+    netKg: kg,
+    grossKg: plusPercent(kg, rules.wastagePct),
+    wireKg: (kg * rules.wirePerTonne) / 1000,
   };
 }
 
-const listMark = cached(({ id, entries }: Mark, rules): ListedMark => ({ id, read: readMark(entries, rules) }));
-
-function subtotals<K>(bars: readonly ScheduledBar[], keyOf: (bar: ScheduledBar) => K): [K, Subtotal][] {
-  const groups = new Map<K, Subtotal>();
-  for (const bar of bars) {
-    const { count, length, kg } = groups.get(keyOf(bar)) ?? { count: 0, length: 0, kg: 0 };
-    groups.set(keyOf(bar), { count: count + bar.count, length: length + bar.totalLength, kg: kg + bar.kg });
-  }
-  return [...groups];
+/** The net weight with each stated length in place of ours, and how many marks differ. Absent where none is stated. */
+export function totalStated(members: readonly MemberSteel[]): { kg: number; differing: number } | undefined {
+  const marks = members.flatMap((member) => member.marks);
+  if (!marks.some(({ whole }) => whole?.stated)) return undefined;
+  const kgOf = ({ whole, bars }: ListedMark): number =>
+    whole?.stated ? whole.stated * whole.count * whole.size.kgPerM : sumAll(bars).kg;
+  return { kg: sumOf(marks, kgOf), differing: marks.filter(({ differs }) => differs).length };
 }
 
-function netTotals(marks: readonly ListedMark[]): Omit<ScheduleTotals, 'grossKg'> {
-  const bars = marks.map(({ id, read }) => ({ ...read.bar!, id }));
-  const bySize = subtotals(bars, ({ size }) => size)
-    .map(([size, subtotal]) => ({ size, ...subtotal }))
-    .sort((a, b) => a.size.diameter - b.size.diameter);
-  const byMember = subtotals(bars, ({ member }) => member).map(([member, subtotal]) => ({ member, ...subtotal }));
-  const count = bySize.reduce((total, size) => total + size.count, 0);
-  return { bars, bySize, byMember, count, netKg: bySize.reduce((total, { kg }) => total + kg, 0) };
+/** Marks are told apart whatever their case. */
+export const markKey = (name: string): string => name.trim().toLowerCase();
+
+/** The names that a mark takes up: its own, and those of its lapped pieces. */
+export const namesOf = cachedBy(
+  ({ name, bars }: ListedMark): string[] =>
+    name ? [name, ...bars.flatMap(({ mark, piece }) => (piece ? mark : []))].map(markKey) : [],
+  () => [],
+);
+
+/** The same mark, with an error on its name. */
+export function withNameTaken(mark: ListedMark): ListedMark {
+  const { reading } = mark.read;
+  const fields = { ...reading.fields, mark: { ...reading.fields.mark, error: MARK_TAKEN } };
+  const read = { ...mark.read, reading: { ...reading, fields } };
+  return { ...mark, read, whole: undefined, bars: [], problem: MARK_TAKEN, isError: true };
 }
 
-const readMarks = cached((typed: readonly Mark[], rules) => {
-  const seen = new Set<string>();
-  const marks = typed.map((mark) => {
-    const listed = listMark(mark, rules);
-    const key = markKey(mark.entries);
-    const taken = key !== '' && seen.has(key);
-    seen.add(key);
-    return taken ? { id: mark.id, read: withTakenMark(listed.read) } : listed;
+function refuseRepeatedNames(members: MemberSteel[]): MemberSteel[] {
+  const taken = new Set<string>();
+  const repeats = (mark: ListedMark): boolean => {
+    const names = namesOf(mark);
+    const before = taken.size;
+    for (const name of names) taken.add(name);
+    return taken.size < before + names.length;
+  };
+  return members.map((member) => {
+    const repeated = member.marks.filter(repeats);
+    if (repeated.length === 0) return member;
+    return { ...member, marks: member.marks.map((mark) => (repeated.includes(mark) ? withNameTaken(mark) : mark)) };
   });
-  const wrong = marks.filter(({ read }) => !read.bar);
-  if (wrong.length === 0) return marks.length ? { marks, net: netTotals(marks) } : { marks, problem: 'Add a bar mark' };
-  const name = wrong[0].read.reading.texts.mark;
-  const which = wrong.length === 1 && name ? `mark ${name}` : counted(wrong.length, 'mark', rules.basis.decimalMark);
-  return { marks, problem: `Fix ${which} to see the total` };
-});
-
-/** Reads a whole schedule. Only the marks that have changed since the last call are read again. */
-export function readSchedule(state: Omit<ScheduleState, 'kind'>, basis: Basis): ScheduleReading {
-  const rules = scheduleRules(state, basis);
-  const { marks, net, problem } = readMarks(state.marks, rules);
-  if (rules.problem || !net) return { rules, marks, bars: net?.bars, problem: rules.problem ?? problem };
-  return { rules, marks, bars: net.bars, totals: { ...net, grossKg: plusPercent(net.netKg, rules.wastagePct) } };
 }
+
+function findScheduleProblem(
+  members: readonly MemberSteel[],
+  rules: ScheduleRules,
+): Pick<Schedule, 'problem' | 'isError' | 'problemAt'> | undefined {
+  if (members.length === 0) return { problem: 'Add a bar mark', isError: false };
+  if (rules.problem) return { problem: rules.problem, isError: true };
+  const member = members.find(({ problem, marks }) => problem || marks.some((mark) => mark.problem));
+  if (!member) return members.some(({ marks }) => marks.length) ? undefined : findScheduleProblem([], rules);
+  const memberId = member.id;
+  if (member.problem)
+    return { problem: `${member.name}: ${member.problem}`, isError: member.isError, problemAt: { memberId } };
+  const wrong = members.flatMap(({ marks }) => marks.filter(({ problem }) => problem));
+  const [{ id, name }] = wrong;
+  const which = wrong.length === 1 && name ? `mark ${name}` : counted(wrong.length, 'mark', rules.basis.decimalMark);
+  return { problem: `Fix ${which} to see the total`, isError: true, problemAt: { memberId, markId: id } };
+}
+
+/** Reads all the steel of a job. Only the members and marks that have changed since the last call are read again. */
+export const readSchedule = cachedBy(
+  (job: JobState, basis: Basis): Schedule => {
+    const rules = scheduleRules(job, basis);
+    const sized = sizeMembers(job, basis).filter(({ member }) => hasSteel(member));
+    const members = refuseRepeatedNames(sized.map((one) => readSteel(one, rules)));
+    const problem = findScheduleProblem(members, rules);
+    return { rules, members, ...(problem ?? { totals: totalSteel(members, rules), isError: false }) };
+  },
+  (basis) => [basis],
+);

@@ -1,6 +1,7 @@
 import type { UnitId } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
 import { decimalsFor, formatMeasure, formatNumber } from '@/functions/measure/format';
+import { GRAIN, roundToNearest } from '@/functions/rebar/grain';
 import type { Display } from '@/types/basis';
 import type { DecimalMark, UnitSystem } from '@/types/measure';
 
@@ -10,13 +11,17 @@ export const SCHEDULE_UNITS: Record<UnitSystem, Record<'bar' | 'run' | 'weight' 
   imperial: { bar: 'ft', run: 'ft', weight: 'lb', tonnage: 'shortTon' },
 };
 
-/** A leg or a cut length: 1,320 mm, 4' 3 1/2". */
-export const showLength = (metres: number, { unitSystem, decimalMark }: Display): string =>
+/** A term of the working or a limit, to a tenth of a millimetre. */
+export const showFine = (metres: number, { unitSystem, decimalMark }: Display): string =>
   formatMeasure(metres, SCHEDULE_UNITS[unitSystem].bar, decimalMark);
+
+/** A leg or a cut length as it is measured out: 1,320 mm, 4' 3 1/2". */
+export const showLength = (metres: number, display: Display): string =>
+  showFine(roundToNearest(metres, GRAIN[display.unitSystem]), display);
 
 /** The same on a sketch or in a column, where millimetres go without saying. */
 export const showBare = (metres: number, display: Display): string =>
-  display.unitSystem === 'metric' ? formatNumber(metres * 1000, display.decimalMark, 0) : showLength(metres, display);
+  showLength(metres, display).replace(/ mm$/, '');
 
 /** Large figures drop their decimals, so that three fit across a card. */
 const brief = (value: number, most: number, mark: DecimalMark): string =>

@@ -1,89 +1,90 @@
+import { stockLines } from '@/calculators/cutting/billing';
+import type { SteelOrder } from '@/calculators/cutting/order';
 import { steelLine } from '@/calculators/materialLines';
 import { UNITS } from '@/data/units';
 import { plusPercent, sum } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
+import type { Basis } from '@/types/basis';
+import type { JobState } from '@/types/job';
 import type { Quantity } from '@/types/measure';
-import type { Billing, Takeoff } from '@/types/takeoff';
-import { isOverStock } from './readMark';
-import type { ScheduleTotals } from './readSchedule';
+import { fail, ok, type Result } from '@/types/result';
+import type { Billing, MaterialLine, Takeoff } from '@/types/takeoff';
+import { findSteelDoubts } from './doubts';
+import { barsOf, readSchedule, type ScheduleTotals } from './readSchedule';
+import type { MemberSteel } from './readSteel';
 import type { ScheduleRules } from './rules';
+import type { ScheduledBar } from './scheduledBar';
 import { SCHEDULE_UNITS, showTonnage } from './show';
 import { SCHEDULE } from './tile';
 
 const mm = (metres: number): number => roundTo(metres * 1000, 3);
 
-function recordOf({
-  id,
+/** A mark is unique in its calculation, so it serves as the record's id. */
+const recordOf = ({ mark, spec, size, count, cut }: ScheduledBar): NonNullable<Takeoff['bars']>[number] => ({
+  id: mark,
   mark,
-  code,
-  size,
+  shapeCode: spec.shape.code,
+  ...(size.system === 'imperial' ? { barSize: size.number } : { diameterMm: size.number }),
   count,
-  cut,
-}: ScheduleTotals['bars'][number]): NonNullable<Takeoff['bars']>[number] {
-  return {
-    id,
-    mark,
-    shapeCode: code,
-    ...(size.system === 'imperial' ? { barSize: size.number } : { diameterMm: size.number }),
-    count,
-    segments: cut.path.legs.length ? cut.path.legs.map(({ length }) => mm(length)) : [mm(cut.legs)],
-    bendDeduction: mm(cut.legs + sum(cut.allowances) - cut.unrounded),
-    cutLength: mm(cut.length),
-  };
-}
+  segments: cut.path.legs.length ? cut.path.legs.map(({ length }) => mm(length)) : [mm(cut.legs)],
+  bendDeduction: mm(cut.legs + sum(cut.allowances) - cut.unrounded),
+  cutLength: mm(cut.length),
+});
 
 export const wastageText = ({ wastagePct, basis }: ScheduleRules): string =>
   `${formatNumber(wastagePct, basis.decimalMark)}% wastage`;
 
-/** One line a size. */
-function weightBilling(
-  key: string,
-  label: string,
-  { bySize }: ScheduleTotals,
-  { basis }: ScheduleRules,
-  wastagePct: number,
-): Billing {
+/** Each way has one line a size, in the job's grade, and then the binding wire. */
+function billingsOf({ bySize, wireKg }: ScheduleTotals, rules: ScheduleRules, plan?: SteelOrder): Billing[] {
+  const { basis, grade, wastagePct } = rules;
   const unit = SCHEDULE_UNITS[basis.unitSystem].weight;
-  const lines = bySize.map(({ size, kg }) => steelLine(size, fromBase(plusPercent(kg, wastagePct), unit), unit));
-  return { key, label, lines };
+  const wire: MaterialLine[] = wireKg
+    ? [{ key: 'bindingWire', kind: 'bindingWire', description: 'Binding wire', quantity: fromBase(wireKg, unit), unit }]
+    : [];
+  const graded = (line: MaterialLine): MaterialLine =>
+    grade ? { ...line, grade, description: `${line.description}, ${grade}` } : line;
+  const billing = (key: string, label: string, lines: MaterialLine[]): Billing => ({
+    key,
+    label,
+    lines: [...lines.map(graded), ...wire],
+  });
+  const weighed = (percent: number): MaterialLine[] =>
+    bySize.map(({ size, kg }) => steelLine(size, fromBase(plusPercent(kg, percent), unit), unit));
+  return [
+    ...(wastagePct ? [billing('gross', `With ${wastageText(rules)}`, weighed(wastagePct))] : []),
+    billing('net', 'Net weight', weighed(0)),
+    ...(plan ? [billing('stock', 'Bars to buy', stockLines(plan))] : []),
+  ];
 }
 
 /** Its reference if it has one, or else its first members. */
-function scheduleTitle({ byMember }: ScheduleTotals, { texts }: ScheduleRules): string {
-  const members = byMember.flatMap(({ member }) => member || []);
-  const named =
-    texts.reference || members.slice(0, 2).join(', ') + (members.length > 2 ? ` +${members.length - 2}` : '');
+function scheduleTitle(members: readonly MemberSteel[], { texts }: ScheduleRules): string {
+  const names = members.flatMap(({ name }) => name || []);
+  const named = texts.reference || names.slice(0, 2).join(', ') + (names.length > 2 ? ` +${names.length - 2}` : '');
   return `${SCHEDULE.title} ${named}`.trim();
 }
 
-function lapsWarning({ bars }: ScheduleTotals, rules: ScheduleRules): string | undefined {
-  const [first, ...more] = bars.filter((bar) => isOverStock(bar, rules));
-  if (!first) return undefined;
-  const which = more.length
-    ? `${more.length + 1} marks are longer than stock, so their`
-    : `Mark ${first.mark} is longer than stock, so its`;
-  return `${which} laps are not in these weights. Split with laps first, or choose longer stock.`;
-}
-
-/** `further` are ways to bill it other than by weight. */
-export function scheduleTakeoff(totals: ScheduleTotals, rules: ScheduleRules, further: Billing[] = []): Takeoff {
+/** A job's steel, to be saved or billed. It can be billed as bars to buy only where its cutting `plan` is given. */
+export function steelTakeoff(job: JobState, base: Basis, plan?: SteelOrder): Result<Takeoff<JobState>> {
+  const { rules, members, totals, problem } = readSchedule(job, base);
+  if (!totals) return fail(problem!);
   const { basis, wastagePct } = rules;
   const units = SCHEDULE_UNITS[basis.unitSystem];
   const mass = (kg: number, unit = units.weight): Quantity => ({ value: fromBase(kg, unit), unit: UNITS[unit].symbol });
-  const gross = weightBilling('gross', `With ${wastageText(rules)}`, totals, rules, wastagePct);
-  return {
-    title: scheduleTitle(totals, rules),
-    summary: `${showTonnage(totals.netKg, basis)} net, ${counted(totals.bars.length, 'mark', basis.decimalMark)}`,
+  return ok({
+    title: scheduleTitle(members, rules),
+    summary: `${showTonnage(totals.netKg, basis)} net, ${counted(totals.marks, 'mark', basis.decimalMark)}`,
     inputs: { wastage: { value: wastagePct, unit: '%' } },
     outputs: {
       netWeight: mass(totals.netKg),
       weight: mass(totals.grossKg),
       tonnage: mass(totals.netKg, units.tonnage),
     },
-    bars: totals.bars.map(recordOf),
-    warning: lapsWarning(totals, rules),
-    billings: [...(wastagePct ? [gross] : []), weightBilling('net', 'Net weight', totals, rules, 0), ...further],
-  };
+    bars: barsOf(members).map(recordOf),
+    measures: { steelKg: totals.netKg },
+    doubts: findSteelDoubts(job, members, rules),
+    billings: billingsOf(totals, rules, plan),
+  });
 }

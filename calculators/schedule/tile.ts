@@ -10,6 +10,6 @@ export const SCHEDULE: OwnScreenCalculator = {
   tone: 'steel',
   keywords:
     'bbs bar bending schedule rebar reinforcement tmt shape code cut length stirrup link tonnage cutting plan lap',
-  screen: 'schedule',
+  screen: 'job',
   thumbnail: () => sketchShape(findShape('52')!),
 };

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { proofText, stockText } from '@/calculators/cutting/describe';
-import { marksOverStock, overStockText, type CutMark } from '@/calculators/cutting/jobs';
+import { marksOverStock, overStockText, type CutMark } from '@/calculators/cutting/lists';
 import type { BarPattern, SizeOrder } from '@/calculators/cutting/order';
 import { EFFORT, readStock, STOCK_FIELDS } from '@/calculators/cutting/stock';
 import { Button } from '@/components/common/Button';

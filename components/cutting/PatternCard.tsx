@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import { leftText, marksText, piecesText } from '@/calculators/cutting/describe';
-import type { Stock } from '@/calculators/cutting/jobs';
+import type { Stock } from '@/calculators/cutting/lists';
 import type { BarPattern } from '@/calculators/cutting/order';
 import { cutColor, stretchesOf } from '@/calculators/cutting/picture';
 import { Card } from '@/components/common/Card';

@@ -78,4 +78,9 @@ export const OTHER_SHAPES: readonly ShapeCode[] = [
 
 export const SHAPE_CODES: readonly ShapeCode[] = [...COMMON_SHAPES, ...OTHER_SHAPES];
 
-export const findShape = (code: string): ShapeCode | undefined => SHAPE_CODES.find((one) => one.code === code);
+/** A bar whose cut length is known and whose shape is not. It is never taken for a straight one. */
+export const NO_SHAPE = shape('none', 'No shape', '', '', { A: 3000 }, { form: 'bare' });
+
+const BY_CODE = new Map([...SHAPE_CODES, NO_SHAPE].map((one) => [one.code, one]));
+
+export const findShape = (code: string): ShapeCode | undefined => BY_CODE.get(code);

@@ -11,8 +11,8 @@ export interface Turn {
 export interface ShapeCode {
   code: string;
   name: string;
-  /** A `bent` bar is its legs and turns. The others are one curve. */
-  form: 'bent' | 'arc' | 'ring' | 'helix';
+  /** A `bent` bar is its legs and turns. A `bare` one is only a length. The others are one curve. */
+  form: 'bent' | 'arc' | 'ring' | 'helix' | 'bare';
   legs: string[];
   /** `turns[n]` lies between legs n and n + 1. */
   turns: Turn[];

@@ -11,7 +11,7 @@ export const isUnder = (length: number, least: number): boolean => length < leas
 const tooSmall = (key: string, least: number, why: string, show: ShowLength): Failure =>
   fail(`${key} must be at least ${show(least)} ${why}`, key);
 
-function curveFault({ shape, sizes }: BarSpec, { d, r }: Gauge, show: ShowLength): Failure | undefined {
+function checkCurve({ shape, sizes }: BarSpec, { d, r }: Gauge, show: ShowLength): Failure | undefined {
   const { A, B, R } = sizes;
   if (shape.form === 'arc') {
     if (isUnder(R, r)) return tooSmall('R', r, 'for this bar to bend', show);
@@ -23,7 +23,7 @@ function curveFault({ shape, sizes }: BarSpec, { d, r }: Gauge, show: ShowLength
 }
 
 /** A tapered link's base is its top plus the run of its slope, measured to the corner or to the outside of the curve. */
-function gapInTaper({ sizes: { A, B, C, D } }: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): Failure | void {
+function checkTaper({ sizes: { A, B, C, D } }: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): Failure | void {
   const base = C + Math.sqrt(Math.max(0, D * D - B * B));
   const sharpest = Math.max(...path.bends.map(({ turn }) => turn));
   const cutOff = (gauge.r + gauge.d) * (Math.tan(radians(sharpest) / 2) - 1);
@@ -32,10 +32,10 @@ function gapInTaper({ sizes: { A, B, C, D } }: BarSpec, path: BarPath, gauge: Ga
 }
 
 /** Why a bar cannot exist, if it cannot. */
-export function geometryFault(spec: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): Failure | undefined {
+export function checkGeometry(spec: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): Failure | undefined {
   const { shape, sizes } = spec;
   const { d, r } = gauge;
-  if (shape.form !== 'bent') return curveFault(spec, gauge, show);
+  if (shape.form !== 'bent') return checkCurve(spec, gauge, show);
   for (const { slope, width, radius } of shape.turns) {
     if (slope && isUnder(sizes[slope.leg], sizes[slope.rise]))
       return fail(`${slope.rise} is the rise of ${slope.leg}, so it cannot be more than ${slope.leg}`, slope.rise);
@@ -50,11 +50,11 @@ export function geometryFault(spec: BarSpec, path: BarPath, gauge: Gauge, show: 
     const least = own.reduce((sum, bend) => sum + setback(bend, d), 0);
     if (isUnder(length, least)) return tooSmall(key, least, `to hold its bend${own.length > 1 ? 's' : ''}`, show);
   }
-  return (shape.code === '56' && gapInTaper(spec, path, gauge, show)) || undefined;
+  return (shape.code === '56' && checkTaper(spec, path, gauge, show)) || undefined;
 }
 
 /** The legs that can exist but are hard to bend. A standard hook is never one. */
-export function hardLegs({ shape, size, sizes }: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): string[] {
+export function flagHardLegs({ shape, size, sizes }: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): string[] {
   const flags = new Set<string>();
   const endLeg = shortestEndLeg(size, gauge, Boolean(shape.link));
   const check = (key: string, length: number, bends: number): void => {

@@ -1,13 +1,30 @@
 import { sum } from '@/functions/measure/arithmetic';
 import { roundTo, roundUp } from '@/functions/measure/rounding';
 import { fail, ok, type Result } from '@/types/result';
-import { exactAllowance, exactDeduction, gaugeOf, siteDeduction } from './bending';
-import { geometryFault, hardLegs, type ShowLength } from './checks';
+import { exactAllowance, exactDeduction, gaugeOf, shortestEndLeg, siteDeduction } from './bending';
+import { checkGeometry, flagHardLegs, isUnder, type ShowLength } from './checks';
 import { bsFormula, curveFormula, withBsHook } from './formulas';
 import { pathOf } from './path';
-import type { BarSpec, Cut, Method } from './types';
+import type { BarSpec, Cut, Hook, Method } from './types';
 
 export const BS_STEP = 0.025;
+
+interface Allowed {
+  hook?: Hook;
+  allowance: number;
+  /** The user's allowance is less than the standard one. */
+  scant?: boolean;
+}
+
+/** The site rule allows whole diameters, or the user's own, so the tail is what that leaves past the curve. */
+function allowBySiteRule(hook: Hook, own: number, d: number): Allowed {
+  const exact = exactAllowance(hook, d);
+  const standard = roundTo(exact / d, 0);
+  const allowance = (own || standard) * d;
+  const left = hook.tail + allowance - exact;
+  const tail = own > standard ? left : Math.min(left, hook.tail);
+  return { hook: hook.key ? hook : { ...hook, tail }, allowance, scant: own > 0 && own < standard };
+}
 
 /** The length to cut, rounded up to `step` where there is one, and the legs that are hard to bend. */
 export function cutBar(
@@ -16,29 +33,47 @@ export function cutBar(
   show: ShowLength,
 ): Result<{ cut: Cut; flags: string[] }> {
   const byBs = method === 'bs8666';
-  if (byBs && typed.size.system !== 'metric')
-    return fail('BS 8666 covers metric bars only. Choose a metric size or another method.', 'size');
   const gauge = gaugeOf(typed, method);
-  const { d } = gauge;
+  const { d, r } = gauge;
   const spec = byBs ? withBsHook(typed, gauge) : typed;
+  const { shape, size, sizes } = spec;
   const path = pathOf(spec, gauge);
-  const fault = geometryFault(spec, path, gauge, show);
-  if (fault) return fault;
+  if (shape.form === 'bare') {
+    const length = sizes.A;
+    return ok({ cut: { path, gauge, legs: length, deductions: [], allowances: [], unrounded: length, length }, flags: [] });
+  }
+  if (byBs && size.system !== 'metric')
+    return fail('BS 8666 covers metric bars only. Choose a metric size or another method.', 'size');
+  const impossible = checkGeometry(spec, path, gauge, show);
+  if (impossible) return impossible;
 
   const formula = byBs ? bsFormula(spec, gauge) : curveFormula(spec, gauge);
   const legs = curveFormula(spec, gauge)?.length ?? sum(path.legs.map(({ length }) => length));
   const deductions = path.bends.map((bend) => (method === 'site' ? siteDeduction : exactDeduction)(bend, d));
-  const allowances = path.hooks.map((hook, end) => {
+  const ends = path.hooks.map((hook, end): Allowed => {
     // A link's formula holds its hooks already.
-    if (!hook || (byBs && spec.shape.link)) return 0;
-    const exact = exactAllowance(hook, d);
-    return method === 'site' ? (spec.allowances[end] || roundTo(exact / d, 0)) * d : exact;
+    if (!hook || (byBs && shape.link)) return { hook, allowance: 0 };
+    return method === 'site'
+      ? allowBySiteRule(hook, spec.allowances[end], d)
+      : { hook, allowance: exactAllowance(hook, d) };
   });
+  const flags = new Set(flagHardLegs(spec, path, gauge, show));
+  for (const [end, { hook, scant }] of ends.entries()) {
+    if (!hook || !scant) continue;
+    if (isUnder(hook.tail, 0))
+      return fail(
+        `The hook’s curve alone takes ${show(exactAllowance({ ...hook, tail: 0 }, d))}. Allow more.`,
+        shape.link ? 'allowance' : ['allowanceStart', 'allowanceEnd'][end],
+      );
+    if (isUnder(hook.tail + r + d, shortestEndLeg(size, gauge, Boolean(shape.link))))
+      flags.add('The hook allowance leaves a short tail: hard to bend');
+  }
+  const allowances = ends.map(({ allowance }) => allowance);
   const unrounded = (formula?.length ?? legs - sum(deductions)) + sum(allowances);
   if (!(unrounded > 0)) return fail('The bends take up more than the legs give, so there is nothing to cut');
 
   const rounding = byBs ? BS_STEP : step;
   const length = rounding ? roundUp(unrounded, rounding) : unrounded;
-  const cut = { path, gauge, legs, deductions, allowances, formula, unrounded, length };
-  return ok({ cut, flags: hardLegs(spec, path, gauge, show) });
+  const bent = { ...path, hooks: [ends[0].hook, ends[1].hook] as const };
+  return ok({ cut: { path: bent, gauge, legs, deductions, allowances, formula, unrounded, length }, flags: [...flags] });
 }

@@ -5,7 +5,7 @@ import type { BarPath, BarSpec, Bend, Gauge, Hook, Sizes } from './types';
 /** The letter of a bent link's two hooks. */
 export const linkHookKey = ({ link, legs }: ShapeCode): string | undefined => (link ? legs[0] : undefined);
 
-export const takesHooks = ({ link, form }: ShapeCode): boolean => !link && form !== 'helix';
+export const takesHooks = ({ link, form }: ShapeCode): boolean => !link && (form === 'bent' || form === 'arc');
 
 export function turnOf({ degrees, slope }: Turn, sizes: Sizes): number {
   if (!slope) return degrees;

@@ -111,7 +111,9 @@ function sketchBent(bar: Sketched, labelOf: LabelOf): Drawing {
   };
 }
 
-const SKETCHES = { bent: sketchBent, arc: sketchArc, ring: sketchRing, helix: sketchHelix };
+const sketchNothing = (): Drawing => ({ outlines: [], dimensions: [] });
+
+const SKETCHES = { bent: sketchBent, arc: sketchArc, ring: sketchRing, helix: sketchHelix, bare: sketchNothing };
 
 /** A bar's sketch, in the proportions of as many sizes as are known. */
 export const sketchBar = (bar: Sketched, labelOf: LabelOf): Drawing => SKETCHES[bar.shape.form](bar, labelOf);

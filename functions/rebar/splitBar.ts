@@ -6,7 +6,6 @@ import { setback } from './bending';
 import { isUnder, type ShowLength } from './checks';
 import { BS_STEP, cutBar } from './cutLength';
 import { roundDownTo } from './grain';
-import { spliceRun } from './laps';
 import { CHAIR, matchShape, type Corner } from './matchShape';
 import type { BarSpec, Cut, Method } from './types';
 
@@ -35,7 +34,7 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
   const { lap, grain, show } = lapping;
   const { shape, sizes } = spec;
   const longest = longestPiece(lapping);
-  const legs = shape.form === 'arc' ? [sizes.A] : path.legs.map(({ length }) => length);
+  const legs = shape.form === 'bent' ? path.legs.map(({ length }) => length) : [sizes.A];
   const last = legs.length - 1;
   const corners = shape.turns.map(({ width = '', radius = '' }, at): Corner => ({
     degrees: path.bends[at].turn,
@@ -52,9 +51,9 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
     const [starts, ends] = [first === 0 && from === 0, final === last && to === legs[last]].map(Number);
     return {
       ...spec,
-      ...(shape.form === 'arc'
-        ? { sizes: { ...sizes, A: own[0] } }
-        : matchShape(own, corners.slice(first, final), grain)),
+      ...(shape.form === 'bent'
+        ? matchShape(own, corners.slice(first, final), grain)
+        : { sizes: { ...sizes, A: own[0] } }),
       hooks: [spec.hooks[0] * starts, spec.hooks[1] * ends],
       allowances: [spec.allowances[0] * starts, spec.allowances[1] * ends],
     };
@@ -92,10 +91,10 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
 function splitHelix(spec: BarSpec, { unrounded }: Cut, lapping: Lapping): Result<BarSpec[]> {
   const turn = unrounded / spec.sizes.C;
   const full = roundDownTo(longestPiece(lapping) / turn, 0.01);
-  const splice = spliceRun(spec.sizes.C, full, roundUp(lapping.lap / turn, 0.01));
-  if (!splice.ok) return splice;
-  const { pieces, total } = splice.value;
-  const turns = [...Array<number>(pieces - 1).fill(full), settle(total - (pieces - 1) * full)];
+  const lap = roundUp(lapping.lap / turn, 0.01);
+  if (!isUnder(lap, full)) return fail('A stock bar is too little of one turn to lap. Choose longer stock.');
+  const joints = roundUp((spec.sizes.C - full) / (full - lap));
+  const turns = [...Array<number>(joints).fill(full), settle(spec.sizes.C - joints * (full - lap))];
   return ok(turns.map((C) => ({ ...spec, sizes: { ...spec.sizes, C } })));
 }
 
@@ -118,5 +117,5 @@ export function splitBar(spec: BarSpec, cut: Cut, lapping: Lapping): Result<BarS
     return fail(`A lap of ${lapping.show(lapping.lap)} is more than half a stock bar. Choose longer stock.`);
   if (cut.unrounded / (longest - lapping.lap) > LIMITS.lappedPieces)
     return fail('This bar would take too many pieces. Check its length and the stock length.');
-  return { bent: splitLegs, arc: splitLegs, helix: splitHelix, ring: splitRing }[form](spec, cut, lapping);
+  return (form === 'helix' ? splitHelix : form === 'ring' ? splitRing : splitLegs)(spec, cut, lapping);
 }

@@ -1,4 +1,4 @@
-import { sizeJobs } from '@/calculators/cutting/jobs';
+import { sizeJobs } from '@/calculators/cutting/lists';
 import { BAR_SIZES } from '@/data/barSizes';
 import type { Piece } from '@/functions/cutting/problem';
 import { Solver } from '@/functions/cutting/solver';

@@ -1,15 +1,15 @@
-import { isOverStock, type ScheduledBar } from '@/calculators/schedule/readMark';
+import { isOverStock, type ScheduledBar } from '@/calculators/schedule/scheduledBar';
 import { showLength } from '@/calculators/schedule/show';
 import type { BarSize } from '@/data/barSizes';
 import type { Piece } from '@/functions/cutting/problem';
 import type { Effort } from '@/functions/cutting/solver';
-import { roundDown, roundUp } from '@/functions/measure/rounding';
-import { GRAIN } from '@/functions/rebar/grain';
+import { roundDown, roundTo, roundUp, settle } from '@/functions/measure/rounding';
+import { GRAIN, roundToNearest } from '@/functions/rebar/grain';
 import type { Display } from '@/types/basis';
 import type { UnitSystem } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 
-export type CutMark = Pick<ScheduledBar, 'mark' | 'size' | 'cutLength' | 'count'> & { id: string };
+export type CutMark = Pick<ScheduledBar, 'mark' | 'size' | 'cutLength' | 'count'>;
 
 /** Lengths are in metres. */
 export interface Stock {
@@ -21,12 +21,12 @@ export interface Stock {
 }
 
 /** One bar size's list for the solver, in whole units. */
-export interface SizeJob {
+export interface CutList {
   size: BarSize;
   stock: Stock;
   /** Each piece, and so the stock too, is a saw cut longer: the last piece of a bar needs no cut after it. */
   stockUnits: number;
-  /** `cutLength` is the mark's, rounded up to a whole unit, in metres. */
+  /** `cutLength` is the mark's as it is printed, in metres. */
   pieces: (Piece & { mark: CutMark; cutLength: number })[];
 }
 
@@ -37,34 +37,31 @@ function unitFor(marks: readonly CutMark[], system: UnitSystem): number {
   return [GRAIN[system], GRAIN.metric, GRAIN.imperial].find(isWhole) ?? GRAIN[system];
 }
 
-function jobOf(marks: readonly CutMark[], stock: Stock, system: UnitSystem): SizeJob {
+function listOf(marks: readonly CutMark[], stock: Stock, system: UnitSystem): CutList {
   const unit = unitFor(marks, system);
   const sawCut = roundUp(stock.sawCut / unit);
   const wholeBar = Math.max(1, roundDown(stock.length / unit));
   const pieces = marks.map((mark) => {
     // A piece that fits the stock, and rounds up past it, takes the whole bar.
-    const units = Math.min(wholeBar, roundUp(mark.cutLength / unit));
-    return { mark, length: units + sawCut, count: mark.count, cutLength: Math.max(mark.cutLength, units * unit) };
+    const units = Math.min(wholeBar, Math.max(1, roundTo(settle(mark.cutLength / unit), 0)));
+    return { mark, length: units + sawCut, count: mark.count, cutLength: roundToNearest(mark.cutLength, unit) };
   });
   return { size: marks[0].size, stock, stockUnits: wholeBar + sawCut, pieces };
 }
 
-export const marksOverStock = (marks: readonly CutMark[], { length }: Stock): CutMark[] =>
-  marks.filter((mark) => isOverStock(mark, { stock: length }));
-
-export const overStockText = ({ mark, cutLength }: CutMark, stock: Stock, display: Display): string =>
-  `${mark ? `Mark ${mark}` : 'A mark'} is ${showLength(cutLength, display)}, longer than the ${stock.label} stock.`;
-
-/** One job for each size, thinnest first. */
-export function sizeJobs(marks: readonly CutMark[], stock: Stock, display: Display): Result<SizeJob[]> {
-  const [tooLong] = marksOverStock(marks, stock);
-  if (tooLong) return fail(`${overStockText(tooLong, stock, display)} Split it with laps, or choose longer stock.`);
+/** One list for each size, thinnest first. */
+export function cutLists(marks: readonly CutMark[], stock: Stock, display: Display): Result<CutList[]> {
+  const tooLong = marks.find((mark) => isOverStock(mark, { stock: stock.length }));
+  if (tooLong)
+    return fail(
+      `Mark ${tooLong.mark} is ${showLength(tooLong.cutLength, display)} and cannot be lapped from ${stock.label} stock. Change the mark, or choose longer stock.`,
+    );
   const sizes = [...new Set(marks.map(({ size }) => size))].sort((a, b) => a.diameter - b.diameter);
-  const jobFor = (size: BarSize): SizeJob =>
-    jobOf(
+  const listFor = (size: BarSize): CutList =>
+    listOf(
       marks.filter((mark) => mark.size === size),
       stock,
       display.unitSystem,
     );
-  return ok(sizes.map(jobFor));
+  return ok(sizes.map(listFor));
 }
