@@ -18,10 +18,15 @@ export const SAW_CUT = shortLength('kerf', 'Saw cut', {
   help: 'The steel lost at each cut. Leave it empty for shears.',
 });
 
-export const EFFORT = choice('search', 'Search', [
-  { value: 'normal', label: 'Normal' },
-  { value: 'long', label: 'Long' },
-], { control: 'segments' });
+export const EFFORT = choice(
+  'search',
+  'Search',
+  [
+    { value: 'normal', label: 'Normal' },
+    { value: 'long', label: 'Long' },
+  ],
+  { control: 'segments' },
+);
 
 function stockLabel(metres: number, unit: string | undefined, mark: DecimalMark): string {
   if (unit !== 'ft' && unit !== 'in') return formatMeasure(metres, 'm', mark);

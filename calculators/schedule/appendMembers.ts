@@ -54,7 +54,10 @@ export function appendMembers(
     const entries = count ? { ...member.entries, count: { text: String(count) } } : member.entries;
     return { ...member, entries, marks: marks.map(markOf) };
   });
-  return ok({ job: keepNumbers({ ...job, members: [...job.members, ...added] }), memberIds: added.map(({ id }) => id) });
+  return ok({
+    job: keepNumbers({ ...job, members: [...job.members, ...added] }),
+    memberIds: added.map(({ id }) => id),
+  });
 }
 
 export const removeMembers = (job: JobState, memberIds: readonly string[]): JobState => ({

@@ -8,7 +8,8 @@ import { barOf, readMark } from './readMark';
 import type { ScheduleRules } from './rules';
 
 /** The entries whose meaning depends on the shape. */
-const isOfShape = (key: string): boolean => isLetter(key) || isHookKey(key) || /^(code|legs|turn\d+|hand\d+)$/.test(key);
+const isOfShape = (key: string): boolean =>
+  isLetter(key) || isHookKey(key) || /^(code|legs|turn\d+|hand\d+)$/.test(key);
 
 const only = (entries: Entries, keeps: (key: string) => boolean): Entries =>
   Object.fromEntries(Object.entries(entries).filter(([key]) => keeps(key)));
@@ -23,7 +24,7 @@ export function entriesOfDerived(derived: Entries, { mark = '', edit }: KeptMark
 }
 
 /** What a choice reads as where a member's reinforcement leaves it out. */
-const UNSAID: Record<string, string> = { hookStart: '0', hookEnd: '0', countBy: 'count' };
+const UNSAID: Record<string, string> = { hookStart: '0', hookEnd: '0', bentAs: 'bar', countBy: 'count' };
 
 const isSameEntry = (a: Entry, b: Entry): boolean => a.text === b.text && a.unit === b.unit;
 

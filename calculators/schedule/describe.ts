@@ -4,59 +4,80 @@ import { counted, formatNumber } from '@/functions/measure/format';
 import { linkHookKey } from '@/functions/rebar/path';
 import { sketchBar } from '@/functions/rebar/sketch';
 import type { BarSpec } from '@/functions/rebar/types';
-import type { Basis } from '@/types/basis';
+import type { Display } from '@/types/basis';
 import type { Drawing } from '@/types/drawing';
 import { isTurnCount } from './markShape';
-import type { ScheduledBar } from './readMark';
+import type { ScheduledBar } from './scheduledBar';
 import { showBare } from './show';
 
-export const shapeTitle = ({ name, code }: ShapeCode): string => `${name} (${code})`;
+export const shapeTitle = ({ name, code, form }: ShapeCode): string => (form === 'bare' ? name : `${name} (${code})`);
 
-export const memberTitle = (member: string): string => member || 'No member';
+/** A bar's name says that it has hooks, since its code does not. */
+export function barName({ shape, hooks, asLink }: BarSpec): string {
+  if (!hooks.some(Boolean)) return shape.name;
+  if (shape.legs.length !== 1) return `${shape.name}, hooked`;
+  return asLink && hooks.every(Boolean) ? 'Cross tie' : 'Hooked bar';
+}
 
-/** A letter's size, or undefined until it is typed. */
-export function letterText({ shape, sizes }: BarSpec, letter: string, basis: Basis): string | undefined {
-  if (!sizes[letter]) return undefined;
+/** Code 00 means a straight bar to a fabricator, so a hooked one goes without it. */
+export const barTitle = (spec: BarSpec): string =>
+  spec.shape.legs.length === 1 && spec.hooks.some(Boolean)
+    ? barName(spec)
+    : shapeTitle({ ...spec.shape, name: barName(spec) });
+
+export const memberTitle = (name: string): string => name || 'No member';
+
+export const markTitle = (name: string): string => `Mark ${name}`.trim();
+
+/** A letter's size, or undefined until it is typed. A bare cut length is no leg. */
+export function letterText({ shape, sizes }: BarSpec, letter: string, display: Display): string | undefined {
+  if (!sizes[letter] || shape.form === 'bare') return undefined;
   return isTurnCount(shape, letter)
-    ? counted(sizes[letter], 'turn', basis.decimalMark)
-    : showBare(sizes[letter], basis);
+    ? counted(sizes[letter], 'turn', display.decimalMark)
+    : showBare(sizes[letter], display);
 }
 
 const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** Each typed size after its letter: "A 300". */
-export const legList = (spec: BarSpec, basis: Basis): string[] =>
-  Object.keys(spec.sizes).map((letter) => unbroken(`${letter} ${letterText(spec, letter, basis)}`));
+export const legList = (spec: BarSpec, display: Display): string[] =>
+  Object.keys(spec.sizes).flatMap((letter) => {
+    const text = letterText(spec, letter, display);
+    return text ? unbroken(`${letter} ${text}`) : [];
+  });
+
+export const plainSketch = (spec: BarSpec): Drawing => sketchBar(spec, () => undefined);
 
 /** The sketch with each leg's letter. */
 export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (letter) => letter);
 
 /** The sketch with each leg's letter and size, for where there is room for both. */
-export const fullSketch = (spec: BarSpec, basis: Basis): Drawing =>
-  sketchBar(spec, (letter) => `${letter} ${letterText(spec, letter, basis) ?? ''}`.trim());
+export const fullSketch = (spec: BarSpec, display: Display): Drawing =>
+  sketchBar(spec, (letter) => `${letter} ${letterText(spec, letter, display) ?? ''}`.trim());
 
 /** The sketch with its sizes, or its letters if those take more than `room` characters. A link's hook is left to the notes. */
-export function dimensionedSketch(spec: BarSpec, basis: Basis, room = Infinity): Drawing & { lettered?: true } {
-  const drawing = sketchBar(spec, (letter) => {
-    if (letter === linkHookKey(spec.shape)) return undefined;
-    const size = letterText(spec, letter, basis);
+export function dimensionedSketch(spec: BarSpec, display: Display, room = Infinity): Drawing & { lettered?: true } {
+  const sketch = (labelOf: (letter: string) => string): Drawing =>
+    sketchBar(spec, (letter) => (letter === linkHookKey(spec.shape) ? undefined : labelOf(letter)));
+  const drawing = sketch((letter) => {
+    const size = letterText(spec, letter, display);
     return size && letter === 'R' ? `R ${size}` : (size ?? letter);
   });
   return drawing.dimensions.map(({ label }) => label).join('').length <= room
     ? drawing
-    : { ...letteredSketch(spec), lettered: true };
+    : { ...sketch((letter) => letter), lettered: true };
 }
 
 /** What a bender needs that the sketch does not say: the hooks, and the turns of code 99. */
-export function bendingNotes({ spec, cut }: ScheduledBar, basis: Basis): string[] {
-  const degrees = (turn: number): string => `${formatNumber(Math.abs(turn), basis.decimalMark, 1)}°`;
+export function bendingNotes({ spec, cut }: ScheduledBar, display: Display): string[] {
+  const degrees = (turn: number): string => `${formatNumber(Math.abs(turn), display.decimalMark, 1)}°`;
   const hookKey = linkHookKey(spec.shape);
   if (hookKey && spec.sizes[hookKey])
     return [
-      `Hooks ${degrees(spec.shape.turns[0].degrees)}, ${unbroken(`${hookKey} ${letterText(spec, hookKey, basis)}`)}`,
+      `Hooks ${degrees(spec.shape.turns[0].degrees)}, ${unbroken(`${hookKey} ${letterText(spec, hookKey, display)}`)}`,
     ];
   const [start, end] = cut.path.hooks.map(
-    (hook) => hook && `${degrees(hook.turn)}, ${unbroken(`tail ${showBare(hook.tail, basis)}`)}`,
+    (hook) => hook && `${degrees(hook.turn)}, ${unbroken(`tail ${showBare(hook.tail, display)}`)}`,
   );
   const hooks =
     start === end ? [start && `Hooks ${start}`] : [start && `Start hook ${start}`, end && `End hook ${end}`];
@@ -64,3 +85,9 @@ export function bendingNotes({ spec, cut }: ScheduledBar, basis: Basis): string[
   const free = spec.shape.code === FREE_SHAPE.code;
   return [...hooks, free && `Turns ${turns.join(', ')}`].flatMap((note) => note || []);
 }
+
+/** What a fixer needs: where the bars go, how far apart, and which piece of a lapped bar this is. */
+export const fixingNotes = ({ note, spaced, piece }: ScheduledBar, display: Display): string[] =>
+  [note, spaced && `At ${showBare(spaced.spacing, display)} over ${showBare(spaced.span, display)}`, piece].flatMap(
+    (text) => text || [],
+  );

@@ -13,7 +13,9 @@ function markDoubts(mark: ListedMark, memberId: string, { basis }: ScheduleRules
   const where = `Mark ${name}`;
   const place = { memberId, markId: id };
   return [
-    ...read.doubts.map((doubt) => liftDoubt(doubt, (job: JobState, cure) => changeMark(job, basis, place, cure), where)),
+    ...read.doubts.map((doubt) =>
+      liftDoubt(doubt, (job: JobState, cure) => changeMark(job, basis, place, cure), where),
+    ),
     ...[unlapped, derived?.moved && `${MOVED}.`].flatMap((text) => (text ? { text: `${where} – ${text}` } : [])),
   ].map((doubt) => ({ ...doubt, caution: `Check mark ${name}` }));
 }

@@ -98,7 +98,9 @@ export function duplicateMark(job: JobState, place: MarkPlace, entries: Entries,
 
 /** Removes an own mark, and its member too if there is nothing else to it. */
 export function removeMark(job: JobState, { memberId, markId }: MarkPlace): JobState {
-  const less = inMember(keepNumbers(job), memberId, ({ marks }) => ({ marks: marks.filter(({ id }) => id !== markId) }));
+  const less = inMember(keepNumbers(job), memberId, ({ marks }) => ({
+    marks: marks.filter(({ id }) => id !== markId),
+  }));
   const stays = ({ id, shape, entries, marks }: Member): boolean =>
     id !== memberId || shape !== undefined || marks.length > 0 || Object.values(entries).some(({ text }) => text);
   return { ...less, members: less.members.filter(stays) };
@@ -119,7 +121,13 @@ export const moveMark = (job: JobState, { memberId, markId }: MarkPlace, by: 1 |
   inMember(job, memberId, ({ marks }) => {
     const at = marks.findIndex(({ id }) => id === markId);
     if (at < 0 || !marks[at + by]) return {};
-    return { marks: inserted(marks.filter(({ id }) => id !== markId), marks[at], at + by) };
+    return {
+      marks: inserted(
+        marks.filter(({ id }) => id !== markId),
+        marks[at],
+        at + by,
+      ),
+    };
   });
 
 /** Moves an own mark to the end of another member, which may be a new one. */

@@ -33,7 +33,7 @@ export function lapBar(bar: ScheduledBar, rules: ScheduleRules): Result<Schedule
   const grain = GRAIN[basis.unitSystem];
   const show = (metres: number): string => showFine(metres, basis);
   const ringLap = bar.spec.shape.form === 'ring' ? bar.spec.sizes.B : 0;
-  const lap = roundUp(Math.max(ringLap, lapLength(bar.size, rules.lapMultiplier)), grain);
+  const lap = roundUp(Math.max(ringLap, lapLength(bar.size, bar.ownLap ?? rules.lapMultiplier)), grain);
   const split = splitBar(bar.spec, bar.cut, { ...rules, lap, grain, show });
   if (!split.ok) return split;
 

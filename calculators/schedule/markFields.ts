@@ -34,16 +34,26 @@ const HOOK_ENDS = ['Start', 'End'].map((end) => ({
   allowance: allowanceField(`allowance${end}`, `${end} allowance`),
 }));
 
+const BENT_AS = choice(
+  'bentAs',
+  'Bends and hooks of',
+  [
+    { value: 'bar', label: 'A main bar' },
+    { value: 'link', label: 'A tie' },
+  ],
+  { control: 'segments' },
+);
+
 const LINK_ALLOWANCE = allowanceField('allowance', 'Hook allowance');
 
-export const isHookKey = (key: string): boolean => /^(hook|allowance)/.test(key);
+export const isHookKey = (key: string): boolean => /^(hook|allowance|bentAs)/.test(key);
 
 function hookFields(shape: ShapeCode, entries: Entries, bySiteRule: boolean): Field[] {
   const linkHook = linkHookKey(shape);
   if (linkHook) return bySiteRule && !entries[linkHook]?.text.trim() ? [LINK_ALLOWANCE] : [];
   if (!takesHooks(shape)) return [];
   const hooked = HOOK_ENDS.filter(({ hook }) => bySiteRule && Number(entries[hook.key]?.text));
-  return [...HOOK_ENDS.map(({ hook }) => hook), ...hooked.map(({ allowance }) => allowance)];
+  return [...HOOK_ENDS.map(({ hook }) => hook), ...hooked.map(({ allowance }) => allowance), BENT_AS];
 }
 
 const COUNT_BY = choice(
@@ -67,6 +77,7 @@ const membersField = (entries: Entries): Field =>
 
 const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true, half });
 const STATED = shortLength('stated', 'Stated length', { optional: true, half });
+const LAP = number('lap', 'Own lap', { suffix: '× d', min: 1, max: 200, optional: true, half });
 const NOTE = text('note', 'Note', LIMITS.description, { optional: true });
 
 /** A mark's fields, in the groups that its editor shows. */
@@ -78,7 +89,8 @@ export interface MarkFields {
   members: Field;
   countBy: Field;
   hooks: Field[];
-  labels: Field[];
+  mark: Field;
+  more: Field[];
 }
 
 export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRules, 'basis' | 'method'>): MarkFields {
@@ -91,7 +103,8 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
     members: membersField(entries),
     countBy: COUNT_BY,
     hooks: hookFields(shape, entries, method === 'site'),
-    labels: [MARK, STATED, NOTE],
+    mark: MARK,
+    more: [STATED, LAP, NOTE],
   };
 }
 

@@ -45,8 +45,7 @@ function letterField(shape: ShapeCode, letter: string): Field {
   const meaning = meaningOf(shape, letter);
   const label = meaning ? `${letter} (${meaning})` : letter;
   if (isTurnCount(shape, letter)) return number(letter, label, { max: LIMITS.count, half });
-  if (meaning === 'hook')
-    return shortLength(letter, label, { optional: true, placeholder: 'Usual', half });
+  if (meaning === 'hook') return shortLength(letter, label, { optional: true, placeholder: 'Usual', half });
   return shortLength(letter, label, { likely: [0.02, shape.form === 'arc' ? 500 : 100], half });
 }
 

@@ -53,7 +53,8 @@ export function numberMarks(job: JobState, basis: Basis): JobState {
     const { member } = one;
     if (isNumbered(one, rules)) return member;
     const derived = { ...member.derived };
-    for (const { key } of derivedMarksOf(one, rules)) derived[key] = { ...derived[key], mark: derived[key]?.mark ?? next() };
+    for (const { key } of derivedMarksOf(one, rules))
+      derived[key] = { ...derived[key], mark: derived[key]?.mark ?? next() };
     const marks = member.marks.map((mark) =>
       mark.entries.mark ? mark : { ...mark, entries: { ...mark.entries, mark: { text: next() } } },
     );

@@ -47,6 +47,7 @@ function specOf(reading: Reading): BarSpec {
     sizes,
     hooks: [Number(texts.hookStart ?? 0), Number(texts.hookEnd ?? 0)],
     allowances: [allowanceStart, allowanceEnd],
+    asLink: texts.bentAs === 'link',
   };
 }
 
@@ -76,5 +77,6 @@ export function barOf({ reading, spec, cut, flags }: MarkReading, memberCount?: 
   const { span, spacing, each = barsInSpan(span, spacing) } = values;
   const spaced = spacing ? { span, spacing } : undefined;
   const stated = values.stated || undefined;
-  return weighBar({ mark: texts.mark, note: texts.note, spec, cut, members, each, spaced, stated, flags });
+  const ownLap = values.lap || undefined;
+  return weighBar({ mark: texts.mark, note: texts.note, spec, cut, members, each, spaced, stated, ownLap, flags });
 }

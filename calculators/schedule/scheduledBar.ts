@@ -13,6 +13,8 @@ interface CountedBar {
   spaced?: { span: number; spacing: number };
   /** The cut length that a drawing or a file gave for the whole bar. */
   stated?: number;
+  /** In diameters, where it does not take the schedule's lap. */
+  ownLap?: number;
   /** Where it is a lapped piece of a longer bar: "Piece 1 of 2, lap 480 mm". */
   piece?: string;
   /** The legs that are hard to bend. */

@@ -20,8 +20,7 @@ export const showLength = (metres: number, display: Display): string =>
   showFine(roundToNearest(metres, GRAIN[display.unitSystem]), display);
 
 /** The same on a sketch or in a column, where millimetres go without saying. */
-export const showBare = (metres: number, display: Display): string =>
-  showLength(metres, display).replace(/ mm$/, '');
+export const showBare = (metres: number, display: Display): string => showLength(metres, display).replace(/ mm$/, '');
 
 /** Large figures drop their decimals, so that three fit across a card. */
 const brief = (value: number, most: number, mark: DecimalMark): string =>

@@ -3,9 +3,13 @@ import { counted, formatNumber } from '@/functions/measure/format';
 import { isUnder } from '@/functions/rebar/checks';
 import type { Cut } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
-import type { MarkReading, ScheduledBar } from './readMark';
-import { METHOD_NAMES, type ScheduleRules } from './rules';
-import { SCHEDULE_UNITS, showLength, showRun, showWeight } from './show';
+import { barTitle, bendingNotes, legList } from './describe';
+import type { ListedMark } from './listMark';
+import type { ScheduleRules } from './rules';
+import type { ScheduledBar } from './scheduledBar';
+import { METHOD_NAMES } from './settingFields';
+import { SCHEDULE_UNITS, showFine, showLength, showRun, showWeight } from './show';
+import { sumBySize, type SizeSubtotal } from './subtotals';
 
 interface WorkingLine {
   label: string;
@@ -14,7 +18,7 @@ interface WorkingLine {
 }
 
 const signed = (metres: number, basis: Basis): string =>
-  `${metres < 0 ? '−' : '+'} ${showLength(Math.abs(metres), basis)}`;
+  `${metres < 0 ? '−' : '+'} ${showFine(Math.abs(metres), basis)}`;
 
 const inDiameters = (metres: number, { gauge }: Cut, { decimalMark }: Basis): string =>
   `${formatNumber(Math.abs(metres) / gauge.d, decimalMark, 2)}d`;
@@ -38,7 +42,7 @@ function termLines(
   }));
 }
 
-function weightLine({ count, size, totalLength, kg }: ScheduledBar, basis: Basis): WorkingLine {
+function weightLine({ count, size, totalLength, kg }: SizeSubtotal, basis: Basis): WorkingLine {
   const { run, weight } = SCHEDULE_UNITS[basis.unitSystem];
   const perUnit = formatNumber(fromBase(size.kgPerM, weight) / fromBase(1, run), basis.decimalMark, 3);
   return {
@@ -48,11 +52,28 @@ function weightLine({ count, size, totalLength, kg }: ScheduledBar, basis: Basis
   };
 }
 
+function countLine({ members, each, count, spaced }: ScheduledBar, basis: Basis): WorkingLine {
+  const inEach = spaced
+    ? `${showLength(spaced.span, basis)} at no more than ${showLength(spaced.spacing, basis)} takes ${each}`
+    : `${each} in each`;
+  return {
+    label: 'Bars',
+    text: formatNumber(count, basis.decimalMark),
+    note: `${inEach}, ${counted(members, 'member', basis.decimalMark)}`,
+  };
+}
+
+const pieceLine = (bar: ScheduledBar, basis: Basis): WorkingLine => ({
+  label: `${bar.mark}: ${barTitle(bar.spec)}`,
+  text: `${formatNumber(bar.count, basis.decimalMark)} × ${showLength(bar.cutLength, basis)}`,
+  note: [bar.piece, ...legList(bar.spec, basis), ...bendingNotes(bar, basis)].join(' · '),
+});
+
 /** How a bar's cut length and weight were found, line by line. */
-export function workingOf({ cut, bar }: MarkReading, { basis, method }: ScheduleRules): WorkingLine[] {
+export function workingOf({ read: { cut }, whole, bars }: ListedMark, { basis, method }: ScheduleRules): WorkingLine[] {
   if (!cut) return [];
   const { path, formula, gauge } = cut;
-  const show = (metres: number): string => showLength(metres, basis);
+  const show = (metres: number): string => showFine(metres, basis);
   const bends = path.bends.map(({ turn }, at) => ({ turn, adds: -cut.deductions[at] }));
   const hooks = path.hooks.flatMap((hook, end) =>
     hook && cut.allowances[end] ? { turn: hook.turn, adds: cut.allowances[end], more: `tail ${show(hook.tail)}` } : [],
@@ -68,9 +89,14 @@ export function workingOf({ cut, bar }: MarkReading, { basis, method }: Schedule
     ...(rounded ? [{ label: 'Rounding up', text: signed(cut.length - cut.unrounded, basis) }] : []),
     {
       label: 'Cut length',
-      text: show(cut.length),
-      note: `${METHOD_NAMES[method]}, d = ${show(gauge.d)}, r = ${show(gauge.r)}`,
+      text: showLength(cut.length, basis),
+      note:
+        path.legs.length || formula
+          ? `${METHOD_NAMES[method]}, d = ${show(gauge.d)}, r = ${show(gauge.r)}`
+          : 'As typed',
     },
-    ...(bar ? [weightLine(bar, basis)] : []),
+    ...(whole && (whole.spaced || whole.members > 1) ? [countLine(whole, basis)] : []),
+    ...bars.flatMap((bar) => (bar.piece ? pieceLine(bar, basis) : [])),
+    ...sumBySize(bars).map((sum) => weightLine(sum, basis)),
   ];
 }

@@ -6,9 +6,13 @@ const INCH = UNITS.in.factor;
 
 export const radians = (degrees: number): number => (Math.abs(degrees) * Math.PI) / 180;
 
-export function gaugeOf({ size, shape }: Pick<BarSpec, 'size' | 'shape'>, method: Method): Gauge {
+export const bendsAsLink = ({ shape, asLink }: Pick<BarSpec, 'shape' | 'asLink'>): boolean =>
+  Boolean(shape.link || asLink);
+
+export function gaugeOf(spec: Pick<BarSpec, 'size' | 'shape' | 'asLink'>, method: Method): Gauge {
+  const { size } = spec;
   const d = method === 'exact' ? size.trueDiameter : size.diameter;
-  return { d, r: d * (shape.link ? size.linkBendRatio : size.bendRatio) };
+  return { d, r: d * (bendsAsLink(spec) ? size.linkBendRatio : size.bendRatio) };
 }
 
 /** How much of a leg its bend takes up. Past 90°, legs are measured to the outside of the curve. */

@@ -1,5 +1,5 @@
 import { fail, type Failure } from '@/types/result';
-import { radians, setback, shortestEndLeg, shortestInnerLeg } from './bending';
+import { bendsAsLink, radians, setback, shortestEndLeg, shortestInnerLeg } from './bending';
 import type { BarPath, BarSpec, Gauge } from './types';
 
 /** Writes a length for a message. */
@@ -54,9 +54,10 @@ export function checkGeometry(spec: BarSpec, path: BarPath, gauge: Gauge, show: 
 }
 
 /** The legs that can exist but are hard to bend. A standard hook is never one. */
-export function flagHardLegs({ shape, size, sizes }: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): string[] {
+export function flagHardLegs(spec: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): string[] {
+  const { size, sizes } = spec;
   const flags = new Set<string>();
-  const endLeg = shortestEndLeg(size, gauge, Boolean(shape.link));
+  const endLeg = shortestEndLeg(size, gauge, bendsAsLink(spec));
   const check = (key: string, length: number, bends: number): void => {
     const least = [0, endLeg, shortestInnerLeg(size, gauge)][bends];
     if (isUnder(length, least)) flags.add(`${key} is under ${show(least)}: hard to bend`);

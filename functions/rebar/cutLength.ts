@@ -1,7 +1,7 @@
 import { sum } from '@/functions/measure/arithmetic';
 import { roundTo, roundUp } from '@/functions/measure/rounding';
 import { fail, ok, type Result } from '@/types/result';
-import { exactAllowance, exactDeduction, gaugeOf, shortestEndLeg, siteDeduction } from './bending';
+import { bendsAsLink, exactAllowance, exactDeduction, gaugeOf, shortestEndLeg, siteDeduction } from './bending';
 import { checkGeometry, flagHardLegs, isUnder, type ShowLength } from './checks';
 import { bsFormula, curveFormula, withBsHook } from './formulas';
 import { pathOf } from './path';
@@ -40,7 +40,10 @@ export function cutBar(
   const path = pathOf(spec, gauge);
   if (shape.form === 'bare') {
     const length = sizes.A;
-    return ok({ cut: { path, gauge, legs: length, deductions: [], allowances: [], unrounded: length, length }, flags: [] });
+    return ok({
+      cut: { path, gauge, legs: length, deductions: [], allowances: [], unrounded: length, length },
+      flags: [],
+    });
   }
   if (byBs && size.system !== 'metric')
     return fail('BS 8666 covers metric bars only. Choose a metric size or another method.', 'size');
@@ -65,7 +68,7 @@ export function cutBar(
         `The hook’s curve alone takes ${show(exactAllowance({ ...hook, tail: 0 }, d))}. Allow more.`,
         shape.link ? 'allowance' : ['allowanceStart', 'allowanceEnd'][end],
       );
-    if (isUnder(hook.tail + r + d, shortestEndLeg(size, gauge, Boolean(shape.link))))
+    if (isUnder(hook.tail + r + d, shortestEndLeg(size, gauge, bendsAsLink(spec))))
       flags.add('The hook allowance leaves a short tail: hard to bend');
   }
   const allowances = ends.map(({ allowance }) => allowance);
@@ -75,5 +78,8 @@ export function cutBar(
   const rounding = byBs ? BS_STEP : step;
   const length = rounding ? roundUp(unrounded, rounding) : unrounded;
   const bent = { ...path, hooks: [ends[0].hook, ends[1].hook] as const };
-  return ok({ cut: { path: bent, gauge, legs, deductions, allowances, formula, unrounded, length }, flags: [...flags] });
+  return ok({
+    cut: { path: bent, gauge, legs, deductions, allowances, formula, unrounded, length },
+    flags: [...flags],
+  });
 }

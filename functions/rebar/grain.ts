@@ -7,4 +7,5 @@ export const GRAIN: Record<UnitSystem, number> = { metric: toBase(1, 'mm'), impe
 
 export const roundDownTo = (length: number, step: number): number => settle(roundDown(length / step) * step);
 
-export const roundToNearest = (length: number, step: number): number => settle(roundTo(settle(length / step), 0) * step);
+export const roundToNearest = (length: number, step: number): number =>
+  settle(roundTo(settle(length / step), 0) * step);

@@ -19,14 +19,14 @@ function bendOf(turn: Turn, sizes: Sizes, { d, r }: Gauge): Bend {
 }
 
 /** The legs, bends and hooks of a bar. A curve has no legs. */
-export function pathOf({ shape, size, sizes, hooks }: BarSpec, gauge: Gauge): BarPath {
+export function pathOf({ shape, size, sizes, hooks, asLink = false }: BarSpec, gauge: Gauge): BarPath {
   const { d, r } = gauge;
   const legs = shape.legs.map((key) => ({ key, length: sizes[key] }));
   const bends = shape.turns.map((turn) => bendOf(turn, sizes, gauge));
   const key = linkHookKey(shape);
   if (!key) {
     const hookOf = (turn: number): Hook | undefined =>
-      turn ? { turn, radius: r, wide: false, tail: standardTail(size, d, turn, false) } : undefined;
+      turn ? { turn, radius: r, wide: false, tail: standardTail(size, d, turn, asLink) } : undefined;
     return { legs, bends, hooks: [hookOf(hooks[0]), hookOf(hooks[1])] };
   }
   const [end] = bends;

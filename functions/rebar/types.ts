@@ -16,6 +16,8 @@ export interface BarSpec {
   hooks: readonly [number, number];
   /** The user's own allowance for each hook by the site rule, in diameters, or 0 for the standard one. */
   allowances: readonly [number, number];
+  /** An open shape that takes a link's radius and hooks, as a cross tie does. */
+  asLink?: boolean;
 }
 
 /** What a method takes the bar's diameter and inside bend radius to be. */

@@ -1,33 +1,56 @@
 import { FRESH_BASIS } from '@/calculators/basis';
-import { readMark } from '@/calculators/schedule/readMark';
-import { scheduleRules } from '@/calculators/schedule/rules';
-import type { Entries } from '@/types/measure';
-import { fail, ok } from '@/types/result';
+import type { ListedMark } from '@/calculators/schedule/listMark';
+import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { sumAll } from '@/calculators/schedule/subtotals';
+import { BAR_SIZES } from '@/data/barSizes';
+import { fromBase } from '@/functions/measure/convert';
+import { typedText } from '@/functions/measure/format';
+import { parseLength } from '@/functions/measure/parseLength';
+import { settle } from '@/functions/measure/rounding';
+import type { UnitSystem } from '@/types/measure';
+import { fail, ok, type Result } from '@/types/result';
 import type { Handlers } from './job';
+import { typeSchedule, type Texts } from './schedule';
 
 interface BarJob {
   method?: string;
   code: string;
   size: string;
-  dims: Record<string, string | number>;
+  dims: Texts;
   count?: number;
   hooks?: number[];
 }
 
-const typed = (values: Record<string, string | number>): Entries =>
-  Object.fromEntries(Object.entries(values).map(([key, value]) => [key, { text: String(value) }]));
+const mm = (metres: number): number => settle(fromBase(metres, 'mm'));
+
+/** A schedule's only mark, once that schedule has a total. */
+function typeMark(settings: Texts, texts: Texts, system?: UnitSystem): Result<ListedMark> {
+  const job = typeSchedule(settings, [texts], system);
+  if (!job.ok) return job;
+  const { members, problem } = readSchedule(job.value, FRESH_BASIS);
+  const [mark] = members[0].marks;
+  return problem ? fail(mark.problem ?? problem) : ok(mark);
+}
 
 export const barJobs: Handlers = {
-  bar: ({ method = 'site', code, size, dims, count = 1, hooks = [] }: BarJob) => {
-    const rules = scheduleRules({ entries: typed({ method }) }, FRESH_BASIS);
-    const choices = { code, size, hookStart: hooks[0] || 0, hookEnd: hooks[1] || 0 };
-    const { bar, problem, reading } = readMark(typed({ ...dims, ...choices, mark: '01', each: count }), rules);
-    // A screen offers only the choices that exist, and a field takes its default in place of any other.
-    const taken: Record<string, string> = { hookStart: '0', hookEnd: '0', ...reading.texts, method: rules.method };
-    const refused = Object.entries({ ...choices, method, ...(dims.legs ? { legs: dims.legs } : {}) }).find(
-      ([key, value]) => taken[key] !== String(value),
-    );
-    if (refused) return fail(`${refused[1]} is not offered for ${refused[0]}`);
-    return bar ? ok({ cutMm: Math.round(bar.cutLength * 1e9) / 1e6, kg: bar.kg }) : fail(problem!);
+  bar({ method, code, size, dims, count = 1, hooks = [] }: BarJob) {
+    const mark = typeMark({ method }, { ...dims, code, size, hookStart: hooks[0], hookEnd: hooks[1], each: count });
+    return mark.ok ? ok({ cutMm: mm(mark.value.whole!.cutLength), kg: mark.value.whole!.kg }) : mark;
+  },
+  count({ span, spacing }: Texts) {
+    const mark = typeMark({}, { A: '1 m', countBy: 'spacing', span, spacing });
+    return mark.ok ? ok({ bars: mark.value.whole!.each }) : mark;
+  },
+  /** A schedule takes its lap in diameters, so the job's is typed as so many of the thickest bar of its system. */
+  splice({ run, stock, lap }: Texts) {
+    const length = parseLength(String(lap), 'm', '.');
+    if (!length.ok) return length;
+    const system = Number.isInteger(mm(length.value)) ? 'metric' : 'imperial';
+    const size = BAR_SIZES[system].at(-1)!;
+    const diameters = typedText(length.value / size.diameter, '.', 14);
+    const mark = typeMark({ stock, lap: diameters }, { size: size.id, A: run, each: 1 }, system);
+    if (!mark.ok) return mark;
+    const { count, totalLength } = sumAll(mark.value.bars);
+    return mark.value.unlapped ? fail(mark.value.unlapped) : ok({ pieces: count, totalMm: mm(totalLength) });
   },
 };
