@@ -1,37 +1,46 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { holdWork, openWork, sameWork, type Opening, type WorkStore } from '@/stores/work';
-import type { Basis } from '@/types/basis';
-import type { CalculatorState } from '@/types/calculation';
+import { isChanged } from '@/calculators/work/changed';
+import { openState } from '@/calculators/work/defaults';
+import { useDrafts } from '@/stores/drafts';
+import { useProjects } from '@/stores/projects';
+import { changeWork, findSaved, type Opening } from '@/stores/work';
+import type { Calculation, CalculatorState, Inputs } from '@/types/calculation';
 import { useBasis } from './useBasis';
 
-/** An open calculator: what is typed in it, what it is computed from, and where it is saved. */
-export interface Work<S extends CalculatorState = CalculatorState> extends Omit<WorkStore<S>, 'update'> {
-  calculatorKey: string;
-  /** Declared as a method, so that any calculator's work can be handed to the parts that save it. */
-  update(change: (state: S) => S): void;
-  /** A reopened calculation's own; otherwise the current one. */
-  basis: Basis;
-  /** Opened from a project, and not from a tile. */
-  reopened: boolean;
-  /** Differs from what was saved or, if nothing was, from an empty calculator. */
-  edited: boolean;
+/** What stays the same while an open calculator is typed in. */
+export interface WorkHandle extends Opening {
+  /** Shows other work on the same screen. */
+  show: (id: string) => void;
 }
 
-export function useWork<S extends CalculatorState>(calculatorKey: string, opening: Opening<S>): Work<S> {
-  const [{ store, draftKey, fresh, reopened }] = useState(() => ({ ...opening, store: openWork(opening) }));
-  useEffect(() => holdWork({ draftKey, store }), [draftKey, store]);
+/** An open calculator: what is typed in it, what it is computed from, and where it is saved. */
+export interface Work<S extends CalculatorState = CalculatorState> extends Inputs<S> {
+  handle: WorkHandle;
+  /** Declared as a method, so that any calculator's work can be handed to the parts that save it. */
+  update(change: (state: S) => S): void;
+  /** Its record, once it has been saved. */
+  saved?: Calculation;
+  /** Opened from its project, and not from a tile. */
+  reopened: boolean;
+}
+
+export function useWork(handle: WorkHandle): Work {
+  const { id, calculatorKey, fresh, onTile } = handle;
   const current = useBasis();
-  const held = useStore(store);
-  const basis = reopened?.basis ?? current;
-  return useMemo(
-    () => ({
-      ...held,
-      calculatorKey,
-      basis,
-      reopened: reopened !== undefined,
-      edited: !sameWork(held.state, held.saved?.state ?? fresh),
-    }),
-    [held, calculatorKey, basis, reopened, fresh],
-  );
+  const saved = useProjects(({ open }) => findSaved(open, id));
+  const typed = useDrafts(({ drafts }) => {
+    const draft = drafts.find((one) => one.id === id);
+    return draft && openState(draft);
+  });
+  const own = useDrafts(({ drafts }) => drafts.find((one) => one.id === id)?.basis);
+  const update: Work['update'] = (change) => changeWork(handle, change);
+  const basis = own ?? saved?.basis ?? current;
+  return {
+    handle,
+    calculatorKey,
+    state: typed ?? (saved ? openState(saved) : fresh),
+    basis: isChanged(basis, current) ? basis : current,
+    update,
+    saved,
+    reopened: !onTile,
+  };
 }

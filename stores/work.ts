@@ -1,88 +1,80 @@
-import { createStore, type StoreApi } from 'zustand';
-import type { Calculation, CalculatorState } from '@/types/calculation';
-import { savedDraftId } from '@/types/stored';
-import { dropDraft, keepDraft, loadDraft } from './drafts';
+import { basisOf } from '@/calculators/basis';
+import { isChanged } from '@/calculators/work/changed';
+import { defaultsOf, openState } from '@/calculators/work/defaults';
+import { calculatorOf, takeoffOf } from '@/calculators/work/kinds';
+import { LIMITS } from '@/constants/limits';
+import { newId } from '@/functions/newId';
+import { timestampAfter } from '@/functions/timestamp';
+import { phoneDecimalMark } from '@/services/locale';
+import type { Basis } from '@/types/basis';
+import type { Calculation, CalculatorState, Inputs } from '@/types/calculation';
+import type { Draft } from '@/types/work';
+import { dropDraft, findDraft, keepDraft, useDrafts } from './drafts';
+import { densitiesOf, useMaterials } from './materials';
+import { useProjects, type OpenProject } from './projects';
+import { useSettings } from './settings';
 
-export interface WorkStore<S extends CalculatorState> {
-  state: S;
-  /** The record that this work was opened from, or last saved as. */
-  saved?: Calculation;
-  update: (change: (state: S) => S) => void;
-  /** Call once `calculation` is stored. Work that is saved is no longer unfinished, so its draft goes. */
-  markSaved: (calculation: Calculation) => void;
-  /** Goes back to the reopened record, or to an empty calculator. The returned function undoes that. */
-  reset: () => () => void;
+/** Which work a screen shows. The work itself is its draft, or else its saved calculation, or else `fresh`. */
+export interface Opening {
+  id: string;
+  calculatorKey: string;
+  fresh: CalculatorState;
+  /** Opened from the Calculators tab, and not from its project. */
+  onTile: boolean;
+  onFailure: (message: string) => void;
 }
 
-export interface Opening<S extends CalculatorState> {
-  draftKey: string;
-  fresh: S;
-  draft?: S;
-  reopened?: Calculation;
-  onDraftFailure: (message: string) => void;
+/** What new work starts from. */
+export const currentBasis = (): Basis =>
+  basisOf(useSettings.getState().settings, densitiesOf(useMaterials.getState().materials), phoneDecimalMark());
+
+/** Among the projects that are open, as the project of any work on screen is. */
+export function findSaved(open: Record<string, OpenProject>, id: string): Calculation | undefined {
+  for (const { calculations } of Object.values(open)) {
+    const saved = calculations.find((one) => one.id === id);
+    if (saved) return saved;
+  }
+  return undefined;
 }
 
-/** Which member of a pour is open is no part of the work. */
-export function sameWork(a: CalculatorState, b: CalculatorState): boolean {
-  if (a.kind !== 'pour' || b.kind !== 'pour') return a === b;
-  return a.members === b.members && a.entries === b.entries && a.system === b.system;
+/** The id of the work that a tile opens: what was left unfinished on it, or new work. */
+export const workOnTile = (calculatorKey: string): string =>
+  useDrafts.getState().drafts.find((draft) => draft.onTile && draft.calculatorKey === calculatorKey)?.id ?? newId();
+
+export function readWork({ id, calculatorKey, fresh }: Opening): Inputs & { id: string; saved?: Calculation } {
+  const saved = findSaved(useProjects.getState().open, id);
+  const held = findDraft(id) ?? saved;
+  return { id, calculatorKey, saved, state: held ? openState(held) : fresh, basis: held?.basis ?? currentBasis() };
 }
 
-/** The inputs of one open calculator. Every change is also kept as a draft. */
-export function openWork<S extends CalculatorState>({
-  draftKey,
-  fresh,
-  draft,
-  reopened,
-  onDraftFailure,
-}: Opening<S>): StoreApi<WorkStore<S>> {
-  // Reopened work that is saved as new belongs to the new record from then on.
-  const keyOf = (saved?: Calculation): string => (reopened && saved ? savedDraftId(saved.id) : draftKey);
-  return createStore<WorkStore<S>>((set, get) => {
-    const put = (state: S, saved?: Calculation): void => {
-      const [before, key] = [keyOf(get().saved), keyOf(saved)];
-      set({ state, saved });
-      if (before !== key) void dropDraft(before);
-      if (sameWork(state, saved?.state ?? fresh)) void dropDraft(key);
-      else keepDraft(key, state, onDraftFailure);
-    };
-    return {
-      state: draft ?? (reopened?.state as S | undefined) ?? fresh,
-      saved: reopened,
-      update: (change) => put(change(get().state), get().saved),
-      markSaved: (calculation) => put(get().state, calculation),
-      reset: () => {
-        const { state, saved } = get();
-        if (reopened && saved) put(saved.state as S, saved);
-        else put(fresh);
-        return () => put(state, saved);
-      },
-    };
-  });
+function complete(draft: Draft): Draft {
+  const takeoff = draft.projectId === undefined ? takeoffOf(draft) : undefined;
+  const title = takeoff?.ok ? takeoff.value.title.slice(0, LIMITS.description) : draft.title;
+  return { ...draft, title, defaults: defaultsOf(draft) };
 }
 
-interface OnScreen {
-  draftKey: string;
-  store: { getState(): { state: CalculatorState; update(change: () => CalculatorState): void } };
+/** Work has a draft for just as long as it differs from what was saved or, if nothing was, from an empty calculator. */
+export function changeWork(opening: Opening, change: (state: CalculatorState) => CalculatorState): void {
+  const { id, calculatorKey, fresh, onTile, onFailure } = opening;
+  const { saved, basis, state: before } = readWork(opening);
+  const state = change(before);
+  const draft = findDraft(id);
+  if (!isChanged(state, saved ? openState(saved) : fresh)) return void (draft && dropDraft(id));
+  const title = saved?.title ?? draft?.title ?? calculatorOf({ calculatorKey, state })?.title ?? '';
+  const updatedAt = timestampAfter(useDrafts.getState().drafts[0]?.updatedAt);
+  const projectId = saved?.projectId;
+  keepDraft(
+    { id, calculatorKey, projectId, state, basis, defaults: [], title, onTile, updatedAt },
+    { complete, onFailure },
+  );
 }
 
-const onScreen = new Set<OnScreen>();
+/** Frees the tile for new work. This work stays among the unfinished. */
+export const setAside = (opening: Opening): void => changeWork({ ...opening, onTile: false }, (state) => state);
 
-/** Notes that a screen holds this work, until the returned function is called. */
-export function holdWork(work: OnScreen): () => void {
-  onScreen.add(work);
-  return () => void onScreen.delete(work);
-}
-
-const holders = (key: string): OnScreen[] => [...onScreen].filter(({ draftKey }) => draftKey === key);
-
-/** Another calculator's unfinished work, whether its screen is open in some tab or not. */
-export const findWork = async (draftKey: string): Promise<CalculatorState | undefined> =>
-  holders(draftKey).at(-1)?.store.getState().state ?? loadDraft(draftKey);
-
-/** Changes that work. An open screen must take the change itself, or its next edit would write over it. */
-export function replaceWork(draftKey: string, state: CalculatorState, onFailure: (message: string) => void): void {
-  const open = holders(draftKey);
-  if (open.length === 0) keepDraft(draftKey, state, onFailure);
-  for (const { store } of open) store.getState().update(() => state);
+/** Throws away what is not saved. The returned function undoes that. */
+export function discardWork({ id, onFailure }: Pick<Opening, 'id' | 'onFailure'>): () => void {
+  const draft = findDraft(id);
+  void dropDraft(id).then((dropped) => dropped.ok || onFailure(dropped.error));
+  return () => draft && keepDraft({ ...draft, state: openState(draft), defaults: [] }, { complete, onFailure });
 }

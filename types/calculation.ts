@@ -1,19 +1,14 @@
 import * as z from 'zod/mini';
 import { basisSchema } from './basis';
 import { formStateSchema } from './form';
+import { jobStateSchema } from './job';
 import { entriesSchema, quantitySchema } from './measure';
-import { pourStateSchema } from './pour';
-import { bbsBarSchema, scheduleStateSchema } from './schedule';
+import { bbsBarSchema } from './schedule';
 import { materialLineSchema, measuresSchema } from './takeoff';
 import { tapeStateSchema } from './tape';
 
 /** Everything typed into a calculator. With a basis, it is enough to recompute the results. */
-export const calculatorStateSchema = z.discriminatedUnion('kind', [
-  formStateSchema,
-  pourStateSchema,
-  scheduleStateSchema,
-  tapeStateSchema,
-]);
+export const calculatorStateSchema = z.discriminatedUnion('kind', [formStateSchema, jobStateSchema, tapeStateSchema]);
 export type CalculatorState = z.infer<typeof calculatorStateSchema>;
 
 /** The entries of the fields that were never touched. Forms that have the same ones are listed together, by id. */

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
-import { calculationSchema, calculatorStateSchema } from './calculation';
+import { calculationSchema } from './calculation';
 import { customCalcSchema } from './customCalc';
 import { materialSchema } from './material';
 import { noteSchema } from './note';
 import { projectSchema } from './project';
 import { settingsSchema } from './settings';
+import { draftSchema } from './work';
 
 /** Raise it when an older app would misread a record, or drop what a user put in it. Later versions must still open this one. */
 export const FORMAT_VERSION = 1;
@@ -17,7 +18,7 @@ export const recordSchemas = {
   project: projectSchema,
   calculation: calculationSchema,
   note: noteSchema,
-  draft: z.object({ id: z.string(), state: calculatorStateSchema }),
+  draft: draftSchema,
 };
 
 export type RecordKind = keyof typeof recordSchemas;
@@ -25,10 +26,6 @@ export type RecordOf<Kind extends RecordKind> = z.infer<(typeof recordSchemas)[K
 export type StoredRecord = { [Kind in RecordKind]: { kind: Kind; data: RecordOf<Kind> } }[RecordKind];
 
 export const RECORD_KINDS = Object.keys(recordSchemas) as RecordKind[];
-
-/** The draft of unsaved edits to a saved calculation. It is deleted with the calculation. */
-export const savedDraftId = (calculationId: string): string => `saved:${calculationId}`;
-export const isSavedDraftId = (id: string): boolean => id.startsWith(savedDraftId(''));
 
 /** A record that is in the store but cannot be shown. */
 export interface Unreadable {

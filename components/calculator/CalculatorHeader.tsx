@@ -1,75 +1,65 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from '@/components/common/Pressable';
+import { isWorthListing } from '@/calculators/work/unfinished';
 import { IconButton } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
-import { Icon } from '@/components/common/Icon';
 import { StackHeader } from '@/components/common/StackHeader';
-import { Text } from '@/components/common/Text';
-import { toast } from '@/components/common/toast';
-import type { Work } from '@/hooks/useWork';
-import type { CalculatorState } from '@/types/calculation';
+import { dismissToast, toast } from '@/components/common/toast';
+import type { WorkHandle } from '@/hooks/useWork';
+import { newId } from '@/functions/newId';
+import { findDraft, useDrafts } from '@/stores/drafts';
+import { useProjects } from '@/stores/projects';
+import { discardWork, findSaved, setAside } from '@/stores/work';
 import type { UnitSystem } from '@/types/measure';
-
-/** Shows the screen's unit system, and changes to the other. */
-export function SystemSwitch({
-  system,
-  onSystem,
-}: {
-  system: UnitSystem;
-  onSystem: (to: UnitSystem) => void;
-}): ReactElement {
-  const label = system === 'metric' ? 'Metric' : 'Imperial';
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      accessibilityHint="Changes the units, and keeps the sizes"
-      onPress={() => onSystem(system === 'metric' ? 'imperial' : 'metric')}
-      className="min-h-12 min-w-14 items-center justify-center rounded-md bg-well px-2 active:opacity-60"
-    >
-      <Icon name="swap-horizontal" size={16} color="deep" />
-      <Text variant="chip" color="deep" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
+import { SavedNotice } from './SavedNotice';
+import { SystemSwitch } from './SystemSwitch';
 
 interface Props {
   title: string;
-  work: Work;
+  handle: WorkHandle;
   /** Left out where no field has a unit. */
   system?: UnitSystem;
   onSystem?: (to: UnitSystem) => void;
   children?: ReactNode;
 }
 
-/** Too much to trust to an Undo that lasts a few seconds. */
-const isLong = (state: CalculatorState): boolean =>
-  (state.kind === 'pour' && state.members.length > 1) || (state.kind === 'schedule' && state.marks.length > 0);
-
-/** Every calculator's header: whether it is saved, a way to start again, and the metric/imperial switch. */
-export function CalculatorHeader({ title, work, system, onSystem, children }: Props): ReactElement {
-  const { saved, edited, reopened } = work;
-  async function reset(): Promise<void> {
-    const text = reopened ? 'This goes back to what was saved.' : 'What is typed here has not been saved to a project.';
-    const question = reopened
-      ? { title: 'Discard changes?', action: 'Discard' }
-      : { title: 'Start again?', action: 'Clear' };
-    if (edited && isLong(work.state) && !(await confirm({ ...question, text, danger: true }))) return;
-    toast.done(reopened ? 'Back to the saved inputs' : 'Cleared', { label: 'Undo', onPress: work.reset() });
+function startNew(handle: WorkHandle): void {
+  const draft = findDraft(handle.id);
+  handle.show(newId());
+  if (!draft) return dismissToast();
+  if (isWorthListing(draft)) {
+    setAside(handle);
+    return toast.done('Kept with your unfinished work', { label: 'Discard', onPress: () => discardWork(handle) });
   }
-  const resettable = edited || (saved !== undefined && !reopened);
+  const undo = discardWork(handle);
+  toast.done('Cleared', { label: 'Undo', onPress: () => (undo(), handle.show(handle.id)) });
+}
+
+async function discardChanges(handle: WorkHandle): Promise<void> {
+  const question = { title: 'Discard changes?', text: 'This goes back to what was saved.', action: 'Discard' };
+  if (await confirm({ ...question, danger: true }))
+    toast.done('Back to the saved inputs', { label: 'Undo', onPress: discardWork(handle) });
+}
+
+/** Every calculator's header: which work this is, whether it is saved, a way to start anew, and the unit switch. */
+export function CalculatorHeader({ title, handle, system, onSystem, children }: Props): ReactElement {
+  const { id, onTile } = handle;
+  const saved = useProjects(({ open }) => findSaved(open, id));
+  const project = useProjects(({ open }) => saved && open[saved.projectId]?.project.name);
+  const edited = useDrafts(({ drafts }) => drafts.some((draft) => draft.id === id));
   return (
-    <StackHeader
-      title={reopened && saved ? saved.title : title}
-      subtitle={saved && (edited ? 'Changes not saved' : 'Saved')}
-    >
-      {resettable && (
-        <IconButton icon="refresh" label={reopened ? 'Discard changes' : 'Start again'} onPress={() => void reset()} />
-      )}
-      {system && onSystem && <SystemSwitch system={system} onSystem={onSystem} />}
-      {children}
-    </StackHeader>
+    <>
+      <StackHeader
+        title={saved?.title ?? title}
+        subtitle={saved && (edited ? 'Changes not saved' : `Saved in ${project}`)}
+      >
+        {onTile && (edited || saved) && <IconButton icon="add" label="Start new" onPress={() => startNew(handle)} />}
+        {!onTile && edited && (
+          <IconButton icon="arrow-undo" label="Discard changes" onPress={() => void discardChanges(handle)} />
+        )}
+        {system && onSystem && <SystemSwitch system={system} onSystem={onSystem} />}
+        {children}
+      </StackHeader>
+      {saved && !edited && <SavedNotice saved={saved} handle={handle} />}
+    </>
   );
 }

@@ -1,29 +1,25 @@
-import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { catalogue, searchCalculators } from '@/calculators/catalogue';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen, ScrollBody } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { TabHeader } from '@/components/common/TabHeader';
-import { Text } from '@/components/common/Text';
-import { WIDE_SCREEN } from '@/constants/theme';
 import { useLogo } from '@/hooks/useLogo';
 import { useCustomCalcs } from '@/stores/customCalcs';
 import { useSettings } from '@/stores/settings';
-import { CalculatorTile, IconTile } from './Tile';
+import { createCalculator, TileGroups } from './TileGroups';
+import { Unfinished } from './Unfinished';
 
 export function CalculatorsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const companyName = useSettings(({ settings }) => settings.companyName);
   const logo = useLogo();
   const customCalcs = useCustomCalcs((store) => store.customCalcs);
-  const calculators = useMemo(() => catalogue(customCalcs), [customCalcs]);
-  const columns = useWindowDimensions().width >= WIDE_SCREEN ? 6 : 3;
   const searching = query.trim() !== '';
-  const groups = searchCalculators(calculators, query).filter((found) => found.calculators.length > 0 || !searching);
-  const create = (): void => router.push('/custom/new');
+  const groups = searchCalculators(catalogue(customCalcs), query).filter(
+    ({ calculators }) => calculators.length > 0 || !searching,
+  );
 
   return (
     <Screen
@@ -40,28 +36,15 @@ export function CalculatorsScreen(): ReactElement {
       }
     >
       <ScrollBody>
-        {groups.map(({ group, calculators: members }) => (
-          <View key={group} className="gap-1">
-            <Text role="heading" variant="eyebrow" className="px-1">
-              {group}
-            </Text>
-            <View className="-mx-1 flex-row flex-wrap">
-              {members.map((calculator) => (
-                <CalculatorTile key={calculator.key} calculator={calculator} columns={columns} />
-              ))}
-              {group === 'My Custom Calcs' && !searching && (
-                <IconTile title="New calculator" icon="add" columns={columns} onPress={create} />
-              )}
-            </View>
-          </View>
-        ))}
+        {!searching && <Unfinished />}
+        <TileGroups groups={groups} />
         {groups.length === 0 && (
           <EmptyState
             icon="search"
             title="No calculator found"
             text="Try another word, or make your own from a formula."
           >
-            <Button label="New calculator" icon="add" onPress={create} />
+            <Button label="New calculator" icon="add" onPress={createCalculator} />
           </EmptyState>
         )}
       </ScrollBody>

@@ -1,24 +1,24 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { findCalculator } from '@/calculators/catalogue';
+import { showCalculation } from '@/components/calculator/paths';
 import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
-import { confirmDelete } from '@/components/saving/confirmDelete';
-import { useHasDraft } from '@/hooks/useHasDraft';
-import { deleteCalculation, type OpenProject } from '@/stores/projects';
+import { useDrafts } from '@/stores/drafts';
+import type { OpenProject } from '@/stores/projects';
 import type { Calculation } from '@/types/calculation';
+import { CalculationActions } from './CalculationActions';
 
 function CalculationCard({ calculation, billed }: { calculation: Calculation; billed: boolean }): ReactElement {
-  const { id, projectId, title, summary } = calculation;
-  const edited = useHasDraft(id);
+  const { id, title, summary } = calculation;
+  const edited = useDrafts(({ drafts }) => drafts.some((draft) => draft.id === id));
   const tile = findCalculator(calculation.calculatorKey);
-  const remove = (): Promise<void> =>
-    confirmDelete(title, () => deleteCalculation(projectId, id), billed ? 'Its lines stay in the BOQ.' : '');
+  const [acting, setActing] = useState(false);
   return (
     <Card flush>
       <Row
@@ -26,11 +26,12 @@ function CalculationCard({ calculation, billed }: { calculation: Calculation; bi
         tone={tile?.tone}
         title={title}
         subtitle={[summary, billed && 'in the BOQ', edited && 'changes not saved'].filter(Boolean).join(' · ')}
-        onPress={() => router.navigate(`/projects/${projectId}/calculation/${id}`)}
+        onPress={() => showCalculation(calculation)}
         trailing={
-          <IconButton kind="bare" icon="trash-outline" label={`Delete ${title}`} onPress={() => void remove()} />
+          <IconButton kind="bare" icon="ellipsis-vertical" label={`${title} actions`} onPress={() => setActing(true)} />
         }
       />
+      {acting && <CalculationActions calculation={calculation} billed={billed} onClose={() => setActing(false)} />}
     </Card>
   );
 }
@@ -41,7 +42,7 @@ export function CalculationsTab({
   project,
   calculations,
 }: Pick<OpenProject, 'project' | 'calculations'>): ReactElement {
-  const billed = useMemo(() => new Set(project.items.map(({ calculationId }) => calculationId)), [project.items]);
+  const billed = new Set(project.items.map(({ calculationId }) => calculationId));
   return (
     <FlatList
       data={calculations}

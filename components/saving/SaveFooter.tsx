@@ -1,56 +1,65 @@
 import { useState, type ReactElement } from 'react';
+import type { Intent } from '@/calculators/work/intent';
+import { takeoffOf } from '@/calculators/work/kinds';
 import { Button } from '@/components/common/Button';
-import { toast } from '@/components/common/toast';
-import { MESSAGES } from '@/constants/messages';
+import { accepted, toast } from '@/components/common/toast';
 import { useBusy } from '@/hooks/useBusy';
-import { snapshotOf, type Snapshot } from '@/hooks/useSaveWork';
-import type { Work } from '@/hooks/useWork';
-import type { Takeoff } from '@/types/takeoff';
-import { SaveSheet, type Intent } from './SaveSheet';
+import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
+import type { WorkHandle } from '@/hooks/useWork';
+import type { Saving } from '@/stores/saving';
+import { changeWork, readWork } from '@/stores/work';
+import { confirmDoubts } from './confirmDoubts';
+import { SaveSheet } from './SaveSheet';
 
 interface Props {
-  work: Work;
-  /** Left out while the inputs are not valid, which disables both buttons. Unless it `mayBill`, its billings are not used. */
-  takeoff?: (mayBill: boolean) => Takeoff | Promise<Takeoff>;
+  handle: WorkHandle;
+  /** There is a result to save. */
+  ready: boolean;
   /** False for a calculator that never yields a material. */
   billable?: boolean;
 }
 
+/** Undefined where the user is sent back to the calculator. */
+async function prepare(handle: WorkHandle, intent: Intent): Promise<Saving | undefined> {
+  const work = readWork(handle);
+  const unplanned = accepted(takeoffOf(work));
+  if (!unplanned || !(await confirmDoubts(unplanned.doubts, (cure) => changeWork(handle, cure)))) return undefined;
+  if (intent === 'boq' && !unplanned.billings.some(({ lines }) => lines.length > 0))
+    return void toast.error('This result has no material to add to a BOQ');
+  const { state, basis, saved } = work;
+  const needsPlan =
+    state.kind === 'job' && unplanned.bars?.length && (intent === 'boq' || saved?.billingKey === 'stock');
+  const plan = needsPlan ? await finishCuttingPlan(state, basis) : undefined;
+  const takeoff = plan?.ok ? accepted(takeoffOf(work, plan.value)) : unplanned;
+  return takeoff && { work, takeoff, intent, billingKey: saved?.billingKey };
+}
+
 /** Add to BOQ and Save to project, for every calculator. */
-export function SaveFooter({ work, takeoff, billable = true }: Props): ReactElement {
+export function SaveFooter({ handle, ready, billable = true }: Props): ReactElement {
   const [busy, run] = useBusy();
   const [intent, setIntent] = useState<Intent>('save');
-  const [snapshot, setSnapshot] = useState<Snapshot>();
+  const [saving, setSaving] = useState<Saving>();
 
   const open = (chosen: Intent): void =>
     run(async () => {
-      if (!takeoff) return;
       setIntent(chosen);
-      try {
-        const taken = await takeoff(chosen === 'boq' || work.saved !== undefined);
-        if (chosen === 'boq' && !taken.billings.some(({ lines }) => lines.length > 0))
-          toast.error('This result has no material to add to a BOQ');
-        else setSnapshot(await snapshotOf(work, taken));
-      } catch {
-        toast.error(MESSAGES.saveFailed);
-      }
+      setSaving(await prepare(handle, chosen));
     });
-
   const waiting = busy ? intent : undefined;
   return (
     <>
       {billable && (
-        <Button grow label="Add to BOQ" disabled={!takeoff} busy={waiting === 'boq'} onPress={() => open('boq')} />
+        <Button grow label="Add to BOQ" disabled={!ready} busy={waiting === 'boq'} onPress={() => open('boq')} />
       )}
       <Button
         grow
         kind="brand"
         label="Save to project"
-        disabled={!takeoff}
+        disabled={!ready}
         busy={waiting === 'save'}
         onPress={() => open('save')}
       />
-      {snapshot && <SaveSheet intent={intent} snapshot={snapshot} onClose={() => setSnapshot(undefined)} />}
+      {saving && <SaveSheet asked={saving} handle={handle} onClose={() => setSaving(undefined)} />}
     </>
   );
 }

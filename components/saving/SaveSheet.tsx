@@ -1,124 +1,117 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
-import type { Field } from '@/calculators/fields/types';
+import { billingFor, NO_PLAN, TITLE } from '@/calculators/work/record';
+import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
 import { Segments } from '@/components/common/Segments';
+import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { dismissToast, toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { showProject } from '@/components/projects/paths';
-import { LIMITS } from '@/constants/limits';
-import { isUnpriced } from '@/functions/billing/items';
-import { billTotals, formatMoney } from '@/functions/billing/money';
-import { counted } from '@/functions/measure/format';
-import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
-import { useSaveWork, type Destination, type Snapshot } from '@/hooks/useSaveWork';
-import { priceBilling } from '@/stores/billing';
+import { useSavePreview } from '@/hooks/useSavePreview';
+import type { WorkHandle } from '@/hooks/useWork';
+import { successFeedback } from '@/services/haptics';
 import { useProjects } from '@/stores/projects';
-import type { Basis } from '@/types/basis';
-import type { Billing } from '@/types/takeoff';
+import { saveWork, type Destination, type Saving } from '@/stores/saving';
+import type { Calculation } from '@/types/calculation';
 import { ProjectPicker } from './ProjectPicker';
-import { UpdateChoices } from './UpdateChoices';
 
-export type Intent = 'save' | 'boq';
+const FIELDS = [TITLE];
 
-const TITLE: Field[] = [text('title', 'Title', LIMITS.description)];
+const projectName = ({ projectId }: Calculation): string | undefined =>
+  useProjects.getState().open[projectId]?.project.name;
 
-function billPreview(billing: Billing, { currency, decimalMark }: Basis): string {
-  const lines = priceBilling(billing);
-  const unpriced = lines.filter(isUnpriced).length;
-  const count = counted(lines.length, 'line');
-  if (unpriced === lines.length) return `${count}, to be priced in the BOQ`;
-  const cost = formatMoney(billTotals(lines, 0).total, currency, decimalMark);
-  return `${count} · ${cost}${unpriced ? ` · ${unpriced} unpriced` : ''}`;
+const hasLines = ({ id, projectId }: Calculation): boolean =>
+  useProjects.getState().open[projectId]?.project.items.some(({ calculationId }) => calculationId === id);
+
+function UpdateRow({
+  saving,
+  saved,
+  onPress,
+}: {
+  saving: Saving;
+  saved: Calculation;
+  onPress: () => void;
+}): ReactElement {
+  const effect = useSavePreview(saving, 'saved');
+  return (
+    <Card flush>
+      <Row
+        icon="sync"
+        title={`Update in ${projectName(saved)}`}
+        subtitle={effect ?? `Replaces ${saved.summary}`}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+interface Props {
+  asked: Saving;
+  handle: WorkHandle;
+  onClose: () => void;
 }
 
 /** Asks where a calculation goes. One tap on a project saves it there. */
-export function SaveSheet({
-  intent,
-  snapshot,
-  onClose,
-}: {
-  intent: Intent;
-  snapshot: Snapshot;
-  onClose: () => void;
-}): ReactElement {
-  const { work, takeoff, earlier } = snapshot;
-  const basis = useBasis();
-  const save = useSaveWork(snapshot);
+export function SaveSheet({ asked, handle, onClose }: Props): ReactElement {
+  const { takeoff, intent } = asked;
+  const { saved, basis } = asked.work;
   const [busy, run] = useBusy();
   const [typed, setTyped] = useState<string>();
-  const [billingKey, setBillingKey] = useState(earlier?.items[0]?.billingKey);
+  const [billingKey, setBillingKey] = useState(asked.billingKey);
+  const [asNew, setAsNew] = useState(saved === undefined);
   // The toast of the save that came before would cover a project.
   useEffect(dismissToast, []);
 
-  const { billings } = takeoff;
-  const billing: Billing | undefined = billings.find(({ key }) => key === billingKey) ?? billings[0];
-  const namedTitle = earlier?.calculation.ownTitle ? earlier.calculation.title : undefined;
-  // New sizes on a tile's screen are most likely another job, which the old job's name would mislabel.
-  const keptTitle = work.reopened || !earlier?.differs ? namedTitle : undefined;
-  const autoTitle = takeoff.title.slice(0, LIMITS.description);
-  const reading = readFields(TITLE, { title: { text: typed ?? keptTitle ?? autoTitle } }, basis);
+  // A new calculation is most likely another job, which the old one's name would mislabel.
+  const own = typed ?? (saved?.ownTitle && !asNew ? saved.title : undefined);
+  const reading = readFields(FIELDS, { title: { text: own ?? takeoff.title.slice(0, TITLE.maxLength) } }, basis);
+  const saving = { ...asked, billingKey, title: own === undefined ? undefined : reading.texts.title };
+  const billing = billingFor(takeoff, billingKey);
 
-  const store = (destination: Destination, billed = intent === 'boq'): void =>
+  const store = (destination: Destination): void =>
     run(async () => {
       Keyboard.dismiss();
       if (reading.fields.title.error) return toast.error(`Title: ${reading.fields.title.error}`);
-      const title =
-        (destination.to === 'earlier' && typed === undefined && namedTitle) || reading.texts.title || autoTitle;
-      const lines = billing ?? { key: '', label: '', lines: [] };
-      const saved = await save(destination, {
-        title,
-        ownTitle: title !== autoTitle,
-        billing: billed ? lines : undefined,
-      });
-      if (!saved.ok) return toast.error(saved.error);
+      const updating = destination.to === 'saved' && saved && hasLines(saved);
+      const written = await saveWork(saving, destination);
+      if (!written.ok) return toast.error(written.error);
+      const { id, projectId } = written.value;
+      successFeedback();
       onClose();
-      const { projectId } = saved.value;
-      const name = useProjects.getState().summaries.find(({ id }) => id === projectId)?.name;
-      const updating = destination.to === 'earlier' && earlier?.items.length;
-      const done = billed ? (updating ? 'BOQ updated in' : 'Added to the BOQ of') : 'Saved to';
-      toast.done(`${done} ${name}`, {
+      handle.show(id);
+      const done = updating ? 'BOQ updated in' : intent === 'boq' ? 'Added to the BOQ of' : 'Saved to';
+      toast.done(`${done} ${projectName(written.value)}`, {
         label: 'Open',
-        onPress: () => showProject(projectId, billed ? 'boq' : 'calculations', work.reopened),
+        onPress: () => showProject(projectId, updating || intent === 'boq' ? 'boq' : 'calculations', !handle.onTile),
       });
     });
 
-  const linkedId = earlier && !earlier.differs ? earlier.project.id : undefined;
   return (
-    <Sheet
-      title={intent === 'boq' ? 'Add to BOQ' : 'Save to project'}
-      subtitle={intent === 'boq' && billing ? billPreview(billing, basis) : takeoff.summary}
-      onClose={onClose}
-    >
-      {intent === 'boq' && takeoff.warning !== undefined && <Notice tone="warning" text={takeoff.warning} />}
-      {intent === 'boq' && billings.length > 1 && (
+    <Sheet title={intent === 'boq' ? 'Add to BOQ' : 'Save to project'} subtitle={takeoff.summary} onClose={onClose}>
+      {takeoff.warning !== undefined && <Notice tone="warning" text={takeoff.warning} />}
+      {!billing && <Notice tone="error" text={NO_PLAN} />}
+      {((intent === 'boq' && takeoff.billings.length > 1) || !billingFor(takeoff, asked.billingKey)) && (
         <Segments
-          label="Bill as"
-          options={billings.map(({ key, label }) => ({ value: key, label }))}
+          label="Bill steel as"
+          options={takeoff.billings.map(({ key, label }) => ({ value: key, label }))}
           value={billing?.key}
           onChange={setBillingKey}
         />
       )}
-      <FieldList bare fields={TITLE} reading={reading} onChange={(_, { text }) => setTyped(text)} />
-      {earlier?.differs && (
-        <UpdateChoices
-          earlier={earlier}
-          billing={intent === 'boq'}
-          onUpdate={(billed) => store({ to: 'earlier' }, billed)}
-        />
+      <FieldList bare fields={FIELDS} reading={reading} onChange={(_, { text }) => setTyped(text)} />
+      {saved && !asNew ? (
+        <>
+          <UpdateRow saving={saving} saved={saved} onPress={() => store({ to: 'saved' })} />
+          <Button kind="plain" icon="copy-outline" label="Save as a new calculation" onPress={() => setAsNew(true)} />
+        </>
+      ) : (
+        <ProjectPicker saving={saving} busy={busy} onPick={store} />
       )}
-      <ProjectPicker
-        heading={earlier?.differs ? 'Or save as new in' : 'Project'}
-        linkedId={linkedId}
-        createLabel={intent === 'boq' ? 'Create and add' : 'Create and save'}
-        busy={busy}
-        onPick={(id) => store(id === linkedId ? { to: 'earlier' } : { to: 'project', id })}
-        onCreate={(name) => store({ to: 'new', name })}
-      />
     </Sheet>
   );
 }
