@@ -1,13 +1,17 @@
 import type { Basis } from '@/types/basis';
+import { liftDoubt, type Doubt } from '@/types/doubt';
 import type { FormState } from '@/types/form';
+import type { Entries } from '@/types/measure';
 import type { Takeoff } from '@/types/takeoff';
 import { inSystem } from './basis';
 import { inputsOf } from './fields/entries';
 import { sizeTexts } from './fields/labels';
-import { readFields, refuse, findProblem } from './fields/read';
+import { findDoubts, findProblem, readFields, refuse } from './fields/read';
 import type { Field, Reading, WithProblem } from './fields/types';
 import { figureText, outputsOf } from './figures';
-import type { FormCalculator, Outcome } from './types';
+import type { Figure, FormCalculator, Outcome } from './types';
+
+type Typed = Pick<FormState, 'entries' | 'system'>;
 
 export interface FormRun extends WithProblem {
   /** With the screen's own unit system. */
@@ -15,29 +19,39 @@ export interface FormRun extends WithProblem {
   fields: Field[];
   reading: Reading;
   outcome?: Outcome;
+  /** Results that can be shown although the main one has a problem. */
+  figures?: Figure[];
 }
+
+/** The fields that a calculator shows for what is now typed in it. */
+export const formFields = (calculator: FormCalculator, { entries, system }: Typed, basis: Basis): Field[] =>
+  calculator.fields((key) => (entries[key] ?? basis.remembered[key])?.text, inSystem(basis, system));
 
 /** Reads a calculator's fields and, once they are valid, computes its results. */
-export function runForm(
-  calculator: FormCalculator,
-  state: Pick<FormState, 'entries' | 'system'>,
-  base: Basis,
-): FormRun {
+export function runForm(calculator: FormCalculator, state: Typed, base: Basis): FormRun {
   const basis = inSystem(base, state.system);
-  const fields = calculator.fields((key) => (state.entries[key] ?? basis.remembered[key])?.text, basis);
+  const fields = formFields(calculator, state, base);
   const reading = readFields(fields, state.entries, basis);
-  const fault = calculator.check?.(reading, basis);
-  if (!fault && !reading.valid) return { basis, fields, reading, ...findProblem(fields, reading) };
-  const result = fault ?? calculator.compute(reading, basis);
+  const doubt = calculator.doubt?.(reading, basis);
+  if (doubt) reading.fields[doubt.field].doubt ??= doubt.text;
+  const failure = calculator.check?.(reading, basis);
+  if (failure) return { basis, fields, reading, ...refuse(reading, failure) };
+  if (!reading.valid) return { basis, fields, reading, ...findProblem(fields, reading) };
+  const result = calculator.compute(reading, basis);
   if (result.ok) return { basis, fields, reading, isError: false, outcome: result.value };
-  return { basis, fields, reading, ...refuse(reading, result) };
+  return { basis, fields, reading, figures: result.figures, ...refuse(reading, result) };
 }
 
-export function formTakeoff(
-  calculator: FormCalculator,
-  { fields, reading, basis }: FormRun,
-  outcome: Outcome,
-): Takeoff {
+/** The doubts of the fields, then those of the result. */
+export const formDoubts = ({ fields, reading, outcome }: FormRun): Doubt<FormState>[] => [
+  ...findDoubts(fields, reading).map((doubt) =>
+    liftDoubt<Entries, FormState>(doubt, (state, cure) => ({ ...state, entries: cure(state.entries) })),
+  ),
+  ...(outcome?.doubts ?? []),
+];
+
+export function formTakeoff(calculator: FormCalculator, run: FormRun, outcome: Outcome): Takeoff<FormState> {
+  const { fields, reading, basis } = run;
   const sizes = sizeTexts(fields, reading, basis.decimalMark);
   return {
     title: outcome.title ?? `${calculator.title} ${sizes.slice(0, 2).join(' × ')}`.trim(),
@@ -45,5 +59,7 @@ export function formTakeoff(
     inputs: inputsOf(fields, reading),
     outputs: outputsOf([outcome.headline, ...outcome.figures, ...(outcome.slices ?? [])]),
     billings: outcome.lines?.length ? [{ key: 'materials', label: 'Materials', lines: outcome.lines }] : [],
+    measures: outcome.measures,
+    doubts: formDoubts(run),
   };
 }

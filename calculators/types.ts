@@ -1,8 +1,9 @@
 import type { Tone } from '@/constants/theme';
 import type { Basis } from '@/types/basis';
+import type { Doubt } from '@/types/doubt';
 import type { Drawing } from '@/types/drawing';
 import type { Failure, Result } from '@/types/result';
-import type { MaterialLine } from '@/types/takeoff';
+import type { MaterialLine, Measures } from '@/types/takeoff';
 import type { Field, Reading } from './fields/types';
 
 export const GROUPS = [
@@ -53,8 +54,9 @@ export interface Outcome {
   lines?: MaterialLine[];
   /** Shown as a donut with a legend. */
   slices?: Figure[];
-  /** A few words for the pinned result, where a warning among the notices must not be missed. */
-  caution?: string;
+  measures?: Measures;
+  /** Doubts of the result as a whole, which no one entry cures. */
+  doubts?: Omit<Doubt<never>, 'cure'>[];
   notices?: { tone: 'success' | 'warning' | 'info'; text: string }[];
 }
 
@@ -63,10 +65,12 @@ export interface FormCalculator extends Tile {
   screen: 'form';
   /** `chosen` gives a field's typed or remembered text, unchecked, or undefined while it is at its default. */
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
-  /** A fault to show even while other fields are still empty. */
+  /** An error that spans fields, to show even while other fields are still empty. */
   check?: (reading: Reading, basis: Basis) => Failure | undefined;
-  /** Called only with a valid reading. */
-  compute: (reading: Reading, basis: Basis) => Result<Outcome>;
+  /** A doubt that spans fields, and the field that shows it. Called with any reading. */
+  doubt?: (reading: Reading, basis: Basis) => { field: string; text: string } | undefined;
+  /** Called only with a valid reading. A failure may carry the figures that it does not touch. */
+  compute: (reading: Reading, basis: Basis) => Result<Outcome> & { figures?: Figure[] };
   /** Called with any reading, so sizes may be absent. */
   draw?: (reading: Reading, basis: Basis) => Drawing;
   /** False where it never yields a material, which hides Add to BOQ. */

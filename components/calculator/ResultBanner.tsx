@@ -2,21 +2,21 @@ import type { ComponentProps, ReactElement } from 'react';
 import { TotalBanner } from '@/components/common/TotalBanner';
 import { useSettled } from '@/hooks/useSettled';
 
-/** The pinned result. It turns red or amber only once typing has paused on a fault, so that "0." does not flash an error. */
+/** The pinned result. It turns red or amber only once typing has paused on it, so that "0." does not flash an error. */
 export function ResultBanner({
   isError,
   problem,
   caution,
   ...props
 }: ComponentProps<typeof TotalBanner>): ReactElement {
-  const fault = useSettled(isError ? problem : undefined, undefined, true);
+  const error = useSettled(isError ? problem : undefined, undefined, true);
   const doubt = useSettled(caution, undefined, true);
   return (
     <TotalBanner
       {...props}
       caution={doubt}
-      isError={fault !== undefined}
-      problem={isError ? (fault ?? '…') : problem}
+      isError={error !== undefined}
+      problem={isError ? (error ?? '…') : problem}
     />
   );
 }

@@ -10,9 +10,12 @@ import type { Total } from '@/components/common/TotalBanner';
 export const statOf = (figure: Figure): Total => ({ label: figure.label, text: figureText(figure), note: figure.note });
 
 /** All of an outcome but its headline, which is pinned. */
-export function Results({ outcome: { headline, figures, slices, notices } }: { outcome: Outcome }): ReactElement {
+export function Results({ headline, figures = [], slices, doubts, notices }: Partial<Outcome>): ReactElement {
   return (
     <>
+      {doubts?.map(({ text }) => (
+        <Notice key={text} tone="warning" text={text} />
+      ))}
       {notices?.map((notice) => (
         <Notice key={notice.text} {...notice} />
       ))}
@@ -21,7 +24,7 @@ export function Results({ outcome: { headline, figures, slices, notices } }: { o
           <StatList stats={figures.map(statOf)} />
         </Card>
       )}
-      {slices && (
+      {headline && slices && (
         <Card title="Breakdown">
           <Donut total={statOf(headline)} slices={slices.map((slice) => ({ ...statOf(slice), value: slice.value }))} />
         </Card>

@@ -81,7 +81,6 @@ export const STAIRCASE: FormCalculator = {
         label: 'Concrete',
         note: notice.tone === 'success' ? 'Steps meet the rule' : undefined,
       },
-      caution: notice.tone === 'success' ? undefined : 'Steps break the rule',
       figures: [
         lengthFigure('totalRise', 'Total rise', rise * steps, basis),
         {
