@@ -58,3 +58,9 @@ export const shownValue = (amount: Amount): number =>
 
 export const formatAmount = (amount: Amount, mark: DecimalMark): string =>
   amount.isLength ? formatSixteenths(shownValue(amount) * 16) : formatNumber(shownValue(amount), mark, 4);
+
+/** A plain number that is exactly a fraction in sixteenths, written as one: 8 3/4 for 8.75. */
+export function formatMixed({ top, bottom, isLength }: Amount): string | undefined {
+  if (isLength || top % bottom === 0n || (top * 16n) % bottom !== 0n) return undefined;
+  return formatSixteenths(Number((top * 16n) / bottom), false).replace('"', '');
+}

@@ -1,10 +1,12 @@
 import { fail, type Result } from '@/types/result';
-import { sum, withinLimits, type Amount } from './amount';
+import { combine, sum, withinLimits, type Amount } from './amount';
 
 export const NEEDS_FRACTION = 'Tap a fraction key to finish the fraction';
 
 const DECIMAL = '\\d{1,9}(?:\\.\\d{0,9})?';
 const OPERAND = new RegExp(`^(?:(${DECIMAL})' ?)?(?:(${DECIMAL})(?: |(?="|$)))?(?:(\\d\\d?)/([1-9]\\d?))?(")?$`);
+
+const FOOT: Amount = { top: 192n, bottom: 1n, isLength: true };
 
 function scaled(digits: string | undefined, by: bigint, over = '1'): Omit<Amount, 'isLength'> {
   const [whole, decimals = ''] = (digits ?? '0').split('.');
@@ -13,6 +15,10 @@ function scaled(digits: string | undefined, by: bigint, over = '1'): Omit<Amount
 
 /** Reads an operand as the keypad writes it. It is a length if it has a foot or inch mark. */
 export function readOperand(text: string): Result<Amount> {
+  if (/\/\d+'$/.test(text)) {
+    const feet = readOperand(text.slice(0, -1));
+    return feet.ok ? combine(FOOT, '*', feet.value) : feet;
+  }
   const parts = text ? OPERAND.exec(text) : null;
   if (!parts) return fail(/" \d+$/.test(text) ? NEEDS_FRACTION : `${text} is not a length or a number`);
   const [, feet, inches, top, bottom, inchMark] = parts;

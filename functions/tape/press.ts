@@ -3,56 +3,87 @@ import { fail, ok, type Result } from '@/types/result';
 import type { Sign } from './amount';
 import { isSign, readTape } from './readTape';
 
-export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
-export type FractionKey = '/2' | '/4' | '/8' | '/16';
-export type TapeKey = Digit | '.' | 'ft' | 'in' | FractionKey | Sign | '=' | 'backspace';
+type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type Fraction = `${number}/${number}`;
+export type TapeKey = Digit | '.' | 'ft' | 'in' | Fraction | Sign | '=' | 'backspace';
 
 const MOST_DIGITS = 8;
 
-/** The operand being keyed, split into what is closed by a mark and the digits after it. */
-function openOperand(keys: readonly string[]): { before: string[]; closed: string; digits: string } {
-  const last = keys.at(-1) ?? '';
-  if (!last || isSign(last)) return { before: [...keys], closed: '', digits: '' };
-  const digits = last.includes('/') ? '' : /[\d.]*$/.exec(last)![0];
-  return { before: keys.slice(0, -1), closed: last.slice(0, last.length - digits.length).trim(), digits };
+/** The operand being keyed. 5' 7" 3 has feet 5, whole 7, an inch mark and a `top` of 3 that waits for its fraction key. */
+interface OpenOperand {
+  before: string[];
+  feet: string;
+  whole: string;
+  fraction: string;
+  inchMark: string;
+  top: string;
 }
 
-const joined = (...pieces: string[]): string => pieces.filter(Boolean).join(' ');
+const PARTS = /^(?:([^']*)')? ?(?:([\d.]+)(?![\d/]))? ?(\d+\/\d+)?(")? ?(\d*)$/;
 
-/**
- * What a fraction key makes of the digits just keyed: 3 then /8 is 3/8. Digits too large to stand over the
- * line are whole inches, so 7 then /2 is 7 1/2. Undefined where no fraction can go.
- */
-export function fractionFor(keys: readonly string[], key: FractionKey): string | undefined {
-  const { closed, digits } = openOperand(keys);
-  if (closed.includes('/') || /\./.test(closed.split("'").at(-1) + digits)) return undefined;
-  const top = Number(digits);
-  if (top < Number(key.slice(1))) return `${top || 1}${key}`;
-  return closed.endsWith('"') || (closed && top >= 12) ? undefined : `${digits} 1${key}`;
+export function openOperand(keys: readonly string[]): OpenOperand {
+  const isOpen = keys.length > 0 && !isSign(keys.at(-1));
+  const [, feet = '', whole = '', fraction = '', inchMark = '', top = ''] = (isOpen && PARTS.exec(keys.at(-1)!)) || [];
+  return { before: keys.slice(0, isOpen ? -1 : undefined), feet, whole, fraction, inchMark, top };
 }
 
-function withDigit(closed: string, digits: string, key: Digit | '.'): Result<string> {
-  if (closed.includes('/')) return fail('Tap + − × ÷ or = to go on');
-  if (key === '.' && (digits.includes('.') || closed.endsWith('"'))) return ok(joined(closed, digits));
+const textOf = ({ feet, whole, fraction, inchMark, top }: OpenOperand): string =>
+  [feet && `${feet}'`, whole, fraction].filter(Boolean).join(' ') + inchMark + (top && ` ${top}`);
+
+const isAdding = (sign: string | undefined): boolean => sign === '+' || sign === '-';
+
+const FINISHED = 'Tap + − × ÷ or = to go on';
+const IN_ORDER = 'Feet come first, then inches, then the fraction';
+
+function withDigit(open: OpenOperand, key: Digit | '.'): Result<OpenOperand> {
+  if (open.fraction) return fail(FINISHED);
+  const part = open.inchMark ? 'top' : 'whole';
+  const digits = open[part];
+  if (key === '.' && open.inchMark) return fail('Key decimal inches before tapping in');
+  if (key === '.' && digits.includes('.')) return ok(open);
   if (digits.length >= MOST_DIGITS) return fail(`A number can have at most ${MOST_DIGITS} digits`);
-  return ok(joined(closed, key === '.' ? `${digits || 0}.` : digits.replace(/^0$/, '') + key));
+  return ok({ ...open, [part]: key === '.' ? `${digits || 0}.` : digits.replace(/^0$/, '') + key });
 }
 
-function withUnit(closed: string, digits: string, key: 'ft' | 'in'): Result<string> {
-  // 5 ft 7 3/8 in is as natural as 5 ft 7 in 3/8.
-  if (key === 'in' && closed.includes('/')) return ok(closed.replace(/"?$/, '"'));
-  if (!digits) return fail(`Tap the number first, then ${key}`);
-  if (key === 'ft' ? closed : closed.endsWith('"')) return fail('Feet come first, then inches, then the fraction');
-  return ok(joined(closed, digits.replace(/\.$/, '') + (key === 'ft' ? "'" : '"')));
+function withUnit(open: OpenOperand, key: 'ft' | 'in'): Result<OpenOperand> {
+  const whole = open.whole.replace(/\.$/, '');
+  if (!whole && !open.fraction) return fail(`Tap the number first, then ${key}`);
+  if (open.top) return fail(IN_ORDER);
+  if (key === 'in') return ok({ ...open, whole, inchMark: '"' });
+  if (open.feet || (open.inchMark && !open.fraction)) return fail(IN_ORDER);
+  return ok({ ...open, feet: `${whole} ${open.fraction}`.trim(), whole: '', fraction: '', inchMark: '' });
 }
 
-function withFraction(keys: readonly string[], key: FractionKey): Result<string> {
-  const fraction = fractionFor(keys, key);
-  if (!fraction) return fail('Key whole inches, tap in, then key the fraction');
-  const { before, closed } = openOperand(keys);
-  const isMultiplier = before.at(-1) === '*' && readTape(before).running?.isLength;
-  const mark = isMultiplier && !/['"]/.test(closed) ? '' : '"';
-  return ok(joined(closed.replace(/"$/, ''), fraction) + mark);
+/** Digits before a fraction are its whole number. It is inches where only a length can stand, and else a plain number. */
+function withFraction(open: OpenOperand, fraction: Fraction): Result<OpenOperand> {
+  const [top, bottom] = fraction.split('/');
+  if (open.whole.includes('.')) return fail('A fraction can only follow a whole number');
+  if (open.top && open.top !== top) return fail(`${open.top}/${bottom} is not a fraction of an inch`);
+  const isLength =
+    open.feet || open.inchMark || (isAdding(open.before.at(-1)) && readTape(open.before).running?.isLength);
+  return ok({ ...open, whole: open.whole.replace(/^0$/, ''), fraction, inchMark: isLength ? '"' : '', top: '' });
+}
+
+/** A length that is added to bare fractions shows that they were inches: 3 1/2 + 2' is 3 1/2" + 2'. */
+function fractionsAsInches(before: string[]): string[] {
+  if (!isAdding(before.at(-1))) return before;
+  const start = before.findLastIndex((key, at) => !isSign(key) && (at === 0 || before[at - 1] === '='));
+  const isTerm = (at: number): boolean => at === start || (at > start && isAdding(before[at - 1]));
+  const bare = before.every((key, at) => at < start || (!/['"]/.test(key) && (!isTerm(at) || key.includes('/'))));
+  return bare ? before.map((key, at) => (isTerm(at) ? `${key}"` : key)) : before;
+}
+
+function withOperand(keys: readonly string[], key: Exclude<TapeKey, Sign | '=' | 'backspace'>): Result<string[]> {
+  const open = openOperand(keys);
+  if (open.before.length >= LIMITS.tapeKeys) return fail('The tape is full. Save it, then tap Clear.');
+  if (open.feet.includes('/')) return fail(FINISHED);
+  const isUnit = key === 'ft' || key === 'in';
+  const keyed = isUnit
+    ? withUnit(open, key)
+    : key.includes('/')
+      ? withFraction(open, key as Fraction)
+      : withDigit(open, key as Digit | '.');
+  return keyed.ok ? ok([...(isUnit ? fractionsAsInches(open.before) : open.before), textOf(keyed.value)]) : keyed;
 }
 
 function withSign(keys: readonly string[], sign: Sign | '='): Result<string[]> {
@@ -67,29 +98,17 @@ function withSign(keys: readonly string[], sign: Sign | '='): Result<string[]> {
   return ok([...keys.slice(0, -1), tidy, sign]);
 }
 
-function shortened(operand: string): string {
-  if (!operand.includes('/')) return operand.slice(0, -1).trim();
-  const rest = operand.replace(/ ?\d+\/\d+"?$/, '');
-  return operand.endsWith('"') ? rest.replace(/\d$/, '$&"') : rest;
-}
-
-function withOperand(keys: readonly string[], key: Exclude<TapeKey, Sign | '=' | 'backspace'>): Result<string[]> {
-  const { before, closed, digits } = openOperand(keys);
-  if (before.length >= LIMITS.tapeKeys) return fail('The tape is full. Save it, then tap Clear.');
-  const operand =
-    key === 'ft' || key === 'in'
-      ? withUnit(closed, digits, key)
-      : key.startsWith('/')
-        ? withFraction(keys, key as FractionKey)
-        : withDigit(closed, digits, key as Digit | '.');
-  return operand.ok ? ok([...before, operand.value]) : operand;
+/** A fraction goes as it came, in one tap. */
+function shortened(keys: readonly string[]): string[] {
+  const open = openOperand(keys);
+  const kept = open.fraction
+    ? textOf({ ...open, fraction: '', inchMark: open.whole && open.inchMark })
+    : keys.at(-1)?.slice(0, -1).trim();
+  return [...keys.slice(0, -1), ...(kept ? [kept] : [])];
 }
 
 /** The tape's keys after one more tap, or why the tap is refused. */
 export function press(keys: readonly string[], key: TapeKey): Result<string[]> {
   if (isSign(key)) return withSign(keys, key);
-  if (key !== 'backspace') return withOperand(keys, key);
-  const last = keys.at(-1) ?? '';
-  const kept = isSign(last) ? '' : shortened(last);
-  return ok([...keys.slice(0, -1), ...(kept ? [kept] : [])]);
+  return key === 'backspace' ? ok(shortened(keys)) : withOperand(keys, key);
 }
