@@ -2,6 +2,7 @@
 import type { Field, MeasureField, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import type { Sizes } from '@/functions/concrete/solids';
+import { roundUp } from '@/functions/measure/rounding';
 import type { Entries } from '@/types/measure';
 import { section, span } from './shapes/sizes';
 
@@ -27,19 +28,18 @@ const OWN_SUPPORTS = Array.from({ length: LIMITS.spans + 1 }, (_, at) =>
 /** Each support has a field of its own once this entry exists. */
 export const FIRST_SUPPORT: string = OWN_SUPPORTS[0].key;
 
-/** A beam's sizes. An empty span always follows the last one typed, so that one more costs no tap. */
+const isTyped = (entries: Entries, { key }: Field): boolean => Boolean(entries[key]?.text.trim());
+
+/** A beam's sizes. Spans stand in pairs, and an empty one always follows the last, so that one more costs no tap. */
 export function beamFields([length, ...section]: readonly Field[], entries: Entries): Field[] {
-  const isTyped = ({ key }: Field): boolean => Boolean(entries[key]?.text.trim());
-  const further = FURTHER_SPANS.slice(0, FURTHER_SPANS.findLastIndex(isTyped) + 2);
-  const spans = 1 + further.filter(isTyped).length;
-  return [
-    spans > 1 ? { ...length, label: 'Span 1' } : length,
-    ...further,
-    ...section,
-    SUPPORT_WIDTH,
-    ...(entries[FIRST_SUPPORT] ? OWN_SUPPORTS.slice(0, spans + 1) : []),
-  ];
+  const last = FURTHER_SPANS.findLastIndex((field) => isTyped(entries, field)) + 2;
+  const spans = [last > 1 ? { ...length, label: 'Span 1' } : length, ...FURTHER_SPANS];
+  return [...spans.slice(0, roundUp(last + 1, 2)), ...section, SUPPORT_WIDTH];
 }
+
+/** A field for each of a beam's supports, once the user has said that they differ. */
+export const ownSupportFields = (entries: Entries): Field[] =>
+  entries[FIRST_SUPPORT] ? OWN_SUPPORTS.slice(0, FURTHER_SPANS.filter((field) => isTyped(entries, field)).length + 2) : [];
 
 /** The keys of a beam's spans, in order. One that was left empty is passed over. */
 export const spanKeysOf = (values: Sizes): string[] => [

@@ -1,34 +1,22 @@
-import { FRESH_BASIS } from '@/calculators/basis';
-import { readFields } from '@/calculators/fields/read';
 import type { Calculator } from '@/calculators/types';
-import type { ShapeKey } from '@/types/pour';
-import { SECTION } from './drawings/columns';
+import { SHAPE_KEYS, type ShapeKey } from '@/types/pour';
 import { MEMBER_SHAPES } from './shapes';
+import { sketchMember } from './sketch';
 
-/** Each tile's shape, and the shapes without a tile that a search for them should lead to it. */
-const TILES: [ShapeKey, ...ShapeKey[]][] = [
-  ['slab'],
-  ['footing', 'slopedFooting'],
-  ['column', 'roundColumn'],
-  ['beam'],
-  ['stair', 'solidSteps', 'landing'],
-  ['circularSlab'],
-];
+/** The other shapes are a chip away from these, and have a tile only in a search. */
+const ON_THE_GRID: readonly ShapeKey[] = ['slab', 'footing', 'column', 'beam', 'stair', 'circularSlab'];
 
-const SHARED_WORDS = 'concrete pour cement bags sand gravel aggregate mix ready-mix premix yards formwork rcc';
+const SHARED_WORDS =
+  'concrete pour cement bags sand gravel aggregate mix ready-mix readymix rmc premix yards formwork rcc psi ' +
+  'm5 m7.5 m10 m15 m20 m25 m30';
 
-export const CONCRETE_CALCULATORS: Calculator[] = TILES.map((keys) => {
-  const { title, fields, draw } = MEMBER_SHAPES[keys[0]];
-  return {
-    key: keys[0],
-    title,
-    group: 'Concrete',
-    icon: 'cube-outline',
-    keywords: [...keys.map((key) => MEMBER_SHAPES[key].keywords), SHARED_WORDS].join(' '),
-    screen: 'pour',
-    thumbnail() {
-      const { outlines } = draw(readFields(fields, {}, FRESH_BASIS), FRESH_BASIS.decimalMark);
-      return { outlines: outlines.filter(({ key }) => key !== SECTION), dimensions: [] };
-    },
-  };
-});
+export const CONCRETE_CALCULATORS: Calculator[] = SHAPE_KEYS.map((key) => ({
+  key,
+  title: MEMBER_SHAPES[key].title,
+  group: 'Concrete',
+  icon: 'cube-outline',
+  keywords: `${MEMBER_SHAPES[key].keywords} ${SHARED_WORDS}`,
+  searchOnly: !ON_THE_GRID.includes(key),
+  screen: 'job',
+  thumbnail: () => sketchMember(key),
+}));

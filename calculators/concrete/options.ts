@@ -1,12 +1,18 @@
+import { inSystem } from '@/calculators/basis';
 import { choice } from '@/calculators/fields/build';
-import { entryOf, findProblem, readFields } from '@/calculators/fields/read';
-import type { Field, Reading } from '@/calculators/fields/types';
+import { findDoubts, readFields } from '@/calculators/fields/read';
+import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
+import { readForm } from '@/calculators/job/readForm';
+import { SOLIDS } from '@/functions/concrete/solids';
 import type { Basis } from '@/types/basis';
+import { liftDoubt, type Doubt } from '@/types/doubt';
+import type { JobState } from '@/types/job';
 import type { Entries } from '@/types/measure';
 import { PREMIX } from './supplies/premix';
 import { READY_MIX } from './supplies/readyMix';
 import { SITE_MIX } from './supplies/siteMix';
 import type { Supply } from './supplies/types';
+import { BASE, baseUnitField } from './underSlab/base';
 
 const SUPPLIES: Record<string, Supply> = { site: SITE_MIX, readyMix: READY_MIX, premix: PREMIX };
 
@@ -28,22 +34,36 @@ const FORMWORK = choice(
 );
 
 /** What holds for the whole pour. */
-export interface PourOptions {
-  /** With the screen's own unit system. */
+export interface PourOptions extends WithProblem {
+  /** With the job's own unit system. */
   basis: Basis;
   supply: Supply;
   withFormwork: boolean;
   /** The supply's `fineFields` are read too, but are not among these. */
   fields: Field[];
   reading: Reading;
-  problem?: string;
+  doubts: Doubt<JobState>[];
 }
 
-export function readOptions(entries: Entries, basis: Basis): PourOptions {
-  const supply = SUPPLIES[entryOf(SUPPLY, entries, basis).text];
-  const fields = [SUPPLY, ...supply.fields(entries, basis), FORMWORK];
-  const all = [...fields, ...supply.fineFields];
-  const reading = readFields(all, entries, basis);
-  const withFormwork = reading.texts.formwork === 'yes';
-  return { basis, supply, withFormwork, fields, reading, problem: findProblem(all, reading).problem };
+function read(entries: Entries, basis: Basis, withBase: boolean): PourOptions {
+  const supply = SUPPLIES[readFields([SUPPLY], entries, basis).texts.supply];
+  const fields = [SUPPLY, ...supply.fields(entries, basis), ...(withBase ? [baseUnitField(basis)] : []), FORMWORK];
+  const { reading, problem, isError, fields: all } = readForm([...fields, ...supply.fineFields], entries, basis);
+  const doubts = findDoubts(all, reading).map((doubt) =>
+    liftDoubt(doubt, (job: JobState, apply) => ({ ...job, concrete: apply(job.concrete) })),
+  );
+  return { basis, supply, withFormwork: reading.texts.formwork === 'yes', fields, reading, doubts, problem, isError };
+}
+
+const known = new WeakMap<Entries, { basis: Basis; context: string; options: PourOptions }>();
+
+/** They stay the same object while only members' sizes are edited. */
+export function readOptions({ concrete, system, members }: JobState, basis: Basis): PourOptions {
+  const withBase = members.some(({ shape, entries }) => entries[BASE.key] && shape && SOLIDS[shape].footprint);
+  const context = `${system} ${withBase}`;
+  const last = known.get(concrete);
+  if (last?.basis === basis && last.context === context) return last.options;
+  const options = read(concrete, inSystem(basis, system), withBase);
+  known.set(concrete, { basis, context, options });
+  return options;
 }

@@ -1,93 +1,99 @@
-import { sizeTexts } from '@/calculators/fields/labels';
-import { findDoubts, readFields, refuse, findProblem } from '@/calculators/fields/read';
-import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
-import { counted, formatNumber } from '@/functions/measure/format';
-import type { DecimalMark } from '@/types/measure';
-import type { Member } from '@/types/pour';
-import { COUNT, isVoid, NAME, ROLE, SUPPORT, VOID_COUNT } from './memberFields';
+import { choice } from '@/calculators/fields/build';
+import { findDoubts } from '@/calculators/fields/read';
+import type { Field, WithProblem } from '@/calculators/fields/types';
+import { firstProblem, readForm, type Form } from '@/calculators/job/readForm';
+import { liftMemberDoubt, findSizeDoubts, nameVoid } from '@/calculators/job/memberDoubts';
+import type { MemberReading } from '@/calculators/job/sizeMembers';
+import { measureSolid, voidSolid, type Solid } from '@/functions/concrete/solids';
+import type { Doubt } from '@/types/doubt';
+import type { JobState } from '@/types/job';
+import type { Entries } from '@/types/measure';
 import type { PourOptions } from './options';
+import type { Part } from './parts';
 import { MEMBER_SHAPES } from './shapes';
-import type { ConcreteShape } from './shapes/types';
-import type { Grade } from './supplies/types';
+import { LAYERS } from './underSlab';
+import type { Layer } from './underSlab/types';
 
+const FORMED_AS = choice(
+  'support',
+  'Formed as',
+  [
+    { value: 'ground', label: 'On the ground' },
+    { value: 'suspended', label: 'Suspended' },
+  ],
+  { control: 'segments' },
+);
+
+/** A member as concrete. Its problem and its doubts include those of its sizes. */
 export interface MemberRun extends WithProblem {
-  member: Member;
-  shape: ConcreteShape;
-  /** Its sizes, count and name, and what its formwork needs. */
-  baseFields: Field[];
-  /** What matters only among other members: its role, and a mix of its own. */
-  detailFields: Field[];
-  reading: Reading;
-  isVoid: boolean;
-  doubt?: string;
-  /** Set where it has a mix or grade of its own. */
-  grade?: Grade;
-  /** For its whole count. All are positive, also for a void. Absent while there is a problem. */
-  amounts?: { m3: number; sidesM2: number; soffitM2: number };
+  sized: MemberReading;
+  /** How it is formed, and a mix or grade of its own. */
+  casting: Form;
+  /** Each void's own mix or grade. */
+  voidCastings: Form[];
+  layers: { layer: Layer; form: Form }[];
+  doubts: Doubt<JobState>[];
+  /** The member, and then its voids. Empty while there is a problem. */
+  parts: Part[];
 }
 
-function read(member: Member, { basis, supply, withFormwork }: PourOptions): MemberRun {
-  const shape = MEMBER_SHAPES[member.shape];
-  const ownGrade = supply.ownGradeField?.(member.entries, basis.decimalMark);
-  const count = isVoid(member) ? VOID_COUNT : COUNT;
-  const baseFields = [...shape.fields, count, NAME, ...(withFormwork && shape.footprint ? [SUPPORT] : [])];
-  const detailFields = [ROLE, ...(ownGrade ? [ownGrade] : [])];
-  const fields = [...baseFields, ...detailFields];
-  const reading = readFields(fields, member.entries, basis);
-  const { values, texts } = reading;
-  const misfit = reading.valid ? shape.check?.(values) : undefined;
-  if (misfit) refuse(reading, misfit);
-  const run: MemberRun = {
-    member,
-    shape,
-    baseFields,
-    detailFields,
-    reading,
-    isVoid: isVoid(member),
-    grade: supply.gradeOf(reading, basis.decimalMark),
-    doubt: findDoubts(fields, reading)[0]?.caution,
-    ...findProblem(fields, reading),
-  };
-  if (!reading.valid) return run;
-  const soffit = shape.footprint && texts.support !== 'suspended' ? undefined : shape.soffit;
-  const amounts = {
-    m3: values.count * shape.volume.of(values),
-    sidesM2: values.count * shape.sides.of(values),
-    soffitM2: values.count * (soffit?.of(values) ?? 0),
-  };
-  return { ...run, amounts };
-}
-
-const runs = new WeakMap<Member, { context: string; run: MemberRun }>();
-
-/** Reads each member. One that is the same object as before, read in the same way, gives the same run again. */
-export function readMembers(members: readonly Member[], options: PourOptions): MemberRun[] {
-  const { basis, supply, withFormwork } = options;
-  const context = [basis.unitSystem, basis.decimalMark, supply.label, withFormwork].join();
-  return members.map((member) => {
-    const known = runs.get(member);
-    if (known?.context === context) return known.run;
-    const run = read(member, options);
-    runs.set(member, { context, run });
-    return run;
+function measureParts({ sized, casting, voidCastings }: MemberRun, { supply, basis }: PourOptions): Part[] {
+  const { member, name, form, geometry, count } = sized;
+  const shape = MEMBER_SHAPES[geometry!.shape];
+  const propped = shape.soffit && (!shape.footprint || casting.reading.texts.support === 'suspended');
+  const formed = (solid: Solid): Solid => (propped ? solid : { ...solid, soffit: undefined });
+  const measured = (part: Omit<Part, 'memberId' | 'amounts'>): Part => ({
+    ...part,
+    memberId: member.id,
+    amounts: measureSolid(formed(part.solid), part.sizes, part.count),
   });
+  const grade = supply.gradeOf(casting.reading, basis.decimalMark);
+  return [
+    measured({ name, isVoid: false, shape, solid: shape, reading: form.reading, sizes: geometry!.sizes, count: count!, grade }),
+    ...sized.voids.map(({ opening, form: { reading }, solid }, at) =>
+      measured({
+        ...solid!,
+        name: nameVoid(sized, at),
+        isVoid: true,
+        shape: MEMBER_SHAPES[opening.shape],
+        solid: voidSolid(opening.shape),
+        reading,
+        grade: supply.gradeOf(voidCastings[at].reading, basis.decimalMark) ?? grade,
+      }),
+    ),
+  ];
 }
 
-/** The user's name for a member, or one from its shape and its place in the list. */
-export const nameOf = ({ reading, shape, isVoid }: MemberRun, index: number): string =>
-  reading.texts.name || `${isVoid ? 'Void' : shape.title} ${index + 1}`;
+function read(sized: MemberReading, options: PourOptions): MemberRun {
+  const { basis, supply, withFormwork } = options;
+  const { entries, voids } = sized.member;
+  const { footprint, soffit } = MEMBER_SHAPES[sized.member.shape!];
+  const ownGrade = (typed: Entries, owner: 'pour' | 'member'): Field[] =>
+    supply.ownGradeField ? [supply.ownGradeField(typed, basis.decimalMark, owner)] : [];
 
-/** "4 m × 3 m × 0.15 m", from the sizes that can be read. */
-export function sizesOf({ shape, reading }: MemberRun, mark: DecimalMark): string {
-  const sizes = sizeTexts(shape.fields, reading, mark);
-  const { steps } = reading.values;
-  return [sizes.join(' × '), steps && counted(steps, 'step', mark)].filter(Boolean).join(', ');
+  const formedAs = withFormwork && footprint && soffit ? [FORMED_AS] : [];
+  const casting = readForm([...formedAs, ...ownGrade(entries, 'pour')], entries, basis);
+  const voidCastings = voids.map((opening) => readForm(ownGrade(opening.entries, 'member'), opening.entries, basis));
+  const layers = LAYERS.filter(({ key }) => footprint && entries[key]).map((layer) => ({
+    layer,
+    form: readForm(layer.fields, entries, basis, layer.check),
+  }));
+  const layerDoubts = layers.flatMap(({ form }) => findDoubts(form.fields, form.reading));
+  const forms = [sized, ...sized.voids, ...layers].map(({ form }) => form);
+  const { problem, isError = false } = firstProblem([...forms, casting, ...voidCastings]) ?? {};
+  const doubts = [...findSizeDoubts(sized), ...layerDoubts.map((doubt) => liftMemberDoubt(doubt, sized))];
+  const run: MemberRun = { sized, casting, voidCastings, layers, doubts, problem, isError, parts: [] };
+  return problem ? run : { ...run, parts: measureParts(run, options) };
 }
 
-/** Its sizes, with its count and its own mix where it has them. */
-export function describeMember(run: MemberRun, mark: DecimalMark): string {
-  const { count } = run.reading.values;
-  return [count > 1 && `${formatNumber(count, mark)} of`, sizesOf(run, mark), run.grade && `· ${run.grade.name}`]
-    .filter(Boolean)
-    .join(' ');
+const runs = new WeakMap<MemberReading, Pick<PourOptions, 'supply' | 'withFormwork'> & { run: MemberRun }>();
+
+/** Reads a member that has a shape. The same member, read in the same way, gives the same run again. */
+export function readMember(sized: MemberReading, options: PourOptions): MemberRun {
+  const { supply, withFormwork } = options;
+  const known = runs.get(sized);
+  if (known?.supply === supply && known.withFormwork === withFormwork) return known.run;
+  const run = read(sized, options);
+  runs.set(sized, { supply, withFormwork, run });
+  return run;
 }

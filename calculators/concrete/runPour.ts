@@ -1,62 +1,51 @@
-import { inSystem } from '@/calculators/basis';
 import { measureFigure } from '@/calculators/figures';
+import { firstProblem } from '@/calculators/job/readForm';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import type { JobProblem } from '@/calculators/job/types';
 import { RESULT_UNITS } from '@/data/concreteSupply';
 import { sumOf } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
-import type { PourState } from '@/types/pour';
+import type { Doubt } from '@/types/doubt';
+import type { JobState } from '@/types/job';
 import { readOptions, type PourOptions } from './options';
-import { oversizeVoids } from './oversizeVoids';
-import { portionsOf, type Fault } from './portions';
-import { readMembers, type MemberRun } from './readMember';
+import type { Part } from './parts';
+import { portionsOf } from './portions';
+import { readMember, type MemberRun } from './readMember';
 import type { Order, Portion } from './supplies/types';
+import { LAYERS } from './underSlab';
+import type { LayerNeed } from './underSlab/types';
 
 interface PourTotal extends Order {
+  /** Each member, followed by its voids. */
+  parts: Part[];
   portions: Portion[];
   wetM3: number;
-  /** The places of the voids that are larger than their member. */
-  oversize: number[];
+  layers: LayerNeed[];
+  doubts: Doubt<JobState>[];
   /** Set where the pour measures its formwork. */
   formwork?: { sidesM2: number; soffitM2: number };
 }
 
-/** A pour has a total or a fault, never both. */
+/** The concrete of a job. It has a total or a problem, never both. */
 export interface PourRun {
   options: PourOptions;
+  /** Those that have a shape. */
   members: MemberRun[];
   total?: PourTotal;
-  fault?: Fault;
+  problem?: JobProblem;
 }
 
 export type SolvedPour = PourRun & { total: PourTotal };
 
-export const pourOptions = ({ entries, system }: Pick<PourState, 'entries' | 'system'>, basis: Basis): PourOptions =>
-  readOptions(entries, inSystem(basis, system));
-
-/** A wrong entry comes before an empty one, and the member being edited before the others. */
-function firstProblem(members: MemberRun[], options: PourOptions, editing: number): Fault | undefined {
-  const first = (test: (run: MemberRun) => unknown): Fault | undefined => {
-    const index = test(members[editing]) ? editing : members.findIndex(test);
-    return index < 0 ? undefined : { message: members[index].problem!, index, isError: members[index].isError };
-  };
-  const wrong = Object.values(options.reading.fields).some(({ error }) => error);
-  const own = options.problem ? { message: options.problem, isError: wrong } : undefined;
-  return first((run) => run.isError) ?? (wrong ? own : first((run) => run.problem)) ?? own;
-}
+export const isSolved = (run: PourRun): run is SolvedPour => run.total !== undefined;
 
 /** A void's sides have to be formed too, but it takes its share out of the soffit. */
-function addFormwork(total: PourTotal, members: MemberRun[], { unitSystem, decimalMark }: Basis): PourTotal {
-  const sidesM2 = sumOf(members, ({ amounts }) => amounts!.sidesM2);
-  const soffitM2 = Math.max(
-    0,
-    sumOf(members, ({ amounts, isVoid }) => (isVoid ? -1 : 1) * amounts!.soffitM2),
-  );
-  const area = measureFigure(
-    'formwork',
-    'Formwork area',
-    sidesM2 + soffitM2,
-    RESULT_UNITS[unitSystem].area,
-    decimalMark,
-  );
+function addFormwork(total: PourTotal, { unitSystem, decimalMark }: Basis): PourTotal {
+  const sidesM2 = sumOf(total.parts, ({ amounts }) => amounts.sidesM2);
+  const netSoffitM2 = sumOf(total.parts, ({ amounts, isVoid }) => (isVoid ? -1 : 1) * amounts.soffitM2);
+  const soffitM2 = Math.max(0, netSoffitM2);
+  const { area: unit } = RESULT_UNITS[unitSystem];
+  const area = measureFigure('formwork', 'Formwork area', sidesM2 + soffitM2, unit, decimalMark);
   return {
     ...total,
     formwork: { sidesM2, soffitM2 },
@@ -68,18 +57,51 @@ function addFormwork(total: PourTotal, members: MemberRun[], { unitSystem, decim
   };
 }
 
-export const editingIndex = ({ members, editing }: Pick<PourState, 'members' | 'editing'>): number =>
-  Math.max(
-    0,
-    members.findIndex(({ id }) => id === editing),
-  );
+function orderLayers(members: readonly MemberRun[], options: PourOptions): LayerNeed[] {
+  const laid = members
+    .filter(({ layers }) => layers.length > 0)
+    .flatMap(({ layers, parts: [slab] }) => layers.map(({ layer, form: { reading } }) => ({ layer, slab, reading })));
+  return LAYERS.flatMap((layer) => {
+    const slabs = laid.filter((one) => one.layer === layer);
+    return slabs.length > 0 ? layer.order(slabs, options) : [];
+  });
+}
 
-/** Reads a pour's members and, once all is valid, works out what to order. */
-export function runPour(state: Pick<PourState, 'members' | 'editing'>, options: PourOptions): PourRun {
-  const members = readMembers(state.members, options);
-  const portions = firstProblem(members, options, editingIndex(state)) ?? portionsOf(members, options);
-  if (!Array.isArray(portions)) return { options, members, fault: portions };
+function run(job: JobState, basis: Basis): PourRun {
+  const options = readOptions(job, basis);
+  const members = sizeMembers(job, basis)
+    .filter(({ member }) => member.shape)
+    .map((sized) => readMember(sized, options));
+  const stopped = firstProblem([...members, options]);
+  if (stopped) {
+    const memberId = 'sized' in stopped ? stopped.sized.member.id : undefined;
+    return { options, members, problem: { problem: stopped.problem!, isError: stopped.isError, memberId } };
+  }
+  const [parts, doubts]: [Part[], Doubt<JobState>[]] = [[], []];
+  for (const member of members) {
+    parts.push(...member.parts);
+    doubts.push(...member.doubts);
+  }
+  const portions = portionsOf(parts, options);
+  if (!Array.isArray(portions)) return { options, members, problem: portions };
   const order = options.supply.order(portions, options.reading, options.basis);
-  const total = { ...order, portions, wetM3: sumOf(portions, ({ wetM3 }) => wetM3), oversize: oversizeVoids(members) };
-  return { options, members, total: options.withFormwork ? addFormwork(total, members, options.basis) : total };
+  const layers = orderLayers(members, options);
+  const total: PourTotal = {
+    ...order,
+    parts,
+    portions,
+    layers,
+    wetM3: sumOf(portions, ({ wetM3 }) => wetM3),
+    doubts: [...doubts, ...options.doubts],
+    lines: [...order.lines, ...layers.map(({ line }) => line)],
+  };
+  return { options, members, total: options.withFormwork ? addFormwork(total, options.basis) : total };
+}
+
+const runs = new WeakMap<JobState, { basis: Basis; pour: PourRun }>();
+
+/** Reads a job's members and, once all is valid, works out what to order. The parts of a screen share one run. */
+export function runPour(job: JobState, basis: Basis): PourRun {
+  if (runs.get(job)?.basis !== basis) runs.set(job, { basis, pour: run(job, basis) });
+  return runs.get(job)!.pour;
 }

@@ -1,5 +1,6 @@
 // Each edit leaves the other members the same objects, so that they are not read again.
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import { copySteel } from '@/calculators/schedule/numbering';
 import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
 import type { JobState, Member, Void } from '@/types/job';
@@ -52,10 +53,7 @@ export function duplicateMember(job: JobState, id: string, copyId = newId()): Re
     id: copyId,
     entries: name ? { ...member.entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : member.entries,
     voids: member.voids.map((opening) => ({ ...opening, id: newId() })),
-    derived: Object.fromEntries(
-      Object.entries(member.derived).flatMap(([key, { edit }]) => (edit ? [[key, { mark: '', edit }]] : [])),
-    ),
-    marks: member.marks.map(({ entries: { mark: _number, ...entries } }) => ({ id: newId(), entries })),
+    ...copySteel(member),
   };
   return insertMember(job, copy, job.members.indexOf(member) + 1);
 }
@@ -94,3 +92,13 @@ export const changeVoid = (job: JobState, memberId: string, id: string, change: 
 
 export const removeVoid = (job: JobState, memberId: string, id: string): JobState =>
   changeMember(job, memberId, (member) => ({ ...member, voids: member.voids.filter((opening) => opening.id !== id) }));
+
+/** Lays something under a slab, or takes it away. Its sizes stay, in case it comes back. */
+export const setLayer = (job: JobState, id: string, key: string, laid: boolean): JobState =>
+  changeMember(job, id, ({ entries: { [key]: _was, ...entries }, ...member }) => ({
+    ...member,
+    entries: laid ? { ...entries, [key]: { text: 'yes' } } : entries,
+  }));
+
+export const setShape = (job: JobState, id: string, shape: ShapeKey): JobState =>
+  changeMember(job, id, (member) => ({ ...member, shape }));

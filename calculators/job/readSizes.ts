@@ -1,7 +1,7 @@
 import { spanKeysOf, supportsOf } from '@/calculators/concrete/frameFields';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
-import { findProblem, readFields, refuse } from '@/calculators/fields/read';
-import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
+import { readFields, refuse } from '@/calculators/fields/read';
+import type { Field, Reading } from '@/calculators/fields/types';
 import type { Sizes } from '@/functions/concrete/solids';
 import { sum } from '@/functions/measure/arithmetic';
 import { settle } from '@/functions/measure/rounding';
@@ -10,14 +10,9 @@ import type { Member, Void } from '@/types/job';
 import type { Entry } from '@/types/measure';
 import type { ShapeKey } from '@/types/pour';
 import { fail, type Failure } from '@/types/result';
+import { checkForm, type Form } from './readForm';
 import { memberFields, voidFields } from './sizeFields';
 import type { Geometry } from './types';
-
-/** Some fields, and what was read from them. */
-export interface Form extends WithProblem {
-  fields: Field[];
-  reading: Reading;
-}
 
 export interface VoidSizes {
   opening: Void;
@@ -43,11 +38,8 @@ function checkShape(shape: ShapeKey, sizes: Sizes): Failure | undefined {
   return check?.(sizes);
 }
 
-function formOf(shape: ShapeKey | undefined, fields: Field[], reading: Reading): Form {
-  const misfit = shape && reading.valid ? checkShape(shape, reading.values) : undefined;
-  if (misfit) refuse(reading, misfit);
-  return { fields, reading, ...findProblem(fields, reading) };
-}
+const formOf = (shape: ShapeKey | undefined, fields: Field[], reading: Reading): Form =>
+  checkForm(fields, reading, shape && ((sizes) => checkShape(shape, sizes)));
 
 function readMemberForm(member: Member, slab: FollowedSlab | undefined, basis: Basis): Form {
   const fields = memberFields(member);

@@ -1,13 +1,13 @@
-import { beamFields, SLAB_ABOVE } from '@/calculators/concrete/frameFields';
+import { beamFields, ownSupportFields, SLAB_ABOVE } from '@/calculators/concrete/frameFields';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { choice, count, text } from '@/calculators/fields/build';
 import type { ChoiceField, CountField, Field, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import type { Member, Void } from '@/types/job';
 
-export const NAME: TextField = text('name', 'Name', LIMITS.name, { placeholder: 'Optional', optional: true });
+export const NAME: TextField = text('name', 'Name', LIMITS.name, { placeholder: 'Optional', optional: true, half: true });
 
-export const COUNT: CountField = count('count', 'Count', { initial: '1' });
+export const COUNT: CountField = count('count', 'Count', { initial: '1', half: true });
 
 /** The slab answers for its own thickness, so a member that follows it does not doubt it again. */
 const FOLLOWED_SLAB: Field = { ...SLAB_ABOVE, likely: undefined };
@@ -17,7 +17,8 @@ export function memberFields({ shape, entries }: Pick<Member, 'shape' | 'entries
   if (!shape) return [COUNT, NAME];
   const { fields, underSlab } = MEMBER_SHAPES[shape];
   const slab = entries.slabFrom ? FOLLOWED_SLAB : SLAB_ABOVE;
-  return [...(shape === 'beam' ? beamFields(fields, entries) : fields), ...(underSlab ? [slab] : []), COUNT, NAME];
+  if (shape === 'beam') return [...beamFields(fields, entries), slab, COUNT, NAME, ...ownSupportFields(entries)];
+  return [...fields, ...(underSlab ? [slab] : []), COUNT, NAME];
 }
 
 export const COUNTED: ChoiceField = choice(

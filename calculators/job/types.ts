@@ -24,3 +24,15 @@ export interface SizedMember {
   /** Absent while a size cannot be read, and for a member with no shape. */
   geometry?: Geometry;
 }
+
+/** What stops a job from having a total. */
+export interface JobProblem {
+  problem: string;
+  /** Something typed is wrong, and not just missing. */
+  isError: boolean;
+  /** Where it is a member's. */
+  memberId?: string;
+  /** It lies in the steel: in this mark, or else in the member's bars or the steel settings. */
+  inSteel?: boolean;
+  markId?: string;
+}

@@ -3,7 +3,9 @@ import type { JobState } from '@/types/job';
 
 /** A page that lies over a job's views. */
 export type JobPage =
-  | { kind: 'member'; memberId: string }
+  | { kind: 'newMember' }
+  /** `fresh` starts the typing at its first size. */
+  | { kind: 'member'; memberId: string; fresh?: boolean }
   | { kind: 'bars'; memberId: string }
   /** `markId` is an own mark's id or a derived mark's key. Without one, it is a new mark. */
   | { kind: 'mark'; memberId?: string; markId?: string }

@@ -1,3 +1,4 @@
+import { describeLoads, describeShortLoad } from '@/calculators/concrete/loads';
 import { wetFigure } from '@/calculators/concrete/siteMixFigures';
 import { writerFor } from '@/calculators/concrete/writer';
 import { text } from '@/calculators/fields/build';
@@ -8,14 +9,15 @@ import type { Figure } from '@/calculators/types';
 import { LIMITS } from '@/constants/limits';
 import { READY_MIX_TERMS, RESULT_UNITS } from '@/data/concreteSupply';
 import { UNITS, type UnitId } from '@/data/units';
-import { gradeOf, parseMix, ratioText } from '@/functions/concrete/mix';
+import { gradeKey } from '@/functions/concrete/grades';
 import { deliveryOf, type Delivery } from '@/functions/concrete/readyMix';
 import { sumOf } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted, formatNumber, typedText } from '@/functions/measure/format';
 import { settle } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
-import type { DecimalMark, Entries } from '@/types/measure';
+import type { DecimalMark } from '@/types/measure';
+import type { MaterialLine } from '@/types/takeoff';
 import type { Portion, Supply } from './types';
 
 /** A fact about the supplier. Each unit system remembers its own. */
@@ -30,6 +32,7 @@ function supplierField(kind: 'steps' | 'trucks', label: string, { unitSystem, de
     key: `${kind}:${unitSystem}`,
     label,
     units: { metric: ['m3', 'yd3'], imperial: ['yd3', 'm3'] },
+    likely: kind === 'steps' ? [0.05, 1] : [1, 16],
     initial: () => presets[0].entry,
     remember: true,
     presets,
@@ -40,12 +43,10 @@ export const stepField = (basis: Basis): MeasureField => supplierField('steps', 
 
 const truckField = (basis: Basis): MeasureField => supplierField('trucks', 'Truck load', basis);
 
-/** It starts as the site mix that was chosen, so that a change of supply keeps different concretes apart. */
-function gradeField(label: string, placeholder: string, entries: Entries, mark: DecimalMark): TextField {
-  const mix = parseMix(entries.mix?.text ?? '', mark);
-  const initial = mix.ok ? (gradeOf(mix.value) ?? ratioText(mix.value, mark)) : '';
-  return text('grade', label, LIMITS.typedText, { placeholder, initial, optional: true });
-}
+const gradeField = (label: string, placeholder: string): TextField =>
+  text('grade', label, LIMITS.typedText, { placeholder, optional: true });
+
+export const GRADE: TextField = gradeField('Grade', 'Such as M25 or 4000 psi');
 
 interface Terms {
   /** The supplier's own unit, which the order is written in. */
@@ -71,18 +72,13 @@ function orderFigure(orderM3: number, unit: UnitId, mark: DecimalMark): Figure {
 export const READY_MIX: Supply = {
   label: 'Ready-mix',
   resultLabel: 'Order',
-  fields: (entries, basis) => [
-    gradeField('Grade', 'Such as M25 or 4000 psi', entries, basis.decimalMark),
-    WASTAGE,
-    stepField(basis),
-    truckField(basis),
-  ],
+  fields: (_, basis) => [GRADE, WASTAGE, stepField(basis), truckField(basis)],
   fineFields: [],
-  ownGradeField: (entries, mark) => gradeField('Own grade', 'As the pour', entries, mark),
-  gradeOf: ({ texts: { grade } }) => (grade ? { key: grade.toLowerCase().replace(/\s/g, ''), name: grade } : undefined),
+  ownGradeField: (_entries, _mark, owner) => gradeField(owner === 'pour' ? 'Own grade' : 'Void grade', `As the ${owner}`),
+  gradeOf: ({ texts: { grade } }) => (grade ? { key: gradeKey(grade), name: grade } : undefined),
   order(portions, reading, basis) {
     const mark = basis.decimalMark;
-    const { unit, deliveries } = termsOf(portions, reading, basis);
+    const { unit, truckM3, deliveries } = termsOf(portions, reading, basis);
     const each = deliveries.map(({ orderM3 }) => orderFigure(orderM3, unit, mark));
     const total = (key: keyof Delivery): number => sumOf(deliveries, (one) => one[key]);
     const wet = wetFigure(
@@ -90,20 +86,24 @@ export const READY_MIX: Supply = {
       basis,
     );
     const trucks = wholeFigure('trucks', 'Delivery', total('trucks'), 'truck', mark);
+    const lines = portions.map(({ key, name }, at): MaterialLine => ({
+      // Another grade is other goods, so a BOQ line keeps its rate only for as long as it keeps its grade.
+      key: `readyMix:${key}`,
+      kind: 'readyMix',
+      description: `Ready-mix concrete ${name}`.trim(),
+      quantity: each[at].value,
+      unit: each[at].unit,
+      ...(name && { grade: name }),
+      truckLoad: settle(fromBase(truckM3, unit)),
+    }));
     return {
       headline: orderFigure(total('orderM3'), unit, mark),
       stats: [wet, measureFigure('needed', 'With wastage', total('neededM3'), unit, mark), trucks],
       glance: [{ ...wet, label: 'Net' }, trucks],
       details: [],
-      shares: each.map((one, at) => `Order ${one.text} ${one.unit}, ${counted(deliveries[at].trucks, 'truck', mark)}`),
-      lines: portions.map(({ key, name }, at) => ({
-        // Another grade is other goods, so a BOQ line keeps its rate only for as long as it keeps its grade.
-        key: `readyMix:${key}`,
-        kind: 'readyMix',
-        description: `Ready-mix concrete ${name}`.trim(),
-        quantity: each[at].value,
-        unit: each[at].unit,
-      })),
+      shares: each.map((one, at) => `Order ${one.text} ${one.unit}: ${describeLoads(lines[at], mark)}`),
+      lines,
+      advice: lines.flatMap((line) => describeShortLoad(line, mark) ?? []),
     };
   },
   working(portions, reading, basis) {

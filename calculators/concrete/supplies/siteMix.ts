@@ -1,29 +1,38 @@
 import { FINE_MIX_FIELDS, mixField, mixingOf, mixOf, siteMixFields } from '@/calculators/concrete/mixFields';
 import { siteMixFigures, wetFigure } from '@/calculators/concrete/siteMixFigures';
 import { writerFor } from '@/calculators/concrete/writer';
+import type { Field } from '@/calculators/fields/types';
 import { mixKey, mixName } from '@/functions/concrete/mix';
 import { ingredientsOf, totalOf } from '@/functions/concrete/siteMix';
 import { sumOf } from '@/functions/measure/arithmetic';
 import { formatNumber } from '@/functions/measure/format';
+import type { Entries } from '@/types/measure';
 import { siteMixWorking } from './siteMixWorking';
 import type { Supply } from './types';
+
+/** A grade of ready-mix that has no nominal ratio gets no default mix: it is asked for. */
+const askForGrade = (field: Field, { mix, mixFor }: Entries): Field =>
+  mixFor && !mix
+    ? { ...field, initial: undefined, optional: false, placeholder: `The ratio for ${mixFor.text}` }
+    : field;
 
 export const SITE_MIX: Supply = {
   label: 'Site mix',
   resultLabel: 'Wet volume',
-  fields: (_, basis) => siteMixFields(basis),
+  fields: (entries, basis) => siteMixFields(basis).map((field) => (field.key === 'mix' ? askForGrade(field, entries) : field)),
   fineFields: FINE_MIX_FIELDS,
-  ownGradeField(_, mark) {
+  ownGradeField(entries, mark, owner) {
     const field = mixField(mark);
-    return {
+    const own = {
       ...field,
-      label: 'Own mix',
+      label: owner === 'pour' ? 'Own mix' : 'Void mix',
       help: undefined,
-      placeholder: 'As the pour',
+      placeholder: `As the ${owner}`,
       initial: undefined,
       optional: true,
-      presets: [{ label: 'As the pour', entry: { text: '' } }, ...(field.presets ?? [])],
+      presets: [{ label: `As the ${owner}`, entry: { text: '' } }, ...(field.presets ?? [])],
     };
+    return askForGrade(own, entries);
   },
   gradeOf(reading, mark) {
     const mix = mixOf(reading, mark);

@@ -30,6 +30,8 @@ export interface Order {
   /** What each portion takes, in the portions' order. */
   shares: string[];
   lines: MaterialLine[];
+  /** What the buyer should know before ordering. */
+  advice?: string[];
 }
 
 /** One line of the working: `label` = `formula` = `sum` = `result`. */
@@ -55,8 +57,8 @@ export interface Supply {
   fields: (entries: Entries, basis: Basis) => Field[];
   /** Those that wait under "More". */
   fineFields: Field[];
-  /** The field that gives one member a grade of its own, where this supply has grades. */
-  ownGradeField?: (entries: Entries, mark: DecimalMark) => Field;
+  /** The field that gives a member or a void a grade other than its `owner`'s, where this supply has grades. */
+  ownGradeField?: (entries: Entries, mark: DecimalMark, owner: 'pour' | 'member') => Field;
   /** The grade in a pour's or a member's reading, if it names one. */
   gradeOf: (reading: Reading, mark: DecimalMark) => Grade | undefined;
   order: (portions: Portion[], reading: Reading, basis: Basis) => Order;

@@ -1,0 +1,23 @@
+import { runPour, type PourRun } from '@/calculators/concrete/runPour';
+import { readSchedule, type Schedule } from '@/calculators/schedule/readSchedule';
+import { hasSteel } from '@/calculators/schedule/readSteel';
+import type { Basis } from '@/types/basis';
+import type { JobState } from '@/types/job';
+import type { JobProblem } from './types';
+
+/** A job has concrete, steel or both. It can be saved once neither has a problem. */
+export interface JobRun {
+  pour?: PourRun;
+  steel?: Schedule;
+  problem?: JobProblem;
+}
+
+export function readJob(job: JobState, basis: Basis): JobRun {
+  const steel = job.steelOnly || job.members.some(hasSteel) ? readSchedule(job, basis) : undefined;
+  const withConcrete = !job.steelOnly && (!steel || job.members.some(({ shape }) => shape));
+  const pour = withConcrete ? runPour(job, basis) : undefined;
+  const inSteel = steel?.problem
+    ? { problem: steel.problem, isError: steel.isError, ...steel.problemAt, inSteel: true }
+    : undefined;
+  return { pour, steel, problem: pour?.problem ?? inSteel };
+}
