@@ -1,8 +1,8 @@
 // The writers of every format, which the app loads when the first report is asked for.
 import { inSteps, type Pausing, type Steps } from '@/functions/steps';
 import { fileNameOf, stationeryOf } from './heading';
-import { xlsOf } from './sheet/xls';
-import { xlsxOf } from './sheet/xlsx';
+import { xlsOf } from './workbook/xls';
+import { xlsxOf } from './workbook/xlsx';
 import type { Branding, OutgoingFile, Workbook } from './types';
 
 export { printableOf } from './page/document';

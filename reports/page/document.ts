@@ -5,7 +5,7 @@ import type { Block, Branding, Report } from '@/reports/types';
 import { flowOf } from './blocks';
 import { firstHead, footOf, runningHead, slimHead } from './letterhead';
 import { paginate, type Flow } from './paginate';
-import { SPACE, styleSheet } from './styles';
+import { SPACE, pageCss } from './styles';
 import { NOTHING } from './text';
 
 /** A page to print. Its width and height are in points. */
@@ -45,7 +45,7 @@ function* layOutPages(report: Report, branding: Branding, date: Date): Pausing<P
   const html = markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=${pageWidth}"><meta name="format-detection" content="telephone=no">
-<title>${fileName.slice(0, -'.pdf'.length)}</title><style>${styleSheet(pageWidth, pageHeight, margin, paper)}</style>
+<title>${fileName.slice(0, -'.pdf'.length)}</title><style>${pageCss(pageWidth, pageHeight, margin, paper)}</style>
 </head><body>${pages}</body></html>`;
   return { html: String(html), width, height, fileName };
 }

@@ -32,7 +32,7 @@ const typeRules = Object.entries<Type>(TYPES).map(
  * The body is as wide as the paper at 96 pixels an inch. WebKit would print narrower content larger than Chromium does,
  * but shrinks this to fit, so both come to one scale. Nothing has a fixed height, so nothing can be clipped.
  */
-export const styleSheet = (width: number, height: number, margin: number, paper: string): Html => markup`
+export const pageCss = (width: number, height: number, margin: number, paper: string): Html => markup`
 @page{size:${paper};margin:0}
 *{box-sizing:border-box;margin:0;padding:0;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 html{-webkit-text-size-adjust:none}

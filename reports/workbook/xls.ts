@@ -21,7 +21,7 @@ function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
 const rowXml = ({ cells, merged, height }: GridRow, columns: number): Html =>
   markup`<Row${height && markup` ss:AutoFitHeight="0" ss:Height="${height}"`}>${cells.map((cell, at) => cellXml(cell, merged && at === cells.length - 1 ? columns - cells.length : 0))}</Row>\n`;
 
-function* sheetXml({ name, widths, rows }: Grid): Pausing<Html> {
+function* worksheetXml({ name, widths, rows }: Grid): Pausing<Html> {
   const data = yield* mapPausing(rows, (row) => rowXml(row, widths.length));
   return markup`<Worksheet ss:Name="${name}"><Table>
 ${widths.map((width) => markup`<Column ss:Width="${Math.round(width * POINTS_PER_CHARACTER)}"/>`)}
@@ -32,7 +32,7 @@ ${data}</Table><WorksheetOptions xmlns="urn:schemas-microsoft-com:office:excel">
 export function* xlsOf(workbook: Workbook, branding: Branding, date: Date): Pausing<string> {
   const { grids, styles } = yield* gridsOf(workbook, branding, date);
   const sheets: Html[] = [];
-  for (const grid of grids) sheets.push(yield* sheetXml(grid));
+  for (const grid of grids) sheets.push(yield* worksheetXml(grid));
   return String(markup`<?xml version="1.0" encoding="UTF-8"?>
 <?mso-application progid="Excel.Sheet"?>
 <Workbook xmlns="urn:schemas-microsoft-com:office:spreadsheet" xmlns:ss="urn:schemas-microsoft-com:office:spreadsheet">

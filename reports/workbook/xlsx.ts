@@ -25,7 +25,7 @@ const inA1 = (formula: string, row: number, column: number): string =>
 
 const PAPER_CODES = { Letter: 1, A4: 9 };
 
-function* sheetXml({ widths, rows }: Grid, strings: Map<string, number>, { paper }: Branding): Pausing<Html> {
+function* worksheetXml({ widths, rows }: Grid, strings: Map<string, number>, { paper }: Branding): Pausing<Html> {
   function cellXml({ content, style }: GridCell, row: number, column: number): Html {
     const place = markup`r="${columnName(column)}${row + 1}" s="${style + 1}"`;
     if (content === '') return markup`<c ${place}/>`;
@@ -84,7 +84,7 @@ export function* xlsxOf(workbook: Workbook, branding: Branding, date: Date): Pau
   const { grids, styles } = yield* gridsOf(workbook, branding, date);
   const strings = new Map<string, number>();
   const sheets: Html[] = [];
-  for (const grid of grids) sheets.push(yield* sheetXml(grid, strings, branding));
+  for (const grid of grids) sheets.push(yield* worksheetXml(grid, strings, branding));
   const parts = [
     ...sheets.map((xml, at) => ({ path: `worksheets/sheet${at + 1}.xml`, kind: 'worksheet', xml })),
     { path: 'styles.xml', kind: 'styles', xml: stylesXml(styles) },
