@@ -9,6 +9,8 @@ export interface BarRow {
   link: number;
   diameter: number;
   count: number;
+  /** The thickest bar, which sets the minimum gap, where the row has more than one size. */
+  largest?: number;
 }
 
 export interface Fit {
@@ -32,11 +34,11 @@ const roomInside = ({ width, cover, link }: BarRow): number => width - 2 * (cove
 
 /** The clear spacing of two or more bars in a row. */
 export function fitInRow(row: BarRow): Fit {
-  const { diameter, count } = row;
+  const { diameter, count, largest = diameter } = row;
   const room = roomInside(row);
-  const minimum = minimumGap(diameter);
+  const minimum = minimumGap(largest);
   const most = Math.max(0, roundDown((room + minimum) / (diameter + minimum)));
-  return fitOf((room - count * diameter) / (count - 1), diameter, most);
+  return fitOf((room - count * diameter) / (count - 1), largest, most);
 }
 
 /** The same for bars around a round column whose diameter is `width`. The gap is a chord, not an arc. */
@@ -48,20 +50,12 @@ export function fitInCircle(row: BarRow): Fit {
   return fitOf(Math.max(0, circle) * Math.sin(Math.PI / count) - diameter, diameter, most);
 }
 
-/**
- * An even number of bars around a rectangle, one in each corner, shared between the faces so that the
- * narrowest gap is as wide as it can be. `across` and `down` count a face's bars with its corners.
- */
-export function fitInRectangle(row: BarRow, depth: number): Fit & { across: number; down: number } {
-  const inFaces = row.count / 2 + 2;
-  const fitsOf = (across: number): Fit[] => [
-    fitInRow({ ...row, count: across }),
-    fitInRow({ ...row, width: depth, count: inFaces - across }),
-  ];
-  const gapOf = (across: number): number => Math.min(...fitsOf(across).map(({ gap }) => gap));
-  let across = 2;
-  while (across + 2 < inFaces && gapOf(across + 1) > gapOf(across)) across++;
-  const [wide, deep] = fitsOf(across).map(({ most }) => most);
-  const most = Math.min(wide, deep) < 2 ? 0 : 2 * (wide + deep) - 4;
-  return { ...fitOf(gapOf(across), row.diameter, most), across, down: inFaces - across };
+/** The bars on a rectangle's width face and on its depth face, each with its two corners. */
+export type Faces = readonly [across: number, down: number];
+
+/** The same for bars around a rectangle. The gap is the narrower of its two faces'. */
+export function fitOnFaces(row: BarRow, depth: number, [across, down]: Faces): Fit {
+  const [wide, deep] = [fitInRow({ ...row, count: across }), fitInRow({ ...row, width: depth, count: down })];
+  const most = Math.min(wide.most, deep.most) < 2 ? 0 : 2 * (wide.most + deep.most) - 4;
+  return { ...(wide.gap < deep.gap ? wide : deep), most };
 }
