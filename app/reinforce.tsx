@@ -1,1 +1,0 @@
-export { ReinforceScreen as default } from '@/components/members/ReinforceScreen';
