@@ -1,6 +1,7 @@
 import { createHTML } from 'react-native-pell-rich-editor/src/editor';
 import { colors } from '@/constants/theme';
 import { newId } from '@/functions/newId';
+import { NOTE_TAGS } from '@/functions/notes/sanitise';
 import { PAGE_SCRIPT } from './pageScript';
 
 export type NoteFormat = 'heading' | 'bold' | 'bullets' | 'numbers' | 'checklist' | 'tick';
@@ -24,6 +25,7 @@ const STYLES = `
 html{font:-apple-system-body}
 .content{font-family:system-ui,Roboto,sans-serif;line-height:1.5;overflow-wrap:anywhere}
 .pell-content{padding:16px}
+.pell-content *${NOTE_TAGS.map((tag) => `:not(${tag})`).join('')}{all:unset}
 h1,h2,h3{margin:.5em 0 .25em;font-size:1.3em;line-height:1.3;color:${colors.heading}}
 ul,ol{margin:4px 0;padding-left:36px}
 ul>li[data-tick]{position:relative;list-style:none;margin-left:-44px;padding:12px 0 12px 44px}

@@ -31,7 +31,14 @@ export const PAGE_SCRIPT = `(function () {
     if (item) formats.push(kindOf(item), item.dataset.tick === 'done' && 'tick');
     post('FORMATS', formats.filter(Boolean));
   }
+  // A browser joins two lines, or unbolds a heading, with styles. None is stored, so none may show.
+  function dropStyles() {
+    content.querySelectorAll('*').forEach(function (element) {
+      element.getAttributeNames().forEach(function (name) { if (name !== 'data-tick') element.removeAttribute(name); });
+    });
+  }
   function changed() {
+    dropStyles();
     post('CONTENT_CHANGE', content.innerHTML);
     reportFormats();
   }
@@ -76,8 +83,13 @@ export const PAGE_SCRIPT = `(function () {
     var message = JSON.parse(event.data);
     if (message.type !== 'FORMAT') return;
     content.focus();
-    if (message.data === 'bold') document.execCommand('bold');
-    else keepingCaret(function () { apply(message.data); });
+    // Given an empty page, the library makes its first line a moment later, over whatever list is there by then.
+    if (!content.textContent && !content.querySelector('div, li, h2')) {
+      content.innerHTML = '<div><br></div>';
+      getSelection().collapse(content.firstChild, 0);
+    }
+    if (message.data !== 'bold') keepingCaret(function () { apply(message.data); });
+    else if (!inHeading()) document.execCommand('bold');
     changed();
   }
   // Android's WebView sends messages to the document, and the others to the window.

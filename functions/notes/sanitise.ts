@@ -1,14 +1,20 @@
 import { FilterXSS } from 'xss';
 
-const PLAIN_TAGS = ['div', 'p', 'br', 'h1', 'h2', 'h3', 'b', 'strong', 'i', 'em', 'u', 'ul', 'ol', 'li'];
+/** All that a note is made of. Its one attribute marks a checklist's item: `<li data-tick="open">`, or `"done"`. */
+export const NOTE_TAGS = ['div', 'p', 'br', 'h1', 'h2', 'h3', 'b', 'strong', 'i', 'em', 'u', 'ul', 'ol', 'li'];
+
+function writeTag(tag: string, html: string, isClosing: boolean): string {
+  if (isClosing) return `</${tag}>`;
+  if (tag !== 'li' || !html.includes(' data-tick')) return `<${tag}>`;
+  return `<li data-tick="${html.includes(' data-tick="done"') ? 'done' : 'open'}">`;
+}
 
 const filter = new FilterXSS({
-  whiteList: Object.fromEntries(PLAIN_TAGS.map((tag) => [tag, []])),
+  whiteList: Object.fromEntries(NOTE_TAGS.map((tag) => [tag, []])),
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style', 'title', 'template'],
-  // The one attribute that a note has: a checklist's item is <li data-tick="open"> or <li data-tick="done">.
-  onIgnoreTagAttr: (tag, name, value) =>
-    tag === 'li' && name === 'data-tick' ? `data-tick="${value === 'done' ? 'done' : 'open'}"` : undefined,
+  // Each tag is written afresh, because the time that the library takes over attributes grows with their square.
+  onTag: (tag, html, { isWhite, isClosing }) => (isWhite ? writeTag(tag, html, isClosing === true) : undefined),
 });
 
 /** Keeps a note's text, headings, bold, lists and ticks, and drops all that could run or fetch. */

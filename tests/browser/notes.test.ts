@@ -107,3 +107,48 @@ test('a line is ticked and unticked from the keyboard', () =>
     }
     await app.shot('note-tick');
   }));
+
+/** How each run of text looks, and what stands before each item. */
+const looksOf = (note) =>
+  note.evaluate((content) => {
+    const texts = document.createTreeWalker(content, NodeFilter.SHOW_TEXT);
+    const letters = [];
+    while (texts.nextNode()) {
+      const { data, parentElement } = texts.currentNode;
+      const { fontSize, fontWeight, color, textDecorationLine } = getComputedStyle(parentElement);
+      for (const letter of data.trim()) letters.push([letter, fontSize, fontWeight, color, textDecorationLine].join());
+    }
+    return [letters, [...content.querySelectorAll('li')].map((item) => item.dataset.tick ?? 'bullet')];
+  });
+
+test('a note looks the same after a restart, whatever was joined or unbolded', () =>
+  withApp(async (app) => {
+    const { keyboard } = app.page;
+    const note = await newNote(app);
+    const format = async (name) => {
+      await app.press(name);
+      await app.page.getByRole('checkbox', { name, checked: true }).waitFor();
+    };
+    await format('Checklist');
+    await app.page.waitForTimeout(200);
+    await keyboard.type('Cubes\n\nPlain\nJoined');
+    await format('Heading');
+    await keyboard.press('Home');
+    await keyboard.press('Backspace');
+    await keyboard.press('End');
+    await keyboard.type('\nTitle');
+    await format('Heading');
+    await keyboard.press('Shift+ArrowLeft');
+    await keyboard.press('Control+b');
+    await keyboard.press('Shift+ArrowLeft');
+    await app.press('Bold');
+    const shown = await looksOf(note);
+    assert.deepEqual(shown[1], ['open']);
+    await app.press('Back');
+    await app.see('0 of 1 ticked');
+
+    await app.page.reload();
+    await app.press('Cubes');
+    await note.getByText('Cubes').waitFor();
+    assert.deepEqual(await looksOf(note), shown);
+  }));

@@ -18,6 +18,12 @@ describe('sanitising a note', () => {
     ['<li data-tick="x&quot; onclick=&quot;run()">Item</li>', '<li data-tick="open">Item</li>'],
   ])('cleans %s', (html, clean) => expect(sanitiseNote(html)).toBe(clean));
 
+  // Read attribute by attribute, each of these would take half an hour.
+  it.each([' ', 'a ', '= ', '" ', '/ '])('cleans a tag that is filled with %j to the limit of a note', (filler) => {
+    const tag = `<li data-tick="done" a${filler.repeat(199_000 / filler.length)}b>Item</li>`;
+    expect(sanitiseNote(tag)).toBe('<li data-tick="done">Item</li>');
+  });
+
   it('lets no other tag or attribute through, however the markup is broken', () => {
     const parts = ['<', '>', '</', '"', "'", '=', ' ', '/', '<!--', '-->', '<b', '<li', '<img', '<svg', '<script'];
     const soup = fc.array(fc.constantFrom(...parts, '</script>', ' onload=', ' data-tick', 'done'), { maxLength: 25 });
