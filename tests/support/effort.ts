@@ -34,7 +34,7 @@ export function countEffort(app) {
     const control = typeof target === 'string' ? app.control(target) : target;
     if (!(await comesInSight(control, 8))) effort.scrolls++;
     effort.taps++;
-    await control.click();
+    await app.tap(control);
   }
 
   async function next() {
