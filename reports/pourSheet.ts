@@ -1,6 +1,6 @@
 import { batchesOf } from '@/calculators/concrete/batches';
+import { describeSizes, type Part } from '@/calculators/concrete/parts';
 import { pourGrade } from '@/calculators/concrete/portions';
-import { nameOf, sizesOf, type MemberRun } from '@/calculators/concrete/readMember';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
 import { workingOf } from '@/calculators/concrete/working';
 import { writerFor } from '@/calculators/concrete/writer';
@@ -16,19 +16,19 @@ const MOST_DRAWN = 12;
 const statsOf = (figures: Figure[]): Stats['stats'] =>
   figures.map((figure) => ({ label: figure.label, value: figureText(figure), note: figure.note }));
 
-const sizeNames = ({ shape }: MemberRun): string =>
+const sizeNames = ({ shape }: Part): string =>
   shape.fields.flatMap(({ kind, label }) => (kind === 'measure' ? label.toLowerCase() : [])).join(' × ');
 
-function membersTable({ members, options, total }: SolvedPour): Table {
+function membersTable({ options, total }: SolvedPour): Table {
   const { shown } = writerFor(options.basis);
   const mark = options.basis.decimalMark;
   const usual = pourGrade(options);
-  const drawn = members.length <= MOST_DRAWN;
+  const drawn = total.parts.length <= MOST_DRAWN;
   const graded = total.portions.some(({ name }) => name);
-  const describe = (run: MemberRun, index: number): Cell[] => {
-    const text = nameOf(run, index);
-    const kind = run.isVoid ? `${run.shape.title}, deducted` : run.shape.title;
-    const sizes = sizesOf(run, mark);
+  const describe = (run: Part): Cell[] => {
+    const text = run.name;
+    const kind = run.isVoid ? 'Void, deducted' : run.shape.title;
+    const sizes = describeSizes(run.shape, run.reading, mark);
     if (!drawn)
       return [
         { text, note: kind, strong: true },
@@ -40,12 +40,12 @@ function membersTable({ members, options, total }: SolvedPour): Table {
       { drawing: run.shape.draw(run.reading, mark), height },
     ];
   };
-  const rows = members.map((run, index): Cell[] => [
+  const rows = total.parts.map((run, index): Cell[] => [
     String(index + 1),
-    ...describe(run, index),
+    ...describe(run),
     ...(graded ? [(run.grade ?? usual).name] : []),
-    formatNumber(run.reading.values.count, mark),
-    shown(run.isVoid ? -run.amounts!.m3 : run.amounts!.m3),
+    formatNumber(run.count, mark),
+    shown(run.isVoid ? -run.amounts.m3 : run.amounts.m3),
   ]);
   const columns: Table['columns'] = [
     { label: 'No' },
@@ -110,6 +110,9 @@ export function pourSheet(pour: SolvedPour, subject: string): Report {
   const blocks: Block[] = [
     { kind: 'stats', title: 'Quantities', stats: statsOf([total.headline, ...total.stats]) },
     ...(total.details.length ? [{ kind: 'stats' as const, stats: statsOf(total.details) }] : []),
+    ...(total.layers.length
+      ? [{ kind: 'stats' as const, stats: statsOf(total.layers.map(({ figure }) => figure)) }]
+      : []),
     membersTable(pour),
     ...mixesTable(pour),
     ...batchTable(pour),

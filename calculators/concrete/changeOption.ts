@@ -10,7 +10,9 @@ import type { DecimalMark, Entries, Entry } from '@/types/measure';
 function mixToGrade({ mix, mixFor, grade: _stale, ...entries }: Entries, mark: DecimalMark): Entries {
   const typed = mix?.text.trim();
   const parsed = parseMix(typed ?? '', mark);
-  const name = parsed.ok ? (gradeOf(parsed.value) ?? mixFor?.text ?? ratioText(parsed.value, mark)) : (typed ?? mixFor?.text);
+  const name = parsed.ok
+    ? (gradeOf(parsed.value) ?? mixFor?.text ?? ratioText(parsed.value, mark))
+    : (typed ?? mixFor?.text);
   return name ? { ...entries, grade: { text: name } } : entries;
 }
 
@@ -38,7 +40,9 @@ function changeSupply(job: JobState, supply: Entry, { unitSystem, decimalMark }:
   return {
     ...job,
     concrete: carry({ entries: concrete }).entries,
-    members: job.members.map((member) => carry(member.voids.length ? { ...member, voids: member.voids.map(carry) } : member)),
+    members: job.members.map((member) =>
+      carry(member.voids.length ? { ...member, voids: member.voids.map(carry) } : member),
+    ),
   };
 }
 

@@ -1,11 +1,11 @@
 import { RESULT_UNITS } from '@/data/concreteSupply';
 import { UNITS } from '@/data/units';
-import { billTotals, formatMoney, formatRate } from '@/functions/billing/money';
-import { priceLines, QUANTITY_DECIMALS } from '@/functions/billing/pricing';
+import { costOfLines } from '@/functions/billing/cost';
+import { isUnpriced } from '@/functions/billing/items';
+import { formatMoney, formatQuantity, formatRate, lineAmount } from '@/functions/billing/money';
 import { fromBase } from '@/functions/measure/convert';
-import { formatNumber } from '@/functions/measure/format';
-import type { Material } from '@/types/material';
-import type { Settings } from '@/types/settings';
+import type { Library } from '@/types/material';
+import type { Project } from '@/types/project';
 import type { SolvedPour } from './runPour';
 
 interface Amount {
@@ -22,23 +22,23 @@ export interface PourCost {
   complete: boolean;
 }
 
-/** The pour at the library's prices, exactly as its BOQ lines would be. Undefined while nothing has a price. */
+/** The pour exactly as its BOQ lines would be priced. Undefined while nothing has a price. */
 export function costOf(
   { total, options }: SolvedPour,
-  materials: readonly Material[],
-  { lastMaterials, currency, unitSystem }: Settings,
+  library: Library,
+  project?: Project,
+  calculationId?: string,
 ): PourCost | undefined {
-  const billed = priceLines(total.lines, materials, lastMaterials, unitSystem);
-  if (!billed.some(({ rate }) => rate > 0)) return undefined;
+  const { items, total: subtotal, unpriced, currency } = costOfLines(total.lines, project, library, calculationId);
+  if (unpriced === items.length) return undefined;
   const mark = options.basis.decimalMark;
   const { volume } = RESULT_UNITS[options.basis.unitSystem];
-  const { amounts, subtotal } = billTotals(billed, 0);
-  const complete = billed.every(({ rate }) => rate > 0);
+  const complete = unpriced === 0;
   return {
-    lines: billed.map((line, at) => {
-      if (!line.rate) return { label: line.description, text: 'No price' };
-      const note = `${formatNumber(line.quantity, mark, QUANTITY_DECIMALS)} × ${formatRate(line, currency, mark)} per ${line.unit}`;
-      return { label: line.description, text: formatMoney(amounts[at], currency, mark), note };
+    lines: items.map((line) => {
+      if (isUnpriced(line)) return { label: line.description, text: 'No price' };
+      const note = `${formatQuantity(line.quantity, mark)} × ${formatRate(line, currency, mark)} per ${line.unit}`;
+      return { label: line.description, text: formatMoney(lineAmount(line), currency, mark), note };
     }),
     total: { label: complete ? 'Total cost' : 'Part cost', text: formatMoney(subtotal, currency, mark) },
     perVolume: {

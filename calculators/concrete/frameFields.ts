@@ -39,7 +39,9 @@ export function beamFields([length, ...section]: readonly Field[], entries: Entr
 
 /** A field for each of a beam's supports, once the user has said that they differ. */
 export const ownSupportFields = (entries: Entries): Field[] =>
-  entries[FIRST_SUPPORT] ? OWN_SUPPORTS.slice(0, FURTHER_SPANS.filter((field) => isTyped(entries, field)).length + 2) : [];
+  entries[FIRST_SUPPORT]
+    ? OWN_SUPPORTS.slice(0, FURTHER_SPANS.filter((field) => isTyped(entries, field)).length + 2)
+    : [];
 
 /** The keys of a beam's spans, in order. One that was left empty is passed over. */
 export const spanKeysOf = (values: Sizes): string[] => [

@@ -15,7 +15,10 @@ export function describeLoads({ quantity, unit, truckLoad }: Delivered, mark: De
 }
 
 /** Points out a last truck that would come nearly empty. */
-export function describeShortLoad({ quantity, unit, truckLoad, grade }: Delivered, mark: DecimalMark): string | undefined {
+export function describeShortLoad(
+  { quantity, unit, truckLoad, grade }: Delivered,
+  mark: DecimalMark,
+): string | undefined {
   const { rest, nearlyEmpty } = splitIntoLoads(quantity, truckLoad!);
   if (!nearlyEmpty) return undefined;
   return `The last load${grade ? ` of ${grade}` : ''} is only ${formatNumber(rest, mark, 3)} ${unit}.`;

@@ -29,7 +29,9 @@ export interface Part {
 export function describeSizes({ fields }: ConcreteShape, reading: Reading, mark: DecimalMark): string {
   const sizes = fields.flatMap(({ kind, key }) => {
     if (kind !== 'measure') return [];
-    const texts = (key === 'length' ? spanKeysOf(reading.values) : [key]).flatMap((one) => sizeText(reading, one, mark) ?? []);
+    const texts = (key === 'length' ? spanKeysOf(reading.values) : [key]).flatMap(
+      (one) => sizeText(reading, one, mark) ?? [],
+    );
     return texts.length > 1 ? `(${texts.join(' + ')})` : texts;
   });
   const { steps } = reading.values;

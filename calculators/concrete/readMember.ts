@@ -49,7 +49,16 @@ function measureParts({ sized, casting, voidCastings }: MemberRun, { supply, bas
   });
   const grade = supply.gradeOf(casting.reading, basis.decimalMark);
   return [
-    measured({ name, isVoid: false, shape, solid: shape, reading: form.reading, sizes: geometry!.sizes, count: count!, grade }),
+    measured({
+      name,
+      isVoid: false,
+      shape,
+      solid: shape,
+      reading: form.reading,
+      sizes: geometry!.sizes,
+      count: count!,
+      grade,
+    }),
     ...sized.voids.map(({ opening, form: { reading }, solid }, at) =>
       measured({
         ...solid!,

@@ -37,7 +37,8 @@ export function pourTakeoff(pour: SolvedPour): Takeoff<JobState> {
   const inputs = inputsOf([...options.fields, ...options.supply.fineFields], options.reading);
   members.forEach(({ sized: { form } }, index) => {
     const prefix = members.length > 1 ? `${index + 1}.` : '';
-    for (const [key, size] of Object.entries(inputsOf(form.fields, form.reading))) if (size.value) inputs[prefix + key] = size;
+    for (const [key, size] of Object.entries(inputsOf(form.fields, form.reading)))
+      if (size.value) inputs[prefix + key] = size;
   });
   return {
     title: pourTitle(pour),

@@ -13,7 +13,8 @@ function spellSize(key: string, { shape, solid, sizes, reading }: Part, { number
   const { kind, label } = shape.fields.find((field) => field.key === key)!;
   const size = (value: number): string => number(kind === 'measure' ? fromBase(value, units.length) : value);
   const word = label.toLowerCase();
-  if (key === solid.underSlab && sizes.slab) return [`(${word} − slab above)`, `(${size(sizes[key])} − ${size(sizes.slab)})`];
+  if (key === solid.underSlab && sizes.slab)
+    return [`(${word} − slab above)`, `(${size(sizes[key])} − ${size(sizes.slab)})`];
   const spans = key === 'length' ? spanKeysOf(reading.values) : [];
   if (spans.length > 1) return ['clear spans', `(${spans.map((span) => size(reading.values[span])).join(' + ')})`];
   return [word, size(sizes[key])];

@@ -17,20 +17,14 @@ export const changeMember = (job: JobState, id: string, change: (member: Member)
   members: job.members.map((member) => (member.id === id ? change(member) : member)),
 });
 
-/** A thickness typed for the slab above takes the place of the slab that was followed. */
+/** The slab above is either typed, in `slab`, or followed, by its id in `slabFrom`. Setting one clears the other. */
 export const setMemberEntry = (job: JobState, id: string, key: string, entry: Entry): JobState =>
   changeMember(job, id, (member) => {
     const entries = { ...member.entries, [key]: entry };
-    if (key === 'slab') delete entries.slabFrom;
+    if (key === 'slabFrom') delete entries.slab;
+    if (key === 'slab' || (key === 'slabFrom' && !entry.text)) delete entries.slabFrom;
     return { ...member, entries };
   });
-
-/** Puts a beam or a column under one of the job's slabs, or under none. */
-export const followSlab = (job: JobState, id: string, slabId: string | undefined): JobState =>
-  changeMember(job, id, ({ entries: { slab: _typed, slabFrom: _followed, ...entries }, ...member }) => ({
-    ...member,
-    entries: slabId ? { ...entries, slabFrom: { text: slabId } } : entries,
-  }));
 
 /** Also undoes a removal: the member comes back with its id, so with its mark numbers and the links to it. */
 export function insertMember(job: JobState, member: Member, index = job.members.length): Result<JobState> {
@@ -52,7 +46,6 @@ export function duplicateMember(job: JobState, id: string, copyId = newId()): Re
     ...member,
     id: copyId,
     entries: name ? { ...member.entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : member.entries,
-    voids: member.voids.map((opening) => ({ ...opening, id: newId() })),
     ...copySteel(member),
   };
   return insertMember(job, copy, job.members.indexOf(member) + 1);
@@ -75,13 +68,19 @@ export function moveMember(job: JobState, id: string, by: number): JobState {
 /** The shape of a rectangular void in a member. */
 export const rectangularVoid = (shape: ShapeKey): ShapeKey => (MEMBER_SHAPES[shape].upright ? 'wall' : 'slab');
 
-export function addVoid(job: JobState, memberId: string, id = newId()): Result<JobState> {
+/** Also undoes a removal. */
+export function insertVoid(job: JobState, memberId: string, opening: Void, index: number): Result<JobState> {
   const member = findMember(job, memberId);
-  if (!member?.shape) return ok(job);
+  if (!member || member.voids.some(({ id }) => id === opening.id)) return ok(job);
   if (member.voids.length >= LIMITS.memberVoids)
     return fail(`A member holds at most ${LIMITS.memberVoids} voids. Give like voids a count.`);
-  const opening: Void = { id, shape: rectangularVoid(member.shape), entries: {} };
-  return ok(changeMember(job, memberId, () => ({ ...member, voids: [...member.voids, opening] })));
+  const voids = [...member.voids.slice(0, index), opening, ...member.voids.slice(index)];
+  return ok(changeMember(job, memberId, () => ({ ...member, voids })));
+}
+
+export function addVoid(job: JobState, memberId: string, id = newId()): Result<JobState> {
+  const { shape, voids = [] } = findMember(job, memberId) ?? {};
+  return shape ? insertVoid(job, memberId, { id, shape: rectangularVoid(shape), entries: {} }, voids.length) : ok(job);
 }
 
 export const changeVoid = (job: JobState, memberId: string, id: string, change: (opening: Void) => Void): JobState =>

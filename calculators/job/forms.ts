@@ -23,7 +23,11 @@ export function mapMemberForms(job: JobState, basis: Basis, visit: Visit): JobSt
     const layers = cast?.layers.map(({ form }) => form) ?? [];
     const entries = visit(`member:${member.id}`, fieldsOf(sized.form, cast?.casting, ...layers), member.entries);
     const voids = member.voids.map((opening, at) => {
-      const own = visit(`void:${opening.id}`, fieldsOf(sized.voids[at]?.form, cast?.voidCastings[at]), opening.entries);
+      const own = visit(
+        `void:${member.id}:${opening.id}`,
+        fieldsOf(sized.voids[at]?.form, cast?.voidCastings[at]),
+        opening.entries,
+      );
       return own === opening.entries ? opening : { ...opening, entries: own };
     });
     const reinforcement =

@@ -14,7 +14,11 @@ export const nameVoid = ({ name, voids }: MemberReading, at: number): string =>
   voids[at].form.reading.texts.name || `Void${voids.length > 1 ? ` ${at + 1}` : ''} in ${name}`;
 
 export const liftMemberDoubt = (doubt: Doubt<Entries>, { member, name }: MemberReading): Doubt<JobState> =>
-  liftDoubt(doubt, (job, apply) => changeMember(job, member.id, (own) => ({ ...own, entries: apply(own.entries) })), name);
+  liftDoubt(
+    doubt,
+    (job, apply) => changeMember(job, member.id, (own) => ({ ...own, entries: apply(own.entries) })),
+    name,
+  );
 
 const LARGER = ['longer', 'wider', 'thicker'];
 const LARGER_UPRIGHT = ['longer', 'taller', 'thicker'];
@@ -28,10 +32,14 @@ export function describeMisfits(sized: MemberReading): string[] {
   const misfits = voids.flatMap(({ opening, solid }, at) => {
     const extent = solid ? MEMBER_SHAPES[opening.shape].extent(solid.sizes) : [];
     const way = extent.findIndex((size, axis) => settle(size) > settle(room[axis]));
-    return way < 0 ? [] : `${nameVoid(sized, at)} is ${(shape.upright ? LARGER_UPRIGHT : LARGER)[way]} than its member.`;
+    return way < 0
+      ? []
+      : `${nameVoid(sized, at)} is ${(shape.upright ? LARGER_UPRIGHT : LARGER)[way]} than its member.`;
   });
   if (misfits.length > 0) return misfits;
-  const voidM3 = sumOf(voids, ({ opening, solid }) => (solid ? measureSolid(MEMBER_SHAPES[opening.shape], solid.sizes, solid.count).m3 : 0));
+  const voidM3 = sumOf(voids, ({ opening, solid }) =>
+    solid ? measureSolid(MEMBER_SHAPES[opening.shape], solid.sizes, solid.count).m3 : 0,
+  );
   const overfull = settle(voidM3) > settle(measureSolid(shape, geometry.sizes, count!).m3);
   return overfull ? [`The voids in ${sized.name} are together larger than it is.`] : [];
 }

@@ -5,7 +5,11 @@ import type { ChoiceField, CountField, Field, TextField } from '@/calculators/fi
 import { LIMITS } from '@/constants/limits';
 import type { Member, Void } from '@/types/job';
 
-export const NAME: TextField = text('name', 'Name', LIMITS.name, { placeholder: 'Optional', optional: true, half: true });
+export const NAME: TextField = text('name', 'Name', LIMITS.name, {
+  placeholder: 'Optional',
+  optional: true,
+  half: true,
+});
 
 export const COUNT: CountField = count('count', 'Count', { initial: '1', half: true });
 

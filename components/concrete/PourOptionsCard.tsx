@@ -1,26 +1,28 @@
 import { useState, type ReactElement } from 'react';
+import { changeOption } from '@/calculators/concrete/changeOption';
 import { mixOf } from '@/calculators/concrete/mixFields';
 import type { PourOptions } from '@/calculators/concrete/options';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
 import { FieldList } from '@/components/fields/FieldList';
+import type { JobProps } from '@/components/job/pages';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { SavedMixesSheet } from './SavedMixesSheet';
 
-interface Props {
+interface Props extends Pick<JobProps, 'update'> {
   options: PourOptions;
-  onChange: (key: string, entry: Entry) => void;
 }
 
 /** What holds for the whole pour. It is not drawn again while a member is typed. */
-export function PourOptionsCard({ options, onChange }: Props): ReactElement {
+export function PourOptionsCard({ options, update }: Props): ReactElement {
   const { reading, supply, basis } = options;
   const mark = basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
   const [managing, setManaging] = useState(false);
   const fine = supply.fineFields.map(({ key, label }) => ({ label, ...reading.fields[key] }));
+  const onChange = (key: string, entry: Entry): void => update((now) => changeOption(now, basis, key, entry));
   const mixable = 'mix' in reading.fields;
   return (
     <>

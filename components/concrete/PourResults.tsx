@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { batchesOf } from '@/calculators/concrete/batches';
 import type { PourCost } from '@/calculators/concrete/cost';
-import type { SolvedPour } from '@/calculators/concrete/runPour';
+import { isSolved, runPour, type SolvedPour } from '@/calculators/concrete/runPour';
 import { writerFor } from '@/calculators/concrete/writer';
 import { statOf } from '@/components/calculator/Results';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
+import type { JobProps } from '@/components/job/pages';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { usePourCost } from '@/hooks/usePourCost';
 import { SharePour } from './SharePour';
 
 /** The longest number that a third of a small phone's width holds. */
@@ -75,27 +79,23 @@ function AtTheMixer({ pour }: { pour: SolvedPour }): ReactElement | null {
   );
 }
 
-interface Props {
-  pour: SolvedPour;
-  cost?: PourCost;
-  /** The name that the pour is saved under. */
-  title?: string;
-  onWorking: () => void;
-}
-
-export function PourResults({ pour, cost, title, onWorking }: Props): ReactElement {
-  const { headline, stats, details } = pour.total;
+function Results({ pour, heading, saved, update, open }: JobProps & { pour: SolvedPour }): ReactElement {
+  const { headline, stats, details, layers, advice = [] } = pour.total;
+  const cost = usePourCost(pour, saved);
   return (
     <>
       <Card title="Results">
         <View>
           <StatList stats={[statOf(headline)]} />
           <Figures stats={stats.map(statOf)} />
-          <StatList stats={details.map(statOf)} />
+          <StatList stats={[...details, ...layers.map(({ figure }) => figure)].map(statOf)} />
         </View>
-        <Button icon="calculator-outline" label="Show the working" onPress={onWorking} />
+        {advice.map((text) => (
+          <Notice key={text} tone="info" text={text} />
+        ))}
+        <Button icon="calculator-outline" label="Show the working" onPress={() => open({ kind: 'working' })} />
         <View className="flex-row gap-3">
-          <SharePour pour={pour} title={title} />
+          <SharePour pour={pour} heading={heading} update={update} />
         </View>
       </Card>
       <ByMix pour={pour} />
@@ -103,4 +103,11 @@ export function PourResults({ pour, cost, title, onWorking }: Props): ReactEleme
       <AtTheMixer pour={pour} />
     </>
   );
+}
+
+/** They follow once typing has paused. A tap ends the wait, so what is shared is never behind. */
+export function PourResults(live: JobProps): ReactElement | null {
+  const props = useAfterTyping(live);
+  const pour = runPour(props.job, props.basis);
+  return isSolved(pour) ? <Results {...props} pour={pour} /> : null;
 }

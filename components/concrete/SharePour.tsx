@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
-import { pourTitle } from '@/calculators/concrete/takeoff';
 import { Button } from '@/components/common/Button';
 import { accepted } from '@/components/common/toast';
 import { ShareOrder } from '@/components/export/ShareOrder';
+import type { JobProps } from '@/components/job/pages';
+import { confirmDoubts } from '@/components/saving/confirmDoubts';
 import { useExport } from '@/hooks/useExport';
 import { pourOrderText } from '@/reports/pourOrder';
 import { pourSheet } from '@/reports/pourSheet';
 
-/** Two buttons for a row: the pour sheet as a PDF, and the order as text. */
-export function SharePour({ pour, title }: { pour: SolvedPour; title?: string }): ReactElement {
-  const { busy, share } = useExport({ report: () => pourSheet(pour, title ?? pourTitle(pour)) });
+/** Two buttons for a row: the pour sheet as a PDF, and the order as text. Both ask about a doubt first. */
+export function SharePour({
+  pour,
+  heading,
+  update,
+}: Pick<JobProps, 'heading' | 'update'> & { pour: SolvedPour }): ReactElement {
+  const before = (): Promise<boolean> => confirmDoubts(pour.total.doubts, update);
+  const { busy, share } = useExport({ before, report: () => pourSheet(pour, heading.title) });
   const print = (): void => void share('pdf').then((sent) => sent && accepted(sent));
   return (
     <>
       <Button grow icon="document-text-outline" label="Pour sheet" busy={busy !== undefined} onPress={print} />
-      <ShareOrder grow text={(settings) => pourOrderText(pour, settings)} />
+      <ShareOrder grow before={before} text={(settings) => pourOrderText(pour, heading, settings, new Date())} />
     </>
   );
 }

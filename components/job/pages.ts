@@ -1,11 +1,11 @@
 import type { Basis } from '@/types/basis';
+import type { Calculation } from '@/types/calculation';
 import type { JobState } from '@/types/job';
 
 /** A page that lies over a job's views. */
 export type JobPage =
   | { kind: 'newMember' }
-  /** `fresh` starts the typing at its first size. */
-  | { kind: 'member'; memberId: string; fresh?: boolean }
+  | { kind: 'member'; memberId: string }
   | { kind: 'bars'; memberId: string }
   /** `markId` is an own mark's id or a derived mark's key. Without one, it is a new mark. */
   | { kind: 'mark'; memberId?: string; markId?: string }
@@ -26,4 +26,13 @@ export interface JobProps {
   close: () => void;
   /** The calculation's title, and the project that it is saved in, for prints and orders. */
   heading: { title: string; project?: string; site?: string };
+  saved?: Calculation;
 }
+
+const isMemberPage = (page?: JobPage): boolean => page?.kind === 'member' || page?.kind === 'newMember';
+
+/** One member's page takes the place of another's, so that Back leads to the list however many were added. */
+export const withPage = (pages: readonly JobPage[], page: JobPage): JobPage[] => [
+  ...(isMemberPage(page) && isMemberPage(pages.at(-1)) ? pages.slice(0, -1) : pages),
+  page,
+];

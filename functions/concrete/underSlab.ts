@@ -38,6 +38,9 @@ export const layMembrane = (slab: Plan, roll: Plan, lap: number, count: number):
 export const layMesh = (slab: Plan, sheet: Plan, lap: number): [endToEnd: number, sideBySide: number] =>
   eitherWay(
     slab,
-    ([length, width]): [number, number] => [roundUp(lapped(length, sheet[0], lap)), roundUp(lapped(width, sheet[1], lap))],
+    ([length, width]): [number, number] => [
+      roundUp(lapped(length, sheet[0], lap)),
+      roundUp(lapped(width, sheet[1], lap)),
+    ],
     ([along, across]) => along * across,
   );

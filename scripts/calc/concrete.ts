@@ -1,16 +1,19 @@
 import { FRESH_BASIS } from '@/calculators/basis';
-import { pourOptions, runPour } from '@/calculators/concrete/runPour';
+import { runPour } from '@/calculators/concrete/runPour';
 import { premixBagField } from '@/calculators/concrete/supplies/premix';
 import { stepField } from '@/calculators/concrete/supplies/readyMix';
+import { emptyMember, freshJob } from '@/calculators/job/freshJob';
 import { toBase } from '@/functions/measure/convert';
+import type { JobState, Member, Void } from '@/types/job';
 import type { Entries, Entry } from '@/types/measure';
-import type { Member, ShapeKey } from '@/types/pour';
+import type { ShapeKey } from '@/types/pour';
 import { fail, ok } from '@/types/result';
 import type { Handlers } from './job';
 
-interface ConcreteJob {
+export interface ConcreteJob {
   members: ({ shape: ShapeKey; deduct?: boolean } & Record<string, unknown>)[];
   mix?: string;
+  grade?: string;
   wastagePct?: number;
   bag?: string;
   readyMixStep?: string;
@@ -37,20 +40,37 @@ const ANSWER_KEYS: Record<string, string> = {
   bags: 'bags',
 };
 
+/** The job as its screens would hold it. A deducted member is a void of the member before it. */
+export function typeConcreteJob({
+  members,
+  mix,
+  grade,
+  wastagePct,
+  bag,
+  readyMixStep,
+  premixBag,
+}: ConcreteJob): JobState {
+  const supply = readyMixStep ? 'readyMix' : premixBag && 'premix';
+  const concrete = typed({ mix, grade, wastage: wastagePct, supply });
+  if (bag) concrete.bagMass = withUnit(bag);
+  if (readyMixStep) concrete[stepField(FRESH_BASIS).key] = withUnit(readyMixStep);
+  if (premixBag) concrete[premixBagField(FRESH_BASIS).key] = withUnit(premixBag);
+  const owners: Member[] = [];
+  const voids: [owner: number, opening: Void][] = [];
+  members.forEach(({ shape, deduct, ...texts }, at) => {
+    const own = { id: String(at), shape, entries: typed({ ...texts, counted: deduct ? 'all' : undefined }) };
+    if (deduct) voids.push([Math.max(0, owners.length - 1), own]);
+    else owners.push({ ...emptyMember(own.id), ...own });
+  });
+  for (const [owner, opening] of voids) owners[owner]?.voids.push(opening);
+  return { ...freshJob('slab'), members: owners, concrete };
+}
+
 export const concreteJobs: Handlers = {
-  concrete({ members, mix, wastagePct, bag, readyMixStep, premixBag }: ConcreteJob) {
-    const supply = readyMixStep ? 'readyMix' : premixBag && 'premix';
-    const entries = typed({ mix, wastage: wastagePct, supply });
-    if (bag) entries.bagMass = withUnit(bag);
-    if (readyMixStep) entries[stepField(FRESH_BASIS).key] = withUnit(readyMixStep);
-    if (premixBag) entries[premixBagField(FRESH_BASIS).key] = withUnit(premixBag);
-    const typedMembers = members.map(({ shape, deduct, ...texts }, at): Member => ({
-      id: String(at),
-      shape,
-      entries: typed({ ...texts, role: deduct ? 'void' : undefined }),
-    }));
-    const { total, fault } = runPour({ members: typedMembers }, pourOptions({ entries }, FRESH_BASIS));
-    if (!total) return fail(fault!.message);
+  concrete(input: ConcreteJob) {
+    const { readyMixStep } = input;
+    const { total, problem } = runPour(typeConcreteJob(input), FRESH_BASIS);
+    if (!total) return fail(problem!.problem);
     const answer: Record<string, number> = {};
     for (const { key, value } of [total.headline, ...total.stats, ...total.details]) {
       if (key === 'order') answer.orderM3 = toBase(value, withUnit(readyMixStep!).unit === 'yd3' ? 'yd3' : 'm3');

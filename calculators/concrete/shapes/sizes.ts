@@ -13,4 +13,8 @@ export const section = (key: string, label: string, least: number, most: number)
 
 /** Starts in metres, like the spans beside it, or in inches. */
 export const layer = (key: string, label: string, least: number, most: number): MeasureField =>
-  length(key, label, { likely: [least, most], half: true, units: { metric: ['m', 'cm', 'mm'], imperial: ['in', 'ft'] } });
+  length(key, label, {
+    likely: [least, most],
+    half: true,
+    units: { metric: ['m', 'cm', 'mm'], imperial: ['in', 'ft'] },
+  });

@@ -7,7 +7,7 @@ import type { ConcreteShape } from './types';
 const RISE = section('rise', 'Rise', 0.075, 0.3);
 const TREAD = section('tread', 'Tread', 0.15, 1.2);
 const WIDTH = span('width', 'Width', 0.4, 15);
-const STEPS = count('steps', 'Steps');
+const STEPS = count('steps', 'Steps', { likely: [1, 30], half: true });
 
 export const STAIR: ConcreteShape = {
   ...SOLIDS.stair,

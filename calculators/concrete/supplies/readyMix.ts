@@ -74,7 +74,8 @@ export const READY_MIX: Supply = {
   resultLabel: 'Order',
   fields: (_, basis) => [GRADE, WASTAGE, stepField(basis), truckField(basis)],
   fineFields: [],
-  ownGradeField: (_entries, _mark, owner) => gradeField(owner === 'pour' ? 'Own grade' : 'Void grade', `As the ${owner}`),
+  ownGradeField: (_entries, _mark, owner) =>
+    gradeField(owner === 'pour' ? 'Own grade' : 'Void grade', `As the ${owner}`),
   gradeOf: ({ texts: { grade } }) => (grade ? { key: gradeKey(grade), name: grade } : undefined),
   order(portions, reading, basis) {
     const mark = basis.decimalMark;

@@ -19,7 +19,8 @@ const askForGrade = (field: Field, { mix, mixFor }: Entries): Field =>
 export const SITE_MIX: Supply = {
   label: 'Site mix',
   resultLabel: 'Wet volume',
-  fields: (entries, basis) => siteMixFields(basis).map((field) => (field.key === 'mix' ? askForGrade(field, entries) : field)),
+  fields: (entries, basis) =>
+    siteMixFields(basis).map((field) => (field.key === 'mix' ? askForGrade(field, entries) : field)),
   fineFields: FINE_MIX_FIELDS,
   ownGradeField(entries, mark, owner) {
     const field = mixField(mark);

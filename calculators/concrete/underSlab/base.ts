@@ -55,7 +55,14 @@ export const BASE: Layer = {
     return [
       {
         figure: { ...figure, note: unit === units.volume ? undefined : shown(looseM3) },
-        line: { key: 'base', kind: 'fill', description: BASE.title, quantity: figure.value, unit: figure.unit, density },
+        line: {
+          key: 'base',
+          kind: 'fill',
+          description: BASE.title,
+          quantity: figure.value,
+          unit: figure.unit,
+          density,
+        },
         steps,
       },
     ];

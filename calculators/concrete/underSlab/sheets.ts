@@ -37,12 +37,21 @@ interface Goods {
   noun: string;
   sizes: [length: MeasureField, width: MeasureField, lap: MeasureField];
   /** How many some like slabs take, and how that is worked out. */
-  lay: (slab: Plan, piece: Plan, lap: number, count: number) => [number, (writer: Writer) => Pick<Step, 'formula' | 'sum'>];
+  lay: (
+    slab: Plan,
+    piece: Plan,
+    lap: number,
+    count: number,
+  ) => [number, (writer: Writer) => Pick<Step, 'formula' | 'sum'>];
 }
 
 function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
   const [long, wide, lapKey] = sizes.map((field) => field.key);
-  const type = text(`${key}Type`, `${title} type`, LIMITS.unit, { placeholder: 'Optional', optional: true, half: true });
+  const type = text(`${key}Type`, `${title} type`, LIMITS.unit, {
+    placeholder: 'Optional',
+    optional: true,
+    half: true,
+  });
   const layOver = ({ slab, reading: { values } }: Laid): ReturnType<Goods['lay']> => {
     const [along, across] = slab.shape.extent(slab.sizes);
     return lay([along, across], [values[long], values[wide]], values[lapKey], slab.count);
@@ -61,7 +70,8 @@ function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
       const bySize = new Map<string, Laid[]>();
       for (const laid of slabs) {
         const { reading } = laid;
-        const size = `${reading.texts[type.key]} ${sizeText(reading, long, mark)} × ${sizeText(reading, wide, mark)}`.trim();
+        const size =
+          `${reading.texts[type.key]} ${sizeText(reading, long, mark)} × ${sizeText(reading, wide, mark)}`.trim();
         bySize.set(size, [...(bySize.get(size) ?? []), laid]);
       }
       return [...bySize].map(([size, alike]) => {
@@ -73,9 +83,18 @@ function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
             const [taken, spell] = layOver(laid);
             return { label: `${laid.slab.name}, ${key}`, ...spell(writer), result: writer.number(taken) };
           }),
-          { label: description, formula: `${noun}s, rounded up`, sum: writer.number(exact), result: figureText(figure) },
+          {
+            label: description,
+            formula: `${noun}s, rounded up`,
+            sum: writer.number(exact),
+            result: figureText(figure),
+          },
         ];
-        return { figure, line: { key: figure.key, kind: key, description, quantity: figure.value, unit: noun, size }, steps };
+        return {
+          figure,
+          line: { key: figure.key, kind: key, description, quantity: figure.value, unit: noun, size },
+          steps,
+        };
       });
     },
   };
@@ -95,10 +114,16 @@ export const MEMBRANE: Layer = sheetLayer({
     return [
       rolls,
       ({ number, exact, units }) => {
-        const [run, whole] = [`${number(count * strips)} × ${exact(stripLength, units.length)}`, exact(roll[0], units.length)];
+        const [run, whole] = [
+          `${number(count * strips)} × ${exact(stripLength, units.length)}`,
+          exact(roll[0], units.length),
+        ];
         const less = ` − ${exact(overlap, units.length)}`;
         return rolls > 1
-          ? { formula: '(lapped strips × their length − lap) ÷ (roll length − lap)', sum: `(${run}${less}) ÷ (${whole}${less})` }
+          ? {
+              formula: '(lapped strips × their length − lap) ÷ (roll length − lap)',
+              sum: `(${run}${less}) ÷ (${whole}${less})`,
+            }
           : { formula: 'lapped strips × their length ÷ roll length', sum: `${run} ÷ ${whole}` };
       },
     ];

@@ -1,13 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
-import type { SolvedPour } from '@/calculators/concrete/runPour';
+import { isSolved, runPour } from '@/calculators/concrete/runPour';
 import type { Step } from '@/calculators/concrete/supplies/types';
-import { pourTitle } from '@/calculators/concrete/takeoff';
 import { workingOf } from '@/calculators/concrete/working';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { BODY, Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
+import type { JobProps } from '@/components/job/pages';
 import { SharePour } from './SharePour';
 
 const LIST = { ...BODY, gap: 6 };
@@ -29,20 +30,17 @@ const stepOf = ({ item: { label, formula, sum, result } }: { item: Step }): Reac
   </Card>
 );
 
-interface Props {
-  pour: SolvedPour;
-  /** The name that the pour is saved under. */
-  title?: string;
-  onBack: () => void;
-}
-
 /** Each step with the user's own numbers. It is worked out only while it is on show. */
-export function WorkingScreen({ pour, title, onBack }: Props): ReactElement {
-  const sections = useMemo(() => workingOf(pour).map((group) => ({ title: group.title, data: group.steps })), [pour]);
+export function WorkingPage({ job, basis, heading, update, close }: JobProps): ReactElement {
+  const pour = runPour(job, basis);
+  // An Undo can take the total away while its working is on show.
+  const solved = isSolved(pour) ? pour : undefined;
+  const sections = solved ? workingOf(solved).map((group) => ({ title: group.title, data: group.steps })) : [];
   return (
     <Screen
-      header={<StackHeader title="The working" subtitle={title ?? pourTitle(pour)} onBack={onBack} />}
-      footer={<SharePour pour={pour} title={title} />}
+      header={<StackHeader title="The working" subtitle={heading.title} onBack={close} />}
+      pinned={pour.problem && <Notice tone="info" text={pour.problem.problem} />}
+      footer={solved && <SharePour pour={solved} heading={heading} update={update} />}
     >
       <SectionList
         tabIndex={0}

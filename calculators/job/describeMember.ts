@@ -1,0 +1,69 @@
+import type { PourOptions } from '@/calculators/concrete/options';
+import { describeSizes } from '@/calculators/concrete/parts';
+import { readMember } from '@/calculators/concrete/readMember';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import { writerFor } from '@/calculators/concrete/writer';
+import { reinforce } from '@/calculators/members/reinforce';
+import { hasSteel, readSteel } from '@/calculators/schedule/readSteel';
+import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { showWeight } from '@/calculators/schedule/show';
+import { sumOf } from '@/functions/measure/arithmetic';
+import { counted, formatNumber } from '@/functions/measure/format';
+import { findSizeDoubts } from './memberDoubts';
+import type { MemberReading } from './sizeMembers';
+
+interface SteelLine {
+  summary: string;
+  weight?: string;
+  problem?: string;
+  caution?: string;
+}
+
+export function describeSteel(sized: MemberReading, rules: ScheduleRules): SteelLine {
+  const { marks, kg, doubts, problem: inBars } = readSteel(sized, rules);
+  const wrong = marks.find((mark) => mark.problem);
+  const problem = inBars ?? (wrong && `Mark ${wrong.name}: ${wrong.problem}`);
+  const bars = sized.member.reinforcement && reinforce(sized, rules).summary;
+  return {
+    summary: bars || counted(marks.length, 'mark', rules.basis.decimalMark),
+    weight: problem ? undefined : showWeight(kg, rules.basis),
+    problem,
+    caution: doubts[0]?.caution,
+  };
+}
+
+interface MemberLine extends Pick<SteelLine, 'problem' | 'caution'> {
+  /** With its count, where there are several. */
+  title: string;
+  sizes: string;
+  /** Its net concrete and its steel, as far as it has them. */
+  amounts: string[];
+}
+
+/** A member as a list shows it. Without `options`, its concrete is not counted. */
+export function describeMember(
+  sized: MemberReading,
+  options: PourOptions | undefined,
+  rules: ScheduleRules,
+): MemberLine {
+  const { member, name, form, count = 1, voids } = sized;
+  const mark = rules.basis.decimalMark;
+  const cast = options && member.shape ? readMember(sized, options) : undefined;
+  const steel = hasSteel(member) ? describeSteel(sized, rules) : undefined;
+  const parts = cast?.parts ?? [];
+  const m3 = sumOf(parts, ({ amounts, isVoid }) => (isVoid ? -amounts.m3 : amounts.m3));
+  const sizes = [
+    member.shape ? describeSizes(MEMBER_SHAPES[member.shape], form.reading, mark) : (steel?.summary ?? 'No marks yet'),
+    voids.length > 0 && counted(voids.length, 'void', mark),
+  ];
+  const grade = parts[0]?.grade?.name;
+  return {
+    title: [name || 'No member', count > 1 && `× ${formatNumber(count, mark)}`, grade && `· ${grade}`]
+      .filter(Boolean)
+      .join(' '),
+    sizes: sizes.filter(Boolean).join(', '),
+    amounts: [parts.length > 0 && writerFor(rules.basis).shown(m3), steel?.weight].flatMap((text) => text || []),
+    problem: (cast ?? form).problem ?? steel?.problem,
+    caution: (cast?.doubts ?? findSizeDoubts(sized))[0]?.caution ?? steel?.caution,
+  };
+}

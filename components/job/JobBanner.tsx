@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import type { SolvedPour } from '@/calculators/concrete/runPour';
+import { isSolved } from '@/calculators/concrete/runPour';
+import { readJob } from '@/calculators/job/readJob';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import type { JobProblem } from '@/calculators/job/types';
+import { showWeight } from '@/calculators/schedule/show';
+import { ResultBanner } from '@/components/calculator/ResultBanner';
+import { statOf } from '@/components/calculator/Results';
+import { usePourCost } from '@/hooks/usePourCost';
+import type { JobPage, JobProps } from './pages';
+
+interface Props extends JobProps {
+  compact?: boolean;
+  /** The id of the member whose fields are in sight. */
+  onShow?: string;
+}
+
+function findCaution({ members, total }: SolvedPour, onShow?: string): string | undefined {
+  if (total.doubts.length === 0) return undefined;
+  const doubted = members.filter(({ doubts }) => doubts.length > 0);
+  const shown = doubted.find(({ sized }) => sized.member.id === onShow);
+  if (shown) return shown.doubts[0].caution;
+  return doubted.length > 0 ? `Check ${doubted[0].sized.name}` : total.doubts[0].caution;
+}
+
+function pageOfProblem({ memberId, markId, inSteel }: JobProblem, onShow?: string): JobPage | undefined {
+  if (markId) return { kind: 'mark', memberId, markId };
+  return memberId && memberId !== onShow ? { kind: inSteel ? 'bars' : 'member', memberId } : undefined;
+}
+
+/** The answer at a glance, or what stands in its way and in which member. */
+export function JobBanner({ job, basis, open, saved, compact, onShow }: Props): ReactElement {
+  const { pour, steel, problem } = readJob(job, basis);
+  const solved = pour && isSolved(pour) ? pour : undefined;
+  const cost = usePourCost(steel ? undefined : solved, saved);
+  const weight = steel?.totals && { label: 'Steel', text: showWeight(steel.totals.netKg, basis) };
+  if (solved) {
+    const { headline, glance } = solved.total;
+    const stats = glance.map(statOf);
+    const second = weight ?? (cost?.complete ? cost.total : undefined);
+    return (
+      <ResultBanner
+        {...statOf(headline)}
+        // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
+        note={headline.key === 'wet' ? undefined : headline.note}
+        caution={findCaution(solved, onShow) ?? (problem && 'Check the steel')}
+        aside={second ? [stats[0], second] : stats.slice(0, compact ? 2 : 3)}
+        compact={compact}
+        narrow
+      />
+    );
+  }
+  if (!problem) return <ResultBanner label="Net steel" text={weight?.text} compact={compact} />;
+  const page = pageOfProblem(problem, onShow);
+  const name =
+    page?.kind === 'member' && sizeMembers(job, basis).find(({ member }) => member.id === page.memberId)?.name;
+  return (
+    <ResultBanner
+      label={name || (pour?.options.supply.resultLabel ?? 'Net steel')}
+      problem={problem.problem + (page ? '. Tap to go there.' : '')}
+      isError={problem.isError}
+      onProblem={page && (() => open(page))}
+      compact={compact}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import { readJob } from '@/calculators/job/readJob';
+import { switchJob } from '@/calculators/job/switchJob';
+import { SCHEDULE } from '@/calculators/schedule/tile';
+import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
+import { Screen } from '@/components/common/Screen';
+import { ConcreteView } from '@/components/concrete/ConcreteView';
+import { CuttingView } from '@/components/cutting/CuttingView';
+import { SaveFooter } from '@/components/saving/SaveFooter';
+import { SteelView } from '@/components/schedule/SteelView';
+import { counted } from '@/functions/measure/format';
+import type { WorkHandle } from '@/hooks/useWork';
+import { JobBanner } from './JobBanner';
+import { LoneMember } from './LoneMember';
+import { MemberList } from './MemberList';
+import type { JobProps } from './pages';
+import { ViewTabs } from './ViewTabs';
+
+const VIEWS = { Members: MemberList, Concrete: ConcreteView, Steel: SteelView, Cutting: CuttingView };
+type ViewName = keyof typeof VIEWS;
+
+const WITH_CONCRETE: readonly ViewName[] = ['Members', 'Concrete', 'Steel', 'Cutting'];
+const STEEL_ONLY: readonly ViewName[] = ['Steel', 'Members', 'Cutting'];
+
+/** One member without steel is a single form. The views come with the second member or the first bar. */
+export function JobViews({ handle, ...props }: JobProps & { handle: WorkHandle }): ReactElement {
+  const { job, basis, update } = props;
+  const { steel, problem } = readJob(job, basis);
+  const names = job.steelOnly ? STEEL_ONLY : WITH_CONCRETE;
+  const [chosen, setChosen] = useState(names[0]);
+  const lone = !job.steelOnly && job.members.length === 1 ? job.members[0] : undefined;
+  const tabbed = !lone?.shape || steel !== undefined || chosen !== names[0];
+  const Body = chosen === 'Members' && lone?.shape ? LoneMember : VIEWS[chosen];
+  const named = lone?.shape ? MEMBER_SHAPES[lone.shape].title : counted(job.members.length, 'member');
+  return (
+    <Screen
+      header={
+        <>
+          <CalculatorHeader
+            title={job.steelOnly ? SCHEDULE.title : named}
+            handle={handle}
+            system={basis.unitSystem}
+            onSystem={(system) => update((now) => switchJob(now, basis, system))}
+          />
+          {tabbed && <ViewTabs names={names} chosen={chosen} onChoose={setChosen} />}
+        </>
+      }
+      pinned={
+        (chosen === 'Members' || chosen === 'Concrete') && (
+          <JobBanner {...props} compact={tabbed} onShow={chosen === 'Members' ? lone?.id : undefined} />
+        )
+      }
+      footer={<SaveFooter handle={handle} ready={!problem} />}
+    >
+      <Body {...props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeSteel } from '@/calculators/job/describeMember';
+import type { MemberReading } from '@/calculators/job/sizeMembers';
+import { canReinforce } from '@/calculators/members/reinforce';
+import { scheduleRules } from '@/calculators/schedule/rules';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import type { JobProps } from './pages';
+
+interface Props extends JobProps {
+  sized: MemberReading;
+  /** Stands beside the button that adds bars. */
+  children: ReactNode;
+}
+
+/** A member's steel in a line, and the way to it. */
+export function MemberBars({ job, basis, open, sized, children }: Props): ReactElement {
+  const { id: memberId, shape, reinforcement } = sized.member;
+  const takesBars = canReinforce(shape);
+  const steel = takesBars && reinforcement ? describeSteel(sized, scheduleRules(job, basis)) : undefined;
+  const openBars = (): void => open({ kind: 'bars', memberId });
+  return (
+    <>
+      {steel && (
+        <Card flush>
+          <Row
+            icon="grid-outline"
+            tone="steel"
+            title="Bars"
+            subtitle={steel.problem ?? steel.summary}
+            value={steel.weight}
+            onPress={openBars}
+          />
+        </Card>
+      )}
+      <View className="flex-row gap-3">
+        {takesBars && !steel ? (
+          <Button grow icon="grid-outline" label="Add bars" onPress={openBars} />
+        ) : (
+          <Button grow icon="add" label="Add mark" onPress={() => open({ kind: 'mark', memberId })} />
+        )}
+        {children}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import type { MemberReading } from '@/calculators/job/sizeMembers';
+import { Diagram } from '@/components/common/Diagram';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
+import type { DecimalMark } from '@/types/measure';
+
+/** On a short screen the drawing gives way to the fields, as far as its labels allow. */
+const heightFor = (screenHeight: number, sizes: number): number =>
+  Math.min(240, Math.max(sizes > 3 ? 168 : 104, Math.round((screenHeight - 400) * 0.34)));
+
+interface Props {
+  sized: MemberReading;
+  mark: DecimalMark;
+  /** The key of the field being edited. */
+  active?: string;
+}
+
+export function MemberDiagram({ sized, mark, active }: Props): ReactElement | null {
+  const { height } = useWindowDimensions();
+  const { member, form } = useAfterTyping(sized);
+  if (!member.shape) return null;
+  const { title, fields, draw } = MEMBER_SHAPES[member.shape];
+  return (
+    <Diagram
+      drawing={draw(form.reading, mark)}
+      label={`${title} diagram`}
+      active={active}
+      height={heightFor(height, fields.length)}
+    />
+  );
+}

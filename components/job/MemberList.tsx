@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { readJob } from '@/calculators/job/readJob';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Hairline } from '@/components/common/Row';
+import { BODY } from '@/components/common/Screen';
+import { MemberRow } from './MemberRow';
+import type { JobProps } from './pages';
+
+const LIST = { ...BODY, gap: 0, padding: 0, paddingBottom: 0 };
+const ADD_ROW = { ...BODY, flexGrow: 0, padding: 0, paddingHorizontal: 12, paddingBottom: 0 };
+
+export function MemberList({ job, basis, open }: JobProps): ReactElement {
+  const { pour, problem } = readJob(job, basis);
+  const add = (): void => open({ kind: 'newMember' });
+  if (job.members.length === 0)
+    return (
+      <EmptyState icon="cube-outline" title="No members yet" text="Type a member as it is drawn, and then its bars.">
+        <Button icon="add" label="Add member" onPress={add} />
+      </EmptyState>
+    );
+  return (
+    <>
+      <FlatList
+        data={sizeMembers(job, basis)}
+        keyExtractor={({ member }) => member.id}
+        renderItem={({ item }) => (
+          <MemberRow
+            sized={item}
+            options={pour?.options}
+            steelSettings={job.steel}
+            basis={basis}
+            problem={problem?.memberId === item.member.id && !problem.inSteel ? problem.problem : undefined}
+            open={open}
+          />
+        )}
+        ListFooterComponent={Hairline}
+        contentContainerStyle={LIST}
+        initialNumToRender={12}
+        windowSize={7}
+      />
+      <View style={ADD_ROW}>
+        <Button kind="plain" icon="add" label="Add member" onPress={add} />
+      </View>
+    </>
+  );
+}
