@@ -32,6 +32,7 @@ export function TapeLines({ lines, mark }: { lines: TapeLine[]; mark: DecimalMar
         onContentSizeChange={showLast}
         contentContainerClassName="grow justify-end px-3 py-1"
       >
+        {lines.length === 0 && <Text variant="caption">For 3/16 and the other sixteenths, tap 1/16 first.</Text>}
         {lines.map((line, at) => (
           <Line
             key={at}

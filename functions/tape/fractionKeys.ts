@@ -1,13 +1,10 @@
 import type { Fraction } from './press';
 
-const BOTTOMS = [2, 4, 8, 16];
+const TO_EIGHTHS: Fraction[] = ['1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
+const SIXTEENTHS: Fraction[] = ['3/16', '5/16', '7/16', '9/16', '11/16', '13/16', '15/16'];
 
-/** The keypad's four fraction keys: 1/8 at first, and 3/8 once a `top` of 3 has been tapped after `in`. */
-export const fractionKeys = (top: string): Fraction[] =>
-  BOTTOMS.map((bottom): Fraction => `${Number(top) > 0 && Number(top) < bottom ? Number(top) : 1}/${bottom}`);
+/** The keypad's top row. Once a sixteenth has been keyed, it offers the other sixteenths in its place. */
+export const fractionRow = (keyed: string): Fraction[] => (keyed.endsWith('/16') ? SIXTEENTHS : TO_EIGHTHS);
 
-/** What a fraction can be changed to with one more tap: 3/8, 5/8 and 7/8 for eighths. */
-export function otherFractions(fraction: string): Fraction[] {
-  const bottom = BOTTOMS.find((one) => fraction.endsWith(`/${one}`)) ?? 2;
-  return Array.from({ length: bottom / 2 - 1 }, (_, at): Fraction => `${2 * at + 3}/${bottom}`);
-}
+/** 1/16, or 5/16 once a `top` of 5 has been tapped after `in`. */
+export const sixteenthKey = (top: string): Fraction => `${Number(top) > 0 && Number(top) < 16 ? Number(top) : 1}/16`;

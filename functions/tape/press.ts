@@ -56,9 +56,9 @@ function withUnit(open: OpenOperand, key: 'ft' | 'in'): Result<OpenOperand> {
 
 /** Digits before a fraction are its whole number. It is inches where only a length can stand, and else a plain number. */
 function withFraction(open: OpenOperand, fraction: Fraction): Result<OpenOperand> {
-  const [top, bottom] = fraction.split('/');
   if (open.whole.includes('.')) return fail('A fraction can only follow a whole number');
-  if (open.top && open.top !== top) return fail(`${open.top}/${bottom} is not a fraction of an inch`);
+  if (open.top && !fraction.startsWith(`${open.top}/`))
+    return fail(`Tap a fraction that starts with ${open.top}, or Backspace`);
   const isLength =
     open.feet || open.inchMark || (isAdding(open.before.at(-1)) && readTape(open.before).running?.isLength);
   return ok({ ...open, whole: open.whole.replace(/^0$/, ''), fraction, inchMark: isLength ? '"' : '', top: '' });
