@@ -10,6 +10,11 @@ export function basisOf(settings: Settings, densities: Densities, decimalMark: D
 
 export const FRESH_BASIS: Basis = basisOf(DEFAULT_SETTINGS, DEFAULT_DENSITIES, '.');
 
-/** A screen's own unit system, once it has been switched, takes the place of the one in Settings. */
-export const inSystem = (basis: Basis, system?: UnitSystem): Basis =>
-  system ? { ...basis, unitSystem: system } : basis;
+const switched = new WeakMap<Basis, Basis>();
+
+/** A screen's own unit system takes the place of the one in Settings. The answer is the same object each time, for caches. */
+export function inSystem(basis: Basis, system: UnitSystem = basis.unitSystem): Basis {
+  if (system === basis.unitSystem) return basis;
+  if (!switched.has(basis)) switched.set(basis, { ...basis, unitSystem: system });
+  return switched.get(basis)!;
+}

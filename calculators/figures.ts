@@ -1,6 +1,6 @@
 import { UNITS, type UnitId } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
-import { formatMeasure, formatNumber, formatVolume } from '@/functions/measure/format';
+import { formatMeasure, formatNumber, formatVolume, unitFor, withUnit } from '@/functions/measure/format';
 import { roundUp } from '@/functions/measure/rounding';
 import type { DecimalMark, Quantity } from '@/types/measure';
 import type { Figure } from './types';
@@ -29,8 +29,8 @@ export function wholeFigure(key: string, label: string, exact: number, noun: str
   return { key, label, value, text, unit: value === 1 ? noun : `${noun}s`, note: exactText && `${exactText} exact` };
 }
 
-export const figureText = ({ text, unit, unitInText }: Figure): string =>
-  unit && !unitInText ? `${text} ${unit}` : text;
+export const figureText = ({ text, value, unit, unitInText }: Figure): string =>
+  unitInText ? text : withUnit(text, unitFor(value, unit));
 
 /** Figures as a saved calculation's `outputs`. */
 export const outputsOf = (figures: readonly Figure[]): Record<string, Quantity> =>

@@ -47,12 +47,13 @@ export const formDoubts = ({ fields, reading, outcome }: FormRun): Doubt<FormSta
   ...findDoubts(fields, reading).map((doubt) =>
     liftDoubt<Entries, FormState>(doubt, (state, cure) => ({ ...state, entries: cure(state.entries) })),
   ),
-  ...(outcome?.doubts ?? []),
+  ...(outcome?.doubt ? [outcome.doubt] : []),
 ];
 
 export function formTakeoff(calculator: FormCalculator, run: FormRun, outcome: Outcome): Takeoff<FormState> {
   const { fields, reading, basis } = run;
-  const sizes = sizeTexts(fields, reading, basis.decimalMark);
+  const leading = fields.filter(({ optional, initial }) => !optional && !initial);
+  const sizes = sizeTexts(leading, reading, basis.decimalMark);
   return {
     title: outcome.title ?? `${calculator.title} ${sizes.slice(0, 2).join(' × ')}`.trim(),
     summary: `${outcome.headline.label} ${figureText(outcome.headline)}`,
@@ -61,5 +62,6 @@ export function formTakeoff(calculator: FormCalculator, run: FormRun, outcome: O
     billings: outcome.lines?.length ? [{ key: 'materials', label: 'Materials', lines: outcome.lines }] : [],
     measures: outcome.measures,
     doubts: formDoubts(run),
+    warning: outcome.warning,
   };
 }

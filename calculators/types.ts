@@ -50,14 +50,24 @@ export interface Outcome {
   /** The title offered when it is saved, where the calculator's name and first sizes would not do. */
   title?: string;
   headline: Figure;
+  /** One of the figures, pinned beside the headline. */
+  aside?: Figure;
   figures: Figure[];
   lines?: MaterialLine[];
   /** Shown as a donut with a legend. */
   slices?: Figure[];
   measures?: Measures;
-  /** Doubts of the result as a whole, which no one entry cures. */
-  doubts?: Omit<Doubt<never>, 'cure'>[];
+  /** A doubt of the result as a whole, which no one entry cures. */
+  doubt?: Omit<Doubt<never>, 'cure'>;
+  /** What its lines leave out. */
+  warning?: string;
   notices?: { tone: 'success' | 'warning' | 'info'; text: string }[];
+}
+
+/** A doubt that spans fields, and the field that shows it. */
+export interface FieldDoubt {
+  field: string;
+  text: string;
 }
 
 /** A calculator that runs on the shared screen. Its `basis.unitSystem` is the screen's own. */
@@ -67,8 +77,8 @@ export interface FormCalculator extends Tile {
   fields: (chosen: (key: string) => string | undefined, basis: Basis) => Field[];
   /** An error that spans fields, to show even while other fields are still empty. */
   check?: (reading: Reading, basis: Basis) => Failure | undefined;
-  /** A doubt that spans fields, and the field that shows it. Called with any reading. */
-  doubt?: (reading: Reading, basis: Basis) => { field: string; text: string } | undefined;
+  /** Called with any reading. */
+  doubt?: (reading: Reading, basis: Basis) => FieldDoubt | undefined;
   /** Called only with a valid reading. A failure may carry the figures that it does not touch. */
   compute: (reading: Reading, basis: Basis) => Result<Outcome> & { figures?: Figure[] };
   /** Called with any reading, so sizes may be absent. */

@@ -36,7 +36,7 @@ export function draftOf(custom: CustomCalc | undefined): CustomDraft {
 }
 
 const unitField = (row: string, of: string): TextField =>
-  text(`${row}:unit`, `${of} unit`, LIMITS.unit, { optional: true, literal: true });
+  text(`${row}:unit`, `${of} unit`, LIMITS.unit, { optional: true, literal: true, half: true });
 
 export interface CustomForm {
   name: TextField;
@@ -52,6 +52,7 @@ export function customForm({ entries, ...rows }: CustomDraft, basis: Basis): Cus
   const name = text('name', 'Name', LIMITS.name);
   const variables = rows.variables.map((row, at) => [
     text(`${row}:name`, `Variable ${at + 1}`, LIMITS.variableName, {
+      half: true,
       literal: true,
       check: (variable) =>
         nameProblem(variable) ?? (names.indexOf(variable) < at ? 'Another variable has this name' : undefined),
@@ -68,6 +69,7 @@ export function customForm({ entries, ...rows }: CustomDraft, basis: Basis): Cus
       },
     }),
     text(`${row}:label`, `Formula ${at + 1} label`, LIMITS.name, {
+      half: true,
       check: (label) => (labels.indexOf(label) < at ? 'Another formula has this label' : undefined),
     }),
     unitField(row, `Formula ${at + 1}`),

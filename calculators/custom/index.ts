@@ -1,11 +1,10 @@
 import { number } from '@/calculators/fields/build';
 import { decimalFigure } from '@/calculators/plain/decimalFigure';
-import type { Figure, FormCalculator } from '@/calculators/types';
+import type { Figure, FormCalculator, Outcome } from '@/calculators/types';
 import { LIMITS } from '@/constants/limits';
 import { evaluateFormula } from '@/functions/formula/evaluate';
 import type { CustomCalc } from '@/types/customCalc';
 import { fail, ok } from '@/types/result';
-import type { MaterialLine } from '@/types/takeoff';
 
 export const customKey = (id: string): string => `custom-${id}`;
 
@@ -14,18 +13,26 @@ const fieldKey = (name: string): string => `variable:${name}`;
 
 export const UNNAMED_RESULT = 'Result';
 
+const fitsBill = ({ value }: Figure): boolean => value >= 0 && value <= LIMITS.quantity;
+
 /** A result with a unit is a quantity that can be billed. One that was never named goes by its calculator's name. */
-const linesOf = (figures: Figure[], customId: string, name: string): MaterialLine[] =>
-  figures
-    .filter(({ unit, value }) => unit && value >= 0 && value <= LIMITS.quantity)
-    .map(({ key, label, value, unit }) => ({
+function billOf(results: Figure[], customId: string, name: string): Pick<Outcome, 'lines' | 'warning'> {
+  const quantities = results.filter(({ unit }) => unit);
+  const leftOut = quantities
+    .filter((result) => !fitsBill(result))
+    .map(({ label, value }) => `${label} is ${value < 0 ? 'negative' : 'too large'}, so it has no line in a BOQ.`);
+  return {
+    lines: quantities.filter(fitsBill).map(({ key, label, value, unit }) => ({
       key,
       kind: 'other',
       description: label === UNNAMED_RESULT ? name : label,
       quantity: value,
       unit,
       customId,
-    }));
+    })),
+    warning: leftOut.join(' ') || undefined,
+  };
+}
 
 /** The user's formulas as a calculator for the shared screen. The first formula is the main result. */
 export const customCalculator = ({ id, name, variables, formulas }: CustomCalc): FormCalculator => ({
@@ -38,19 +45,24 @@ export const customCalculator = ({ id, name, variables, formulas }: CustomCalc):
   resultLabel: formulas[0]?.label ?? UNNAMED_RESULT,
   fields: () =>
     variables.map((variable) =>
-      number(fieldKey(variable.name), variable.name, { suffix: variable.unit, min: -LIMITS.quantity }),
+      number(fieldKey(variable.name), variable.name, {
+        suffix: variable.unit,
+        min: -LIMITS.quantity,
+        half: variable.name.length <= 14 && variable.unit.length <= 6,
+      }),
     ),
   compute: ({ values }, { decimalMark }) => {
     const known = new Map(variables.map((variable) => [variable.name, values[fieldKey(variable.name)]]));
-    const results: Figure[] = [];
-    for (const { label, expr, unit } of formulas) {
+    let error: string | undefined;
+    const results = formulas.map(({ label, expr, unit }): Figure => {
+      const key = `result:${label}`;
       const result = evaluateFormula(expr, known, decimalMark);
-      if (!result.ok) return formulas.length > 1 ? fail(`${label}: ${result.error}`) : result;
-      results.push(decimalFigure(`result:${label}`, label, result.value, unit, decimalMark));
-    }
+      if (result.ok) return decimalFigure(key, label, result.value, unit, decimalMark);
+      error ??= formulas.length > 1 ? `${label}: ${result.error}` : result.error;
+      return { key, label, value: NaN, unit: '', text: result.error };
+    });
+    if (error) return { ...fail(error), figures: formulas.length > 1 ? results : undefined };
     const [headline, ...figures] = results;
-    return headline
-      ? ok({ headline, figures, lines: linesOf(results, id, name) })
-      : fail('This calculator has no formula');
+    return headline ? ok({ headline, figures, ...billOf(results, id, name) }) : fail('This calculator has no formula');
   },
 });

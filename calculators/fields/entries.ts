@@ -1,10 +1,11 @@
 import { UNITS, type UnitId } from '@/data/units';
-import { fromBase } from '@/functions/measure/convert';
+import { fromBase, isUnitId } from '@/functions/measure/convert';
 import { decimalsFor, typedText } from '@/functions/measure/format';
+import { parseMeasure } from '@/functions/measure/parseSum';
 import { roundTo, settle } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entries, Entry, Quantity, UnitSystem } from '@/types/measure';
-import { readFields } from './read';
+import { entryOf } from './read';
 import type { Field, Reading } from './types';
 
 /** An entry for a size that the app worked out. It keeps the exact size where its text has to be rounded. */
@@ -15,9 +16,23 @@ export function entryFor(base: number, unit: UnitId, mark: DecimalMark): Entry {
   return roundTo(value, decimals) === value ? { text, unit } : { text, unit, exact: base };
 }
 
+/** Where a length goes when no field is there to say. */
+const COUNTERPARTS: Record<UnitSystem, Partial<Record<string, UnitId>>> = {
+  metric: { ft: 'm', in: 'mm' },
+  imperial: { m: 'ft', cm: 'in', mm: 'in' },
+};
+
+/** The same size in another unit. Text that is no size in either unit just takes the new one. */
+function convertEntry(entry: Entry, unit: UnitId, mark: DecimalMark): Entry {
+  const { text, exact } = entry;
+  const size = isUnitId(entry.unit) && parseMeasure(text, entry.unit, mark);
+  if (size && size.ok) return entryFor(exact ?? size.value, unit, mark);
+  return parseMeasure(text, unit, mark).ok ? entry : { text, unit };
+}
+
 /**
- * Rewrites each readable size in another system's units, keeping its physical size. Once work is `begun`, that holds
- * for defaults too; before, they give way to the other system's own.
+ * Rewrites each size in another system's units, keeping its physical size. That includes lengths whose fields are
+ * hidden by a choice. Once work is `begun`, it holds for defaults too; before, they give way to the other system's own.
  */
 export function switchSystem(
   fields: readonly Field[],
@@ -26,16 +41,18 @@ export function switchSystem(
   to: UnitSystem,
   begun = fields.some(({ kind, key }) => kind === 'measure' && entries[key]?.text),
 ): Entries {
-  const reading = readFields(fields, entries, basis);
   const switched = { ...entries };
+  for (const [key, entry] of Object.entries(entries)) {
+    const unit = isUnitId(entry.unit) && !fields.some((field) => field.key === key) && COUNTERPARTS[to][entry.unit];
+    if (unit && entry.text.trim()) switched[key] = convertEntry(entry, unit, basis.decimalMark);
+  }
   for (const field of fields) {
-    const { entry } = reading.fields[field.key];
+    const entry = entryOf(field, entries, basis);
     if (!entry.text.trim() || !(begun || entries[field.key])) continue;
-    if (field.kind === 'choice' && field.pinned) switched[field.key] = entry;
+    if (field.kind === 'choice' && field.pinned) switched[field.key] ??= entry;
     if (field.kind !== 'measure') continue;
-    const value = reading.values[field.key];
-    const stays = value === undefined || field.units[to].includes(entry.unit as UnitId);
-    switched[field.key] = stays ? entry : entryFor(value, field.units[to][0], basis.decimalMark);
+    const stays = field.units[to].includes(entry.unit as UnitId);
+    switched[field.key] = stays ? entry : convertEntry(entry, field.units[to][0], basis.decimalMark);
   }
   return switched;
 }

@@ -59,7 +59,7 @@ export function readFields(fields: readonly Field[], entries: Entries, basis: Ba
       reading.texts[field.key] = text;
       read = readText(field, entry, basis.decimalMark);
     } else {
-      const [numeric, value] = readNumeric(field, entry, basis.decimalMark);
+      const [numeric, value] = readNumeric(field, entry, basis);
       read = numeric;
       if (value !== undefined) reading.values[field.key] = value;
     }

@@ -4,13 +4,15 @@ import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure, formatNumber } from '@/functions/measure/format';
 import { parseMeasure, parseSum } from '@/functions/measure/parseSum';
 import { settle } from '@/functions/measure/rounding';
-import type { DecimalMark, Entry } from '@/types/measure';
+import type { Display } from '@/types/basis';
+import type { DecimalMark, Entry, UnitSystem } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import type { CountField, FieldReading, Likely, MeasureField, NumberField, Preset } from './types';
 
-/** The units that a field's toggle offers: those of the system that its entry is in. */
-export const unitsBeside = ({ units }: MeasureField, unit: UnitId): readonly UnitId[] =>
-  Object.values(units).find((system) => system.includes(unit)) ?? [unit, units.metric[0]];
+/** The units of the screen's own system are always offered, also beside an entry from the other one. */
+function offeredUnits({ units }: MeasureField, unit: UnitId, system: UnitSystem): readonly UnitId[] {
+  return units[system].includes(unit) ? units[system] : [unit, ...units[system]];
+}
 
 function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, mark: DecimalMark): Result<number> {
   const parsed = parseMeasure(text, unit, mark);
@@ -48,14 +50,15 @@ function readNumber(field: CountField | NumberField, text: string, mark: Decimal
 const isLikely = (value: number, [least, most]: Likely): boolean => settle(value) >= least && settle(value) <= most;
 
 /** The same digits in the unit that brings them nearest to the middle of the likely range. Centimetres come last. */
-function findCure(field: MeasureField, likely: Likely, { text, unit }: Entry, mark: DecimalMark): Preset | undefined {
+function findCure(field: MeasureField, likely: Likely, read: FieldReading, mark: DecimalMark): Preset | undefined {
+  const { text } = read.entry;
   const middle = Math.sqrt((likely[0] || likely[1] / 100) * likely[1]);
-  const [best] = unitsBeside(field, unit as UnitId)
-    .flatMap((other) => {
-      const read = readMeasure(field, { text }, other, mark);
-      if (!read.ok || !isLikely(read.value, likely)) return [];
-      const distance = Math.abs(Math.log(read.value / middle)) + (other === 'cm' ? 1 : 0);
-      return { distance, cure: { label: formatMeasure(read.value, other, mark), entry: { text, unit: other } } };
+  const [best] = read
+    .units!.flatMap((other) => {
+      const size = readMeasure(field, { text }, other, mark);
+      if (!size.ok || !isLikely(size.value, likely)) return [];
+      const distance = other === 'cm' ? Infinity : Math.abs(Math.log(size.value / middle));
+      return { distance, cure: { label: formatMeasure(size.value, other, mark), entry: { text, unit: other } } };
     })
     .sort((a, b) => a.distance - b.distance);
   return best?.cure;
@@ -68,22 +71,25 @@ const isPlain = (text: string, mark: DecimalMark): boolean => (mark === '.' ? /^
 export function readNumeric(
   field: MeasureField | CountField | NumberField,
   entry: Entry,
-  mark: DecimalMark,
+  { decimalMark: mark, unitSystem }: Display,
 ): [FieldReading, number?] {
   const text = entry.text.trim();
-  if (!text) return [{ entry }, field.optional ? 0 : undefined];
   const unit = entry.unit as UnitId;
+  const units = field.kind === 'measure' ? offeredUnits(field, unit, unitSystem) : undefined;
+  if (!text) return [{ entry, units }, field.optional ? 0 : undefined];
   const read = field.kind === 'measure' ? readMeasure(field, entry, unit, mark) : readNumber(field, entry.text, mark);
-  if (!read.ok) return [{ entry, error: read.error }];
+  if (!read.ok) return [{ entry, units, error: read.error }];
   const { value } = read;
   const shown = (): string => {
     if (field.kind === 'measure') return formatMeasure(value, unit, mark);
-    return formatNumber(value, mark, 6) + (field.kind === 'number' && field.unit ? ` ${UNITS[field.unit].symbol}` : '');
+    const figure = formatNumber(value, mark, 6);
+    if (field.kind === 'count') return figure;
+    return field.unit ? `${figure} ${UNITS[field.unit].symbol}` : figure + (field.suffix === '%' ? '%' : '');
   };
-  const reading: FieldReading = { entry, understood: isPlain(text, mark) ? undefined : shown() };
+  const reading: FieldReading = { entry, units, understood: isPlain(text, mark) ? undefined : shown() };
   const { likely } = field;
   if (!likely || value === 0 || isLikely(value, likely)) return [reading, value];
   const doubt = `${shown()} is unusually ${value < likely[0] ? 'small' : 'large'}.`;
   if (field.kind !== 'measure') return [{ ...reading, doubt }, value];
-  return [{ ...reading, doubt: `${doubt} Check the unit.`, cure: findCure(field, likely, entry, mark) }, value];
+  return [{ ...reading, doubt: `${doubt} Check the unit.`, cure: findCure(field, likely, reading, mark) }, value];
 }

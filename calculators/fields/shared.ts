@@ -6,6 +6,7 @@ import { percent } from './build';
 import type { MeasureField, NumberField } from './types';
 
 export const WASTAGE: NumberField = percent('wastage', 'Wastage', {
+  likely: [0, 30],
   initial: ({ wastagePct, decimalMark }) => ({ text: typedText(wastagePct, decimalMark) }),
   presets: ['0', '3', '5', '10'].map((text) => ({ label: `${text}%`, entry: { text } })),
 });

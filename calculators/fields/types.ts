@@ -96,6 +96,8 @@ export type Field = MeasureField | CountField | NumberField | ChoiceField | Text
 export interface FieldReading {
   /** The entry as shown, with the defaults filled in. */
   entry: Entry;
+  /** What a measure's toggle offers. */
+  units?: readonly UnitId[];
   error?: string;
   /** What was understood, where the text is more than a plain number. */
   understood?: string;

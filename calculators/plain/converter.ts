@@ -5,7 +5,7 @@ import { figureText } from '@/calculators/figures';
 import type { FormCalculator } from '@/calculators/types';
 import { UNITS, type UnitId } from '@/data/units';
 import { converterUnit, convertValue, type ConverterUnit } from '@/functions/conversion/convertValue';
-import { formatMeasure } from '@/functions/measure/format';
+import { formatMeasure, unitFor } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { Dimension } from '@/types/measure';
 import { ok } from '@/types/result';
@@ -47,7 +47,7 @@ export const CONVERTER: FormCalculator = {
       choice('category', 'Category', CATEGORIES, { control: 'segments' }),
       number('value', 'Value', {
         min: 0,
-        suffix: converterUnit(from, basis.bagMass).symbol,
+        suffix: unitFor(2, converterUnit(from, basis.bagMass).symbol),
         unit: from === 'bag' ? undefined : from,
         keys: category.value === 'length' ? ["'", '"', ' ', '/'] : [' ', '/'],
       }),
@@ -58,18 +58,17 @@ export const CONVERTER: FormCalculator = {
   compute: ({ values, texts }, { bagMass, decimalMark }) => {
     const [from, to] = [texts.from, texts.to].map((id) => converterUnit(id as ConverterUnit, bagMass));
     const converted = convertValue(values.value, from, to);
-    if (!converted.ok) return converted;
     const given = figureText(decimalFigure('value', 'Value', values.value, from.symbol, decimalMark));
     const onTape = texts.to === 'ft' || texts.to === 'in';
     const note = onTape ? formatMeasure(values.value * from.factor, texts.to as UnitId, decimalMark) : undefined;
     return ok({
-      title: `${given} in ${to.symbol}`,
-      headline: { ...decimalFigure('result', 'Result', converted.value, to.symbol, decimalMark), note },
+      title: `${given} in ${unitFor(2, to.symbol)}`,
+      headline: { ...decimalFigure('result', 'Result', converted, to.symbol, decimalMark), note },
       figures: [
         decimalFigure(
           'factor',
           `One ${from.name.toLowerCase()}`.replace(' us ', ' US '),
-          from.factor / to.factor,
+          convertValue(1, from, to),
           to.symbol,
           decimalMark,
         ),

@@ -1,10 +1,10 @@
 import { choice, count, number, percent } from '@/calculators/fields/build';
-import type { Reading } from '@/calculators/fields/types';
 import { measureFigure } from '@/calculators/figures';
 import type { Figure, FormCalculator } from '@/calculators/types';
 import { LIMITS } from '@/constants/limits';
 import { UNITS } from '@/data/units';
 import { formatMoney } from '@/functions/billing/money';
+import { houseCost } from '@/functions/building/houseCost';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
@@ -35,17 +35,6 @@ const moneyFigure = (key: string, label: string, value: number, { currency, deci
   unitInText: true,
 });
 
-/** The first of the largest shares takes the odd cent, so that the amounts shown add up to the total shown. */
-function slicesOf(total: number, values: Reading['values'], basis: Basis): Figure[] {
-  const amounts = CATEGORIES.map(({ key }) => (total * values[key]) / 100);
-  const oddCents = roundTo(total, 2) - amounts.reduce((sum, amount) => sum + roundTo(amount, 2), 0);
-  const largest = amounts.indexOf(Math.max(...amounts));
-  return CATEGORIES.map(({ key, label }, at) => ({
-    ...moneyFigure(key, label, amounts[at], basis),
-    text: formatMoney(roundTo(amounts[at], 2) + (at === largest ? oddCents : 0), basis.currency, basis.decimalMark),
-  }));
-}
-
 export const HOUSE_COST: FormCalculator = {
   screen: 'form',
   key: 'houseCost',
@@ -58,26 +47,33 @@ export const HOUSE_COST: FormCalculator = {
     const tier = TIERS.find(({ value }) => value === chosen('tier')) ?? TIERS[1];
     const unit =
       RATE_UNITS.find(({ value }) => value === chosen('houseRateUnit')) ?? RATE_UNITS[unitSystem === 'metric' ? 0 : 1];
-    const section = 'Quality';
+    // The area starts in the unit that the rate is per.
+    const units = unit.value === 'm2' ? (['m2', 'ft2'] as const) : (['ft2', 'm2'] as const);
     return [
-      area('area', 'Built-up area per floor'),
-      count('floors', 'Floors', { initial: '1' }),
-      choice('tier', 'Quality tier', TIERS, { control: 'list', initial: tier.value, section }),
+      choice('tier', 'Quality tier', TIERS, { initial: tier.value }),
+      area('area', 'Built-up area per floor', {
+        half: true,
+        likely: [5, 20_000],
+        units: { metric: units, imperial: units },
+      }),
+      count('floors', 'Floors', { half: true, likely: [1, 30], initial: '1' }),
+      number(rateKey(tier.value, unit.value), `${tier.label} rate`, {
+        half: true,
+        suffix: currency,
+        max: LIMITS.rate,
+        remember: true,
+        help: 'Once saved, it is kept for the next estimate',
+      }),
       choice('houseRateUnit', 'Priced per', RATE_UNITS, {
+        half: true,
         control: 'segments',
         initial: unit.value,
         pinned: true,
         remember: true,
-        section,
       }),
-      number(rateKey(tier.value, unit.value), `${tier.label} rate`, {
-        suffix: `${currency}/${unit.label}`,
-        max: LIMITS.rate,
-        remember: true,
-        help: 'Kept for the next estimate',
-        section,
-      }),
-      ...CATEGORIES.map(({ key, label, initial }) => percent(key, label, { initial, section: 'Share of the cost' })),
+      ...CATEGORIES.map(({ key, label, initial }) =>
+        percent(key, label, { half: true, initial, section: 'Share of the cost' }),
+      ),
     ];
   },
   check: ({ values }, { decimalMark }) => {
@@ -91,28 +87,27 @@ export const HOUSE_COST: FormCalculator = {
   },
   compute: ({ values, texts }, basis) => {
     const unit = texts.houseRateUnit as 'm2' | 'ft2';
-    const rate = values[rateKey(texts.tier, unit)];
-    const builtUp = measureFigure(
-      'builtUp',
-      'Total built-up area',
-      values.area * values.floors,
-      unit,
-      basis.decimalMark,
-    );
-    const total = builtUp.value * rate;
+    const areaM2 = values.area * values.floors;
+    const builtUp = measureFigure('builtUp', 'Total built-up area', areaM2, unit, basis.decimalMark);
+    const percents = CATEGORIES.map(({ key }) => values[key]);
+    const { area: quantity, shares, total } = houseCost(builtUp.value, values[rateKey(texts.tier, unit)], percents);
+    const parts = CATEGORIES.map((category, at) => ({ ...category, ...shares[at] }));
     return ok({
       title: `House, ${counted(values.floors, 'floor', basis.decimalMark)}, ${texts.tier}`,
       headline: moneyFigure('total', 'Total cost', total, basis),
       figures: [builtUp, moneyFigure('perFloor', 'Cost per floor', total / values.floors, basis)],
-      slices: slicesOf(total, values, basis),
-      lines: CATEGORIES.filter(({ key }) => values[key] > 0).map(({ key, label }) => ({
-        key,
-        kind: 'other',
-        description: `${label} (${texts.tier} quality)`,
-        quantity: builtUp.value,
-        unit: builtUp.unit,
-        rate: (rate * values[key]) / 100,
-      })),
+      slices: parts.map(({ key, label, amount }) => moneyFigure(key, label, amount, basis)),
+      lines: parts
+        .filter(({ rate }) => rate > 0)
+        .map(({ key, label, rate }) => ({
+          key,
+          kind: 'other',
+          description: `${label} (${texts.tier} quality)`,
+          quantity,
+          unit: builtUp.unit,
+          rate,
+        })),
+      measures: { areaM2 },
     });
   },
   draw: drawHouse,

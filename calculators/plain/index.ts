@@ -4,6 +4,7 @@ import { EARTHWORK } from './earthwork';
 import { HOUSE_COST } from './houseCost';
 import { FLOORING } from './rooms/flooring';
 import { PAINT } from './rooms/paint';
+import { PLASTER } from './rooms/plaster';
 import { ROOM } from './rooms/room';
 import { SHAPES_CALCULATOR } from './shapes';
 import { PAD_OR_STRIP } from './structures/footing';
@@ -18,6 +19,7 @@ export const PLAIN_CALCULATORS: Calculator[] = [
   FEET_INCHES,
   SHAPES_CALCULATOR,
   ROOM,
+  PLASTER,
   PAINT,
   FLOORING,
   EARTHWORK,

@@ -49,8 +49,8 @@ export const BAR_WEIGHT: FormCalculator = {
   resultLabel: 'Total weight',
   fields: (_, { unitSystem }) => [
     barSizeField('size', 'Bar size', unitSystem),
-    length('length', 'Length'),
-    count('count', 'Number of bars', { initial: '1' }),
+    length('length', 'Length', { half: true, likely: [0.05, 100] }),
+    count('count', 'Number of bars', { half: true, initial: '1' }),
   ],
   draw: drawBar,
   compute: (reading, basis) => {
@@ -69,6 +69,7 @@ export const BAR_WEIGHT: FormCalculator = {
         unitWeight(size, basis),
       ],
       lines: [steelLine(size, fromBase(kg, weight), UNITS[weight].symbol)],
+      measures: { steelKg: kg },
     });
   },
 };

@@ -19,6 +19,7 @@ export const lapField = (system: UnitSystem, section?: string): NumberField =>
     suffix: '× d',
     min: 1,
     max: 200,
+    likely: [15, 120],
     initial: ({ lapMultiplier, decimalMark }) => ({ text: typedText(lapMultiplier, decimalMark) }),
     presets: [
       lapPreset(['Customary', DEFAULT_SETTINGS.lapMultiplier]),

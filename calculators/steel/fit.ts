@@ -14,10 +14,9 @@ export function checkFit<F extends Fit>(fit: F, field: string, basis: Basis): Re
   // Rounded down, so that a gap just short of the minimum does not read as equal to it.
   const shown = roundDownTo(gap, basis.unitSystem === 'metric' ? GRAIN.metric / 10 : GRAIN.imperial);
   const room = most ? `There is room for ${counted(most, 'bar', basis.decimalMark)}` : 'There is no room for them';
-  return fail(
-    `The bars do not fit: the clear gap is ${shortText(shown, basis)} and the minimum is ${shortText(minimum, basis)}. ${room}.`,
-    field,
-  );
+  const reason =
+    shown > 0 ? `the clear gap is ${shortText(shown, basis)} and the minimum` : 'they leave no gap, and the minimum';
+  return fail(`The bars do not fit: ${reason} is ${shortText(minimum, basis)}. ${room}.`, field);
 }
 
 export const checkRow = (row: BarRow, field: string, basis: Basis): Result<Fit> =>

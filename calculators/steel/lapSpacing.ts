@@ -20,11 +20,11 @@ function fieldsIn(system: UnitSystem): Field[] {
   const size = barSizeField('size', 'Bar size', system);
   const spacing = { section: 'Clear spacing', optional: true };
   return [
-    { ...size, section: 'Lap' },
-    lapField(system, 'Lap'),
-    shortLength('width', 'Member width', { ...spacing, likely: [0.05, 30] }),
+    size,
+    lapField(system),
+    shortLength('width', 'Member width', { ...spacing, half: true, likely: [0.05, 30] }),
+    count('count', 'Number of bars', { ...spacing, half: true, likely: [1, 300] }),
     coverField(system, spacing),
-    count('count', 'Number of bars', spacing),
     choice('stirrup', 'Stirrup', [{ value: 'none', label: 'None' }, ...size.options], {
       section: spacing.section,
       control: 'list',

@@ -10,12 +10,11 @@ import type { Total } from '@/components/common/TotalBanner';
 export const statOf = (figure: Figure): Total => ({ label: figure.label, text: figureText(figure), note: figure.note });
 
 /** All of an outcome but its headline, which is pinned. */
-export function Results({ headline, figures = [], slices, doubts, notices }: Partial<Outcome>): ReactElement {
+export function Results({ headline, figures = [], slices, doubt, warning, notices }: Partial<Outcome>): ReactElement {
   return (
     <>
-      {doubts?.map(({ text }) => (
-        <Notice key={text} tone="warning" text={text} />
-      ))}
+      {doubt && <Notice tone="warning" text={doubt.text} />}
+      {warning ? <Notice tone="warning" text={warning} /> : null}
       {notices?.map((notice) => (
         <Notice key={notice.text} {...notice} />
       ))}

@@ -15,7 +15,6 @@ import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
 import { useBasis } from '@/hooks/useBasis';
 import { deleteCustomCalc, saveCustomCalc, useCustomCalcs } from '@/stores/customCalcs';
-import { dropDraft } from '@/stores/drafts';
 
 const LISTS = [
   { list: 'variables', noun: 'variable', most: LIMITS.customVariables },
@@ -48,14 +47,14 @@ export function CustomEditor(): ReactElement {
     if (
       !(await confirm({
         title: `Delete “${custom?.name}”?`,
-        text: 'Calculations saved with it still open.',
+        text: 'Calculations made with it still open, saved or unfinished.',
         action: 'Delete',
         danger: true,
       }))
     )
       return;
     commit(
-      () => dropDraft(customKey(id)).then(() => deleteCustomCalc(id)),
+      () => deleteCustomCalc(id),
       () => router.dismissTo('/'),
     );
   };

@@ -1,8 +1,6 @@
 // Descriptions make new fields at each key. These controls are plain data, so that equal ones need not be drawn again.
 import { capOf } from '@/calculators/fields/read';
-import { unitsBeside } from '@/calculators/fields/readNumeric';
 import type { ChoiceField, Field, FieldReading, Preset, Reading } from '@/calculators/fields/types';
-import type { UnitId } from '@/data/units';
 
 interface ControlBase extends FieldReading, Pick<Field, 'key' | 'label' | 'help'> {
   presets?: Preset[];
@@ -20,7 +18,6 @@ export interface TypedControl extends ControlBase {
   /** The most characters that it holds. */
   cap: number;
   placeholder?: string;
-  units?: readonly UnitId[];
   suffix?: string;
   last: boolean;
   autoFocus: boolean;
@@ -76,7 +73,6 @@ function controlOf(field: Field, read: FieldReading, last: boolean, { autoFocus,
     last,
     error: missing ? 'Required' : read.error,
     cap: capOf(field),
-    units: field.kind === 'measure' ? unitsBeside(field, read.entry.unit as UnitId) : undefined,
     suffix: field.kind === 'number' ? field.suffix : undefined,
     autoFocus: key === autoFocus,
   };

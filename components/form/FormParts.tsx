@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { switchSystem } from '@/calculators/fields/entries';
-import type { ChoiceField, Field } from '@/calculators/fields/types';
-import { formDoubts } from '@/calculators/runForm';
+import type { ChoiceField } from '@/calculators/fields/types';
+import { formDoubts, type FormRun } from '@/calculators/runForm';
 import type { FormCalculator } from '@/calculators/types';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
@@ -39,6 +39,7 @@ export function FormBanner(): ReactElement {
   return (
     <ResultBanner
       {...(run.outcome ? statOf(run.outcome.headline) : { label: calculator.resultLabel })}
+      aside={run.outcome?.aside && [statOf(run.outcome.aside)]}
       caution={formDoubts(run)[0]?.caution}
       problem={run.problem}
       isError={run.isError}
@@ -52,12 +53,15 @@ export function FormFooter(): ReactElement {
 }
 
 /** A leading choice is the shape picker, and stands over the drawing that it changes. */
-const pickerOf = ({ draw }: FormCalculator, [first]: Field[]): ChoiceField | undefined =>
-  draw && first.kind === 'choice' && !first.control && !first.remember ? first : undefined;
+function pickerOf({ draw, group }: FormCalculator, { fields: [first], reading }: FormRun): ChoiceField | undefined {
+  if (!draw || group === 'Steel' || first.kind !== 'choice' || first.control) return undefined;
+  // Among the fields, it has a place for its error.
+  return reading.fields[first.key].error ? undefined : first;
+}
 
 export function FormPickers(): ReactElement {
   const { calculator, work, run, onChange } = useOpenForm();
-  const picker = pickerOf(calculator, run.fields);
+  const picker = pickerOf(calculator, run);
   const chips = useAfterTyping(
     picker && { label: picker.label, options: picker.options, value: run.reading.fields[picker.key].entry.text },
   );
@@ -79,7 +83,7 @@ export function FormDiagram({ height }: { height?: number }): ReactNode {
 
 export function FormFields(): ReactElement {
   const { calculator, run, onChange, onActive } = useOpenForm();
-  const fields = pickerOf(calculator, run.fields) ? run.fields.slice(1) : run.fields;
+  const fields = pickerOf(calculator, run) ? run.fields.slice(1) : run.fields;
   return <FieldList fields={fields} reading={run.reading} onChange={onChange} onActive={onActive} />;
 }
 

@@ -54,11 +54,18 @@ export function formatMeasure(base: number, unit: UnitId, mark: DecimalMark): st
 export const counted = (count: number, noun: string, mark: DecimalMark = '.'): string =>
   `${formatNumber(count, mark)} ${noun}${count === 1 ? '' : 's'}`;
 
-const COUNTED_UNITS = /\b(bag|bar|block|brick|day|hour|load|piece|roll|sack|sheet|tile|ton|tonne|trip|truck)$/i;
+const COUNTED_UNITS =
+  /\b(bag|bar|block|brick|acre|day|drum|gallon|hour|length|litre|load|piece|roll|sack|set|sheet|square|tile|tin|ton|tonne|trip|truck|week)$/i;
+
+/** A unit as it follows this quantity: a word takes its plural, and a symbol never does. */
+export const unitFor = (quantity: number, unit: string): string =>
+  roundTo(quantity, 6) !== 1 && COUNTED_UNITS.test(unit) ? `${unit}s` : unit;
+
+/** A unit that starts with a digit is kept apart from the figure before it. */
+export const withUnit = (figure: string, unit: string): string =>
+  `${figure} ${/^\d/.test(unit) ? '× ' : ''}${unit}`.trim();
 
 /** A line's quantity and unit as running text: "12 bags", "0.792 m³", "40 × 25kg Bags". */
 export function quantityWithUnit(quantity: number, unit: string, mark: DecimalMark): string {
-  const times = /^\d/.test(unit) ? '× ' : '';
-  const plural = roundTo(quantity, 3) !== 1 && COUNTED_UNITS.test(unit) ? 's' : '';
-  return `${formatNumber(quantity, mark, 3)} ${times}${unit}${plural}`.trim();
+  return withUnit(formatNumber(quantity, mark, 3), unitFor(roundTo(quantity, 3), unit));
 }

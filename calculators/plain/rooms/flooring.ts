@@ -5,8 +5,8 @@ import { wholeFigure } from '@/calculators/figures';
 import { areaFigure, lineOf } from '@/calculators/plain/measures';
 import { RECTANGLE } from '@/calculators/plain/shapes/straight';
 import type { FormCalculator } from '@/calculators/types';
+import { tilesNeeded } from '@/functions/building/finishes';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
-import { plusPercent } from '@/functions/measure/arithmetic';
 import { roundUp } from '@/functions/measure/rounding';
 import type { Outline } from '@/types/drawing';
 import { ok } from '@/types/result';
@@ -14,7 +14,7 @@ import { FLOOR_FIELDS } from './room';
 
 const MOST_TILES_DRAWN = 20;
 
-const TILE = { section: 'Tile', likely: [0.02, 3] } as const;
+const TILE = { half: true, likely: [0.02, 3] } as const;
 
 /** Where the joints fall along a side. */
 const joints = (side: number, tile: number): number[] =>
@@ -27,17 +27,17 @@ export const FLOORING: FormCalculator = {
   group: 'Area & Volume',
   icon: 'grid-outline',
   keywords: 'floor tiles tiling pavers paving plank laminate vinyl marble granite sqft sqm',
-  resultLabel: 'Tiles',
+  resultLabel: 'Flooring',
   fields: () => [
     ...FLOOR_FIELDS,
     shortLength('tileLength', 'Tile length', TILE),
     shortLength('tileWidth', 'Tile width', TILE),
-    { ...WASTAGE, section: TILE.section },
+    WASTAGE,
   ],
   compute: (reading, basis) => {
     const { length, width, tileLength, tileWidth, wastage } = reading.values;
     const [floor, tile] = [length * width, tileLength * tileWidth];
-    const headline = wholeFigure('tiles', 'Tiles', plusPercent(floor, wastage) / tile, 'tile', basis.decimalMark);
+    const headline = wholeFigure('tiles', 'Flooring', tilesNeeded(floor, tile, wastage), 'tile', basis.decimalMark);
     const size = ['tileLength', 'tileWidth'].map((key) => sizeText(reading, key, basis.decimalMark)).join(' × ');
     const key = `tiles:${[tileLength, tileWidth].map((side) => Math.round(side * 1000)).join('x')}`;
     return ok({
@@ -47,6 +47,7 @@ export const FLOORING: FormCalculator = {
         areaFigure('bought', 'Area of the tiles', headline.value * tile, basis),
       ],
       lines: [{ ...lineOf(headline, 'tile'), key, description: `Tiles ${size}`, unit: 'nos' }],
+      measures: { areaM2: floor },
     });
   },
   draw: (reading, basis) => {

@@ -3,13 +3,14 @@ import { wholeFigure } from '@/calculators/figures';
 import { area, areaFigure, lineOf } from '@/calculators/plain/measures';
 import type { FormCalculator } from '@/calculators/types';
 import { UNITS } from '@/data/units';
+import { paintNeeded } from '@/functions/building/finishes';
 import { ok } from '@/types/result';
-import { drawRoom, measureRoom, roomFields } from './room';
+import { doubtRoom, drawRoom, measureRoom, roomFields } from './room';
 
-/** What paint is sold by, with a customary coverage for one coat. */
+/** What paint is sold by, with a customary coverage for one coat and the likely range of that in m². */
 const TINS = {
-  L: { noun: 'litre', coverage: { text: '10', unit: 'm2' } },
-  usGal: { noun: 'US gallon', coverage: { text: '350', unit: 'ft2' } },
+  L: { noun: 'litre', coverage: { text: '10', unit: 'm2' }, likely: [1, 25] },
+  usGal: { noun: 'US gallon', coverage: { text: '350', unit: 'ft2' }, likely: [4, 95] },
 } as const;
 
 const section = 'Paint';
@@ -36,15 +37,20 @@ export const PAINT: FormCalculator = {
   resultLabel: 'Paint',
   fields: (chosen, { unitSystem }) => {
     const tin = tinOf(chosen('tin') ?? (unitSystem === 'metric' ? 'L' : 'usGal'));
-    const tins = (['L', 'usGal'] as const).map((value) => ({ value, label: UNITS[value].name }));
+    const tins = (['L', 'usGal'] as const).map((value) => ({ value, label: UNITS[value].symbol }));
     return [
       ...roomFields(chosen),
       SURFACES,
-      count('coats', 'Coats', { initial: '2', section }),
-      choice('tin', 'Sold by the', tins, { initial: tin, control: 'segments', pinned: true, section }),
-      area(`coverage:${tin}`, `Coverage per ${TINS[tin].noun}`, { initial: () => TINS[tin].coverage, section }),
+      count('coats', 'Coats', { half: true, likely: [1, 6], initial: '2', section }),
+      choice('tin', 'Sold by the', tins, { half: true, initial: tin, control: 'segments', pinned: true, section }),
+      area(`coverage:${tin}`, `Coverage per ${TINS[tin].noun}`, {
+        likely: TINS[tin].likely,
+        initial: () => TINS[tin].coverage,
+        section,
+      }),
     ];
   },
+  doubt: doubtRoom,
   compute: ({ values, texts }, basis) => {
     const room = measureRoom(values);
     if (!room.ok) return room;
@@ -54,7 +60,7 @@ export const PAINT: FormCalculator = {
     const headline = wholeFigure(
       'paint',
       'Paint',
-      covered / values[`coverage:${tin}`],
+      paintNeeded(painted, values.coats, values[`coverage:${tin}`]),
       TINS[tin].noun,
       basis.decimalMark,
     );
@@ -65,6 +71,7 @@ export const PAINT: FormCalculator = {
         areaFigure('covered', 'Area of all coats', covered, basis),
       ],
       lines: [{ ...lineOf(headline, 'paint'), unit: UNITS[tin].symbol }],
+      measures: { areaM2: painted },
     });
   },
   draw: (reading, basis) => {

@@ -3,10 +3,12 @@ import { sizeTexts, dimensioner } from '@/calculators/fields/labels';
 import { measureFigure } from '@/calculators/figures';
 import { areaFigure, lengthFigure, volumeFigure } from '@/calculators/plain/measures';
 import type { Figure, FormCalculator } from '@/calculators/types';
+import type { BodySize } from '@/functions/geometry/bodies';
+import type { PlaneSize } from '@/functions/geometry/planes';
 import type { Basis } from '@/types/basis';
 import { ok } from '@/types/result';
 import { ANNULUS, CIRCLE, ELLIPSE, SECTOR } from './round';
-import type { Measures, Shape } from './shape';
+import type { GeometricShape } from './shape';
 import { BOX, CONE, CYLINDER, SPHERE } from './solids';
 import { L_SHAPE, PARALLELOGRAM, POLYGON, RECTANGLE, RHOMBUS, SQUARE, TRAPEZOID, TRIANGLE } from './straight';
 
@@ -22,9 +24,15 @@ const SHAPE = choice(
   'Shape',
   SOLIDS_AND_PLANES.map(({ key, label }) => ({ value: key, label })),
 );
-const DEPTH = shortLength('depth', 'Depth', { optional: true, help: 'Add a depth to get the volume too' });
+const DEPTH = shortLength('depth', 'Depth', {
+  optional: true,
+  half: true,
+  likely: [0.002, 100],
+  help: 'Add one to get the volume too',
+});
 
-const shapeOf = (key: string | undefined): Shape => SOLIDS_AND_PLANES.find((shape) => shape.key === key) ?? RECTANGLE;
+const shapeOf = (key: string | undefined): GeometricShape =>
+  SOLIDS_AND_PLANES.find((shape) => shape.key === key) ?? RECTANGLE;
 
 function volumeFigures(volume: number, basis: Basis): Figure[] {
   const [label, unit] =
@@ -32,10 +40,10 @@ function volumeFigures(volume: number, basis: Basis): Figure[] {
   return [volumeFigure('volume', 'Volume', volume, basis), measureFigure(unit, label, volume, unit, basis.decimalMark)];
 }
 
-function figuresOf(measures: Measures, depth: number, basis: Basis): Figure[] {
-  if ('volume' in measures)
-    return [...volumeFigures(measures.volume, basis), areaFigure('surface', 'Surface area', measures.surface, basis)];
-  const { area, perimeter } = measures;
+function figuresOf(size: PlaneSize | BodySize, depth: number, basis: Basis): Figure[] {
+  if ('volume' in size)
+    return [...volumeFigures(size.volume, basis), areaFigure('surface', 'Surface area', size.surface, basis)];
+  const { area, perimeter } = size;
   return [
     areaFigure('area', 'Area', area, basis),
     ...(perimeter ? [lengthFigure('perimeter', 'Perimeter', perimeter, basis)] : []),
@@ -58,11 +66,17 @@ export const SHAPES_CALCULATOR: FormCalculator = {
   },
   compute: (reading, basis) => {
     const shape = shapeOf(reading.texts.shape);
-    const refusal = shape.refuse?.(reading.values);
-    if (refusal) return refusal;
-    const [headline, ...figures] = figuresOf(shape.measure(reading.values), reading.values.depth, basis);
+    const failure = shape.check?.(reading.values);
+    if (failure) return failure;
+    const size = shape.measure(reading.values);
+    const [headline, ...figures] = figuresOf(size, reading.values.depth, basis);
     const sizes = sizeTexts(shape.fields, reading, basis.decimalMark);
-    return ok({ title: `${shape.label} ${sizes.slice(0, 3).join(' × ')}`, headline, figures });
+    return ok({
+      title: `${shape.label} ${sizes.slice(0, 3).join(' × ')}`,
+      headline,
+      figures,
+      measures: { areaM2: 'area' in size ? size.area : size.surface },
+    });
   },
   draw: (reading, basis) => shapeOf(reading.texts.shape).draw(reading.values, dimensioner(reading, basis.decimalMark)),
 };

@@ -1,29 +1,26 @@
-import { length, number } from '@/calculators/fields/build';
+import { number } from '@/calculators/fields/build';
 import { arc, proportions } from '@/functions/drawing/shapes';
+import { PLANE_SIZES } from '@/functions/geometry/planes';
 import { settle } from '@/functions/measure/rounding';
-import { circleArea, ellipsePerimeter } from '@/functions/geometry/circle';
 import { fail } from '@/types/result';
-import type { Shape } from './shape';
+import { side, type GeometricShape } from './shape';
 
-export const CIRCLE: Shape = {
+export const CIRCLE: GeometricShape = {
   key: 'circle',
   label: 'Circle',
-  fields: [length('diameter', 'Diameter')],
-  measure: ({ diameter }) => ({ area: circleArea(diameter), perimeter: Math.PI * diameter }),
+  fields: [side('diameter', 'Diameter')],
+  measure: PLANE_SIZES.circle,
   draw: (_, line) => ({
     outlines: [{ ink: 'front', points: arc([0, 0], 1) }],
     dimensions: [line('diameter', [-1, 0], [1, 0], 'on')],
   }),
 };
 
-export const ELLIPSE: Shape = {
+export const ELLIPSE: GeometricShape = {
   key: 'ellipse',
   label: 'Ellipse',
-  fields: [length('length', 'Length'), length('width', 'Width')],
-  measure: ({ length, width }) => ({
-    area: (Math.PI * length * width) / 4,
-    perimeter: ellipsePerimeter(length, width),
-  }),
+  fields: [side('length', 'Length'), side('width', 'Width')],
+  measure: PLANE_SIZES.ellipse,
   draw: (typed, line) => {
     const { length: x, width: y } = proportions(typed, { length: 5, width: 3 });
     return {
@@ -33,14 +30,11 @@ export const ELLIPSE: Shape = {
   },
 };
 
-export const SECTOR: Shape = {
+export const SECTOR: GeometricShape = {
   key: 'sector',
   label: 'Sector',
-  fields: [length('radius', 'Radius'), number('angle', 'Angle', { suffix: '°', max: 360 })],
-  measure: ({ radius, angle }) => ({
-    area: (circleArea(2 * radius) * angle) / 360,
-    perimeter: (Math.PI * radius * angle) / 180 + (angle < 360 ? 2 * radius : 0),
-  }),
+  fields: [side('radius', 'Radius'), number('angle', 'Angle', { suffix: '°', max: 360, half: true })],
+  measure: PLANE_SIZES.sector,
   draw: ({ angle = 75 }, line) => ({
     outlines: [
       { ink: 'front', points: [[0, 0], ...arc([0, 0], 1, 1, 0, angle)] },
@@ -50,17 +44,14 @@ export const SECTOR: Shape = {
   }),
 };
 
-export const ANNULUS: Shape = {
+export const ANNULUS: GeometricShape = {
   key: 'annulus',
   label: 'Annulus',
-  fields: [length('outerDiameter', 'Outer diameter'), length('innerDiameter', 'Inner diameter')],
-  refuse: ({ outerDiameter, innerDiameter }) =>
+  fields: [side('outerDiameter', 'Outer diameter'), side('innerDiameter', 'Inner diameter')],
+  check: ({ outerDiameter, innerDiameter }) =>
     settle(innerDiameter) >= settle(outerDiameter) &&
     fail('The inner diameter must be less than the outer diameter', 'innerDiameter'),
-  measure: ({ outerDiameter, innerDiameter }) => ({
-    area: circleArea(outerDiameter) - circleArea(innerDiameter),
-    perimeter: Math.PI * (outerDiameter + innerDiameter),
-  }),
+  measure: PLANE_SIZES.annulus,
   draw: (typed, line) => {
     const { outerDiameter, innerDiameter } = proportions(typed, { outerDiameter: 5, innerDiameter: 3 });
     const inner = Math.min(innerDiameter / outerDiameter, 0.95);

@@ -1,21 +1,25 @@
-import type { Field } from '@/calculators/fields/types';
+import { length } from '@/calculators/fields/build';
 import type { Dimensioner } from '@/calculators/fields/labels';
+import type { Field, MeasureField } from '@/calculators/fields/types';
+import type { BodySize } from '@/functions/geometry/bodies';
+import type { PlaneSize } from '@/functions/geometry/planes';
 import type { Drawing } from '@/types/drawing';
 import type { Failure } from '@/types/result';
 
-export type Sizes = Record<string, number>;
+type Sizes = Record<string, number>;
 
-/** In base units. A perimeter is absent where the sizes asked for do not fix it. */
-export type Measures = { area: number; perimeter?: number } | { volume: number; surface: number };
-
-export interface Shape {
+export interface GeometricShape {
   /** Stored with each saved calculation. */
   key: string;
   label: string;
   fields: Field[];
   /** Why these sizes make no such shape. */
-  refuse?: (sizes: Sizes) => Failure | false;
-  measure: (sizes: Sizes) => Measures;
+  check?: (sizes: Sizes) => Failure | false;
+  measure: (sizes: Sizes) => PlaneSize | BodySize;
   /** Any size may be absent. */
   draw: (typed: Partial<Sizes>, line: Dimensioner) => Drawing;
 }
+
+/** Anything from a dowel to a plot of land. */
+export const side = (key: string, label: string, extras?: Pick<MeasureField, 'help'>): MeasureField =>
+  length(key, label, { half: true, likely: [0.005, 1000], ...extras });

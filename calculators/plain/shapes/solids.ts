@@ -1,13 +1,12 @@
-import { length } from '@/calculators/fields/build';
 import { boxSketch } from '@/calculators/plain/sketch';
 import { type Dimensioner } from '@/calculators/fields/labels';
 import { arc, cylinder, proportions, TILT } from '@/functions/drawing/shapes';
-import { circleArea } from '@/functions/geometry/circle';
+import { BODY_SIZES } from '@/functions/geometry/bodies';
 import type { DimensionLine } from '@/types/drawing';
-import type { Shape } from './shape';
+import { side, type GeometricShape } from './shape';
 
-const DIAMETER = length('diameter', 'Diameter');
-const HEIGHT = length('height', 'Height');
+const DIAMETER = side('diameter', 'Diameter');
+const HEIGHT = side('height', 'Height');
 
 /** The diameter and height of an upright round solid whose base is centred on the origin. */
 function roundDimensions(diameter: number, height: number, line: Dimensioner): DimensionLine[] {
@@ -15,42 +14,33 @@ function roundDimensions(diameter: number, height: number, line: Dimensioner): D
   return [line('diameter', [-radius, foot], [radius, foot]), line('height', [-radius, height], [-radius, 0])];
 }
 
-export const BOX: Shape = {
+export const BOX: GeometricShape = {
   key: 'box',
   label: 'Cube / box',
-  fields: [length('length', 'Length'), length('width', 'Width'), HEIGHT],
-  measure: ({ length, width, height }) => ({
-    volume: length * width * height,
-    surface: 2 * (length * width + width * height + height * length),
-  }),
+  fields: [side('length', 'Length'), side('width', 'Width'), HEIGHT],
+  measure: BODY_SIZES.box,
   draw: (typed, line) => {
     const { length, width, height } = proportions(typed, { length: 4, width: 3, height: 2.5 });
     return boxSketch(length, width, height, 'height', line);
   },
 };
 
-export const CYLINDER: Shape = {
+export const CYLINDER: GeometricShape = {
   key: 'cylinder',
   label: 'Cylinder',
   fields: [DIAMETER, HEIGHT],
-  measure: ({ diameter, height }) => ({
-    volume: circleArea(diameter) * height,
-    surface: 2 * circleArea(diameter) + Math.PI * diameter * height,
-  }),
+  measure: BODY_SIZES.cylinder,
   draw: (typed, line) => {
     const { diameter, height } = proportions(typed, { diameter: 3, height: 3 });
     return { outlines: cylinder(diameter, height), dimensions: roundDimensions(diameter, height, line) };
   },
 };
 
-export const CONE: Shape = {
+export const CONE: GeometricShape = {
   key: 'cone',
   label: 'Cone',
   fields: [DIAMETER, HEIGHT],
-  measure: ({ diameter, height }) => ({
-    volume: (circleArea(diameter) * height) / 3,
-    surface: circleArea(diameter) + ((Math.PI * diameter) / 2) * Math.hypot(diameter / 2, height),
-  }),
+  measure: BODY_SIZES.cone,
   draw: (typed, line) => {
     const { diameter, height } = proportions(typed, { diameter: 3, height: 3 }, 5);
     const radius = diameter / 2;
@@ -71,11 +61,11 @@ export const CONE: Shape = {
   },
 };
 
-export const SPHERE: Shape = {
+export const SPHERE: GeometricShape = {
   key: 'sphere',
   label: 'Sphere',
   fields: [DIAMETER],
-  measure: ({ diameter }) => ({ volume: (Math.PI * diameter ** 3) / 6, surface: 4 * circleArea(diameter) }),
+  measure: BODY_SIZES.sphere,
   draw: (_, line) => ({
     outlines: [
       { ink: 'front', points: arc([0, 0], 1) },

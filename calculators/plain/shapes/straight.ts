@@ -1,10 +1,11 @@
-import { count, length } from '@/calculators/fields/build';
+import { count } from '@/calculators/fields/build';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
+import { PLANE_SIZES } from '@/functions/geometry/planes';
 import { settle } from '@/functions/measure/rounding';
 import type { DimensionLine, Drawing, Point } from '@/types/drawing';
 import { fail } from '@/types/result';
 import type { Dimensioner } from '@/calculators/fields/labels';
-import type { Shape } from './shape';
+import { side, type GeometricShape } from './shape';
 
 const flat = (points: Point[], ...dimensions: DimensionLine[]): Drawing => ({
   outlines: [{ ink: 'front', points }],
@@ -35,15 +36,15 @@ function standing(base: number, height: number, [left, right]: Point, line: Dime
   };
 }
 
-const BASE = length('base', 'Base');
-const HEIGHT = length('height', 'Height', { help: 'Measured square to the base' });
-const SIDE = length('side', 'Side');
+const BASE = side('base', 'Base');
+const HEIGHT = side('height', 'Height', { help: 'Measured square to the base' });
+const SIDE = side('side', 'Side');
 
-export const RECTANGLE: Shape = {
+export const RECTANGLE: GeometricShape = {
   key: 'rectangle',
   label: 'Rectangle',
-  fields: [length('length', 'Length'), length('width', 'Width')],
-  measure: ({ length, width }) => ({ area: length * width, perimeter: 2 * (length + width) }),
+  fields: [side('length', 'Length'), side('width', 'Width')],
+  measure: PLANE_SIZES.rectangle,
   draw: (typed, line) => {
     const { length, width } = proportions(typed, { length: 5, width: 3 });
     const corners = rectangle(0, 0, length, width);
@@ -51,30 +52,30 @@ export const RECTANGLE: Shape = {
   },
 };
 
-export const SQUARE: Shape = {
+export const SQUARE: GeometricShape = {
   key: 'square',
   label: 'Square',
   fields: [SIDE],
-  measure: ({ side }) => RECTANGLE.measure({ length: side, width: side }),
+  measure: PLANE_SIZES.square,
   draw: (_, line) => flat(rectangle(0, 0, 1, 1), line('side', [0, 0], [1, 0])),
 };
 
-export const TRIANGLE: Shape = {
+export const TRIANGLE: GeometricShape = {
   key: 'triangle',
   label: 'Triangle',
   fields: [BASE, HEIGHT],
-  measure: ({ base, height }) => ({ area: (base * height) / 2 }),
+  measure: PLANE_SIZES.triangle,
   draw: (typed, line) => {
     const { base, height } = proportions(typed, { base: 5, height: 3 });
     return standing(base, height, [base * 0.35, base * 0.35], line);
   },
 };
 
-export const TRAPEZOID: Shape = {
+export const TRAPEZOID: GeometricShape = {
   key: 'trapezoid',
   label: 'Trapezoid',
-  fields: [BASE, length('top', 'Top'), HEIGHT],
-  measure: ({ base, top, height }) => ({ area: ((base + top) / 2) * height }),
+  fields: [BASE, side('top', 'Top'), HEIGHT],
+  measure: PLANE_SIZES.trapezoid,
   draw: (typed, line) => {
     const { base, top, height } = proportions(typed, { base: 6, top: 3.5, height: 3 });
     const [left, right] = [(base - top) / 2, (base + top) / 2];
@@ -83,25 +84,22 @@ export const TRAPEZOID: Shape = {
   },
 };
 
-export const PARALLELOGRAM: Shape = {
+export const PARALLELOGRAM: GeometricShape = {
   key: 'parallelogram',
   label: 'Parallelogram',
   fields: [BASE, HEIGHT],
-  measure: ({ base, height }) => ({ area: base * height }),
+  measure: PLANE_SIZES.parallelogram,
   draw: (typed, line) => {
     const { base, height } = proportions(typed, { base: 5, height: 3 });
     return standing(base, height, [height * 0.4, base + height * 0.4], line);
   },
 };
 
-export const RHOMBUS: Shape = {
+export const RHOMBUS: GeometricShape = {
   key: 'rhombus',
   label: 'Rhombus',
-  fields: [length('longDiagonal', 'Long diagonal'), length('shortDiagonal', 'Short diagonal')],
-  measure: ({ longDiagonal: long, shortDiagonal: short }) => ({
-    area: (long * short) / 2,
-    perimeter: 2 * Math.hypot(long, short),
-  }),
+  fields: [side('longDiagonal', 'Long diagonal'), side('shortDiagonal', 'Short diagonal')],
+  measure: PLANE_SIZES.rhombus,
   draw: (typed, line) => {
     const { longDiagonal: x, shortDiagonal: y } = proportions(typed, { longDiagonal: 5, shortDiagonal: 3 });
     return {
@@ -140,15 +138,12 @@ export const RHOMBUS: Shape = {
 /** More sides than this look like a circle. */
 const MOST_SIDES_DRAWN = 24;
 
-export const POLYGON: Shape = {
+export const POLYGON: GeometricShape = {
   key: 'polygon',
   label: 'Regular polygon',
-  fields: [count('sides', 'Number of sides', { initial: '6' }), SIDE],
-  refuse: ({ sides }) => sides < 3 && fail('A polygon has at least 3 sides', 'sides'),
-  measure: ({ sides, side }) => ({
-    area: (sides * side ** 2) / (4 * Math.tan(Math.PI / sides)),
-    perimeter: sides * side,
-  }),
+  fields: [count('sides', 'Number of sides', { initial: '6', half: true }), SIDE],
+  check: ({ sides }) => sides < 3 && fail('A polygon has at least 3 sides', 'sides'),
+  measure: PLANE_SIZES.polygon,
   draw: (typed, line) => {
     const sides = Math.min(Math.max(typed.sides ?? 6, 3), MOST_SIDES_DRAWN);
     const corners = Array.from({ length: sides }, (_, corner): Point => {
@@ -159,17 +154,14 @@ export const POLYGON: Shape = {
   },
 };
 
-export const L_SHAPE: Shape = {
+export const L_SHAPE: GeometricShape = {
   key: 'lShape',
   label: 'L-shape',
-  fields: [...RECTANGLE.fields, length('cutLength', 'Cut length'), length('cutWidth', 'Cut width')],
-  refuse: ({ length, width, cutLength, cutWidth }) =>
+  fields: [...RECTANGLE.fields, side('cutLength', 'Cut length'), side('cutWidth', 'Cut width')],
+  check: ({ length, width, cutLength, cutWidth }) =>
     (settle(cutLength) >= settle(length) && fail('The corner cut out must be shorter than the length', 'cutLength')) ||
     (settle(cutWidth) >= settle(width) && fail('The corner cut out must be narrower than the width', 'cutWidth')),
-  measure: ({ length, width, cutLength, cutWidth }) => ({
-    area: length * width - cutLength * cutWidth,
-    perimeter: 2 * (length + width),
-  }),
+  measure: PLANE_SIZES.lShape,
   draw: (typed, line) => {
     const { length, width, cutLength, cutWidth } = proportions(typed, {
       length: 6,

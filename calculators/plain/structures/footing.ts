@@ -1,12 +1,11 @@
 import { FOOTING } from '@/calculators/concrete/shapes/footings';
-import { siteMixOutcome } from '@/calculators/concrete/siteMixFigures';
 import { choice, count } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
 import { boxSketch } from '@/calculators/plain/sketch';
 import type { FormCalculator } from '@/calculators/types';
 import { proportions } from '@/functions/drawing/shapes';
 import { ok } from '@/types/result';
-import { concreteFields } from './concrete';
+import { concreteFields, concreteOutcome } from './concrete';
 
 const KIND = choice('kind', 'Footing', [
   { value: 'isolated', label: 'Isolated' },
@@ -27,11 +26,13 @@ export const PAD_OR_STRIP: FormCalculator = {
   resultLabel: 'Wet volume',
   fields: (chosen, basis) => [
     KIND,
-    ...(chosen('kind') === 'strip' ? ALONG_CENTRE : [...FOOTING.fields, count('count', 'Count', { initial: '1' })]),
+    ...(chosen('kind') === 'strip'
+      ? ALONG_CENTRE
+      : [...FOOTING.fields, count('count', 'Count', { half: true, initial: '1' })]),
     ...concreteFields(basis),
   ],
   compute: (reading, basis) =>
-    ok(siteMixOutcome(FOOTING.volume.of(reading.values) * (reading.values.count ?? 1), reading, basis)),
+    ok(concreteOutcome(FOOTING.volume.of(reading.values) * (reading.values.count ?? 1), reading, basis)),
   draw: (reading, { decimalMark }) => {
     if (reading.texts.kind === 'isolated') return FOOTING.draw(reading, decimalMark);
     const { length, width, depth } = proportions(reading.values, { length: 6, width: 1, depth: 0.5 });

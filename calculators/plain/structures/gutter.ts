@@ -2,24 +2,17 @@ import { choice, length, usually } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
 import { area, countFigure, lengthFigure, lineOf } from '@/calculators/plain/measures';
 import type { FormCalculator } from '@/calculators/types';
+import { downspouts, type SpoutSize } from '@/functions/building/gutter';
 import { proportions, rectangle } from '@/functions/drawing/shapes';
-import { toBase } from '@/functions/measure/convert';
-import { roundUp } from '@/functions/measure/rounding';
 import type { Outline } from '@/types/drawing';
 import { ok } from '@/types/result';
 
-const SPOUTS = [
-  { value: '2x3', label: '2 × 3 in', roofFt2: 600 },
-  { value: '3x4', label: '3 × 4 in', roofFt2: 1200 },
+const SPOUTS: { value: SpoutSize; label: string }[] = [
+  { value: '2x3', label: '2 × 3 in' },
+  { value: '3x4', label: '3 × 4 in' },
 ];
 
 const MOST_DRAWN = 8;
-
-function spoutsFor(values: Record<string, number>, size: string): { count: number; byRoof: boolean } {
-  const byLength = roundUp(values.length / values.spacing);
-  const byRoof = roundUp(values.roof / toBase(SPOUTS.find(({ value }) => value === size)!.roofFt2, 'ft2'));
-  return { count: Math.max(byLength, byRoof), byRoof: byRoof > byLength };
-}
 
 export const GUTTER: FormCalculator = {
   screen: 'form',
@@ -30,22 +23,17 @@ export const GUTTER: FormCalculator = {
   keywords: 'guttering downspout downpipe rainwater eaves roof drainage',
   resultLabel: 'Downspouts',
   fields: () => [
-    length('length', 'Length', { help: 'Along the eaves' }),
-    length('height', 'Height', {
-      optional: true,
-      likely: [1, 100],
-      help: 'From the eaves to the ground, for the length of downspout',
-    }),
-    area('roof', 'Roof area', { optional: true, help: 'A large roof needs more downspouts' }),
-    choice('size', 'Downspout size', SPOUTS, { control: 'segments', section: 'Downspouts' }),
-    length('spacing', 'Greatest spacing', {
-      initial: usually(['10', 'm'], ['35', 'ft']),
-      likely: [2, 30],
-      section: 'Downspouts',
+    length('length', 'Length', { half: true, likely: [0.5, 500], placeholder: 'Of eaves' }),
+    length('height', 'Height', { half: true, optional: true, likely: [1, 100], placeholder: 'Optional' }),
+    area('roof', 'Roof area', { half: true, optional: true, likely: [2, 20_000], placeholder: 'Optional' }),
+    length('spacing', 'Greatest spacing', { half: true, initial: usually(['10', 'm'], ['35', 'ft']), likely: [2, 30] }),
+    choice('size', 'Downspout size', SPOUTS, {
+      control: 'segments',
+      help: 'A large roof needs more downspouts. The height, from eaves to ground, gives their length.',
     }),
   ],
   compute: ({ values, texts }, basis) => {
-    const { count, byRoof } = spoutsFor(values, texts.size);
+    const { count, byRoof } = downspouts(values, texts.size as SpoutSize);
     const headline = {
       ...countFigure('downspouts', 'Downspouts', count, basis),
       note: byRoof ? 'Set by the roof area' : 'Set by the spacing',
@@ -60,7 +48,9 @@ export const GUTTER: FormCalculator = {
   },
   draw: (reading, { decimalMark }) => {
     const { length, height } = proportions(reading.values, { length: 8, height: 3 }, 5);
-    const count = reading.valid ? Math.min(MOST_DRAWN, spoutsFor(reading.values, reading.texts.size).count) : 2;
+    const count = reading.valid
+      ? Math.min(MOST_DRAWN, downspouts(reading.values, reading.texts.size as SpoutSize).count)
+      : 2;
     const bore = Math.min(length, height * 3) / 24;
     const spouts = Array.from({ length: count }, (_, at): Outline => ({
       ink: 'side',

@@ -1,21 +1,20 @@
-import { siteMixOutcome } from '@/calculators/concrete/siteMixFigures';
 import { choice, length, shortLength, usually } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
 import { measureFigure } from '@/calculators/figures';
 import { boxSketch, openTop } from '@/calculators/plain/sketch';
 import type { FormCalculator } from '@/calculators/types';
+import { tankVolumes } from '@/functions/building/hollows';
 import { arc, cylinder, proportions, TILT } from '@/functions/drawing/shapes';
-import { circleArea } from '@/functions/geometry/circle';
 import { ok } from '@/types/result';
-import { concreteFields } from './concrete';
+import { concreteFields, concreteOutcome } from './concrete';
 
 const SHAPE = choice('shape', 'Shape', [
   { value: 'rectangular', label: 'Rectangular' },
   { value: 'cylindrical', label: 'Cylindrical' },
 ]);
 
-const INSIDE = { section: 'Inside sizes', likely: [0.3, 100] } as const;
-const SHELL = { section: 'Thickness', likely: [0.04, 1.5] } as const;
+const INSIDE = { section: 'Inside sizes', half: true, likely: [0.3, 100] } as const;
+const SHELL = { section: 'Thickness', half: true, likely: [0.04, 1.5] } as const;
 const USUAL = usually(['150', 'mm'], ['6', 'in']);
 
 export const TANK: FormCalculator = {
@@ -38,21 +37,19 @@ export const TANK: FormCalculator = {
     ...concreteFields(basis),
   ],
   compute: (reading, basis) => {
-    const { length, width, diameter, depth, wall, base, roof } = reading.values;
-    const plan = (extra: number): number =>
-      reading.texts.shape === 'cylindrical' ? circleArea(diameter + extra) : (length + extra) * (width + extra);
-    const capacity = plan(0) * depth;
-    const concrete = siteMixOutcome(plan(2 * wall) * (base + depth + roof) - capacity, reading, basis);
+    const { capacityM3, concreteM3 } = tankVolumes(reading.values);
+    const concrete = concreteOutcome(concreteM3, reading, basis);
     const names = { L: 'litres', usGal: 'US gallons', impGal: 'imperial gallons' } as const;
     const units =
       basis.unitSystem === 'metric' ? (['L', 'usGal', 'impGal'] as const) : (['usGal', 'impGal', 'L'] as const);
     const [headline, ...others] = units.map((unit, at) =>
-      measureFigure(unit, at ? `Capacity in ${names[unit]}` : 'Capacity', capacity, unit, basis.decimalMark),
+      measureFigure(unit, at ? `Capacity in ${names[unit]}` : 'Capacity', capacityM3, unit, basis.decimalMark),
     );
     return ok({
       headline,
       figures: [...others, { ...concrete.headline, label: 'Concrete' }, ...concrete.figures],
       lines: concrete.lines,
+      measures: concrete.measures,
     });
   },
   draw: (reading, { decimalMark }) => {

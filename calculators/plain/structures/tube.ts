@@ -1,13 +1,12 @@
-import { siteMixOutcome } from '@/calculators/concrete/siteMixFigures';
 import { count, length, shortLength } from '@/calculators/fields/build';
 import { dimensioner } from '@/calculators/fields/labels';
 import { volumeFigure } from '@/calculators/plain/measures';
 import type { FormCalculator } from '@/calculators/types';
+import { tubeVolumes } from '@/functions/building/hollows';
 import { arc, cylinder, proportions, TILT } from '@/functions/drawing/shapes';
-import { circleArea } from '@/functions/geometry/circle';
 import { settle } from '@/functions/measure/rounding';
 import { fail, ok } from '@/types/result';
-import { concreteFields } from './concrete';
+import { concreteFields, concreteOutcome } from './concrete';
 
 export const TUBE: FormCalculator = {
   screen: 'form',
@@ -18,14 +17,15 @@ export const TUBE: FormCalculator = {
   keywords: 'pipe hollow section culvert ring well sonotube bore',
   resultLabel: 'Concrete',
   fields: (_, basis) => [
-    shortLength('diameter', 'Outside diameter', { likely: [0.05, 10] }),
+    shortLength('diameter', 'Outside diameter', { half: true, likely: [0.05, 10] }),
     shortLength('bore', 'Bore', {
+      half: true,
       optional: true,
       likely: [0.01, 10],
-      help: 'The inside diameter. Leave empty for a tube that is filled solid.',
+      placeholder: 'If hollow',
     }),
-    length('length', 'Length'),
-    count('count', 'Count', { initial: '1' }),
+    length('length', 'Length', { half: true, likely: [0.1, 200] }),
+    count('count', 'Count', { half: true, initial: '1' }),
     ...concreteFields(basis),
   ],
   check: ({ values }) =>
@@ -33,14 +33,13 @@ export const TUBE: FormCalculator = {
       ? fail('The bore must be narrower than the tube', 'bore')
       : undefined,
   compute: (reading, basis) => {
-    const { diameter, bore, length, count } = reading.values;
-    const [whole, hollow] = [diameter, bore].map((across) => circleArea(across) * length * count);
-    const { headline, figures, lines } = siteMixOutcome(whole - hollow, reading, basis);
+    const { wholeM3, boreM3, concreteM3 } = tubeVolumes(reading.values);
+    const { headline, figures, ...rest } = concreteOutcome(concreteM3, reading, basis);
     const volumes = [
-      volumeFigure('tube', 'Tube volume', whole, basis),
-      ...(bore ? [volumeFigure('hollow', 'Volume of the bore', hollow, basis)] : []),
+      volumeFigure('tube', 'Tube volume', wholeM3, basis),
+      ...(boreM3 ? [volumeFigure('hollow', 'Volume of the bore', boreM3, basis)] : []),
     ];
-    return ok({ headline: { ...headline, label: 'Concrete' }, figures: [...volumes, ...figures], lines });
+    return ok({ ...rest, headline: { ...headline, label: 'Concrete' }, figures: [...volumes, ...figures] });
   },
   draw: (reading, { decimalMark }) => {
     const { values } = reading;

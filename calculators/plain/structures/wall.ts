@@ -1,14 +1,13 @@
 import { choice, length, shortLength, usually } from '@/calculators/fields/build';
 import { entryFor } from '@/calculators/fields/entries';
 import { dimensioner, shortText } from '@/calculators/fields/labels';
-import { BAG_MASS, WASTAGE } from '@/calculators/fields/shared';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { wholeFigure } from '@/calculators/figures';
-import { cementLine } from '@/calculators/materialLines';
-import { areaFigure, bulkFigure, lineOf, volumeFigure } from '@/calculators/plain/measures';
-import { openingFields, openingOutlines, openingsArea } from '@/calculators/plain/openings';
+import { areaFigure, lineOf, volumeFigure } from '@/calculators/plain/measures';
+import { mortarFields, mortarToBuy } from '@/calculators/plain/mortar';
+import { doubtOpenings, openingFields, openingOutlines, openingsArea } from '@/calculators/plain/openings';
 import type { FormCalculator } from '@/calculators/types';
-import { MASONRY_UNITS, MORTAR_DRY_FACTOR, type MasonryUnit } from '@/data/masonry';
+import { MASONRY_UNITS, type MasonryUnit } from '@/data/masonry';
 import { SHORT_UNIT } from '@/data/units';
 import { prism, proportions, recede, rectangle } from '@/functions/drawing/shapes';
 import { masonryOf, thicknessOf } from '@/functions/masonry/wall';
@@ -16,15 +15,13 @@ import { plusPercent } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
 import { fail, ok } from '@/types/result';
 
-const section = 'Masonry';
 const KINDS = [...MASONRY_UNITS, { value: 'other', label: 'Another size' }];
-const MORTARS = ['6', '4'].map((value) => ({ value, label: `1:${value}` }));
 
 const OWN_SIZE: Field[] = [
   ...['Length', 'Width', 'Height'].map((side) =>
-    shortLength(`unit${side}`, `Unit ${side.toLowerCase()}`, { section, likely: [0.03, 1] }),
+    shortLength(`unit${side}`, `Unit ${side.toLowerCase()}`, { half: true, likely: [0.03, 1] }),
   ),
-  shortLength('joint', 'Joint', { section, likely: [0.001, 0.03], initial: usually(['10', 'mm'], ['3/8', 'in']) }),
+  shortLength('joint', 'Joint', { half: true, likely: [0.001, 0.03], initial: usually(['10', 'mm'], ['3/8', 'in']) }),
 ];
 
 const listed = (value: string): MasonryUnit | undefined => MASONRY_UNITS.find((unit) => unit.value === value);
@@ -51,7 +48,7 @@ function thicknessField(unit: MasonryUnit | undefined, basis: Basis): Field {
       entry: entryFor(thickness, SHORT_UNIT[basis.unitSystem], basis.decimalMark),
     };
   });
-  return shortLength('thickness', 'Thickness', { section, presets, initial: () => presets[0]?.entry });
+  return shortLength('thickness', 'Thickness', { likely: [0.05, 1.5], presets, initial: () => presets[0]?.entry });
 }
 
 export const WALL: FormCalculator = {
@@ -62,29 +59,27 @@ export const WALL: FormCalculator = {
   icon: 'apps-outline',
   tone: 'brick',
   keywords: 'brick brickwork block blockwork cmu masonry mortar boundary partition',
-  resultLabel: 'Bricks or blocks',
+  resultLabel: 'Masonry',
   fields: (chosen, basis) => {
     const kind = chosen('unit') ?? (basis.unitSystem === 'metric' ? 'modularBrick' : 'usBlock');
     return [
-      length('length', 'Length'),
-      length('height', 'Height', { likely: [0.1, 30] }),
-      choice('unit', 'Brick or block', KINDS, { control: 'list', initial: kind, pinned: true, section }),
+      length('length', 'Length', { half: true, likely: [0.2, 1000] }),
+      length('height', 'Height', { half: true, likely: [0.1, 30] }),
+      choice('unit', 'Brick or block', KINDS, { control: 'list', initial: kind, pinned: true }),
       ...(listed(kind) ? [] : OWN_SIZE),
       thicknessField(listed(kind), basis),
       ...openingFields(chosen),
-      ...[choice('mortar', 'Cement : sand', MORTARS, { control: 'segments' }), WASTAGE, BAG_MASS].map((field) => ({
-        ...field,
-        section: 'Mortar and wastage',
-      })),
+      ...mortarFields([6, 4], 'Mortar and wastage'),
     ];
   },
+  doubt: (reading, { decimalMark }) => doubtOpenings(reading, reading.values.length, decimalMark),
   compute: (reading, basis) => {
-    const { values, texts } = reading;
-    const { decimalMark: mark, densities } = basis;
-    const openings = openingsArea(values, values.length, values.length);
+    const { values } = reading;
+    const gross = values.length * values.height;
+    const openings = openingsArea(values, gross, values.length, values.height);
     if (!openings.ok) return openings;
     const unit = unitOf(reading, basis);
-    const area = values.length * values.height - openings.value;
+    const area = gross - openings.value;
     const masonry = masonryOf(area, values.thickness, unit);
     if (!masonry) {
       const [one, two] = [1, 2].map((leaves) => shortText(thicknessOf(unit, leaves), basis));
@@ -93,16 +88,14 @@ export const WALL: FormCalculator = {
         'thickness',
       );
     }
-    const cementM3 = plusPercent(masonry.mortarM3 * MORTAR_DRY_FACTOR, values.wastage) / (1 + Number(texts.mortar));
     const headline = wholeFigure(
       'units',
-      `${unit.noun[0].toUpperCase()}${unit.noun.slice(1)}s`,
+      'Masonry',
       plusPercent(masonry.units, values.wastage),
       unit.noun,
-      mark,
+      basis.decimalMark,
     );
-    const bags = wholeFigure('cement', 'Cement', (cementM3 * densities.cement) / values.bagMass, 'bag', mark);
-    const sand = bulkFigure('sand', 'Sand', cementM3 * Number(texts.mortar), basis);
+    const { bags, sand, lines } = mortarToBuy(masonry.mortarM3, reading, basis);
     return ok({
       headline,
       figures: [
@@ -113,9 +106,9 @@ export const WALL: FormCalculator = {
       ],
       lines: [
         { ...lineOf(headline, 'masonry'), key: `units:${unit.value}`, description: unit.label, unit: 'nos' },
-        cementLine(bags.value, values.bagMass, densities.cement),
-        { ...lineOf(sand, 'sand'), density: densities.sand },
+        ...lines,
       ],
+      measures: { areaM2: area },
     });
   },
   draw: (reading, { decimalMark }) => {

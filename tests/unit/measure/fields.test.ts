@@ -35,6 +35,26 @@ describe('reading fields', () => {
     expect(readOne(thickness, '150', 'mm').doubt).toBeUndefined();
   });
 
+  const ROOF = { kind: 'measure', key: 'roof', label: 'Roof', units: { metric: ['m2'], imperial: ['ft2'] } };
+  it.each([
+    [ROOF, '120+130', 250],
+    [ROOF, '2500 sqft', 232.2576],
+    [ROOF, `10' × 20'`, 18.580608],
+    [ROOF, '2*34.4', 68.8],
+    [length('a', 'A'), '2x34.4', 68.8],
+    [length('a', 'A'), '2 × 150mm + 1', 1.3],
+    [count('a', 'A'), '3*4+2', 14],
+  ])('reads sum or product %#', (field, text, value) =>
+    expect(readFields([field], { [field.key]: { text } }, FRESH_BASIS).values[field.key]).toBeCloseTo(value, 9),
+  );
+
+  it.each(['4 m × 3 m', '3+', '2xx3', '5 kg'])('refuses %s as a length', (text) =>
+    expect(readOne(length('a', 'A'), text).error).toMatch(/^(Enter|Multiply) a length/),
+  );
+
+  it('offers the screen’s own units beside an entry from the other system', () =>
+    expect(readOne(length('a', 'A'), '2', 'in').units).toEqual(['in', 'm', 'cm', 'mm']));
+
   it('says what it understood only where the text is more than a plain number', () => {
     expect(readOne(length('a', 'A'), '24 6', 'ft').understood).toBe(`24' 6"`);
     expect(readOne(length('a', 'A'), '1,200', 'mm').understood).toBe('1,200 mm');
