@@ -41,7 +41,8 @@ export function appendMembers(
       const suffix = copy > 1 ? `-${copy}` : '';
       const text = given.slice(0, MARK_LENGTH - suffix.length) + suffix;
       if (taken.has(markKey(text))) continue;
-      const mark = { id, entries: { ...entries, mark: { text } } };
+      // Entries that have been read already are not read again while they are the same object.
+      const mark = { id, entries: text === entries.mark.text ? entries : { ...entries, mark: { text } } };
       const names = namesOf(listOwnMark(mark, rules, 1));
       if (names.some((name) => taken.has(name))) continue;
       for (const name of names) taken.add(name);

@@ -49,8 +49,13 @@ function sizesAs(
 }
 
 /** The shape code that has these legs and corners, in either hand; failing that, code 99. */
-export function matchShape(legs: number[], corners: Corner[], grain: number): Pick<BarSpec, 'shape' | 'sizes'> {
-  for (const shape of OPEN_SHAPES) {
+export function matchShape(
+  legs: number[],
+  corners: Corner[],
+  grain: number,
+  among: readonly ShapeCode[] = OPEN_SHAPES,
+): Pick<BarSpec, 'shape' | 'sizes'> {
+  for (const shape of among) {
     if (shape.legs.length !== legs.length) continue;
     const sizes = sizesAs(shape, legs, corners, 1, grain) ?? sizesAs(shape, legs, corners, -1, grain);
     if (sizes) return { shape, sizes };
