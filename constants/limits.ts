@@ -31,6 +31,7 @@ export const LIMITS = {
   importBytes: 10_000_000,
   importUnpackedBytes: 50_000_000,
   importRows: 20_000,
+  importColumns: 100,
   noteHtml: 200_000,
   backupBytes: 250_000_000,
 } as const;
