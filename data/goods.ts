@@ -41,8 +41,8 @@ export const GOODS: Record<GoodsKind, GoodsFacts> = {
   block: { label: 'Blocks', category: 'masonry', units: PIECES },
   tile: { label: 'Tiles', category: 'finish', units: soldIn('nos, m², ft²', 'each, ft², m²') },
   paint: { label: 'Paint', category: 'finish', units: soldIn('L, US gal', 'US gal, L') },
-  work: { label: 'Work', category: 'other', units: ANY },
-  other: { label: 'Something else', category: 'other', units: ANY },
+  work: { label: 'Work that follows a quantity', category: 'other', units: ANY },
+  other: { label: 'Another result', category: 'other', units: ANY },
 };
 
 /** The quantities of a calculation that a line can follow. `unit` is the one that they are kept in. */

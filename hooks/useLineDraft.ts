@@ -1,39 +1,47 @@
 import { useState } from 'react';
-import { readFields } from '@/calculators/fields/read';
-import type { Field, Reading } from '@/calculators/fields/types';
-import { editLine, keepFigures, lineDraft, lineFields, lineFigures } from '@/calculators/records/boqLine';
+import { readLine, redraft, type LineDraft, type LineForm } from '@/calculators/records/boqLine';
+import { priceLine, type PriceChoices, type PricedLine } from '@/calculators/records/pricedLine';
 import type { ItemFigures } from '@/functions/billing/items';
+import { newId } from '@/functions/newId';
+import { useMaterials } from '@/stores/materials';
 import type { Entry } from '@/types/measure';
+import type { Project } from '@/types/project';
 import { useBasis } from './useBasis';
 
-export interface LineForm {
-  fields: Field[];
-  reading: Reading;
-  /** The line as typed so far. */
-  item: ItemFigures;
+export interface LineEditing extends LineForm {
+  /** The line before a unit or a number was typed over it. */
+  base: ItemFigures;
+  line: PricedLine;
   edited: boolean;
-  /** The line before its unit was changed, while its figures are converted from that. */
-  convertedFrom?: ItemFigures;
   change: (key: string, entry: Entry) => void;
-  replace: (item: ItemFigures) => void;
+  choose: (choices: PriceChoices) => void;
+  /** Goes on from another line, such as this one at a material's price. */
+  replace: (item: ItemFigures, choices?: PriceChoices) => void;
   keepFigures: () => void;
+  place: (place: Pick<ItemFigures, 'sectionId' | 'exempt'>) => void;
 }
 
-export function useLineDraft(initial: ItemFigures): LineForm {
+export function useLineDraft(project: Project, id: string, initial: ItemFigures): LineEditing {
   const basis = useBasis();
-  const mark = basis.decimalMark;
-  const [first] = useState(() => lineDraft(initial, mark));
+  const materials = useMaterials((store) => store.materials);
+  const [materialId] = useState(newId);
+  const [first] = useState<LineDraft>({ base: initial, typed: {} });
   const [draft, setDraft] = useState(first);
-  const fields = lineFields(draft, basis);
-  const reading = readFields(fields, draft.entries, basis);
+  const [choices, setChoices] = useState<PriceChoices>();
+  const form = readLine(draft, { ...basis, currency: project.currency });
+  const isRetyped = form.fields.some(({ key, initial: text }) => draft.typed[key] && draft.typed[key].text !== text);
   return {
-    fields,
-    reading,
-    item: lineFigures(draft, reading),
-    edited: fields.some(({ key }) => draft.entries[key].text !== first.entries[key].text),
-    convertedFrom: draft.converted ? draft.anchor : undefined,
-    change: (key, entry) => setDraft((now) => editLine(now, key, entry, basis)),
-    replace: (item) => setDraft(lineDraft(item, mark)),
-    keepFigures: () => setDraft((now) => keepFigures(now, mark)),
+    ...form,
+    base: draft.base,
+    line: priceLine(project, id, form.item, choices ?? {}, materials, materialId),
+    edited: isRetyped || draft.base !== first.base || choices !== undefined,
+    change: (key, { text }) => setDraft((now) => ({ ...now, typed: { ...now.typed, [key]: { text } } })),
+    choose: (chosen) => setChoices({ ...choices, ...chosen }),
+    replace: (item, chosen) => {
+      setDraft(redraft(draft, form.item, item));
+      setChoices({ reach: choices?.reach, ...chosen });
+    },
+    keepFigures: () => setDraft({ ...draft, keepsFigures: true }),
+    place: (place) => setDraft({ ...draft, base: { ...draft.base, ...place } }),
   };
 }

@@ -1,20 +1,22 @@
-import { putItem } from '@/functions/billing/boq';
-import { costOfLines } from '@/functions/billing/cost';
-import { billCalculation as bill } from '@/functions/billing/follow';
-import type { ItemFigures } from '@/functions/billing/items';
-import type { Calculation } from '@/types/calculation';
-import type { BoqItem, Project } from '@/types/project';
-import type { Result } from '@/types/result';
-import type { Billing } from '@/types/takeoff';
-import { currentLibrary } from './materials';
-import { changeProject, saveCalculation } from './projects';
+import type { PricedLine } from '@/calculators/records/pricedLine';
+import { putLine } from '@/functions/billing/reach';
+import { timestampAfter } from '@/functions/timestamp';
+import type { Project } from '@/types/project';
+import { ok, type Result } from '@/types/result';
+import { saveMaterial } from './materials';
+import { changeProject } from './projects';
 
-/** @deprecated Use `costOfLines`. */
-export const priceBilling = ({ lines }: Billing): BoqItem[] => costOfLines(lines, undefined, currentLibrary()).items;
+export interface SavedLine {
+  project: Project;
+  /** Why the Library did not take the price. The line is saved all the same. */
+  libraryError?: string;
+}
 
-/** @deprecated Pass the pure `billCalculation` to `saveCalculation`. */
-export const billCalculation = (calculation: Calculation, { lines }: Billing): Promise<Result<Calculation>> =>
-  saveCalculation(calculation, (project) => bill(project, { ...calculation, lines }, currentLibrary()));
-
-export const saveItem = (projectId: string, id: string, item: ItemFigures): Promise<Result<Project>> =>
-  changeProject(projectId, (project) => putItem(project, id, item));
+export async function saveLine(projectId: string, line: PricedLine): Promise<Result<SavedLine>> {
+  const { id, item, reach, material, isPreferred } = line;
+  const saved = await changeProject(projectId, (project) => putLine(project, id, item, reach));
+  if (!saved.ok) return saved;
+  const learnt =
+    material && (await saveMaterial(isPreferred ? { ...material, preferredAt: timestampAfter() } : material));
+  return ok({ project: saved.value, libraryError: learnt?.ok === false ? learnt.error : undefined });
+}

@@ -2,13 +2,14 @@ import { create } from 'zustand';
 import { LIMITS } from '@/constants/limits';
 import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
 import { DEFAULT_DENSITIES } from '@/data/defaults';
+import { materialWithId } from '@/functions/billing/library';
 import { counted } from '@/functions/measure/format';
 import { timestampAfter } from '@/functions/timestamp';
 import { repository } from '@/services/storage';
 import type { Densities } from '@/types/basis';
 import type { Library, Material } from '@/types/material';
 import type { Result } from '@/types/result';
-import { byName, including, without } from './lists';
+import { byName, without } from './lists';
 import { inTurn, Refusal, withinLimits } from './queue';
 import { useSettings } from './settings';
 
@@ -39,9 +40,32 @@ async function putMaterials(edited: readonly Material[]): Promise<Material[]> {
   return saved;
 }
 
-/** Adds or replaces any number of materials, by id, in one write. */
-export const saveMaterials = (edited: readonly Material[]): Promise<Result<Material[]>> =>
-  inTurn(() => putMaterials(edited));
+type Undo = () => Promise<Result<void>>;
+
+/** Adds or replaces any number of materials, by id, in one write. It gives the function that takes all of that back. */
+export function saveMaterials(edited: readonly Material[]): Promise<Result<Undo>> {
+  return inTurn(async () => {
+    const before = useMaterials.getState().materials;
+    const saved = await putMaterials(edited);
+    return () => inTurn(() => takeBack(saved, before));
+  });
+}
+
+/** A material that was edited or deleted since it was saved is left as it now is. */
+async function takeBack(saved: readonly Material[], before: readonly Material[]): Promise<void> {
+  const { materials } = useMaterials.getState();
+  const untouched = saved.filter(({ id, updatedAt }) => materialWithId(materials, id)?.updatedAt === updatedAt);
+  const added = new Set(untouched.map(({ id }) => id));
+  const restored = untouched.flatMap(({ id, updatedAt }) => {
+    const old = materialWithId(before, id);
+    if (old?.updatedAt === undefined) return [];
+    added.delete(id);
+    return { kind: 'material' as const, data: { ...old, updatedAt: timestampAfter(updatedAt) } };
+  });
+  await repository.put(restored);
+  for (const id of added) await repository.delete('material', [id]);
+  await loadMaterials();
+}
 
 export const saveMaterial = (edited: Material): Promise<Result<Material>> =>
   inTurn(async () => (await putMaterials([edited]))[0]);
@@ -60,7 +84,6 @@ export function deleteMaterial(id: string): Promise<Result<void>> {
 }
 
 export function densitiesOf(materials: Material[]): Densities {
-  const density = (id: keyof Densities): number =>
-    materials.find((material) => material.id === id)?.density ?? DEFAULT_DENSITIES[id];
+  const density = (id: keyof Densities): number => materialWithId(materials, id)?.density ?? DEFAULT_DENSITIES[id];
   return { cement: density('cement'), sand: density('sand'), gravel: density('gravel') };
 }

@@ -2,86 +2,140 @@ import { number, text } from '@/calculators/fields/build';
 import { readFields } from '@/calculators/fields/read';
 import type { Field, NumberField, Reading } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
-import { changeUnit, COMMON_UNITS, convertibleUnits, type ItemFigures } from '@/functions/billing/items';
-import { decimalsFor, typedText } from '@/functions/measure/format';
+import { GOODS } from '@/data/goods';
+import { withoutPrice, withPrice, type ItemFigures } from '@/functions/billing/items';
+import { quantityIn } from '@/functions/billing/pricing';
+import { spellUnit } from '@/functions/billing/unitNames';
+import { changeUnit, needsDensity, perUnit, unitsSoldIn } from '@/functions/billing/units';
+import { decimalsFor, formatNumber, typedText } from '@/functions/measure/format';
+import { roundTo } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
-import type { DecimalMark, Entries, Entry } from '@/types/measure';
+import type { DecimalMark, Entries } from '@/types/measure';
+import type { Price } from '@/types/project';
 
 export const QUANTITY: NumberField = number('quantity', 'Quantity', { min: 0, max: LIMITS.quantity });
 
 export const RATE: NumberField = number('rate', 'Rate', { optional: true, max: LIMITS.rate });
 
-/** A BOQ line while it is being edited. */
+/** The range also catches a density typed in t/m³ or lb/ft³, which would make every quantity wrong. */
+export const BULK_DENSITY: NumberField = number('density', 'Density', { suffix: 'kg/m³', min: 300, max: 5000 });
+
+/**
+ * A BOQ line while it is being edited: the line as it was, and what has been typed over it. A new unit converts only
+ * the line's own figures, so conversions never pile up and a number just typed is never converted.
+ */
 export interface LineDraft {
-  entries: Entries;
-  /** The line as it stood when a figure was last set. A new unit converts from this, so conversions never pile up. */
-  anchor: ItemFigures;
-  /** The figures shown were converted from the anchor's. */
-  converted?: boolean;
+  base: ItemFigures;
+  typed: Entries;
+  /** The old unit was simply wrong, so the new one converts nothing. */
+  keepsFigures?: boolean;
 }
 
 export const BLANK_LINE: ItemFigures = { description: '', quantity: 0, unit: '', rate: 0 };
 
-/** A figure's text. `exact` keeps a stored figure whole until the user types over it. */
-const figureEntry = (value: number, mark: DecimalMark): Entry => ({
-  text: value ? typedText(value, mark, Math.max(3, decimalsFor(value, 7))) : '',
-  exact: value || undefined,
-});
+export interface LineForm {
+  fields: Field[];
+  reading: Reading;
+  /** The line as typed so far, with 0 for a figure that cannot be read yet. */
+  item: ItemFigures;
+  /** A new unit has changed a figure that was not typed. */
+  converted: boolean;
+}
 
-export const lineDraft = (item: ItemFigures, mark: DecimalMark): LineDraft => ({
-  anchor: item,
-  entries: {
-    description: { text: item.description },
-    quantity: item.quantity === 0 && 'id' in item ? { text: '0' } : figureEntry(item.quantity, mark),
-    unit: { text: item.unit },
-    rate: figureEntry(item.rate, mark),
-  },
-});
+const shownDecimals = (value: number): number => Math.max(3, decimalsFor(value, 7));
 
-export function lineFields({ entries, anchor }: LineDraft, basis: Basis): Field[] {
-  const unit = entries.unit.text.trim();
-  const convertible = convertibleUnits(anchor, basis.unitSystem);
-  const presets = (convertible.length > 0 ? convertible : COMMON_UNITS[basis.unitSystem]).map((text) => ({
-    label: text,
-    entry: { text },
-  }));
-  return [
-    text('description', 'Description', LIMITS.description, { placeholder: 'Labour, pump hire' }),
-    QUANTITY,
-    text('unit', 'Unit', LIMITS.unit, { optional: true, presets }),
-    { ...RATE, suffix: unit ? `${basis.currency} / ${unit}` : basis.currency },
+const figureText = (value: number, mark: DecimalMark): string => typedText(value, mark, shownDecimals(value));
+
+/** A converted rate is billed as it is shown, and not with digits that the field hides. */
+function withShownRate(item: ItemFigures): ItemFigures {
+  const rate = roundTo(item.rate, shownDecimals(item.rate));
+  return { ...item, rate, price: item.price && { ...item.price, rate } };
+}
+
+function lineFields(base: ItemFigures, shown: ItemFigures, help: string | undefined, basis: Basis): Field[] {
+  const { currency, decimalMark: mark, unitSystem } = basis;
+  const { unit, quantity, rate, price, source } = shown;
+  const sold = unitsSoldIn(base, unitSystem);
+  const units = sold.length > 1 || source ? sold : GOODS.other.units[unitSystem];
+  const isNew = quantity === 0 && !('id' in base) && !source;
+  const fields: Field[] = [
+    text('description', 'Description', LIMITS.lineDescription, {
+      initial: base.description,
+      placeholder: 'Labour, pump hire',
+      multiline: base.description.length > LIMITS.name,
+    }),
+    { ...QUANTITY, initial: isNew ? '' : figureText(quantity, mark), suffix: unit || undefined },
+    text('unit', 'Unit', LIMITS.unit, {
+      initial: base.unit,
+      optional: true,
+      literal: true,
+      presets: units.map((label) => ({ label, entry: { text: label } })),
+      help,
+    }),
+    {
+      ...RATE,
+      initial: rate || price ? figureText(rate, mark) : '',
+      suffix: unit ? `${currency} / ${unit}` : currency,
+    },
   ];
+  const density = needsDensity(base, unit) && perUnit(base, unit).density;
+  if (density && quantityIn(source ?? { ...base, key: '', kind: 'fill' }, { unit, density }) !== undefined)
+    fields.push({ ...BULK_DENSITY, initial: typedText(density, mark), help: 'Loose, as delivered. Ask the supplier.' });
+  return fields;
 }
 
-/** The line as typed so far, with 0 for a figure that cannot be read yet. */
-export function lineFigures({ entries, anchor }: LineDraft, { texts, values }: Reading): ItemFigures {
-  const figure = (key: string): number => entries[key].exact ?? values[key] ?? 0;
-  return {
-    ...anchor,
-    description: texts.description,
-    unit: texts.unit,
-    quantity: figure('quantity'),
-    rate: figure('rate'),
+/** What the calculation gives in the line's unit, where it converts to that. */
+export const computedQuantity = ({ source, unit, price }: ItemFigures): number | undefined =>
+  source && quantityIn(source, price?.unit === unit ? price : { unit, density: price?.density });
+
+function withQuantity(item: ItemFigures, quantity: number, pack: string | undefined): ItemFigures {
+  const typed = { quantity, unit: item.unit, pack };
+  const follows = item.source ? computedQuantity(item) === quantity : !item.goods;
+  return { ...item, quantity, typed: follows ? undefined : typed };
+}
+
+export function readLine({ base, typed, keepsFigures }: LineDraft, basis: Basis): LineForm {
+  const typedUnit = typed.unit?.text.trim() ?? base.unit;
+  const unit = typedUnit === base.unit ? base.unit : spellUnit(typedUnit, basis.unitSystem);
+  const isNewUnit = unit !== base.unit;
+  const changed = isNewUnit && !keepsFigures ? changeUnit(base, unit) : undefined;
+  const relabelled = isNewUnit && !changed;
+  const shown = changed
+    ? withShownRate(changed)
+    : { ...base, unit, price: relabelled && base.price ? { rate: base.rate, unit } : base.price };
+  const unconverted = relabelled && !keepsFigures && unit && base.unit && base.quantity > 0 && !typed.quantity;
+  const stays = `${formatNumber(base.quantity, basis.decimalMark, 6)} is kept: “${base.unit}” does not surely convert to this.`;
+  const fields = lineFields(base, shown, unconverted ? stays : undefined, basis);
+  const reading = readFields(fields, typed, basis);
+
+  const { density = perUnit(shown, unit).density, rate = 0, quantity = 0 } = reading.values;
+  const per = { ...perUnit(changed ? base : shown, unit), density: density ?? shown.price?.density };
+  const typedPrice = (): Price | undefined => (typed.rate.text.trim() ? { ...per, rate } : undefined);
+  const price = typed.rate ? typedPrice() : shown.price && { ...shown.price, density: per.density };
+  const { description } = reading.texts;
+  const isReworded = base.source && description !== base.description;
+  let item: ItemFigures = {
+    ...shown,
+    description,
+    ownDescription: isReworded ? description !== base.source?.description || undefined : base.ownDescription,
+    rate: typed.rate ? rate : shown.rate,
+    price,
+    materialId: price?.material?.id,
   };
+  if (typed.density && price) item = withPrice(item, price) ?? item;
+  if (typed.quantity || relabelled) item = withQuantity(item, typed.quantity ? quantity : base.quantity, per.pack);
+  const converted = (!typed.quantity && shown.quantity !== base.quantity) || (!typed.rate && shown.rate !== base.rate);
+  return { fields, reading, item, converted };
 }
 
-/** One change to a line. A new unit converts the quantity and the rate, where it can. */
-export function editLine(draft: LineDraft, key: string, entry: Entry, basis: Basis): LineDraft {
-  const next = { ...draft, entries: { ...draft.entries, [key]: { text: entry.text } } };
-  if (key === 'description') return next;
-  if (key !== 'unit') {
-    const anchor = lineFigures(next, readFields(lineFields(next, basis), next.entries, basis));
-    return { entries: next.entries, anchor: key === 'rate' ? { ...anchor, materialId: undefined } : anchor };
-  }
-  const { anchor } = draft;
-  const changed = changeUnit(anchor, entry.text.trim(), basis.unitSystem) ?? anchor;
-  const converted = changed.quantity !== anchor.quantity || changed.rate !== anchor.rate;
-  if (!converted && !draft.converted) return next;
-  const { quantity, rate } = lineDraft(changed, basis.decimalMark).entries;
-  // A converted rate is billed as it is shown, and not with digits that the field hides.
-  return { anchor, converted, entries: { ...next.entries, quantity, rate: converted ? { text: rate.text } : rate } };
+/** The draft of a line that was changed by more than typing. A quantity just typed is still not to be converted. */
+export function redraft({ typed }: LineDraft, before: ItemFigures, base: ItemFigures): LineDraft {
+  const isKept = typed.quantity && base.quantity === before.quantity && base.quantity > 0;
+  return { base, typed: isKept ? { quantity: typed.quantity } : {} };
 }
 
-/** Takes back a conversion and keeps the new unit, for a unit that was simply wrong. */
-export const keepFigures = ({ anchor, entries }: LineDraft, mark: DecimalMark): LineDraft =>
-  lineDraft({ ...anchor, description: entries.description.text, unit: entries.unit.text }, mark);
+/** The line back at its calculation's quantity. */
+export function withComputedQuantity(item: ItemFigures): ItemFigures {
+  const following = { ...item, typed: undefined };
+  return (item.price && withPrice(following, item.price)) ?? withoutPrice(following);
+}

@@ -1,41 +1,36 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common/Row';
 import { ShortList } from '@/components/common/ShortList';
-import { Text } from '@/components/common/Text';
-import { isUnpriced, type ItemFigures } from '@/functions/billing/items';
-import { formatRate } from '@/functions/billing/money';
-import { offersFor } from '@/functions/billing/offers';
-import { useBasis } from '@/hooks/useBasis';
-import { useMaterials } from '@/stores/materials';
-import { amountText, workingText } from './labels';
+import { goodsText } from '@/components/library/labels';
+import { isUnpriced } from '@/functions/billing/items';
+import type { Offer } from '@/functions/billing/offers';
+import { amountText, listedText, workingText, type MoneyStyle } from './labels';
 
-/** The library's materials that can price a line, each with what the line would come to. */
-export function Offers({ line, onChoose }: { line: ItemFigures; onChoose: (item: ItemFigures) => void }): ReactElement {
-  const basis = useBasis();
-  const offers = offersFor(
-    line,
-    useMaterials((store) => store.materials),
-    basis.unitSystem,
-  );
-  if (offers.length === 0) {
-    return <Text color="secondary">The library has no price in {line.unit}, or in a unit that it converts to.</Text>;
-  }
-  const price = (item: ItemFigures): string =>
-    isUnpriced(item)
-      ? 'No price yet'
-      : `${formatRate(item, basis.currency, basis.decimalMark)} / ${item.unit || 'each'}`;
+interface Props {
+  offers: readonly Offer[];
+  style: MoneyStyle;
+  onChoose: (offer: Offer) => void;
+}
+
+function offerText({ material, item }: Offer, style: MoneyStyle): string {
+  if (isUnpriced(item)) return material.currency === undefined ? 'No price yet' : `No price in ${style.currency}`;
+  return item.quantity ? workingText(item, style) : listedText(material, style);
+}
+
+/** The Library's materials that can price a line, each with what the line would come to. */
+export function Offers({ offers, style, onChoose }: Props): ReactElement {
   return (
     <ShortList
       items={offers}
       searchLabel="Search materials"
-      textOf={({ material }) => `${material.name} ${material.category}`}
+      textOf={({ material }) => `${material.name} ${material.category} ${goodsText(material)}`}
     >
-      {({ material, item }) => (
+      {(offer) => (
         <Row
-          title={material.name}
-          subtitle={item.quantity ? workingText(item, basis) : price(item)}
-          value={item.quantity && item.rate ? amountText(item, basis) : undefined}
-          onPress={() => onChoose(item)}
+          title={offer.material.name}
+          subtitle={offerText(offer, style)}
+          value={offer.item.quantity && !isUnpriced(offer.item) ? amountText(offer.item, style) : undefined}
+          onPress={() => onChoose(offer)}
         />
       )}
     </ShortList>

@@ -1,108 +1,148 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { promptKey } from '@/calculators/records/pricedLine';
 import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
-import { changeUnit, convertibleUnits, isUnpriced, type ItemFigures } from '@/functions/billing/items';
-import { carryRate, offersFor, rateInBill } from '@/functions/billing/offers';
+import { goodsName } from '@/functions/billing/goods';
+import { goodsOf, isUnpriced, withPrice } from '@/functions/billing/items';
+import { formatMoney, lineAmount, sumOf } from '@/functions/billing/money';
+import { offersFor } from '@/functions/billing/offers';
+import { linesReached } from '@/functions/billing/reach';
+import { changeUnit, unitsSoldIn } from '@/functions/billing/units';
+import { counted, quantityWithUnit } from '@/functions/measure/format';
 import { useBasis } from '@/hooks/useBasis';
 import { useBusy } from '@/hooks/useBusy';
 import { useLineDraft } from '@/hooks/useLineDraft';
-import { saveItem } from '@/stores/billing';
+import { saveLine } from '@/stores/billing';
 import { useMaterials } from '@/stores/materials';
-import type { BoqItem } from '@/types/project';
-import { amountText, quantityText, workingText } from './labels';
+import type { BoqItem, Project } from '@/types/project';
 import { Offers } from './Offers';
+import { LibraryChoice, ReachChoice } from './RateChoices';
 
-interface Props {
+interface FormProps {
+  project: Project;
   item: BoqItem;
-  /** All of the BOQ's lines. */
-  items: readonly BoqItem[];
-  /** How many more lines wait to be priced after this one. */
-  following: number;
-  onNext: () => void;
+  onSaved: (project: Project) => void;
+  onSkip?: () => void;
 }
 
-interface FormProps extends Props {
-  /** The line that was priced before this one. */
-  before?: ItemFigures;
-  onPriced: (item: ItemFigures) => void;
-}
-
-function PriceForm({ item, items, following, before, onPriced, onNext }: FormProps): ReactElement {
-  const basis = useBasis();
-  const offered = rateInBill(items, item, basis.unitSystem) ?? (before && carryRate(before, item, basis.unitSystem));
-  const form = useLineDraft(offered ?? item);
+function PriceForm({ project, item, onSaved, onSkip }: FormProps): ReactElement {
+  const { decimalMark, unitSystem } = useBasis();
+  const { currency } = project;
   const materials = useMaterials((store) => store.materials);
+  const offers = offersFor(item, { materials, currency });
+  const units = unitsSoldIn(item, unitSystem);
+  const form = useLineDraft(project, item.id, item);
   const [busy, run] = useBusy();
-  const ready = form.reading.valid && !isUnpriced(form.item);
+  const { line } = form;
+  const { price, unit } = line.item;
+  const ready = form.reading.valid && !isUnpriced(line.item);
   const save = (): void =>
     run(async () => {
       if (!ready) return;
-      const saved = await saveItem(item.projectId, item.id, form.item);
+      const saved = await saveLine(project.id, line);
       if (!saved.ok) return toast.error(saved.error);
-      onPriced(form.item);
-      onNext();
+      if (saved.value.libraryError) toast.error(`Priced here, but not in the Library. ${saved.value.libraryError}`);
+      onSaved(saved.value.project);
     });
-  const units = convertibleUnits(item, basis.unitSystem);
-  // A rate typed here is meant for the unit that is then tapped. Only a material's rate has a unit to convert from.
-  const pricePer = (text: string): void =>
-    form.item.materialId
-      ? form.change('unit', { text })
-      : form.replace({
-          ...(changeUnit(item, text, basis.unitSystem) ?? item),
-          materialId: undefined,
-          rate: form.item.rate,
-        });
+
+  const reached = linesReached(project, item.id, line.item, line.reach).flatMap(
+    (other) => (price ? withPrice(other, price) : changeUnit(other, unit)) ?? [],
+  );
+  const lines = [line.item, ...reached];
+  const quantity = lines.reduce((sum, each) => sum + each.quantity, 0);
+  const inLines = lines.length > 1 ? ` in ${counted(lines.length, 'line')}` : '';
+  const amount = ready ? ` = ${formatMoney(sumOf(lines.map(lineAmount)), currency, decimalMark)}` : '';
   return (
     <>
-      {units.length > 0 && (
+      {units.length > 1 && (
         <Chips
           label="Priced per"
-          options={units.map((unit) => ({ value: unit, label: unit }))}
-          value={form.item.unit}
-          onChange={pricePer}
+          options={units.map((value) => ({ value, label: value }))}
+          value={unit}
+          onChange={(text) => form.change('unit', { text })}
         />
       )}
-      <FieldList
-        bare
-        fields={form.fields.filter(({ key }) => key === 'rate')}
-        reading={form.reading}
-        autoFocus="rate"
-        onChange={form.change}
-        onSubmit={save}
-      />
-      <Text variant="label" aria-live="polite">
-        {ready ? `${workingText(form.item, basis)} = ${amountText(form.item, basis)}` : quantityText(form.item, basis)}
-      </Text>
+      <View className="gap-1">
+        <FieldList
+          bare
+          fields={form.fields.filter(({ key }) => key === 'rate' || key === 'density')}
+          reading={form.reading}
+          autoFocus="rate"
+          onChange={form.change}
+          onSubmit={save}
+        />
+        <Text variant="label" color="secondary" aria-live="polite">
+          {`${quantityWithUnit(quantity, unit, decimalMark)}${inLines}${amount}`}
+        </Text>
+      </View>
+      {line.reaches.some((reach) => reach === 'sizes' || reach === 'otherSizes') && (
+        <ReachChoice
+          project={project}
+          line={{ ...line, reaches: line.reaches.filter((reach) => reach !== 'line') }}
+          onChoose={form.choose}
+        />
+      )}
+      <LibraryChoice line={line} onChoose={form.choose} />
       <View className="flex-row gap-3">
-        {following > 0 && <Button grow label="Skip" onPress={onNext} />}
+        {onSkip && <Button grow label="Skip" onPress={onSkip} />}
         <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={save} />
       </View>
-      {offersFor(item, materials, basis.unitSystem).length > 0 && (
+      {offers.length > 0 && (
         <>
-          <Text variant="eyebrow">Or from the library</Text>
-          <Offers line={item} onChoose={form.replace} />
+          <Text variant="eyebrow">Or from the Library</Text>
+          <Offers offers={offers} style={{ currency, decimalMark }} onChoose={(offer) => form.replace(offer.item)} />
         </>
       )}
     </>
   );
 }
 
-/** Prices one line after another, by a typed rate or a material’s. */
-export function PriceSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
-  const { item, following } = props;
-  const [before, setBefore] = useState<ItemFigures>();
+/** The first unpriced line of each goods that is still to be asked about. */
+function findUnpriced({ items }: Project, skipped: readonly string[], itemId?: string): BoqItem[] {
+  const first = new Map<string, BoqItem>();
+  for (const item of items) {
+    if (!isUnpriced(item) || (itemId !== undefined && item.id !== itemId)) continue;
+    const key = promptKey(item);
+    if (!first.has(key) && !skipped.includes(key)) first.set(key, item);
+  }
+  return [...first.values()];
+}
+
+interface Props {
+  project: Project;
+  /** The one line to price. Without it, all the unpriced goods are asked about in turn. */
+  itemId?: string;
+  onClose: () => void;
+}
+
+/** Asks once for each goods. Every prompt starts empty, so no rate can be accepted unseen. */
+export function PriceSheet({ project: opened, itemId, onClose }: Props): ReactElement | null {
+  // The next prompt waits until the Library has this one's price too.
+  const [project, setProject] = useState(opened);
+  const [skipped, setSkipped] = useState<string[]>([]);
+  const [item, ...following] = findUnpriced(project, skipped, itemId);
+  if (!item) return null;
+  const goods = item.ownPrice ? undefined : goodsOf(item);
+  const onSaved = (saved: Project): void =>
+    findUnpriced(saved, skipped, itemId).length > 0 ? setProject(saved) : onClose();
   return (
     <Sheet
-      title={item.description}
-      subtitle={`Set its unit and rate${following > 0 ? ` · ${following} more to go` : ''}`}
+      title={goods?.kind === 'steel' ? goodsName({ ...goods, size: undefined }) : item.description}
+      subtitle={following.length > 0 ? `${following.length} more to price after this` : 'Set its unit and rate'}
       onClose={onClose}
     >
-      <PriceForm key={item.id} {...props} before={before} onPriced={setBefore} />
+      <PriceForm
+        key={item.id}
+        project={project}
+        item={item}
+        onSaved={onSaved}
+        onSkip={following.length > 0 ? () => setSkipped([...skipped, promptKey(item)]) : undefined}
+      />
     </Sheet>
   );
 }

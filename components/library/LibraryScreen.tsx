@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { categoryLabel } from '@/calculators/records/material';
 import { UnreadableNotice } from '@/components/backup/UnreadableNotice';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -17,20 +16,21 @@ import { newId } from '@/functions/newId';
 import { search } from '@/functions/search';
 import { useBasis } from '@/hooks/useBasis';
 import { useMaterials } from '@/stores/materials';
-import type { Basis } from '@/types/basis';
 import type { Material } from '@/types/material';
+import type { DecimalMark } from '@/types/measure';
+import { goodsText, pricesText } from './labels';
 import { materialIcon } from './materialIcon';
 
 const show = (id: string): void => router.navigate(`/library/${id}`);
 
-function MaterialCard({ material, basis }: { material: Material; basis: Basis }): ReactElement {
-  const { id, name, category, unit, unitPrice, density } = material;
-  const { currency, decimalMark } = basis;
+function MaterialCard({ material, mark }: { material: Material; mark: DecimalMark }): ReactElement {
+  const { id, name, unit, unitPrice, currency, density } = material;
   const facts = [
-    unitPrice ? `Per ${unit}` : 'No price',
-    density ? `${formatNumber(density, decimalMark)} kg/m³` : categoryLabel(category),
-  ];
-  const price = unitPrice ? formatRate({ quantity: 1, rate: unitPrice }, currency, decimalMark) : undefined;
+    currency === undefined ? 'No price' : `Per ${unit}`,
+    pricesText(material),
+    density && `${formatNumber(density, mark)} kg/m³`,
+  ].filter(Boolean);
+  const price = currency === undefined ? undefined : formatRate({ quantity: 1, rate: unitPrice }, currency, mark);
   return (
     <Card flush>
       <Row
@@ -46,10 +46,10 @@ function MaterialCard({ material, basis }: { material: Material; basis: Basis })
 
 export function LibraryScreen(): ReactElement {
   const materials = useMaterials((store) => store.materials);
-  const basis = useBasis();
+  const { decimalMark } = useBasis();
   const [query, setQuery] = useState('');
-  const found = search(materials, query, ({ name, category }) => `${name} ${category}`);
-  const unpriced = found.length > 0 && materials.every(({ unitPrice }) => unitPrice === 0);
+  const found = search(materials, query, (material) => `${material.name} ${material.category} ${goodsText(material)}`);
+  const unpriced = found.length > 0 && materials.every(({ currency }) => currency === undefined);
   return (
     <Screen
       overTabs
@@ -67,7 +67,7 @@ export function LibraryScreen(): ReactElement {
       <FlatList
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MaterialCard material={item} basis={basis} />}
+        renderItem={({ item }) => <MaterialCard material={item} mark={decimalMark} />}
         contentContainerStyle={[BODY, { gap: 8, paddingTop: 4 }]}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<UnreadableNotice kinds={['material']} />}

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { readFields } from '@/calculators/fields/read';
-import { materialFields, materialOf } from '@/calculators/records/material';
+import { readMaterial } from '@/calculators/records/material';
 import { Button } from '@/components/common/Button';
 import { confirm } from '@/components/common/confirm';
 import { Screen, ScrollBody } from '@/components/common/Screen';
@@ -11,6 +10,7 @@ import { useEditor } from '@/components/saving/useEditor';
 import { useBasis } from '@/hooks/useBasis';
 import { deleteMaterial, saveMaterial, useMaterials } from '@/stores/materials';
 import type { Entries } from '@/types/measure';
+import { pricesText } from './labels';
 
 /** Edits the material that the route names, or makes one with that id. */
 export function MaterialEditor(): ReactElement {
@@ -19,12 +19,10 @@ export function MaterialEditor(): ReactElement {
   const [entries, setEntries] = useState<Entries>({});
   const [tried, setTried] = useState(false);
   const basis = useBasis();
-  const fields = materialFields(material, (entries.unit?.text ?? material?.unit ?? '').trim(), basis);
-  const reading = readFields(fields, entries, basis);
+  const { fields, reading, material: edited } = readMaterial(materialId, material, entries, basis);
   const { onBack, busy, commit } = useEditor(Object.keys(entries).length > 0);
 
-  const save = (): void =>
-    reading.valid ? commit(() => saveMaterial(materialOf(materialId, reading))) : setTried(true);
+  const save = (): void => (reading.valid ? commit(() => saveMaterial(edited)) : setTried(true));
   const action = material?.isBuiltIn ? 'Reset' : 'Delete';
   const remove = async (): Promise<void> => {
     const text = material?.isBuiltIn
@@ -36,7 +34,13 @@ export function MaterialEditor(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title={material ? 'Edit material' : 'New material'} onBack={onBack} />}
+      header={
+        <StackHeader
+          title={material ? 'Edit material' : 'New material'}
+          subtitle={edited.name && pricesText(edited)}
+          onBack={onBack}
+        />
+      }
       footer={
         <>
           {material?.updatedAt !== undefined && (

@@ -1,7 +1,6 @@
 import type { IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants/theme';
-import { isOfKind } from '@/functions/billing/materialFit';
-import type { Material } from '@/types/material';
+import type { GoodsKind, Material } from '@/types/material';
 
 interface Look {
   icon: IconName;
@@ -17,5 +16,10 @@ const LOOKS: Record<Material['category'], Look> = {
   other: { icon: 'pricetag', tone: 'brand' },
 };
 
-export const materialIcon = (material: Material): Look =>
-  isOfKind(material, 'sand') ? { icon: 'layers', tone: 'sand' } : LOOKS[material.category];
+const OWN_LOOKS: Partial<Record<GoodsKind, Look>> = {
+  sand: { icon: 'layers', tone: 'sand' },
+  work: { icon: 'hammer', tone: 'steel' },
+};
+
+export const materialIcon = ({ goods, category }: Material): Look =>
+  (goods && OWN_LOOKS[goods.kind]) ?? LOOKS[category];

@@ -1,10 +1,37 @@
+import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Material } from '@/types/material';
+import type { UnitSystem } from '@/types/measure';
 import type { BoqItem, Price, Project } from '@/types/project';
 import { isUnpriced, withPrice } from './items';
 import { materialPrice } from './library';
 import { packOf, QUANTITY_DECIMALS, quantityIn, unitLabel } from './pricing';
 import { rateKeys } from './rates';
+import { understandMaterial } from './readName';
+
+interface Surroundings {
+  currency: string;
+  unitSystem: UnitSystem;
+  /** The id of the material last used for each output. */
+  lastMaterials?: Record<string, string>;
+}
+
+/**
+ * A material that holds only a name, a unit and a price, with all that those state. A price of 0 is none. One that was
+ * last used stays the first choice for its own goods, and for no others.
+ */
+export function adoptMaterial(bare: Material, { currency, unitSystem, lastMaterials = {} }: Surroundings): Material {
+  const read = understandMaterial(bare, unitSystem);
+  const goods = BUILT_IN_MATERIALS.find(({ id }) => id === bare.id)?.goods ?? read.goods;
+  const wasUsed = goods && Object.values(lastMaterials).includes(bare.id);
+  return {
+    ...read,
+    category: bare.category,
+    ...(goods && { goods }),
+    ...(bare.unitPrice > 0 && { currency }),
+    ...(wasUsed && { preferredAt: bare.updatedAt ?? new Date(0).toISOString() }),
+  };
+}
 
 /** A line of which only the figures are known. `density` is that of the material that priced it, in kg/m³. */
 export type BareItem = BoqItem & { density?: number };

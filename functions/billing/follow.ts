@@ -6,7 +6,7 @@ import type { Library } from '@/types/material';
 import type { BoqItem, Project } from '@/types/project';
 import type { MaterialLine, MeasureKey, Measures } from '@/types/takeoff';
 import { isLineOf, withItems } from './boq';
-import { goodsOf, priceOf, withoutPrice, withPrice } from './items';
+import { goodsOf, priceOf, withoutPrice, withPrice, type ItemFigures } from './items';
 import { QUANTITY_DECIMALS } from './pricing';
 import { atProjectRate, rateKeys, withLibraryRate, withRates } from './rates';
 
@@ -25,10 +25,6 @@ export function measureLine(measure: MeasureKey, measures: Measures = {}): Mater
 
 export const isBilled = (project: Project, calculationId: string): boolean =>
   project.billed?.[calculationId] !== undefined;
-
-/** The calculation's lines that the user deleted from the bill. */
-export const deletedLines = (project: Project, { id, lines }: Billable): MaterialLine[] =>
-  lines.filter(({ key }) => project.billed?.[id]?.deleted.includes(key));
 
 const wantedLines = (project: Project, { id, lines }: Billable): MaterialLine[] =>
   lines.filter(({ key }) => project.billed?.[id]?.deleted.includes(key) === false);
@@ -98,16 +94,18 @@ export const billCalculation = (project: Project, calculation: Billable, library
     library,
   );
 
+/** The line with its quantity as it stands, following nothing. */
+export function untieLine<Item extends ItemFigures>(item: Item): Item {
+  const typed = { quantity: item.quantity, unit: item.unit, pack: item.price?.pack };
+  const links = { calculationId: undefined, source: undefined, measure: undefined, ownDescription: undefined };
+  return { ...item, ...links, typed, goods: goodsOf(item) };
+}
+
 /** For a calculation that is deleted. Its lines stay, as if they had been typed, and still share their goods' rates. */
 export function dropCalculation(project: Project, calculationId: string): Project {
   const left = leaveSection(project, calculationId);
   const { [calculationId]: _own, ...billed } = left.billed ?? {};
-  const untie = (item: BoqItem): BoqItem => {
-    const { calculationId: _id, source: _source, measure: _measure, ownDescription: _worded, ...rest } = item;
-    const typed = { quantity: item.quantity, unit: item.unit, pack: item.price?.pack };
-    return { ...rest, typed, goods: goodsOf(item) };
-  };
-  const items = left.items.map((item) => (item.calculationId === calculationId ? untie(item) : item));
+  const items = left.items.map((item) => (item.calculationId === calculationId ? untieLine(item) : item));
   return { ...left, billed, items };
 }
 
@@ -117,7 +115,7 @@ const isSameNeed = (a: MaterialLine, b: MaterialLine): boolean =>
   (['rate', 'kgEach', 'metresEach'] as const).every((fact) => roundTo(a[fact] ?? -1, 6) === roundTo(b[fact] ?? -1, 6));
 
 /** The bill's lines that no longer say what their calculation does. */
-export function staleItems(project: Project, { id, lines, measures }: Billable): BoqItem[] {
+function staleItems(project: Project, { id, lines, measures }: Billable): BoqItem[] {
   return project.items.filter(({ calculationId, source, measure }) => {
     if (calculationId !== id || !source) return false;
     const now = measure ? measureLine(measure, measures) : lines.find(({ key }) => key === source.key);
@@ -129,3 +127,10 @@ export function isOutOfDate(project: Project, calculation: Billable): boolean {
   const present = project.items.filter((item) => isLineOf(item, calculation.id));
   return present.length < wantedLines(project, calculation).length || staleItems(project, calculation).length > 0;
 }
+
+/** The ids of all the lines that no longer say what their calculations do. */
+export const staleIds = (project: Project, calculations: readonly Billable[]): Set<string> =>
+  new Set(calculations.flatMap((calculation) => staleItems(project, calculation).map(({ id }) => id)));
+
+export const followAll = (project: Project, calculations: readonly Billable[], library: Library): Project =>
+  calculations.reduce((followed, calculation) => followCalculation(followed, calculation, library), project);

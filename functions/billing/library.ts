@@ -54,7 +54,38 @@ function choose(materials: readonly Material[], wanted: Goods, need: MaterialLin
   return named.length === 1 ? named[0] : undefined;
 }
 
-const answers = new WeakMap<readonly Material[], Map<string, Material | undefined>>();
+/** A shelf holds the materials of one kind, or of one name where the name is what tells the goods. */
+const shelfOf = (goods: Goods): string =>
+  goods.kind === 'other' || goods.kind === 'work' ? `${goods.kind}|${nameKey(goods.name ?? '')}` : goods.kind;
+
+interface Index {
+  byId: Map<string | undefined, Material>;
+  shelves: Map<string, Material[]>;
+  answers: Map<string, Material | undefined>;
+}
+
+const indexes = new WeakMap<readonly Material[], Index>();
+
+function indexOf(materials: readonly Material[]): Index {
+  const known = indexes.get(materials);
+  if (known) return known;
+  const index: Index = { byId: new Map(), shelves: new Map(), answers: new Map() };
+  for (const material of materials) {
+    const shelf = shelfOf(goodsOfMaterial(material) ?? { kind: 'other', name: material.name });
+    if (!index.shelves.has(shelf)) index.shelves.set(shelf, []);
+    index.shelves.get(shelf)!.push(material);
+    index.byId.set(material.id, material);
+  }
+  indexes.set(materials, index);
+  return index;
+}
+
+export const materialWithId = (materials: readonly Material[], id: string | undefined): Material | undefined =>
+  indexOf(materials).byId.get(id);
+
+/** The materials that may be these goods. */
+export const materialsLike = (materials: readonly Material[], goods: Goods): Material[] =>
+  indexOf(materials).shelves.get(shelfOf(goods)) ?? [];
 
 /**
  * The one material that prices these goods unasked, if there is just one. No answer depends on a quantity, so each is
@@ -66,21 +97,12 @@ export function findMaterial(
   wanted: Goods,
   need: MaterialLine,
 ): Material | undefined {
-  const known = answers.get(materials) ?? new Map<string, Material | undefined>();
-  answers.set(materials, known);
-  const question = [
-    currency,
-    goodsKey(wanted),
-    need.description,
-    need.unit,
-    need.kgEach,
-    need.metresEach,
-    !need.density,
-  ];
-  const key = question.join('\n');
-  if (!known.has(key)) {
-    const priced = materials.filter((material) => isPricedIn(material, currency));
-    known.set(key, choose(priced, wanted, need));
+  const { answers } = indexOf(materials);
+  const { description, unit, kgEach, metresEach, m2Each, density } = need;
+  const question = [currency, goodsKey(wanted), description, unit, kgEach, metresEach, m2Each, !density].join('\n');
+  if (!answers.has(question)) {
+    const priced = materialsLike(materials, wanted).filter((material) => isPricedIn(material, currency));
+    answers.set(question, choose(priced, wanted, need));
   }
-  return known.get(key);
+  return answers.get(question);
 }

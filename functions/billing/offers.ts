@@ -1,53 +1,39 @@
-import type { Material } from '@/types/material';
-import type { UnitSystem } from '@/types/measure';
-import { changeUnit, isUnpriced, itemOfMaterial, itemUnit, priceItem, type ItemFigures } from './items';
-import { isOfKind } from './materialFit';
-import { byWeight } from './pricing';
+import type { Library, Material } from '@/types/material';
+import { goodsOf, withPrice, type ItemFigures } from './items';
+import { goodsOfMaterial, isFor, isPricedIn, materialPrice } from './library';
 
-/** A library material, and the line as it would be with it. */
+/** A Library material, and the line as it would be with it. */
 export interface Offer {
   id: string;
   material: Material;
   item: ItemFigures;
+  /** The material says that it is the line's goods. */
+  fits: boolean;
+}
+
+/** A line that is the material, with the quantity that was typed so far. */
+function lineOfMaterial(line: ItemFigures, material: Material, currency: string): ItemFigures {
+  const price = isPricedIn(material, currency) ? materialPrice(material) : undefined;
+  const { name, unit, pack } = material;
+  const goods = goodsOfMaterial(material);
+  const typed = goods && { quantity: line.quantity, unit, pack };
+  const description = line.description || name;
+  return { ...line, description, goods, typed, unit, price, rate: price?.rate ?? 0, materialId: material.id };
 }
 
 /**
- * The materials that can price a line, those of its own kind first. A line with no quantity yet can become any
- * material; one with a quantity, only a priced material whose unit it converts to.
+ * The materials that can price a line, those that are its goods first. A line with no quantity or unit yet can become
+ * any material. Any other takes only a price in the project's currency, in a unit that its quantity converts to.
  */
-export function offersFor(line: ItemFigures, materials: readonly Material[], system: UnitSystem): Offer[] {
-  const rank = (material: Material): number =>
-    line.source && isOfKind(material, line.source.kind) ? 0 : material.unitPrice > 0 ? 1 : 2;
-  const blank = !line.source && (line.quantity === 0 || line.unit === '');
-  return [...materials]
-    .sort((a, b) => rank(a) - rank(b))
-    .flatMap((material) => {
-      const item = blank
-        ? { ...itemOfMaterial(material, system), quantity: line.quantity }
-        : material.unitPrice > 0 && priceItem(line, material, system);
-      return item ? [{ id: material.id, material, item }] : [];
-    });
-}
-
-/** Steel sells by weight at much the same rate in every size, so the next size starts at the rate of the one before. */
-export function carryRate(before: ItemFigures, item: ItemFigures, system: UnitSystem): ItemFigures | undefined {
-  const steel = [before, item].every(({ source }) => source?.kind === 'steel');
-  const carried = steel && byWeight(itemUnit(before, before.unit, system)) && changeUnit(item, before.unit, system);
-  return carried ? { ...carried, materialId: undefined, rate: before.rate } : undefined;
-}
-
-const GOODS = ['key', 'description', 'kgEach', 'metresEach', 'customId'] as const;
-
-/** The line at the rate that the same goods last had in this BOQ, if they have had one. */
-export function rateInBill(
-  items: readonly ItemFigures[],
-  item: ItemFigures,
-  system: UnitSystem,
-): ItemFigures | undefined {
-  const { source } = item;
-  const same =
-    source &&
-    items.findLast((other) => !isUnpriced(other) && GOODS.every((fact) => other.source?.[fact] === source[fact]));
-  const converted = same && (same.unit === item.unit ? item : changeUnit(item, same.unit, system));
-  return converted && { ...converted, materialId: undefined, rate: same.rate };
+export function offersFor(line: ItemFigures, { materials, currency }: Library): Offer[] {
+  const wanted = goodsOf(line);
+  const isBlank = !line.source && (line.quantity === 0 || line.unit === '');
+  const offers = materials.flatMap((material): Offer[] => {
+    const item = isBlank
+      ? lineOfMaterial(line, material, currency)
+      : isPricedIn(material, currency) && withPrice(line, materialPrice(material));
+    return item ? [{ id: material.id, material, item, fits: wanted !== undefined && isFor(material, wanted) }] : [];
+  });
+  const rank = ({ fits, material }: Offer): number => (fits ? 0 : isPricedIn(material, currency) ? 1 : 2);
+  return offers.sort((a, b) => rank(a) - rank(b));
 }

@@ -15,6 +15,9 @@ export interface Figures {
   rate: number;
 }
 
+/** What a rate is per. */
+export type Per = Omit<Price, 'rate'>;
+
 function areaEach({ kind, key, m2Each }: MaterialLine): number | undefined {
   const sidesMm = kind === 'tile' ? key.match(/\d+/g) : null;
   return sidesMm?.length === 2 ? (Number(sidesMm[0]) * Number(sidesMm[1])) / 1e6 : m2Each;
@@ -39,7 +42,7 @@ export function ratioFor(line: MaterialLine, from: PriceUnit, to: PriceUnit, den
 }
 
 /** The line's quantity in another unit, as it enters a bill. Packs of another size are bought whole. */
-export function quantityIn(line: MaterialLine, per: Omit<Price, 'rate'>): number | undefined {
+export function quantityIn(line: MaterialLine, per: Per): number | undefined {
   const [from, to] = [unitFor(line), unitFor(line, per)];
   const repacked = to.noun !== undefined && !sameThing(from, to);
   // Bars are cut to a plan: two short ones do not stand in for a long one, nor a weight for a count.
@@ -50,13 +53,13 @@ export function quantityIn(line: MaterialLine, per: Omit<Price, 'rate'>): number
 }
 
 /** Whether the price is for a pack that is not the calculation's. */
-export function isRepacked(line: MaterialLine, price: Omit<Price, 'rate'>): boolean {
+export function isRepacked(line: MaterialLine, price: Per): boolean {
   const to = unitFor(line, price);
   return to.noun !== undefined && !sameThing(unitFor(line), to);
 }
 
 /** A price's unit as a bill writes it. It names a pack that is not the calculation's. */
-export function unitLabel(line: MaterialLine, price: Omit<Price, 'rate'>): string {
+export function unitLabel(line: MaterialLine, price: Per): string {
   const { noun, holds } = readUnit(price.unit);
   if (!price.pack || Object.keys(holds).length > 0 || !isRepacked(line, price)) return price.unit;
   return `${price.pack} ${noun === EACH ? (unitFor(line).noun ?? 'pack') : price.unit}`;
@@ -87,6 +90,8 @@ export function packOf(line: MaterialLine, unit: string): string | undefined {
   return `${roundTo(size / factor, 4)} ${symbol}`;
 }
 
-/** @deprecated Use `costOfLines`. */
-export const priceLines = (lines: readonly MaterialLine[], ..._rest: unknown[]): (MaterialLine & Figures)[] =>
-  lines.map((line) => ({ ...line, rate: line.rate ?? 0 }));
+/** A rate per one unit as a rate per another, or undefined where the two do not convert for this line's goods. */
+export function rateIn(line: MaterialLine, price: Price, to: Per): number | undefined {
+  const ratio = ratioFor(line, unitFor(line, price), unitFor(line, to), price.density ?? to.density);
+  return ratio && settle(price.rate / ratio);
+}

@@ -36,12 +36,12 @@ export function withLibraryRate(
   currency: string,
 ): Rates {
   const goods = goodsOf(item);
-  const material = goods && !heldKey(item, rates) && findMaterial(materials, currency, goods, needOf(item));
+  // A rate by the truckload, from a typed line, says nothing about a calculation's cubic metres.
+  const isHeld = item.typed ? heldKey(item, rates) : atProjectRate(item, rates);
+  const material = goods && !isHeld && findMaterial(materials, currency, goods, needOf(item));
   if (!material) return rates;
   // A material that prices several bar sizes does so at one price, that of the day when the project first took it.
-  const taken = Object.values(rates).find(
-    (price) => price.material?.id === material.id && price.unit === material.unit,
-  );
+  const taken = Object.values(rates).find((price) => price.material?.id === material.id && withPrice(item, price));
   return { ...rates, [goodsKey(goods)]: taken ?? materialPrice(material) };
 }
 
@@ -60,11 +60,16 @@ export function withRates(project: Project, rates: Rates): Project {
   return { ...project, rates, items: project.items.map(reprice) };
 }
 
-/** Sets the project's one price for some goods, or takes it away. That of all steel replaces those of its sizes. */
+/** Sets the project's one price for some goods, or takes it away. */
 export function setRate(project: Project, goods: Goods, price: Price | undefined): Project {
-  const key = goodsKey(goods);
-  const isReplaced = (other: string): boolean =>
-    other === key || (!goods.size && other.replace(/^steel\|[^|]*/, 'steel|').replace(/\|$/, '') === key);
+  const { [goodsKey(goods)]: _old, ...others } = project.rates ?? {};
+  return withRates(project, price ? { ...others, [goodsKey(goods)]: price } : others);
+}
+
+/** Sets one price for all sizes of a grade of steel, in place of those that its sizes had. */
+export function setSteelRate(project: Project, goods: Goods, price: Price | undefined): Project {
+  const key = goodsKey(inEverySize(goods));
+  const isReplaced = (other: string): boolean => other.replace(/^steel\|[^|]*/, 'steel|').replace(/\|$/, '') === key;
   const kept = Object.entries(project.rates ?? {}).filter(([other]) => !isReplaced(other));
   return withRates(project, Object.fromEntries(price ? [...kept, [key, price]] : kept));
 }

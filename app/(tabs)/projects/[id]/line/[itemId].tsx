@@ -3,5 +3,5 @@ import { LineEditor } from '@/components/boq/LineEditor';
 import { ProjectRoute } from '@/components/projects/ProjectRoute';
 
 export default function LinePage(): ReactElement {
-  return <ProjectRoute>{({ project }) => <LineEditor project={project} />}</ProjectRoute>;
+  return <ProjectRoute>{(contents) => <LineEditor {...contents} />}</ProjectRoute>;
 }

@@ -1,0 +1,12 @@
+import { costOfLines, type Cost } from '@/functions/billing/cost';
+import { useProjects } from '@/stores/projects';
+import type { Calculation } from '@/types/calculation';
+import type { MaterialLine } from '@/types/takeoff';
+import { useLibrary } from './useLibrary';
+
+/** What a calculator's lines cost: at its project's rates once it is saved, and at the Library's until then. */
+export function useLiveCost(lines: readonly MaterialLine[], saved?: Pick<Calculation, 'id' | 'projectId'>): Cost {
+  const library = useLibrary();
+  const project = useProjects(({ open }) => saved && open[saved.projectId]?.project);
+  return costOfLines(lines, project, library, saved?.id);
+}
