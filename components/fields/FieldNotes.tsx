@@ -28,7 +28,7 @@ interface PresetsProps extends Pick<Props, 'onChange'> {
 
 const Presets = memo(function Presets({ fieldKey, label, presets, chosen, onChange }: PresetsProps): ReactElement {
   return (
-    <View className="mt-1 w-full">
+    <View {...KEEP_FOCUS} className="mt-1 w-full">
       <Chips
         label={`${label} presets`}
         options={presets.map((preset, at) => ({ value: String(at), label: preset.label }))}
@@ -67,7 +67,7 @@ export const FieldNotes = memo(function FieldNotes({ control, echo, half, focuse
           ) : null}
         </View>
       ) : null}
-      {presets?.length ? (
+      {presets?.length && (focused || !control.presetsWhileEditing) ? (
         <Presets
           fieldKey={key}
           label={label}

@@ -52,7 +52,7 @@ export const TypedInput = memo(function TypedInput({ control, echo, half, focuse
   const error = useSettled(control.error, text, focused);
   const changeText = (typed: string): void => onChange(key, { text: typed.slice(0, cap), unit });
   const changeUnit = useStableCallback((chosen: UnitId) => onChange(key, { text, unit: chosen }));
-  const followCaret = useExtraKeys(input, control, focused, changeText);
+  const typing = useExtraKeys(input, control, focused, changeText);
   useEffect(() => {
     onInput(key, input.current);
     return () => onInput(key, null);
@@ -85,8 +85,7 @@ export const TypedInput = memo(function TypedInput({ control, echo, half, focuse
           submitBehavior="submit"
           blurOnSubmit={false}
           {...KEYBOARDS[keyboard]}
-          onChangeText={changeText}
-          onSelectionChange={followCaret}
+          {...typing}
           onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}
           onFocus={({ target }) => {
             if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement);

@@ -1,10 +1,8 @@
 // Descriptions make new fields at each key. These controls are plain data, so that equal ones need not be drawn again.
 import { capOf } from '@/calculators/fields/read';
-import type { ChoiceField, Field, FieldReading, Preset, Reading } from '@/calculators/fields/types';
+import type { ChoiceField, Field, FieldReading, Reading } from '@/calculators/fields/types';
 
-interface ControlBase extends FieldReading, Pick<Field, 'key' | 'label' | 'help'> {
-  presets?: Preset[];
-}
+type ControlBase = FieldReading & Pick<Field, 'key' | 'label' | 'help' | 'presets' | 'presetsWhileEditing'>;
 
 export interface ChoiceControl extends ControlBase, Pick<ChoiceField, 'options' | 'control'> {
   kind: 'choice';
@@ -57,7 +55,7 @@ interface Options {
 }
 
 function controlOf(field: Field, read: FieldReading, last: boolean, { autoFocus, showMissing }: Options): Control {
-  const { key, label, help, presets, placeholder } = field;
+  const { key, label, help, presets, presetsWhileEditing, placeholder } = field;
   if (field.kind === 'choice')
     return { ...read, kind: 'choice', key, label, help, options: field.options, control: field.control };
   const missing = showMissing && !field.optional && !read.entry.text.trim();
@@ -69,6 +67,7 @@ function controlOf(field: Field, read: FieldReading, last: boolean, { autoFocus,
     label,
     help,
     presets,
+    presetsWhileEditing,
     placeholder,
     last,
     error: missing ? 'Required' : read.error,

@@ -9,29 +9,42 @@ import type { TypedControl } from './controls';
 const lacksComma = ({ keyboard }: TypedControl): boolean =>
   keyboard === 'decimal' && Platform.OS !== 'ios' && phoneDecimalMark() === ',';
 
-/** Puts a focused field's keys on the key bar. They type at the caret, which the returned handler follows. */
+/**
+ * Puts a focused field's keys on the key bar. They type at the caret, which the returned handlers follow.
+ * After a preset or a cure has changed the text, the caret stands at its end.
+ */
 export function useExtraKeys(
   input: RefObject<TextInput | null>,
   control: TypedControl,
   focused: boolean,
   onText: (text: string) => void,
-): TextInputProps['onSelectionChange'] {
+): Required<Pick<TextInputProps, 'onChangeText' | 'onSelectionChange'>> {
   const { text } = control.entry;
   const caret = useRef<number>(undefined);
-  const inserted = useRef<number>(undefined);
-  const insert = useStableCallback((typed: string) => {
+  /** The text that the keyboard last gave, and where a key of the bar wants the caret. */
+  const keyed = useRef<{ text: string; caret?: number }>({ text });
+  const insert = useStableCallback((key: string) => {
     const at = Math.min(caret.current ?? text.length, text.length);
-    caret.current = inserted.current = at + typed.length;
-    onText(text.slice(0, at) + typed + text.slice(at));
+    keyed.current = { text: text.slice(0, at) + key + text.slice(at), caret: at + key.length };
+    onText(keyed.current.text);
   });
   // Given new text, Android keeps the selection: the next digit would replace the text that was selected on focus.
   useEffect(() => {
-    if (inserted.current !== undefined && Platform.OS !== 'web')
-      input.current?.setSelection(inserted.current, inserted.current);
-    inserted.current = undefined;
-  }, [input, text]);
+    const at = keyed.current.text === text ? keyed.current.caret : text.length;
+    keyed.current = { text };
+    if (at === undefined || !focused) return;
+    caret.current = at;
+    if (Platform.OS === 'web') (input.current as unknown as HTMLInputElement | null)?.setSelectionRange(at, at);
+    else input.current?.setSelection(at, at);
+  }, [input, text, focused]);
 
   const offered = focused ? [...control.keys, ...(lacksComma(control) ? [','] : [])].join('\n') : '';
   useEffect(() => (offered ? offerKeys({ keys: offered.split('\n'), insert }) : undefined), [offered, insert]);
-  return ({ nativeEvent }) => void (caret.current = nativeEvent.selection.end);
+  return {
+    onChangeText: (typed) => {
+      keyed.current = { text: typed };
+      onText(typed);
+    },
+    onSelectionChange: ({ nativeEvent }) => void (caret.current = nativeEvent.selection.end),
+  };
 }

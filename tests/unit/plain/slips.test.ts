@@ -50,6 +50,11 @@ describe('doubts', () => {
   });
 });
 
+it('no two calculators share the key that saved work finds them by', () => {
+  const keys = catalogue().map(({ key }) => key);
+  expect(keys).toEqual([...new Set(keys)]);
+});
+
 it('a stored choice that no longer exists is an error on its field', () => {
   const { outcome, reading } = run('wall', { length: 5, height: 2, mortar: 9 });
   expect([outcome, reading.fields.mortar.error]).toEqual([undefined, '“9” is not offered. Choose again.']);
