@@ -35,18 +35,19 @@ function patternTable({ size, bars, patterns }: SizeOrder, stock: Stock, display
   return {
     kind: 'table',
     title: `Cutting ${size.label}: ${counted(bars, 'bar', display.decimalMark)} of ${stock.label}`,
+    dense: true,
     columns: [
       { label: 'No' },
       right('Bars'),
-      { label: 'Pattern', width: 380 },
+      { label: 'Pattern', width: 280 },
       { label: 'From each bar', grow: 1 },
       right('Offcut'),
     ],
-    rows: patterns.map(row),
+    rows: patterns.map((pattern, at) => () => row(pattern, at)),
   };
 }
 
-/** The bars to buy, then each size's patterns, for a landscape page. */
+/** The bars to buy, then each size's patterns. */
 export function cuttingSections(order: SteelOrder, display: Display): Block[] {
   const { stock, sizes } = order;
   const cells = (name: string, purchase: Purchase): Cell[] => [
@@ -60,6 +61,7 @@ export function cuttingSections(order: SteelOrder, display: Display): Block[] {
   const summary: Block = {
     kind: 'table',
     title: `Cutting plan: ${stockText(stock, display)}`,
+    dense: true,
     columns: [{ label: 'Size' }, ...['Bars to buy', 'Weight to buy', 'Net weight', 'Offcut', 'Plan'].map(right)],
     rows: [...sizes.map((size) => cells(size.size.label, size)), { sums: cells('Total', order) }],
   };

@@ -1,119 +1,70 @@
-import { bendingNotes, memberTitle } from '@/calculators/schedule/describe';
-import { isTurnCount } from '@/calculators/schedule/markShape';
-import { warningsOf } from '@/calculators/schedule/readMark';
-import type { ScheduleTotals, Subtotal } from '@/calculators/schedule/readSchedule';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
-import { SCHEDULE_UNITS } from '@/calculators/schedule/show';
-import { wastageText } from '@/calculators/schedule/takeoff';
-import { SHORT_UNIT, UNITS, type UnitId } from '@/data/units';
-import { fromBase } from '@/functions/measure/convert';
-import { roundTo, settle } from '@/functions/measure/rounding';
+import { memberTitle, statedText, wastageText } from '@/calculators/schedule/describe';
+import { printedBars, type SteelPrint } from '@/calculators/schedule/print';
+import { SCHEDULE_UNITS, showWeight } from '@/calculators/schedule/show';
+import { sumAll, type Subtotal } from '@/calculators/schedule/subtotals';
+import { UNITS } from '@/data/units';
+import { plusPercent } from '@/functions/measure/arithmetic';
 import { right } from './columns';
 import { scheduleHeading } from './schedule';
-import type { KeyFact, Worksheet, SheetCell, Workbook } from './types';
+import { barColumns, figure } from './scheduleColumns';
+import type { KeyFact, SheetCell, Workbook, Worksheet } from './types';
 
-const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): KeyFact => ({
-  value: settle(fromBase(base, unit)),
-  decimals,
-  formula,
-});
+const sumAbove = (rows: number): string => `SUM(R[-${rows}]C:R[-1]C)`;
 
-const columnsOf = (texts: string[], figures: string[]): Worksheet['columns'] => [
-  ...texts.map((label) => ({ label })),
-  ...figures.map(right),
-];
-
-const sumOf = (rows: number): string => `SUM(R[-${rows}]C:R[-1]C)`;
-
-/** Counts, lengths and weights are formulas, so a changed count gives a new total. */
-function barSheet({ bars, netKg }: ScheduleTotals, rules: ScheduleRules): Worksheet {
-  const { basis } = rules;
-  const { run, weight } = SCHEDULE_UNITS[basis.unitSystem];
-  const short = SHORT_UNIT[basis.unitSystem];
-  const letters = [...new Set(bars.flatMap(({ spec }) => Object.keys(spec.sizes)))].sort();
-  const perRun = settle(UNITS[run].factor / UNITS[short].factor);
-  const rows = bars.map((bar): SheetCell[] => {
-    const { shape, sizes } = bar.spec;
-    const size = (letter: string): SheetCell =>
-      !sizes[letter] ? '' : isTurnCount(shape, letter) ? sizes[letter] : roundTo(fromBase(sizes[letter], short), 4);
-    return [
-      ...[bar.member, bar.mark, bar.size.id, bar.code, shape.name],
-      ...letters.map(size),
-      bar.members,
-      bar.each,
-      { value: bar.count, formula: 'RC[-2]*RC[-1]' },
-      figure(bar.cutLength, short, undefined, short === 'mm' ? 1 : 2),
-      figure(bar.totalLength, run, `RC[-2]*RC[-1]/${perRun}`),
-      figure(bar.size.kgPerM * UNITS[run].factor, weight, undefined, 3),
-      figure(bar.kg, weight, 'RC[-2]*RC[-1]'),
-      [...bendingNotes(bar, basis), bar.note, ...warningsOf(bar, rules)].filter(Boolean).join('. '),
-    ];
+function barSheet(print: SteelPrint): Worksheet {
+  const { rules, totals } = print;
+  const { weight } = SCHEDULE_UNITS[rules.basis.unitSystem];
+  const bars = printedBars(print);
+  const columns = barColumns(rules).filter(({ usedBy }) => !usedBy || bars.some(usedBy));
+  const total = columns.map(({ label }, at): SheetCell => {
+    if (label === `Weight (${weight})`) return figure(totals.netKg, weight, sumAbove(bars.length));
+    return at ? '' : 'Net weight';
   });
-  const columns = columnsOf(
-    ['Member', 'Mark', 'Size', 'Shape code', 'Shape'],
-    [
-      ...letters.map((letter) => `${letter} (${short})`),
-      ...['Members', 'Bars in each', 'Total bars', `Cut length (${short})`, `Total length (${run})`],
-      ...[`${weight}/${run}`, `Weight (${weight})`],
-    ],
-  );
-  const total = ['Net weight', ...columns.slice(2).map(() => ''), figure(netKg, weight, sumOf(rows.length))];
-  return { name: 'Schedule', columns: [...columns, { label: 'Notes' }], rows, totals: [total] };
-}
-
-function summarySheet(
-  by: string,
-  subtotals: [string, Subtotal][],
-  totals: ScheduleTotals,
-  rules: ScheduleRules,
-): Worksheet {
-  const { run, weight, tonnage } = SCHEDULE_UNITS[rules.basis.unitSystem];
-  const weights = (kg: number, formula?: string): KeyFact[] => [
-    figure(kg, weight, formula),
-    figure(kg, tonnage, formula, 3),
-    figure((kg * totals.grossKg) / totals.netKg, weight, formula),
-  ];
   return {
-    name: `By ${by.toLowerCase()}`,
-    columns: columnsOf(
-      [by],
-      [
-        'Bars',
-        `Length (${run})`,
-        `Net (${weight})`,
-        `Net (${UNITS[tonnage].symbol}s)`,
-        `With ${wastageText(rules)} (${weight})`,
-      ],
-    ),
-    rows: subtotals.map(([name, { count, length, kg }]) => [name, count, figure(length, run), ...weights(kg)]),
-    totals: [
-      [
-        'Total',
-        { value: totals.count, formula: sumOf(subtotals.length) },
-        '',
-        ...weights(totals.netKg, sumOf(subtotals.length)),
-      ],
-    ],
+    name: 'Schedule',
+    columns,
+    rows: bars.map((printed) => () => columns.map(({ cell }) => cell(printed))),
+    totals: [total],
   };
 }
 
-export function scheduleWorkbook(totals: ScheduleTotals, rules: ScheduleRules, project?: string): Workbook {
+function summarySheet(by: string, subtotals: [string, Subtotal][], { rules, totals }: SteelPrint): Worksheet {
+  const { run, weight, tonnage } = SCHEDULE_UNITS[rules.basis.unitSystem];
+  const { wastagePct } = rules;
+  const figures = ({ count, totalLength, kg }: Subtotal, formula?: string): KeyFact[] => [
+    { value: count, formula },
+    figure(totalLength, run, formula),
+    figure(kg, weight, formula),
+    figure(kg, tonnage, formula, 3),
+    ...(wastagePct ? [figure(plusPercent(kg, wastagePct), weight, formula)] : []),
+  ];
+  const labels = ['Bars', `Length (${run})`, `Net (${weight})`, `Net (${UNITS[tonnage].symbol}s)`];
+  if (wastagePct) labels.push(`With ${wastageText(rules)} (${weight})`);
   return {
-    ...scheduleHeading(rules, project),
+    name: `By ${by.toLowerCase()}`,
+    columns: [{ label: by }, ...labels.map(right)],
+    rows: subtotals.map(([name, subtotal]) => () => [name, ...figures(subtotal)]),
+    totals: [['Total', ...figures(sumAll(totals.bySize), sumAbove(subtotals.length))]],
+  };
+}
+
+export function scheduleWorkbook(print: SteelPrint, title?: string): Workbook {
+  const { rules, totals, stated, members } = print;
+  const { basis } = rules;
+  const heading = scheduleHeading(print, title);
+  const besides = [
+    stated && `By the stated lengths: ${showWeight(stated.kg, basis)}. ${statedText(stated, basis)}.`,
+    totals.wireKg > 0 && `Binding wire, besides: ${showWeight(totals.wireKg, basis)}.`,
+  ];
+  const bySize = totals.bySize.map((sum): [string, Subtotal] => [sum.size.label, sum]);
+  const byMember = members.map((member): [string, Subtotal] => [memberTitle(member.name), sumAll(member.bySize)]);
+  return {
+    ...heading,
+    facts: [...heading.facts, { label: 'Stock length', value: rules.stockText }],
     sheets: [
-      barSheet(totals, rules),
-      summarySheet(
-        'Size',
-        totals.bySize.map((one) => [one.size.label, one]),
-        totals,
-        rules,
-      ),
-      summarySheet(
-        'Member',
-        totals.byMember.map((one) => [memberTitle(one.member), one]),
-        totals,
-        rules,
-      ),
+      barSheet(print),
+      { ...summarySheet('Size', bySize, print), notes: [{ lines: besides.flatMap((line) => line || []) }] },
+      summarySheet('Member', byMember, print),
     ],
   };
 }

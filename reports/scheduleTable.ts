@@ -1,97 +1,72 @@
 import {
+  barTitle,
   bendingNotes,
   dimensionedSketch,
+  fixingNotes,
   legList,
-  letterText,
-  memberTitle,
-  shapeTitle,
+  radiusText,
 } from '@/calculators/schedule/describe';
-import { warningsOf, type ScheduledBar } from '@/calculators/schedule/readMark';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
-import { SCHEDULE_UNITS, showBare } from '@/calculators/schedule/show';
-import { sum } from '@/functions/measure/arithmetic';
+import { printedBars, type PrintedBar, type SteelPrint } from '@/calculators/schedule/print';
+import { SCHEDULE_UNITS, showBare, showRun } from '@/calculators/schedule/show';
 import { fromBase } from '@/functions/measure/convert';
 import { formatNumber } from '@/functions/measure/format';
 import type { BarSpec } from '@/functions/rebar/types';
-import type { Basis } from '@/types/basis';
+import type { Display } from '@/types/basis';
 import { right } from './columns';
-import type { Cell, Column, Row, Table } from './types';
+import type { Cell, Table } from './types';
 
-export function lengthAndWeightColumns({ unitSystem }: Basis): Column[] {
-  const { run, weight } = SCHEDULE_UNITS[unitSystem];
-  return [right(`Length (${run})`), right(`Weight (${weight})`)];
-}
-
-export function lengthAndWeight(metres: number, kg: number, { unitSystem, decimalMark }: Basis): string[] {
-  const { run, weight } = SCHEDULE_UNITS[unitSystem];
-  return [fromBase(metres, run), fromBase(kg, weight)].map((value) => formatNumber(value, decimalMark, 2, 2));
-}
-
-/** No shape has both an F and an R, so they share a column. */
-const LETTERS = ['A', 'B', 'C', 'D', 'E', 'F/R'];
-
-/** The characters that the letters' columns can take between them and still leave room for the sketch. */
-const LETTERS_ROOM = 32;
+export const weightText = (kg: number, { unitSystem, decimalMark }: Display): string =>
+  formatNumber(fromBase(kg, SCHEDULE_UNITS[unitSystem].weight), decimalMark, 2, 2);
 
 /** Sizes longer than this would run into each other on the sketch, which then shows the letters. */
-const SKETCH_ROOM = 36;
+const SKETCH_ROOM = 26;
 
-/** A column for each letter in use or, where fractions of an inch make those too wide, one that lists the legs. */
-function legColumns(
-  bars: readonly ScheduledBar[],
-  basis: Basis,
-): { columns: Column[]; cells: (spec: BarSpec) => Cell[] } {
-  const textIn = (spec: BarSpec, letters: string): string =>
-    letterText(spec, spec.sizes.R && letters === 'F/R' ? 'R' : letters[0], basis)?.replace(/ turns?$/, '') ?? '';
-  const widths = LETTERS.map((letters) =>
-    bars.reduce((most, { spec }) => Math.max(most, textIn(spec, letters).length), 0),
-  );
-  const further = bars.some(({ spec }) => spec.sizes.G);
-  if (further || sum(widths) > LETTERS_ROOM)
-    return { columns: [{ label: 'Legs', grow: 1 }], cells: (spec) => [legList(spec, basis).join(' · ')] };
-  const used = LETTERS.filter((_, at) => widths[at]);
-  return { columns: used.map(right), cells: (spec) => used.map((letters) => textIn(spec, letters)) };
+/** Fourteen such rows fit under the first page's head on Letter paper, the shorter of the two. */
+const SKETCH_HEIGHT = 54;
+
+function sketchCell(spec: BarSpec, display: Display): Cell {
+  if (spec.shape.form === 'bare') return '';
+  const flat = spec.shape.legs.length === 1 && !spec.hooks.some(Boolean);
+  return { drawing: dimensionedSketch(spec, display, SKETCH_ROOM), height: flat ? 30 : SKETCH_HEIGHT };
 }
 
-/** The schedule itself: a row for each mark, under its member. */
-export function barTable(bars: readonly ScheduledBar[], rules: ScheduleRules): Table {
-  const { basis } = rules;
-  const legs = legColumns(bars, basis);
-  const rowOf = (bar: ScheduledBar): Cell[] => {
-    const warnings = warningsOf(bar, rules).map((warning) => `CHECK: ${warning}`);
-    const [length, weight] = lengthAndWeight(bar.totalLength, bar.kg, basis);
-    return [
-      { text: bar.mark, strong: true },
-      bar.size.id,
-      ...[bar.members, bar.each, bar.count].map((count) => formatNumber(count, basis.decimalMark)),
-      { text: showBare(bar.cutLength, basis), strong: true },
-      {
-        text: shapeTitle(bar.spec.shape),
-        note: [...bendingNotes(bar, basis), bar.note, ...warnings].filter(Boolean).join(' · '),
-      },
-      {
-        drawing: dimensionedSketch(bar.spec, basis, SKETCH_ROOM),
-        height: bar.code === '00' ? 40 : 66,
-      },
-      ...legs.cells(bar.spec),
-      length,
-      { text: weight, strong: true },
-    ];
-  };
-  const named = bars.some(({ member }) => member);
+function rowOf({ bar, member, flags }: PrintedBar, display: Display): Cell[] {
+  const { spec, members, each, count } = bar;
+  const number = (value: number): string => formatNumber(value, display.decimalMark);
+  const notes = [
+    ...bendingNotes(bar, display),
+    radiusText(bar, display),
+    ...fixingNotes(bar, display),
+    ...flags.map((flag) => `CHECK: ${flag}`),
+  ];
+  return [
+    { text: bar.mark, strong: true, note: member },
+    bar.size.id,
+    { text: number(count), strong: true, note: members > 1 ? `${number(members)} × ${number(each)}` : undefined },
+    { text: showBare(bar.cutLength, display), strong: true },
+    sketchCell(spec, display),
+    { text: [barTitle(spec), ...legList(spec, display)].join(' · '), note: notes.filter(Boolean).join(' · ') },
+    { text: weightText(bar.kg, display), note: showRun(bar.totalLength, display) },
+  ];
+}
+
+/** The schedule itself: a row for each piece to cut. Its member stands under its mark, so that no row is spent on it. */
+export function barTable(print: SteelPrint, title?: string): Table {
+  const { basis } = print.rules;
+  const named = print.members.some(({ name }) => name);
   return {
     kind: 'table',
+    title,
+    dense: true,
     columns: [
-      { label: 'Mark' },
-      { label: 'Size', width: 58 },
-      ...['Members', 'Each', 'Bars', 'Cut length'].map(right),
-      { label: 'Shape (code)', grow: 1 },
-      { label: 'Sketch', width: 210 },
-      ...legs.columns,
-      ...lengthAndWeightColumns(basis),
+      named ? { label: 'Mark, member', width: 96 } : { label: 'Mark' },
+      { label: 'Size' },
+      right('Bars'),
+      right('Cut length'),
+      { label: 'Sketch', width: 160 },
+      { label: 'Shape (code), legs and bends', grow: 1 },
+      right(SCHEDULE_UNITS[basis.unitSystem].weight),
     ],
-    rows: bars.flatMap((bar, at): Row[] =>
-      named && bar.member !== bars[at - 1]?.member ? [{ heading: memberTitle(bar.member) }, rowOf(bar)] : [rowOf(bar)],
-    ),
+    rows: printedBars(print).map((printed) => () => rowOf(printed, basis)),
   };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { entriesSchema, unitSystemSchema } from './measure';
+import { entriesSchema } from './measure';
 
 /** One bar mark, exactly as typed. */
 export const markSchema = z.object({ id: z.string(), entries: entriesSchema });
@@ -14,19 +14,6 @@ export const derivedMarkSchema = z.object({
 });
 
 export type KeptMark = z.infer<typeof derivedMarkSchema>;
-
-export const scheduleStateSchema = z.object({
-  kind: z.literal('schedule'),
-  /** Set once the user switches this schedule's units; until then it follows the basis. */
-  system: z.optional(unitSystemSchema),
-  /** The method, rounding, wastage, stock, lap, saw cut and the head of the print. */
-  entries: entriesSchema,
-  /** Each member's marks stand together. */
-  marks: z.array(markSchema),
-  /** The mark that is open in the editor. It joins `marks` when the editor closes, so a keystroke touches it alone. */
-  editing: z.optional(markSchema),
-});
-export type ScheduleState = z.infer<typeof scheduleStateSchema>;
 
 /** One mark of a saved schedule, in millimetres. A US bar has `barSize`; a metric bar has `diameterMm`. */
 export const bbsBarSchema = z.object({

@@ -6,9 +6,13 @@ import { sketchBar } from '@/functions/rebar/sketch';
 import type { BarSpec } from '@/functions/rebar/types';
 import type { Display } from '@/types/basis';
 import type { Drawing } from '@/types/drawing';
+import type { ListedMark } from './listMark';
 import { isTurnCount } from './markShape';
+import type { StatedTotal } from './readSchedule';
+import type { ScheduleRules } from './rules';
 import type { ScheduledBar } from './scheduledBar';
-import { showBare } from './show';
+import { METHOD_NAMES } from './settingFields';
+import { showBare, showLength } from './show';
 
 export const shapeTitle = ({ name, code, form }: ShapeCode): string => (form === 'bare' ? name : `${name} (${code})`);
 
@@ -91,3 +95,40 @@ export const fixingNotes = ({ note, spaced, piece }: ScheduledBar, display: Disp
   [note, spaced && `At ${showBare(spaced.spacing, display)} over ${showBare(spaced.span, display)}`, piece].flatMap(
     (text) => text || [],
   );
+
+/** The inside radius of a bar's ordinary bends, where it has any. A wide one is among its letters. */
+export function radiusText({ cut: { path, gauge } }: ScheduledBar, display: Display): string | undefined {
+  const bends = [...path.bends, ...path.hooks].some((bend) => bend?.turn && !bend.wide);
+  return bends ? unbroken(`r ${showBare(gauge.r, display)}`) : undefined;
+}
+
+/** "252 × 1,320 mm", and in how many pieces where it is lapped. */
+export function countText({ whole, bars }: ListedMark, display: Display): string {
+  if (!whole) return '';
+  const pieces = bars.reduce((sum, { each }) => sum + each, 0) / whole.each;
+  const text = `${formatNumber(whole.count, display.decimalMark)} × ${showLength(whole.cutLength, display)}`;
+  return pieces > 1 ? `${text} in ${pieces} pieces` : text;
+}
+
+export const wastageText = ({ wastagePct, basis }: ScheduleRules): string =>
+  `${formatNumber(wastagePct, basis.decimalMark)}% wastage`;
+
+export const settingsText = ({ grade, stockText, lapMultiplier, method, basis }: ScheduleRules): string =>
+  [
+    grade ?? 'No grade',
+    stockText && `${stockText} stock`,
+    `lap ${formatNumber(lapMultiplier, basis.decimalMark)}d`,
+    METHOD_NAMES[method],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** How the stated lengths compare with ours. */
+export function statedText({ differing, checked }: StatedTotal, { unitSystem, decimalMark }: Display): string {
+  const tolerance = unitSystem === 'metric' ? '25 mm' : '1 in';
+  if (differing)
+    return `${counted(differing, 'mark', decimalMark)} ${differing > 1 ? 'differ' : 'differs'} by over ${tolerance}`;
+  return checked
+    ? `${counted(checked, 'mark', decimalMark)} checked, within ${tolerance}`
+    : 'No shapes to check against';
+}

@@ -84,6 +84,10 @@ export function changeMark(
   }));
 }
 
+/** Lets an edit stand over what its member now makes, which takes its flag away. */
+export const keepMarkEdit = (job: JobState, basis: Basis, place: MarkPlace): JobState =>
+  changeMark(job, basis, place, (entries) => entries);
+
 /** Takes the user's edit off a derived mark. It keeps its number. */
 export const resetMark = (job: JobState, { memberId, markId }: MarkPlace): JobState =>
   inMember(job, memberId, ({ derived }) => ({ derived: { ...derived, [markId]: { mark: derived[markId]?.mark } } }));

@@ -52,13 +52,27 @@ export function totalSteel(members: readonly MemberSteel[], rules: ScheduleRules
   };
 }
 
-/** The net weight with each stated length in place of ours, and how many marks differ. Absent where none is stated. */
-export function totalStated(members: readonly MemberSteel[]): { kg: number; differing: number } | undefined {
+export interface StatedTotal {
+  /** The net weight with each stated length in place of ours. */
+  kg: number;
+  /** Marks whose stated length is too far from ours. */
+  differing: number;
+  /** Marks whose stated length could be checked, since they have a shape. */
+  checked: number;
+}
+
+/** Absent where no length is stated. */
+export function totalStated(members: readonly MemberSteel[]): StatedTotal | undefined {
   const marks = members.flatMap((member) => member.marks);
   if (!marks.some(({ whole }) => whole?.stated)) return undefined;
+  // A stated length is that of the whole bar, so its laps count in both totals.
   const kgOf = ({ whole, bars }: ListedMark): number =>
-    whole?.stated ? whole.stated * whole.count * whole.size.kgPerM : sumAll(bars).kg;
-  return { kg: sumOf(marks, kgOf), differing: marks.filter(({ differs }) => differs).length };
+    sumAll(bars).kg + (whole?.stated ? (whole.stated - whole.cutLength) * whole.count * whole.size.kgPerM : 0);
+  return {
+    kg: sumOf(marks, kgOf),
+    differing: marks.filter(({ differs }) => differs).length,
+    checked: marks.filter(({ whole }) => whole?.stated && whole.spec.shape.form !== 'bare').length,
+  };
 }
 
 /** Marks are told apart whatever their case. */

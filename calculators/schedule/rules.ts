@@ -5,7 +5,7 @@ import type { Method } from '@/functions/rebar/types';
 import type { Basis } from '@/types/basis';
 import type { Doubt } from '@/types/doubt';
 import type { JobState } from '@/types/job';
-import type { Entries } from '@/types/measure';
+import type { Entries, Entry } from '@/types/measure';
 import { cachedBy } from './cachedBy';
 import { settingFields, STEPS } from './settingFields';
 
@@ -64,3 +64,6 @@ export const changeSettings = (job: JobState, change: (steel: Entries) => Entrie
   ...job,
   steel: change(job.steel),
 });
+
+export const setSteelEntry = (job: JobState, key: string, entry: Entry): JobState =>
+  changeSettings(job, (steel) => ({ ...steel, [key]: entry }));

@@ -49,8 +49,9 @@ export const stockField = (system: UnitSystem): MeasureField =>
 const headField = (key: string, label: string): TextField =>
   text(key, label, LIMITS.name, { optional: true, section: 'On the print' });
 
-export const HEAD_FIELDS: readonly TextField[] = [
+const HEAD_FIELDS: readonly TextField[] = [
   headField('project', 'Project'),
+  headField('site', 'Site'),
   headField('reference', 'Schedule reference'),
   headField('revision', 'Revision'),
   headField('preparedBy', 'Prepared by'),
@@ -62,7 +63,7 @@ const GRADES: Record<UnitSystem, string[]> = {
   imperial: ['Grade 60', 'Grade 40', 'Fe 500D', 'B500B'],
 };
 
-const gradeField = (system: UnitSystem): TextField =>
+export const gradeField = (system: UnitSystem): TextField =>
   text('steelGrade', 'Steel grade', LIMITS.unit, {
     optional: true,
     remember: true,

@@ -4,20 +4,19 @@ import { steelLine } from '@/calculators/materialLines';
 import { UNITS } from '@/data/units';
 import { plusPercent, sum } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
-import { counted, formatNumber } from '@/functions/measure/format';
+import { counted } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 import type { Quantity } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import type { Billing, MaterialLine, Takeoff } from '@/types/takeoff';
+import { wastageText } from './describe';
 import { findSteelDoubts } from './doubts';
 import { barsOf, readSchedule, type ScheduleTotals } from './readSchedule';
-import type { MemberSteel } from './readSteel';
 import type { ScheduleRules } from './rules';
 import type { ScheduledBar } from './scheduledBar';
 import { SCHEDULE_UNITS, showTonnage } from './show';
-import { SCHEDULE } from './tile';
 
 const mm = (metres: number): number => roundTo(metres * 1000, 3);
 
@@ -33,15 +32,14 @@ const recordOf = ({ mark, spec, size, count, cut }: ScheduledBar): NonNullable<T
   cutLength: mm(cut.length),
 });
 
-export const wastageText = ({ wastagePct, basis }: ScheduleRules): string =>
-  `${formatNumber(wastagePct, basis.decimalMark)}% wastage`;
-
 /** Each way has one line a size, in the job's grade, and then the binding wire. */
 function billingsOf({ bySize, wireKg }: ScheduleTotals, rules: ScheduleRules, plan?: SteelOrder): Billing[] {
   const { basis, grade, wastagePct } = rules;
   const unit = SCHEDULE_UNITS[basis.unitSystem].weight;
+  // Steel is bought by the whole kilogram or pound.
+  const toBuy = (kg: number): number => roundTo(fromBase(kg, unit), fromBase(kg, unit) < 10 ? 2 : 0);
   const wire: MaterialLine[] = wireKg
-    ? [{ key: 'bindingWire', kind: 'bindingWire', description: 'Binding wire', quantity: fromBase(wireKg, unit), unit }]
+    ? [{ key: 'bindingWire', kind: 'bindingWire', description: 'Binding wire', quantity: toBuy(wireKg), unit }]
     : [];
   const graded = (line: MaterialLine): MaterialLine =>
     grade ? { ...line, grade, description: `${line.description}, ${grade}` } : line;
@@ -51,19 +49,12 @@ function billingsOf({ bySize, wireKg }: ScheduleTotals, rules: ScheduleRules, pl
     lines: [...lines.map(graded), ...wire],
   });
   const weighed = (percent: number): MaterialLine[] =>
-    bySize.map(({ size, kg }) => steelLine(size, fromBase(plusPercent(kg, percent), unit), unit));
+    bySize.map(({ size, kg }) => steelLine(size, toBuy(plusPercent(kg, percent)), unit));
   return [
     ...(wastagePct ? [billing('gross', `With ${wastageText(rules)}`, weighed(wastagePct))] : []),
     billing('net', 'Net weight', weighed(0)),
     ...(plan ? [billing('stock', 'Bars to buy', stockLines(plan))] : []),
   ];
-}
-
-/** Its reference if it has one, or else its first members. */
-function scheduleTitle(members: readonly MemberSteel[], { texts }: ScheduleRules): string {
-  const names = members.flatMap(({ name }) => name || []);
-  const named = texts.reference || names.slice(0, 2).join(', ') + (names.length > 2 ? ` +${names.length - 2}` : '');
-  return `${SCHEDULE.title} ${named}`.trim();
 }
 
 /** A job's steel, to be saved or billed. It can be billed as bars to buy only where its cutting `plan` is given. */
@@ -74,7 +65,7 @@ export function steelTakeoff(job: JobState, base: Basis, plan?: SteelOrder): Res
   const units = SCHEDULE_UNITS[basis.unitSystem];
   const mass = (kg: number, unit = units.weight): Quantity => ({ value: fromBase(kg, unit), unit: UNITS[unit].symbol });
   return ok({
-    title: scheduleTitle(members, rules),
+    title: `Reinforcement ${rules.texts.reference}`.trim(),
     summary: `${showTonnage(totals.netKg, basis)} net, ${counted(totals.marks, 'mark', basis.decimalMark)}`,
     inputs: { wastage: { value: wastagePct, unit: '%' } },
     outputs: {

@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isFewest, offcutText, proofText } from '@/calculators/cutting/describe';
+import { EFFORT } from '@/calculators/cutting/stock';
+import { steelPrint } from '@/calculators/schedule/print';
+import { setSteelEntry } from '@/calculators/schedule/rules';
 import { showWeight } from '@/calculators/schedule/show';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { StatList, StatStrip } from '@/components/common/StatStrip';
+import { StatList } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import { ShareOrder } from '@/components/export/ShareOrder';
+import type { JobProps } from '@/components/job/pages';
+import { confirmSteel } from '@/components/schedule/confirmSteel';
+import { GradePrompt } from '@/components/schedule/GradePrompt';
+import { stockOrderMessage } from '@/components/schedule/steelExports';
 import type { Effort } from '@/functions/cutting/solver';
-import { counted, formatNumber } from '@/functions/measure/format';
+import { counted } from '@/functions/measure/format';
 import type { Planning } from '@/hooks/useCuttingPlan';
-import { steelOrderText } from '@/reports/cuttingOrder';
-import type { Display } from '@/types/basis';
 
-interface Props {
+interface Props extends JobProps {
   planning: Planning;
-  display: Display;
-  title?: string;
-  onEffort: (effort: Effort) => void;
+  onCutAndBent: () => void;
 }
 
-function Status({ planning: { order, progress }, display, onEffort }: Props): ReactElement {
+function Status({ planning: { order, progress }, basis: display, update }: Props): ReactElement {
+  const onEffort = (effort: Effort): void => update((now) => setSteelEntry(now, EFFORT.key, { text: effort }));
   const long = order.stock.effort === 'long';
   if (progress !== undefined) {
     const percent = Math.floor(progress * 100);
@@ -49,19 +53,15 @@ function Status({ planning: { order, progress }, display, onEffort }: Props): Re
   );
 }
 
-/** What to buy, whether that is proven the least, and the order to send. */
+/** What to buy, whether that is proven the least, and the two ways to order it. */
 export function OrderCard(props: Props): ReactElement {
-  const { planning, display, title } = props;
+  const { planning, job, basis: display, heading, onCutAndBent } = props;
   const { order, progress } = planning;
   return (
-    <Card title="Bars to buy" action={<Text variant="label" color="secondary">{`${order.stock.label} stock`}</Text>}>
-      <StatStrip
-        stats={[
-          { label: 'Stock bars', text: formatNumber(order.bars, display.decimalMark) },
-          { label: 'Weight', text: showWeight(order.kg, display) },
-          { label: 'Offcut', text: offcutText(order, display) },
-        ]}
-      />
+    <Card
+      title="Bars to buy"
+      action={<Text variant="label" color="secondary">{`${offcutText(order, display)} offcut`}</Text>}
+    >
       <Status {...props} />
       <StatList
         stats={order.sizes.map((one) => ({
@@ -70,10 +70,16 @@ export function OrderCard(props: Props): ReactElement {
           note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
         }))}
       />
-      <ShareOrder
-        text={(settings) => steelOrderText(order, display, settings, title)}
-        disabled={progress !== undefined}
-      />
+      <GradePrompt {...props} />
+      <View className="flex-row gap-2">
+        <ShareOrder
+          grow
+          text={() => stockOrderMessage(order, steelPrint(job, display, heading))}
+          before={() => confirmSteel(props)}
+          disabled={progress !== undefined}
+        />
+        <Button grow label="Cut and bent" icon="construct-outline" onPress={onCutAndBent} />
+      </View>
     </Card>
   );
 }

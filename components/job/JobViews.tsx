@@ -30,7 +30,8 @@ export function JobViews({ handle, ...props }: JobProps & { handle: WorkHandle }
   const names = job.steelOnly ? STEEL_ONLY : WITH_CONCRETE;
   const [chosen, setChosen] = useState(names[0]);
   const lone = !job.steelOnly && job.members.length === 1 ? job.members[0] : undefined;
-  const tabbed = !lone?.shape || steel !== undefined || chosen !== names[0];
+  const bare = job.steelOnly && job.members.length === 0;
+  const tabbed = (!lone?.shape && !bare) || steel !== undefined || chosen !== names[0];
   const Body = chosen === 'Members' && lone?.shape ? LoneMember : VIEWS[chosen];
   const named = lone?.shape ? MEMBER_SHAPES[lone.shape].title : counted(job.members.length, 'member');
   return (

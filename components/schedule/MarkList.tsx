@@ -1,109 +1,78 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, View, type ViewStyle } from 'react-native';
 import { memberTitle } from '@/calculators/schedule/describe';
-import type { ListedMark, ScheduleReading } from '@/calculators/schedule/readSchedule';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
+import type { MemberSteel } from '@/calculators/schedule/readSteel';
+import type { ScheduleRow } from '@/calculators/schedule/rows';
 import { showWeight } from '@/calculators/schedule/show';
-import { IconButton } from '@/components/common/Button';
-import { BODY } from '@/components/common/Screen';
-import { SearchBox } from '@/components/common/SearchBox';
+import { PressCover } from '@/components/common/PressCover';
+import { BODY, useIsWide } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useShowAdded } from '@/components/common/useShowAdded';
-import { search } from '@/functions/search';
-import { MarkCard } from './MarkCard';
-import type { MarkEditing } from './useMarkEditing';
+import type { JobProps } from '@/components/job/pages';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import type { Display } from '@/types/basis';
+import { MarkRow } from './MarkRow';
 
-/** From this many marks, the list can be searched. */
-const LONG_LIST = 12;
+const EDGE_TO_EDGE: ViewStyle = { ...BODY, gap: 0, padding: 0 };
 
-/** A mark, or the name of the member whose marks follow. */
-type Item = ListedMark | string;
-
-function itemsOf(marks: readonly ListedMark[], query: string): Item[] {
-  const found = search(
-    marks,
-    query,
-    ({ read: { reading, spec } }) => `${reading.texts.mark} ${reading.texts.member} ${spec.shape.name}`,
-  );
-  const memberAt = (at: number): string | undefined => found[at]?.read.reading.texts.member;
-  const named = marks.some(({ read }) => read.reading.texts.member);
-  return found.flatMap((mark, at) => (named && memberAt(at) !== memberAt(at - 1) ? [memberAt(at)!, mark] : [mark]));
+interface Props extends Pick<JobProps, 'open'> {
+  /** Every row, so that one which is added is scrolled to and one which a search brings back is not. */
+  all: readonly ScheduleRow[];
+  rows: readonly ScheduleRow[];
+  display: Display;
 }
 
-interface Props {
-  schedule: ScheduleReading;
-  rules: ScheduleRules;
-  editing: MarkEditing;
-  onMarkMenu: (id: string) => void;
-  onMemberMenu: (member: string) => void;
-  /** Stands over the marks, and scrolls with them. */
-  children: ReactNode;
-}
-
-export function MarkList({
-  schedule: { marks, totals },
-  rules,
-  editing,
-  onMarkMenu,
-  onMemberMenu,
-  children,
-}: Props): ReactElement {
-  const [query, setQuery] = useState('');
-  const items = useMemo(() => itemsOf(marks, query), [marks, query]);
-  const showAdded = useShowAdded<Item>(marks, (id) => {
-    const row = items.findIndex((item) => typeof item !== 'string' && item.id === id);
-    return typeof items[row - 1] === 'string' ? row - 1 : row;
-  });
-
-  const memberRow = (member: string): ReactElement => {
-    const kg = totals?.byMember.find((one) => one.member === member)?.kg;
-    return (
-      <View className="-my-2 flex-row items-center gap-2 pl-1">
-        <Text role="heading" variant="cardTitle" numberOfLines={2} className="flex-1">
-          {memberTitle(member)}
+function MemberLine({ member, display, open }: Omit<Props, 'all' | 'rows'> & { member: MemberSteel }): ReactElement {
+  const { id, name, kg, marks, problem, isError } = member;
+  const title = memberTitle(name);
+  const missing = problem ?? (marks.length === 0 ? 'No bars yet' : undefined);
+  return (
+    <View className={`justify-center border-b border-line bg-well px-3 py-0.5 ${missing ? 'min-h-14' : ''}`}>
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" variant="label" color="heading" numberOfLines={1} className="flex-1">
+          {title}
         </Text>
-        {kg !== undefined && (
-          <Text variant="label" color="secondary">
-            {showWeight(kg, rules.basis)}
+        {!missing && (
+          <Text variant="chip" color="secondary">
+            {showWeight(kg, display)}
           </Text>
         )}
-        <IconButton
-          kind="bare"
-          icon="ellipsis-vertical"
-          label={`${memberTitle(member)} actions`}
-          onPress={() => onMemberMenu(member)}
-        />
       </View>
-    );
-  };
+      {missing && (
+        <>
+          <Text variant="caption" color={isError ? 'error' : undefined}>
+            {missing}
+          </Text>
+          <PressCover label={`Bars of ${title}`} hint={missing} onPress={() => open({ kind: 'bars', memberId: id })} />
+        </>
+      )}
+    </View>
+  );
+}
+
+export function MarkList({ all, rows, display, open }: Props): ReactElement {
+  const wide = useIsWide();
+  const showAdded = useShowAdded<ScheduleRow>(all, (id) => rows.findIndex((row) => row.id === id));
+  const openMark = useStableCallback((memberId: string, markId: string) => open({ kind: 'mark', memberId, markId }));
   return (
     <FlatList
       {...showAdded}
-      data={items}
-      keyExtractor={(item, at) => (typeof item === 'string' ? `member:${(items[at + 1] as ListedMark).id}` : item.id)}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          memberRow(item)
+      data={rows}
+      renderItem={({ item: { member, mark } }) =>
+        mark ? (
+          <MarkRow mark={mark} memberId={member.id} display={display} wide={wide} onOpen={openMark} />
         ) : (
-          <MarkCard listed={item} rules={rules} onOpen={editing.open} onMenu={onMarkMenu} onSplit={editing.split} />
+          <MemberLine member={member} display={display} open={open} />
         )
       }
-      ListHeaderComponent={
-        <View className="gap-3">
-          {children}
-          {(marks.length >= LONG_LIST || query !== '') && (
-            <SearchBox label="Find a mark or member" value={query} onChange={setQuery} />
-          )}
-        </View>
-      }
       ListEmptyComponent={
-        <Text color="secondary" className="text-center">
+        <Text color="secondary" className="p-6 text-center">
           No mark matches. Clear the search to see them all.
         </Text>
       }
-      contentContainerStyle={BODY}
+      contentContainerStyle={EDGE_TO_EDGE}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={6}
+      initialNumToRender={12}
       windowSize={5}
     />
   );

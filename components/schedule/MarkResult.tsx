@@ -1,33 +1,34 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { findDoubts } from '@/calculators/fields/read';
-import { fullSketch, letteredSketch, shapeTitle } from '@/calculators/schedule/describe';
-import { warningsOf, type MarkReading } from '@/calculators/schedule/readMark';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { barTitle, fullSketch, letteredSketch } from '@/calculators/schedule/describe';
+import { MOVED } from '@/calculators/schedule/listMark';
+import type { OpenMark } from '@/calculators/schedule/openMark';
 import { showLength, showWeight } from '@/calculators/schedule/show';
+import { sumAll } from '@/calculators/schedule/subtotals';
 import { workingOf } from '@/calculators/schedule/working';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
-import { AfterPaint } from '@/components/common/AfterPaint';
 import { Card, Disclosure } from '@/components/common/Card';
 import { Diagram, Sketch } from '@/components/common/Diagram';
 import { Notice } from '@/components/common/Notice';
 import { useIsWide } from '@/components/common/Screen';
 import { StatList } from '@/components/common/StatStrip';
 import { counted } from '@/functions/measure/format';
+import type { BarSpec } from '@/functions/rebar/types';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
 
 interface Props {
-  read: MarkReading;
-  rules: ScheduleRules;
+  shown: OpenMark;
   /** The key of the field being edited. */
   active?: string;
 }
 
-function PinnedSketch({ spec, active }: { spec: MarkReading['spec']; active?: string }): ReactElement {
+function PinnedSketch({ spec: live, active }: { spec: BarSpec; active?: string }): ReactElement {
+  const spec = useAfterTyping(live);
   return (
     <View
       role="img"
       accessible
-      aria-label={`${shapeTitle(spec.shape)} sketch`}
+      aria-label={`${barTitle(spec)} sketch`}
       className="justify-center rounded-lg border border-tintLine bg-tint"
     >
       <Sketch drawing={letteredSketch(spec)} width={112} height={74} fontSize={11} weight={0.75} active={active} />
@@ -36,54 +37,51 @@ function PinnedSketch({ spec, active }: { spec: MarkReading['spec']; active?: st
 }
 
 /** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
-export function PinnedMark({ read, rules: { basis }, active }: Props): ReactElement {
-  const { cut, bar, isError } = read;
-  const wide = useIsWide();
+export function PinnedMark({ shown: { mark, rules }, active }: Props): ReactElement {
+  const { basis } = rules;
+  const { read, whole, bars, problem, isError } = mark;
+  const sketched = !useIsWide() && read.spec.shape.form !== 'bare';
+  const count = whole && whole.members > 1 ? `${counted(whole.count, 'bar', basis.decimalMark)}, ` : '';
   return (
     <View className="flex-row gap-2">
       <View className="flex-1">
         <ResultBanner
-          narrow={!wide}
-          label="Cut length"
-          text={cut && !isError ? showLength(cut.length, basis) : undefined}
-          note={
-            bar &&
-            [bar.members > 1 && counted(bar.count, 'bar', basis.decimalMark), showWeight(bar.kg, basis)]
-              .filter(Boolean)
-              .join(', ')
-          }
-          caution={findDoubts(read.fields, read.reading)[0]?.caution}
-          problem={read.problem}
+          narrow={sketched}
+          label={bars[0]?.piece ? 'Before laps' : 'Cut length'}
+          text={read.cut && !isError ? showLength(read.cut.length, basis) : undefined}
+          note={whole && count + showWeight(sumAll(bars).kg, basis)}
+          caution={read.doubts[0]?.caution}
+          problem={problem}
           isError={isError}
         />
       </View>
-      {!wide && (
-        <AfterPaint>
-          <PinnedSketch spec={read.spec} active={active} />
-        </AfterPaint>
-      )}
+      {sketched && <PinnedSketch spec={read.spec} active={active} />}
     </View>
   );
 }
 
-export function MarkWarnings({ read, rules }: Props): ReactElement | null {
-  const warnings = warningsOf(read, rules);
-  return warnings.length ? <Notice tone="warning" text={warnings.join('\n')} /> : null;
+export function MarkFlags({ shown }: Props): ReactElement | null {
+  const text = useAfterTyping(shown.mark.flags.filter((flag) => flag !== MOVED).join('\n'));
+  return text ? <Notice tone="warning" text={text} /> : null;
 }
 
-function Working({ read, rules, active }: Props): ReactElement {
-  const drawing = fullSketch(read.spec, rules.basis);
+function Working({ shown, active }: Props): ReactElement {
+  const { mark, rules } = useAfterTyping(shown);
+  const { spec } = mark.read;
+  const height = useIsWide() ? 260 : 150;
   return (
     <>
-      <Diagram drawing={drawing} label="Sketch with sizes" active={active} height={useIsWide() ? 260 : 170} />
-      <StatList stats={workingOf(read, rules)} />
+      {spec.shape.form !== 'bare' && (
+        <Diagram drawing={fullSketch(spec, rules.basis)} label="Sketch with sizes" active={active} height={height} />
+      )}
+      <StatList stats={workingOf(mark, rules)} />
     </>
   );
 }
 
-/** On a phone it is out of sight below the fields, so it is worked out only once opened. */
-export function MarkWorking(props: Props): ReactElement {
-  const Frame = useIsWide() ? Card : Disclosure;
+/** Unless it is `open`, it is worked out only when it is asked for. */
+export function MarkWorking({ open, ...props }: Props & { open: boolean }): ReactElement {
+  const Frame = open ? Card : Disclosure;
   return (
     <Frame title="Working">
       <Working {...props} />

@@ -1,44 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
-import { withSystem } from '@/calculators/schedule/rules';
+import type { ReactElement } from 'react';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import { canReinforce } from '@/calculators/members/reinforce';
 import { SCHEDULE } from '@/calculators/schedule/tile';
-import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
+import { SteelTabs } from '@/components/calculator/SteelTabs';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { Screen, ScrollBody } from '@/components/common/Screen';
-import type { Work } from '@/hooks/useWork';
-import type { Basis } from '@/types/basis';
-import type { UnitSystem } from '@/types/measure';
-import type { ScheduleState } from '@/types/schedule';
+import { ScrollBody } from '@/components/common/Screen';
+import type { JobProps } from '@/components/job/pages';
 
-export type Panel = 'settings' | 'templates';
-
-interface Props {
-  work: Work<ScheduleState>;
-  /** With the schedule's own unit system. */
-  basis: Basis;
-  tabs: ReactNode;
-  onAdd: () => void;
-  onPanel: (panel: Panel) => void;
-}
-
-export function NoMarks({ work, basis, tabs, onAdd, onPanel }: Props): ReactElement {
-  const changeSystem = (to: UnitSystem): void => work.update((now) => withSystem(now, basis, to));
+export function NoMarks({ job, basis, saved, open }: JobProps): ReactElement {
+  const plain = sizeMembers(job, basis).find(({ member }) => canReinforce(member.shape));
   return (
-    <Screen
-      header={<CalculatorHeader title={SCHEDULE.title} work={work} system={basis.unitSystem} onSystem={changeSystem} />}
-    >
-      <ScrollBody>
-        {tabs}
-        <EmptyState
-          icon="list"
-          title="No bar marks yet"
-          text="Add bars by shape, or let a slab, footing, beam or column make its own."
-        >
-          <Button kind="brand" icon="add" label="Add mark" onPress={onAdd} />
-          <Button icon="cube-outline" label="From a member" onPress={() => onPanel('templates')} />
-          <Button kind="plain" icon="options-outline" label="Settings" onPress={() => onPanel('settings')} />
-        </EmptyState>
-      </ScrollBody>
-    </Screen>
+    <ScrollBody>
+      {job.steelOnly && job.members.length === 0 && !saved && <SteelTabs current={SCHEDULE.key} />}
+      <EmptyState icon="list" title="No bar marks yet" text="Type them, read a file, or let a member make its own.">
+        <Button kind="brand" icon="add" label="Add mark" onPress={() => open({ kind: 'mark' })} />
+        <Button
+          icon="cube-outline"
+          label={plain ? `Add bars to ${plain.name}` : 'From a member'}
+          onPress={() => open(plain ? { kind: 'bars', memberId: plain.member.id } : { kind: 'newMember' })}
+        />
+        <Button icon="document-outline" label="Import schedule" onPress={() => open({ kind: 'import' })} />
+        <Button
+          kind="plain"
+          icon="options-outline"
+          label="Steel settings"
+          onPress={() => open({ kind: 'steelSettings' })}
+        />
+      </EmptyState>
+    </ScrollBody>
   );
 }

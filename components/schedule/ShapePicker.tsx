@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { COMMON_SHAPES, OTHER_SHAPES } from '@/data/shapeCodes';
+import { COMMON_SHAPES, NO_SHAPE, OTHER_SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { sketchShape } from '@/functions/rebar/sketch';
 
@@ -75,7 +75,7 @@ export function ShapePicker({ shape, onChange }: Props): ReactElement {
       {open && (
         <Sheet title="Shape" subtitle="With its BS 8666:2020 code" onClose={() => setOpen(false)}>
           <ShapeGrid title="Most used" shapes={COMMON_SHAPES} shape={shape} onChange={choose} />
-          <ShapeGrid title="Other shapes" shapes={OTHER_SHAPES} shape={shape} onChange={choose} />
+          <ShapeGrid title="Other shapes" shapes={[...OTHER_SHAPES, NO_SHAPE]} shape={shape} onChange={choose} />
         </Sheet>
       )}
     </>

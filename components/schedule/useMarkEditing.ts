@@ -1,92 +1,107 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { splitMark } from '@/calculators/members/splitMark';
-import { duplicateMark, removeMarks, restoreMarks } from '@/calculators/schedule/edit';
-import { closeEditor, newMark } from '@/calculators/schedule/editor';
-import type { ScheduleRules } from '@/calculators/schedule/rules';
-import { accepted, dismissToast, toast } from '@/components/common/toast';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import type { Work } from '@/hooks/useWork';
+import {
+  addMark,
+  changeMark,
+  checkRoom,
+  duplicateMark,
+  findOwnMark,
+  moveMarkTo,
+  removeMark,
+  restoreMark,
+  type MarkPlace,
+} from '@/calculators/schedule/editMarks';
+import { markTitle } from '@/calculators/schedule/describe';
+import { closeMark, newMark } from '@/calculators/schedule/newMark';
+import { findListedMark, startMark, type NewMark, type OpenMark } from '@/calculators/schedule/openMark';
+import { toast } from '@/components/common/toast';
+import type { JobProps } from '@/components/job/pages';
+import { newId } from '@/functions/newId';
 import { successFeedback } from '@/services/haptics';
+import type { JobState, Member } from '@/types/job';
 import type { Entries } from '@/types/measure';
-import type { Mark, ScheduleState } from '@/types/schedule';
 
-/** What the list and the editor can do to marks. Each function stays the same from one render to the next. */
-export interface MarkEditing {
-  /** The mark that is open. */
-  mark?: Mark;
+interface Editing {
+  place: MarkPlace;
+  /** A new mark joins the job at its first change, so that opening the page edits nothing. */
+  fresh?: NewMark;
   /** The name of the mark that "Add and next" has just added. */
   justAdded?: string;
-  add: () => void;
-  open: (id: string) => void;
-  change: (change: (entries: Entries) => Entries) => void;
-  close: () => void;
-  addAndNext: () => void;
-  duplicate: (id: string) => void;
-  remove: (ids: readonly string[], what: string) => void;
-  split: (id: string) => void;
 }
 
-export function useMarkEditing({ state, update, basis }: Work<ScheduleState>, rules: ScheduleRules): MarkEditing {
-  // An open mark enters the work only at its first change, so that looking at a saved schedule does not edit it.
-  const [opened, setOpened] = useState<{ mark?: Mark; justAdded?: string }>({});
-  const mark = state.editing ?? opened.mark;
-  const put = (next?: ScheduleState): void => next && update(() => next);
-  const show = (next?: Mark, justAdded?: string): void => {
-    // An Undo that is still on offer would change the list under the editor.
-    if (next) dismissToast();
-    else Keyboard.dismiss();
-    setOpened({ mark: next, justAdded });
+export interface MarkEditing extends Editing {
+  /** Absent once the mark is no longer in the job. */
+  shown?: OpenMark;
+  change: (change: (entries: Entries) => Entries) => void;
+  moveTo: (member: Member) => void;
+  addAndNext: () => void;
+  duplicate: () => void;
+  remove: () => void;
+  finish: () => void;
+}
+
+const editingOf = (fresh: NewMark, justAdded?: string): Editing => ({
+  place: { memberId: fresh.member.id, markId: fresh.mark.id },
+  fresh,
+  justAdded,
+});
+
+/** The mark that is open, and what its page can do with it. */
+export function useMarkEditing({ job, basis, update, close }: JobProps, asked: Partial<MarkPlace>): MarkEditing {
+  const [editing, setEditing] = useState((): Editing => {
+    const { memberId, markId } = asked;
+    return memberId && markId ? { place: { memberId, markId } } : editingOf(startMark(job, basis, memberId));
+  });
+  const { place, fresh } = editing;
+  const joined = (now: JobState): JobState =>
+    fresh && !findOwnMark(now, place) ? addMark(now, fresh.member, fresh.mark) : now;
+  const shown = findListedMark(joined(job), basis, place);
+  const isInJob = !fresh || findOwnMark(job, place) !== undefined;
+
+  const hasRoom = (marks: number, member?: Member): boolean => {
+    const full = checkRoom(job, marks, Number(member !== undefined && !job.members.some(({ id }) => id === member.id)));
+    if (full) toast.error(full.error);
+    return !full;
   };
-  const commit = (): ScheduleState => {
-    const next = state.editing ? closeEditor(state, rules) : state;
-    if (next !== state) put(next);
-    return next;
+  const leave = (): void => {
+    Keyboard.dismiss();
+    close();
   };
 
   return {
-    mark,
-    justAdded: opened.justAdded,
-    add: useStableCallback(() => show(accepted(newMark(state, rules)))),
-    open: useStableCallback((id) => show(state.marks.find((one) => one.id === id))),
-    change: useStableCallback((change) =>
-      update((now) => {
-        const open = now.editing ?? mark;
-        return open ? { ...now, editing: { id: open.id, entries: change(open.entries) } } : now;
-      }),
-    ),
-    close: useStableCallback(() => {
-      commit();
-      show();
-    }),
-    addAndNext: useStableCallback(() => {
+    ...editing,
+    shown,
+    change(change) {
+      if (isInJob || hasRoom(1, fresh?.member)) update((now) => changeMark(joined(now), basis, place, change));
+    },
+    moveTo(member) {
+      if (!hasRoom(0, member)) return;
+      if (isInJob) update((now) => moveMarkTo(now, place, member));
+      setEditing({ ...editing, place: { ...place, memberId: member.id }, fresh: fresh && { ...fresh, member } });
+    },
+    addAndNext() {
+      if (!shown) return;
       successFeedback();
-      show(accepted(newMark(commit(), rules, mark)), mark?.entries.mark?.text);
-    }),
-    duplicate: useStableCallback((id) => {
-      const next = accepted(duplicateMark(state, id));
-      put(next);
-      show(next?.marks[next.marks.findIndex((one) => one.id === id) + 1]);
-    }),
-    remove: useStableCallback((ids, what) => {
-      const before = state.editing ? closeEditor(state, rules) : state;
-      const removed = before.marks.filter(({ id }) => ids.includes(id));
-      const at = before.marks.indexOf(removed[0]);
-      if (removed.length || state.editing) put(removeMarks(before, removed));
-      show();
-      const undo = (): void => update((now) => accepted(restoreMarks(now, removed, at)) ?? now);
-      if (removed.length) toast.done(`${what} deleted`, { label: 'Undo', onPress: undo });
-    }),
-    split: useStableCallback((id) => {
-      const next = accepted(splitMark(state, id, basis));
-      if (!next) return;
-      put(next);
-      const kept = new Set(state.marks);
-      const pieces = next.marks.filter((one) => !kept.has(one));
-      const at = state.marks.findIndex((one) => one.id === id);
-      const undo = (): void =>
-        update((now) => accepted(restoreMarks(removeMarks(now, pieces), [state.marks[at]], at)) ?? now);
-      toast.done('Split into lapped pieces', { label: 'Undo', onPress: undo });
-    }),
+      const mark = newMark(job, basis, shown.mark.entries, true);
+      setEditing(editingOf({ mark, member: shown.sized.member, lastMark: job.lastMark }, shown.mark.name));
+    },
+    duplicate() {
+      if (!shown || !hasRoom(1)) return;
+      const markId = newId();
+      update((now) => duplicateMark(now, place, shown.mark.entries, markId));
+      setEditing({ place: { ...place, markId } });
+      toast.done(`This is a copy of mark ${shown.mark.name}`);
+    },
+    remove() {
+      leave();
+      if (!shown || !isInJob) return;
+      update((now) => removeMark(now, place));
+      const undo = (): void => update((now) => restoreMark(now, job, place));
+      toast.done(`${markTitle(shown.mark.name)} deleted`, { label: 'Undo', onPress: undo });
+    },
+    finish() {
+      if (isInJob && closeMark(job, place, fresh) !== job) update((now) => closeMark(now, place, fresh));
+      leave();
+    },
   };
 }

@@ -1,0 +1,13 @@
+import type { Schedule } from '@/calculators/schedule/readSchedule';
+import type { JobPage } from '@/components/job/pages';
+
+/** The page on which a schedule's problem, or else that of its cutting plan, is put right. */
+export function problemPage({ problemAt, rules, members }: Schedule): JobPage {
+  if (problemAt) return problemAt.markId ? { kind: 'mark', ...problemAt } : { kind: 'bars', ...problemAt };
+  if (rules.problem) return { kind: 'steelSettings' };
+  for (const { id, marks } of members) {
+    const mark = marks.find(({ unlapped }) => unlapped);
+    if (mark) return { kind: 'mark', memberId: id, markId: mark.id };
+  }
+  return { kind: 'mark' };
+}
