@@ -25,6 +25,8 @@ export const LIMITS = {
   currency: 8,
   paragraph: 400,
   terms: 4_000,
+  markupPct: 1_000,
+  quoteNumber: 30,
   sections: 100,
   revisions: 26,
   materials: 10_000,

@@ -8,6 +8,7 @@ import { shareFile, shareText } from '@/services/share';
 import { flushPending } from '@/stores/pending';
 import { useSettings } from '@/stores/settings';
 import { fail, ok, type Result } from '@/types/result';
+import { letterheadOf } from './useLetterhead';
 
 export type ExportFormat = 'pdf' | 'xlsx' | 'xls' | 'text' | 'file';
 
@@ -27,8 +28,8 @@ export interface Exports {
 type Delivery = 'shared' | 'copied';
 
 async function currentBranding(): Promise<Branding> {
-  const { companyName, contactLines, footer, paper, logoPath } = useSettings.getState().settings;
-  return { companyName, contactLines, footer, paper, logo: await readLogo(logoPath) };
+  const { settings } = useSettings.getState();
+  return { ...letterheadOf(settings), logo: await readLogo(settings.logoPath) };
 }
 
 async function deliver(format: ExportFormat, exports: Exports, onProgress: (share: number) => void): Promise<Delivery> {

@@ -32,16 +32,19 @@ export const linesOf = (text: string): string[] =>
 // What a file system refuses, what a file URL reads as syntax, and what is invisible or reverses the name.
 const UNUSABLE = /[\s<>:"/\\|?*#%[\]{}^`;\0-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufffe\uffff]+/g;
 
-/** 48 characters of four bytes leave room for the title and the date in a name's 255 bytes. */
-const SUBJECT_LENGTH = 48;
+/** Characters of four bytes leave room for the title and the date in a name's 255 bytes. */
+const [SUBJECT_LENGTH, EDITION_LENGTH, SUBJECT_BESIDE_EDITION] = [48, 22, 30];
 
-/** "Garage - Bill of quantities 2027-01-06.pdf", in any script. */
-export function fileNameOf({ subject, title }: Heading, date: Date, extension: string): string {
-  const letters = Array.from(subject.replace(UNUSABLE, ' ').replace(/^[. ]+/, ''));
-  const lead = letters
+const usable = (text: string, length: number): string =>
+  Array.from(text.replace(UNUSABLE, ' ').replace(/^[. ]+/, ''))
     .filter((letter) => !/^[\ud800-\udfff]$/.test(letter))
-    .slice(0, SUBJECT_LENGTH)
+    .slice(0, length)
     .join('')
     .trim();
-  return `${lead && `${lead} - `}${title.replace(UNUSABLE, ' ')} ${dayOf(date)}.${extension}`;
+
+/** "Garage - Bill of quantities 2027-01-06.pdf", in any script. */
+export function fileNameOf({ subject, title, edition = '' }: Heading, date: Date, extension: string): string {
+  const lead = usable(subject, edition ? SUBJECT_BESIDE_EDITION : SUBJECT_LENGTH);
+  const words = [lead && `${lead} -`, title.replace(UNUSABLE, ' '), usable(edition, EDITION_LENGTH), dayOf(date)];
+  return `${words.filter(Boolean).join(' ')}.${extension}`;
 }

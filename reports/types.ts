@@ -19,6 +19,8 @@ export interface Heading {
   /** What it is for: the name of a project or a pour. It leads the file's name. */
   subject: string;
   facts: Fact[];
+  /** What tells this copy from another of the same day, for the file's name: "Q-12 rev B". */
+  edition?: string;
   /** It goes out with no letterhead. */
   bare?: boolean;
   /** Only a client's copy carries the company's footer, which holds its terms and bank details. */
@@ -109,6 +111,7 @@ export interface Report extends Heading {
 
 /** A number, or its plain digits where a number would lose some. */
 export interface KeyFact {
+  /** Empty where a formula gives a blank. */
   value: number | string;
   /** Shown grouped, with this many decimals. */
   decimals?: number;

@@ -86,6 +86,15 @@ const revisionSchema = z.object({
 });
 export type Revision = z.infer<typeof revisionSchema>;
 
+/** A quote to be written out. */
+export interface Copy {
+  quote: Quote;
+  /** Set where it was issued. */
+  revision?: Revision;
+  /** The last one issued before it. */
+  previous?: Revision;
+}
+
 export const quoteFields = {
   /** In the bill's order. */
   sections: z.optional(z.array(sectionSchema)),

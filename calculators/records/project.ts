@@ -1,5 +1,5 @@
-import { percent, text } from '@/calculators/fields/build';
-import type { Field, NumberField, Reading, TextField } from '@/calculators/fields/types';
+import { text } from '@/calculators/fields/build';
+import type { Field, Reading, TextField } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import type { Entries } from '@/types/measure';
 import type { Project } from '@/types/project';
@@ -13,8 +13,6 @@ export const PROJECT_FIELDS: Field[] = [
   text('client', 'Client', LIMITS.description, { optional: true }),
   text('location', 'Location', LIMITS.description, { optional: true }),
 ];
-
-export const TAX: NumberField = percent('taxPct', 'Tax');
 
 export const projectEntries = ({ name, client = '', location = '' }: ProjectDetails): Entries => ({
   name: { text: name },

@@ -1,73 +1,82 @@
-import { useMemo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { BODY } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
 import { useShowAdded } from '@/components/common/useShowAdded';
 import { showLine } from '@/components/projects/paths';
-import { headingsOf } from '@/functions/billing/headings';
-import { isUnpriced } from '@/functions/billing/items';
-import { counted } from '@/functions/measure/format';
+import { staleIds } from '@/functions/billing/follow';
+import { formatMoney } from '@/functions/billing/money';
 import { useBasis } from '@/hooks/useBasis';
-import type { Calculation } from '@/types/calculation';
-import type { BoqItem } from '@/types/project';
+import type { OpenProject } from '@/stores/projects';
 import { BoqRow } from './BoqRow';
-import { amountText, workingText } from './labels';
-import { Prompt } from './Prompt';
+import { listRows, type ListRow } from './listRows';
 
 const CONTENT = { ...BODY, gap: 0, paddingTop: 4 };
 
-interface Props {
-  projectId: string;
-  items: BoqItem[];
-  calculations: Calculation[];
+interface Props extends Pick<OpenProject, 'project' | 'calculations'> {
+  /** Scrolls away with the lines. */
+  header: ReactElement;
   onPrice: (id: string) => void;
-  onPriceAll: () => void;
 }
 
-export function BoqList({ projectId, items, calculations, onPrice, onPriceAll }: Props): ReactElement {
-  const basis = useBasis();
-  const headings = useMemo(() => headingsOf(items, calculations), [items, calculations]);
-  const unpriced = items.filter(isUnpriced).length;
-  const showAdded = useShowAdded<BoqItem>(items, (id) => items.findIndex((item) => item.id === id));
+function SectionHeading({ name, sum }: { name: string; sum: string }): ReactElement {
+  return (
+    <View className="mb-1 mt-2 flex-row flex-wrap items-center justify-end gap-x-3 rounded-sm bg-line px-3 py-1.5">
+      <Text role="heading" variant="cardTitle" className="shrink grow">
+        {name}
+      </Text>
+      <Text variant="figure">{sum}</Text>
+    </View>
+  );
+}
+
+export function BoqList({ project, calculations, header, onPrice }: Props): ReactElement {
+  const { id: projectId, currency } = project;
+  const { decimalMark } = useBasis();
+  const rows = listRows(project, calculations);
+  const stale = staleIds(project, calculations);
+  const showAdded = useShowAdded<ListRow>(project.items, (id) => rows.findIndex((row) => row.id === id));
   const open = (id: string): void => showLine(projectId, id);
 
-  const row = ({ item, index }: { item: BoqItem; index: number }): ReactElement => (
-    <BoqRow
-      id={item.id}
-      number={index + 1}
-      description={item.description}
-      working={workingText(item, basis)}
-      amount={isUnpriced(item) ? undefined : amountText(item, basis)}
-      heading={headings[index]}
-      onOpen={open}
-      onPrice={onPrice}
-    />
+  const draw = ({ item: row }: { item: ListRow }): ReactElement => (
+    <View>
+      {row.section && (
+        <SectionHeading name={row.section.name} sum={formatMoney(row.section.sum, currency, decimalMark)} />
+      )}
+      {row.title !== undefined && (
+        <Text variant="chip" color="secondary" numberOfLines={1} className="px-1 pb-1 pt-1.5">
+          {row.title}
+        </Text>
+      )}
+      <BoqRow
+        item={row.item}
+        number={row.number}
+        line={row.line}
+        currency={currency}
+        stale={stale.has(row.id)}
+        onOpen={open}
+        onPrice={onPrice}
+      />
+    </View>
   );
 
   return (
     <FlatList
       {...showAdded}
       testID="boq"
-      data={items}
+      data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={row}
+      renderItem={draw}
       className="border-t border-line"
       contentContainerStyle={CONTENT}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardDismissMode="on-drag"
-      ListHeaderComponentStyle={{ marginBottom: 4 }}
-      ListHeaderComponent={
-        unpriced > 0 ? (
-          <Prompt
-            text={counted(unpriced, 'unpriced line', basis.decimalMark)}
-            action={unpriced === 1 ? 'Price it' : 'Price them'}
-            onPress={onPriceAll}
-          />
-        ) : null
-      }
+      ListHeaderComponentStyle={{ marginBottom: 4, gap: 4 }}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="receipt-outline"

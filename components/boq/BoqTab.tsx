@@ -2,12 +2,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
-import { BoqExport } from '@/components/export/BoqExport';
 import { showLine } from '@/components/projects/paths';
-import { isUnpriced } from '@/functions/billing/items';
-import { useTax } from '@/hooks/useTax';
+import { DriftPrompt } from '@/components/quote/DriftPrompt';
+import { QuoteSheets } from '@/components/quote/QuoteSheets';
+import { QuoteTools } from '@/components/quote/QuoteTools';
+import type { QuoteSheet } from '@/components/quote/types';
+import { useQuoteForm } from '@/hooks/useQuoteForm';
 import type { OpenProject } from '@/stores/projects';
+import { BillPrompts } from './BillPrompts';
 import { BoqList } from './BoqList';
 import { BoqTotals } from './BoqTotals';
 import { PriceSheet } from './PriceSheet';
@@ -19,13 +23,15 @@ interface Props extends Pick<OpenProject, 'project' | 'calculations'> {
 
 /** A project's screen while it shows the BOQ. */
 export function BoqTab({ project, calculations, header, tabs }: Props): ReactElement {
-  const { id, items } = project;
-  const tax = useTax(project, toast.error);
-  /** The lines still to be priced, in turn. */
-  const [queue, setQueue] = useState<string[]>([]);
-  const priceOne = (itemId: string): void => setQueue([itemId]);
-  const priceAll = (): void => setQueue(items.filter(isUnpriced).map((item) => item.id));
-  const pricing = queue.length > 0 ? items.find((item) => item.id === queue[0]) : undefined;
+  const form = useQuoteForm(project, toast.error);
+  const [sheet, setSheet] = useState<QuoteSheet>();
+  /** With no line named, every unpriced one in turn. */
+  const [pricing, setPricing] = useState<{ itemId?: string }>();
+  const price = (itemId?: string): void => {
+    setSheet(undefined);
+    setPricing({ itemId });
+  };
+  const empty = project.items.length === 0;
 
   return (
     <Screen
@@ -33,33 +39,59 @@ export function BoqTab({ project, calculations, header, tabs }: Props): ReactEle
       pinned={
         <>
           {tabs}
-          {items.length > 0 && <BoqTotals items={items} tax={tax} />}
+          {!empty && <BoqTotals form={form} />}
         </>
       }
       footer={
         <>
           <View className="flex-1">
             <Button
-              kind={items.length > 0 ? 'quiet' : 'brand'}
+              kind={empty ? 'brand' : 'quiet'}
               icon="add"
               label="Add line"
-              onPress={() => showLine(id, 'new')}
+              onPress={() => showLine(project.id, 'new')}
             />
           </View>
-          <BoqExport project={{ ...project, taxPct: tax.pct }} calculations={calculations} onPrice={priceAll} />
+          <View className="flex-1 gap-1">
+            <Button
+              kind="brand"
+              icon="share-outline"
+              label="Export"
+              disabled={empty}
+              onPress={() => setSheet('export')}
+            />
+            {empty && (
+              <Text variant="caption" className="text-center">
+                Add a line to export
+              </Text>
+            )}
+          </View>
         </>
       }
     >
-      <BoqList projectId={id} items={items} calculations={calculations} onPrice={priceOne} onPriceAll={priceAll} />
-      {pricing && (
-        <PriceSheet
-          item={pricing}
-          items={items}
-          following={queue.length - 1}
-          onNext={() => setQueue(queue.slice(1))}
-          onClose={() => setQueue([])}
+      <BoqList
+        project={project}
+        calculations={calculations}
+        onPrice={price}
+        header={
+          <>
+            {(!empty || calculations.length > 0) && <QuoteTools onOpen={setSheet} />}
+            <BillPrompts project={project} calculations={calculations} onPriceAll={() => price()} />
+            <DriftPrompt project={project} calculations={calculations} onShow={() => setSheet('changes')} />
+          </>
+        }
+      />
+      {sheet && (
+        <QuoteSheets
+          sheet={sheet}
+          form={form}
+          calculations={calculations}
+          onOpen={setSheet}
+          onPrice={() => price()}
+          onClose={() => setSheet(undefined)}
         />
       )}
+      {pricing && <PriceSheet project={project} itemId={pricing.itemId} onClose={() => setPricing(undefined)} />}
     </Screen>
   );
 }

@@ -1,45 +1,59 @@
 import { clsx } from 'clsx';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { capOf, findProblem } from '@/calculators/fields/read';
+import { PRICE_FIELDS, TAX } from '@/calculators/records/quote';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
 import { TotalBanner } from '@/components/common/TotalBanner';
-import { billTotals, formatMoney, type Money } from '@/functions/billing/money';
+import { formatMoney, type Money } from '@/functions/billing/money';
 import { counted } from '@/functions/measure/format';
+import { taxNameOf } from '@/functions/quote/quote';
+import { totalsOf } from '@/functions/quote/totals';
 import { useBasis } from '@/hooks/useBasis';
-import type { Tax } from '@/hooks/useTax';
-import type { BoqItem } from '@/types/project';
+import type { QuoteForm } from '@/hooks/useQuoteForm';
 
-function Sum({ label, text }: { label: string; text: string }): ReactElement {
+function Sum({ label, text, testID }: { label: string; text: string; testID: string }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
       <Text variant="caption">{label}</Text>
-      <Text variant="figure" testID={label.toLowerCase()}>
+      <Text variant="label" color="heading" testID={testID}>
         {text}
       </Text>
     </View>
   );
 }
 
-/** The grand total over its subtotal and tax, with the tax rate to type. */
-export function BoqTotals({ items, tax }: { items: BoqItem[]; tax: Tax }): ReactElement {
-  const { currency, decimalMark } = useBasis();
+/** The grand total over the sums that make it, with the tax rate to type. */
+export function BoqTotals({ form: { project, reading, change } }: { form: QuoteForm }): ReactElement {
+  const { decimalMark } = useBasis();
   const [focused, setFocused] = useState(false);
-  const totals = useMemo(() => billTotals(items, tax.pct), [items, tax.pct]);
+  const { items, sections, taxPct, markupPct, markupShown, discountPct, currency } = project;
+  const totals = totalsOf({ items, sections, taxPct, markupPct, markupShown, discountPct });
+  const tax = reading.fields[TAX.key];
+  const { problem } = findProblem(PRICE_FIELDS, reading);
   const money = (amount: Money): string => formatMoney(amount, currency, decimalMark);
+  const aside = [
+    { label: 'Cost', text: money(totals.cost) },
+    { label: 'Margin', text: money(totals.margin) },
+  ];
   return (
     <>
       <TotalBanner
+        compact
         label="Grand total"
-        text={tax.error ? undefined : money(totals.total)}
-        note={counted(items.length, 'line', decimalMark)}
-        problem={`Tax: ${tax.error}`}
+        text={problem ? undefined : money(totals.total)}
+        note={markupPct || discountPct ? undefined : counted(items.length, 'line', decimalMark)}
+        aside={markupPct || discountPct ? aside : undefined}
+        problem={problem}
         isError
       />
       <View className="flex-row items-center gap-3 pl-1">
         <View className="flex-1">
-          <Sum label="Subtotal" text={money(totals.subtotal)} />
-          <Sum label="Tax" text={tax.error ? '–' : money(totals.tax)} />
+          <Sum label="Subtotal" testID="subtotal" text={money(totals.subtotal)} />
+          {markupShown && markupPct ? <Sum label="Markup" testID="markup" text={money(totals.markup)} /> : null}
+          {discountPct ? <Sum label="Discount" testID="discount" text={money(`-${totals.discount}`)} /> : null}
+          <Sum label={taxNameOf(project)} testID="tax" text={problem ? '–' : money(totals.tax)} />
         </View>
         <View
           className={clsx(
@@ -54,13 +68,14 @@ export function BoqTotals({ items, tax }: { items: BoqItem[]; tax: Tax }): React
             <TextBox
               aria-label="Tax %"
               aria-invalid={tax.error !== undefined}
-              value={tax.text}
+              value={tax.entry.text}
+              maxLength={capOf(TAX)}
               placeholder="0"
               inputMode="decimal"
               returnKeyType="done"
               selectTextOnFocus
               style={{ paddingLeft: 4, textAlign: 'right' }}
-              onChangeText={tax.type}
+              onChangeText={(text) => change(TAX.key, { text })}
               onFocus={() => setFocused(true)}
               onBlur={() => setFocused(false)}
             />

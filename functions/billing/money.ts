@@ -10,13 +10,6 @@ export interface PricedLine {
   rate: number;
 }
 
-export interface BillTotals {
-  amounts: Money[];
-  subtotal: Money;
-  tax: Money;
-  total: Money;
-}
-
 /** The 15 digits that a number is sure of, as a whole number and its power of ten. */
 function decimalOf(value: number): [digits: bigint, power: number] {
   const [digits, power] = value.toExponential(14).split('e');
@@ -67,20 +60,6 @@ export function raiseRate(rate: number, pct: number): number {
 /** Quantity × rate, rounded half up as decimal arithmetic would. Neither may be negative. */
 export const lineAmount = (line: PricedLine): Money => moneyOf(centsOf(line));
 
-/** The subtotal is the sum of the amounts as they are shown, and tax is rounded once. */
-export function billTotals(lines: readonly PricedLine[], taxPct: number): BillTotals {
-  const amounts = lines.map(centsOf);
-  const subtotal = amounts.reduce((sum, amount) => sum + amount, 0n);
-  const [taxDigits, taxPower] = decimalOf(taxPct);
-  const tax = roundHalfUp(subtotal * taxDigits, taxPower - 2);
-  return {
-    amounts: amounts.map(moneyOf),
-    subtotal: moneyOf(subtotal),
-    tax: moneyOf(tax),
-    total: moneyOf(subtotal + tax),
-  };
-}
-
 const isRupee = (currency: string): boolean => /^(₹|₨|रु|(rs|inr)\.?$)/i.test(currency.trim());
 
 /** Plain digits, grouped as the currency groups them (1,234,567.00 or 12,34,567.00), with no symbol. */
@@ -116,9 +95,12 @@ export function rateDigits(line: PricedLine): string {
   return formatNumber(line.rate, '.', decimals, 2).replace(/,/g, '');
 }
 
+export const formatRateDigits = (digits: string, currency: string, mark: DecimalMark): string =>
+  withSymbol(formatAmount(digits, currency, mark), currency);
+
 /** A line's rate with its symbol: "$9.50", "$0.0585". */
 export const formatRate = (line: PricedLine, currency: string, mark: DecimalMark): string =>
-  withSymbol(formatAmount(rateDigits(line), currency, mark), currency);
+  formatRateDigits(rateDigits(line), currency, mark);
 
 /** With all the decimals that a typed quantity is likely to have, so that the quantity × rate shown is the amount shown. */
 export const formatQuantity = (quantity: number, mark: DecimalMark): string => formatNumber(quantity, mark, 6);

@@ -12,16 +12,19 @@ export function sectionFinder(sections: readonly Section[] = []): (item: Placed)
   return ({ sectionId, calculationId }) => byId.get(sectionId) ?? byCalculation.get(calculationId);
 }
 
-/** Changes the section with this id, or adds it at the end. */
-export function putSection(project: Project, section: Omit<Section, 'calculationIds'>): Project {
-  const { sections = [] } = project;
-  return {
-    ...project,
-    sections: sections.some(({ id }) => id === section.id)
-      ? sections.map((each) => (each.id === section.id ? { ...each, ...section } : each))
-      : [...sections, { ...section, calculationIds: [] }],
-  };
-}
+export const addSection = (project: Project, section: Pick<Section, 'id' | 'name'>): Project => ({
+  ...project,
+  sections: [...(project.sections ?? []), { ...section, calculationIds: [] }],
+});
+
+export const changeSection = (
+  project: Project,
+  id: string,
+  change: Partial<Pick<Section, 'name' | 'exempt'>>,
+): Project => ({
+  ...project,
+  sections: project.sections?.map((section) => (section.id === id ? { ...section, ...change } : section)),
+});
 
 export function moveSection(project: Project, id: string, by: -1 | 1): Project {
   const sections = [...(project.sections ?? [])];
@@ -45,6 +48,12 @@ export const placeCalculation = (project: Project, calculationId: string, sectio
     const others = section.calculationIds.filter((id) => id !== calculationId);
     return { ...section, calculationIds: section.id === sectionId ? [...others, calculationId] : others };
   }),
+});
+
+/** Puts one line in a section. With none, it goes back to its calculation's. */
+export const placeLine = (project: Project, itemId: string, sectionId: string | undefined): Project => ({
+  ...project,
+  items: project.items.map((item) => (item.id === itemId ? { ...item, sectionId } : item)),
 });
 
 /** Takes a calculation that is being deleted out of its section, and leaves its lines there. */

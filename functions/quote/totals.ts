@@ -32,7 +32,7 @@ export interface Totals {
 }
 
 /** Tax on the share of the price that the taxed amounts have of the subtotal. */
-export const taxOn = (price: bigint, taxed: bigint, subtotal: bigint, pct: number): bigint =>
+const taxOn = (price: bigint, taxed: bigint, subtotal: bigint, pct: number): bigint =>
   subtotal === 0n ? 0n : percentOf(price * taxed, pct, subtotal);
 
 /** The one reckoning of a bill. The subtotal is the sum of the amounts as shown, and each line under it is rounded once. */

@@ -15,7 +15,8 @@ function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
   if (content === '') return markup`<Cell ${look}/>`;
   if (typeof content === 'string') return markup`<Cell ${look}><Data ss:Type="String">${content}</Data></Cell>`;
   const formula = content.formula && markup` ss:Formula="=${content.formula}"`;
-  return markup`<Cell ${look}${formula}><Data ss:Type="Number">${content.value}</Data></Cell>`;
+  const type = content.value === '' ? 'String' : 'Number';
+  return markup`<Cell ${look}${formula}><Data ss:Type="${type}">${content.value}</Data></Cell>`;
 }
 
 const rowXml = ({ cells, merged, height }: GridRow, columns: number): Html =>

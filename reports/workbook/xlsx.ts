@@ -31,7 +31,7 @@ function* worksheetXml({ widths, rows }: Grid, strings: Map<string, number>, { p
     if (content === '') return markup`<c ${place}/>`;
     if (typeof content !== 'string') {
       const formula = content.formula && markup`<f>${inA1(content.formula, row, column)}</f>`;
-      return markup`<c ${place}>${formula}<v>${content.value}</v></c>`;
+      return markup`<c ${place}${content.value === '' && markup` t="str"`}>${formula}<v>${content.value}</v></c>`;
     }
     if (!strings.has(content)) strings.set(content, strings.size);
     return markup`<c ${place} t="s"><v>${strings.get(content)}</v></c>`;

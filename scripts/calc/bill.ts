@@ -1,28 +1,36 @@
 import { FRESH_BASIS } from '@/calculators/basis';
 import { findProblem, readFields } from '@/calculators/fields/read';
-import type { Field } from '@/calculators/fields/types';
+import type { Field, Reading } from '@/calculators/fields/types';
 import { QUANTITY, RATE } from '@/calculators/records/boqLine';
-import { TAX } from '@/calculators/records/project';
-import { billTotals, type PricedLine } from '@/functions/billing/money';
+import { QUOTE_FIELDS, quoteSettings } from '@/calculators/records/quote';
+import { totalsOf, type Bill } from '@/functions/quote/totals';
 import { fail, ok, type Result } from '@/types/result';
 import type { Handlers } from './job';
 
-function read(fields: Field[], typed: (number | string)[]): Result<number[]> {
-  const entries = Object.fromEntries(fields.map(({ key }, at) => [key, { text: String(typed[at]) }]));
+type Typed = number | string | undefined;
+
+function read(fields: Field[], typed: Record<string, Typed>): Result<Reading> {
+  const given = Object.entries(typed).filter(([, text]) => text !== undefined);
+  const entries = Object.fromEntries(given.map(([key, text]) => [key, { text: String(text) }]));
   const reading = readFields(fields, entries, FRESH_BASIS);
   const { problem } = findProblem(fields, reading);
-  return problem ? fail(problem) : ok(fields.map(({ key }) => reading.values[key]));
+  return problem ? fail(problem) : ok(reading);
 }
 
+type BillJob = { lines: Typed[][] } & Record<'taxPct' | 'markupPct' | 'markup' | 'discountPct', Typed>;
+
 export const billJobs: Handlers = {
-  bill: (job: { lines: (number | string)[][]; taxPct?: number | string }) => {
-    const lines: PricedLine[] = [];
-    for (const typed of job.lines) {
-      const line = read([QUANTITY, RATE], typed);
+  bill: ({ lines: typedLines, taxPct, markupPct, markup, discountPct }: BillJob) => {
+    const items: Bill['items'][number][] = [];
+    for (const [quantity, rate, taxing] of typedLines) {
+      const line = read([QUANTITY, RATE], { [QUANTITY.key]: quantity, [RATE.key]: rate });
       if (!line.ok) return line;
-      lines.push({ quantity: line.value[0], rate: line.value[1] });
+      const { values } = line.value;
+      items.push({ quantity: values[QUANTITY.key], rate: values[RATE.key] ?? 0, exempt: taxing === 'exempt' });
     }
-    const tax = read([TAX], [job.taxPct ?? '']);
-    return tax.ok ? ok(billTotals(lines, tax.value[0])) : tax;
+    const settings = read(QUOTE_FIELDS, { taxPct, markupPct, markup, discountPct });
+    if (!settings.ok) return settings;
+    const { lines, subtotal, tax, total } = totalsOf({ ...quoteSettings(settings.value), items });
+    return ok({ amounts: lines.map(({ amount }) => amount), subtotal, tax, total });
   },
 };
