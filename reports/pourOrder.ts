@@ -1,25 +1,14 @@
-import { describeLoads, describeShortLoad } from '@/calculators/concrete/loads';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
-import { counted, formatNumber } from '@/functions/measure/format';
-import { bagEntry } from '@/calculators/fields/shared';
+import { splitIntoLoads } from '@/functions/concrete/readyMix';
 import type { DecimalMark } from '@/types/measure';
 import type { Settings } from '@/types/settings';
 import type { MaterialLine } from '@/types/takeoff';
-import { orderText } from './order';
-
-/** "50 kg", for a line of cement. A premix line has its bag in its name. */
-export function bagText({ kind, kgEach }: MaterialLine, mark: DecimalMark): string | undefined {
-  if (kind !== 'cement') return undefined;
-  const { text, unit } = bagEntry(kgEach!, mark);
-  return `${text} ${unit}`;
-}
+import { orderLineText, orderText } from './order';
 
 function goodsText(line: MaterialLine, mark: DecimalMark): string[] {
-  const { description, quantity, unit, truckLoad } = line;
-  const whole = ['bag', 'roll', 'sheet'].includes(unit);
-  const amount = whole ? counted(quantity, unit, mark) : `${formatNumber(quantity, mark, 3)} ${unit}`;
-  const goods = `${description}: ${[amount, bagText(line, mark)].filter(Boolean).join(' of ')}`;
-  return truckLoad ? [`${goods}, in ${describeLoads(line, mark)}`, describeShortLoad(line, mark) ?? ''] : [goods];
+  const loads = line.truckLoad ? splitIntoLoads(line.quantity, line.truckLoad) : undefined;
+  const plea = loads?.nearlyEmpty ? 'The last load is nearly empty. Please spread it over the others if you can.' : [];
+  return [orderLineText(line, mark)].concat(plea);
 }
 
 /** What a supplier needs and no more: no dry volume, no formwork and no prices. */

@@ -4,10 +4,12 @@ import { pourGrade } from '@/calculators/concrete/portions';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
 import { workingOf } from '@/calculators/concrete/working';
 import { writerFor } from '@/calculators/concrete/writer';
+import { bagEntry } from '@/calculators/fields/shared';
 import { figureText } from '@/calculators/figures';
 import type { Figure } from '@/calculators/types';
 import { formatNumber } from '@/functions/measure/format';
-import { bagText } from './pourOrder';
+import type { DecimalMark } from '@/types/measure';
+import type { MaterialLine } from '@/types/takeoff';
 import type { Block, Cell, Report, Stats, Table } from './types';
 
 /** A longer pour is listed without drawings, which would triple its pages. */
@@ -15,6 +17,13 @@ const MOST_DRAWN = 12;
 
 const statsOf = (figures: Figure[]): Stats['stats'] =>
   figures.map((figure) => ({ label: figure.label, value: figureText(figure), note: figure.note }));
+
+/** "50 kg", for a line of cement. A premix line has its bag in its name. */
+function bagText({ kind, kgEach }: MaterialLine, mark: DecimalMark): string | undefined {
+  if (kind !== 'cement') return undefined;
+  const { text, unit } = bagEntry(kgEach!, mark);
+  return `${text} ${unit}`;
+}
 
 const sizeNames = ({ shape }: Part): string =>
   shape.fields.flatMap(({ kind, label }) => (kind === 'measure' ? label.toLowerCase() : [])).join(' × ');

@@ -1,25 +1,21 @@
 import { splitIntoLoads } from '@/functions/concrete/readyMix';
-import { counted, formatNumber } from '@/functions/measure/format';
+import { counted, quantityWithUnit } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import type { MaterialLine } from '@/types/takeoff';
 
-/** A line of ready-mix, which has a truck load. */
-type Delivered = Pick<MaterialLine, 'quantity' | 'unit' | 'truckLoad' | 'grade'>;
-
-/** "2 loads of 6 m³ and 1 load of 1.5 m³" */
-export function describeLoads({ quantity, unit, truckLoad }: Delivered, mark: DecimalMark): string {
-  const { full, rest } = splitIntoLoads(quantity, truckLoad!);
-  const loads = (count: number, size: number): string =>
-    `${counted(count, 'load', mark)} of ${formatNumber(size, mark, 3)} ${unit}`;
-  return [full && loads(full, truckLoad!), rest && loads(1, rest)].filter(Boolean).join(' and ');
+/** "2 loads of 6 m³ and 1 of 2.5 m³", for a line of ready-mix. */
+export function loadsText({ quantity, unit, truckLoad }: MaterialLine, mark: DecimalMark): string | undefined {
+  if (!truckLoad || !quantity) return undefined;
+  const { full, rest } = splitIntoLoads(quantity, truckLoad);
+  const [whole, last] = [truckLoad, rest].map((size) => quantityWithUnit(size, unit, mark));
+  if (full === 0) return `1 load of ${last}`;
+  return `${counted(full, 'load', mark)} of ${whole}${rest ? ` and 1 of ${last}` : ''}`;
 }
 
-/** Points out a last truck that would come nearly empty. */
-export function describeShortLoad(
-  { quantity, unit, truckLoad, grade }: Delivered,
-  mark: DecimalMark,
-): string | undefined {
-  const { rest, nearlyEmpty } = splitIntoLoads(quantity, truckLoad!);
-  if (!nearlyEmpty) return undefined;
-  return `The last load${grade ? ` of ${grade}` : ''} is only ${formatNumber(rest, mark, 3)} ${unit}.`;
+/** A word for the buyer, where a further truck comes for very little. */
+export function shortLoadText(line: MaterialLine, mark: DecimalMark): string | undefined {
+  const loads = line.truckLoad ? splitIntoLoads(line.quantity, line.truckLoad) : undefined;
+  if (!loads?.nearlyEmpty) return undefined;
+  return `${line.description}: the last load is only ${quantityWithUnit(loads.rest, line.unit, mark)}. Ask the supplier to spread it over the others.`;
 }
+

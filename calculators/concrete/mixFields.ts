@@ -5,7 +5,7 @@ import { LIMITS } from '@/constants/limits';
 import { BUYING_UNITS, RESULT_UNITS } from '@/data/concreteSupply';
 import { DEFAULT_MIX, DRY_FACTOR, NOMINAL_MIXES, WATER_CEMENT_RATIO, type Mix } from '@/data/mixes';
 import type { UnitId } from '@/data/units';
-import { parseMix, ratioText } from '@/functions/concrete/mix';
+import { guessMix, isLikelyMix, parseMix, ratioText } from '@/functions/concrete/mix';
 import type { Mixing } from '@/functions/concrete/siteMix';
 import { typedText } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
@@ -20,6 +20,12 @@ export const mixField = (mark: DecimalMark): TextField =>
     check(text, typedMark) {
       const parsed = parseMix(text, typedMark);
       return parsed.ok ? undefined : parsed.error;
+    },
+    doubt(text, typedMark) {
+      const parsed = parseMix(text, typedMark);
+      if (!parsed.ok || isLikelyMix(parsed.value)) return undefined;
+      const meant = guessMix(parsed.value);
+      return { text: 'That is an unusual mix for concrete.', cure: meant && ratioText(meant, typedMark) };
     },
   });
 

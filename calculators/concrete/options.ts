@@ -1,8 +1,9 @@
 import { inSystem } from '@/calculators/basis';
-import { choice } from '@/calculators/fields/build';
+import { choice, text } from '@/calculators/fields/build';
 import { findDoubts, readFields } from '@/calculators/fields/read';
 import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
 import { readForm } from '@/calculators/job/readForm';
+import { LIMITS } from '@/constants/limits';
 import { SOLIDS } from '@/functions/concrete/solids';
 import type { Basis } from '@/types/basis';
 import { liftDoubt, type Doubt } from '@/types/doubt';
@@ -33,13 +34,19 @@ const FORMWORK = choice(
   { control: 'segments' },
 );
 
+/** They head the order. Left empty, they are the project's and the calculation's names. */
+export const ORDER_FIELDS: Field[] = [
+  text('site', 'Site', LIMITS.name, { optional: true, placeholder: 'The project’s' }),
+  text('reference', 'Order reference', LIMITS.name, { optional: true, placeholder: 'The calculation’s title' }),
+];
+
 /** What holds for the whole pour. */
 export interface PourOptions extends WithProblem {
   /** With the job's own unit system. */
   basis: Basis;
   supply: Supply;
   withFormwork: boolean;
-  /** The supply's `fineFields` are read too, but are not among these. */
+  /** The supply's `fineFields` and `ORDER_FIELDS` are read too, but are not among these. */
   fields: Field[];
   reading: Reading;
   doubts: Doubt<JobState>[];
@@ -48,7 +55,7 @@ export interface PourOptions extends WithProblem {
 function read(entries: Entries, basis: Basis, withBase: boolean): PourOptions {
   const supply = SUPPLIES[readFields([SUPPLY], entries, basis).texts.supply];
   const fields = [SUPPLY, ...supply.fields(entries, basis), ...(withBase ? [baseUnitField(basis)] : []), FORMWORK];
-  const { reading, problem, isError, fields: all } = readForm([...fields, ...supply.fineFields], entries, basis);
+  const { reading, problem, isError, fields: all } = readForm([...fields, ...supply.fineFields, ...ORDER_FIELDS], entries, basis);
   const doubts = findDoubts(all, reading).map((doubt) =>
     liftDoubt(doubt, (job: JobState, apply) => ({ ...job, concrete: apply(job.concrete) })),
   );

@@ -1,5 +1,6 @@
 // Each edit leaves the other members the same objects, so that they are not read again.
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
+import { keepNumbers } from '@/calculators/schedule/editMarks';
 import { copySteel } from '@/calculators/schedule/numbering';
 import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
@@ -51,8 +52,9 @@ export function duplicateMember(job: JobState, id: string, copyId = newId()): Re
   return insertMember(job, copy, job.members.indexOf(member) + 1);
 }
 
+/** Its marks' numbers stay used. */
 export const removeMember = (job: JobState, id: string): JobState => ({
-  ...job,
+  ...keepNumbers(job),
   members: job.members.filter((member) => member.id !== id),
 });
 

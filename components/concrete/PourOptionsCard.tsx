@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { changeOption } from '@/calculators/concrete/changeOption';
 import { mixOf } from '@/calculators/concrete/mixFields';
-import type { PourOptions } from '@/calculators/concrete/options';
+import { ORDER_FIELDS, type PourOptions } from '@/calculators/concrete/options';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
@@ -48,6 +48,13 @@ export function PourOptionsCard({ options, update }: Props): ReactElement {
           <FieldList bare fields={supply.fineFields} reading={reading} onChange={onChange} />
         </Disclosure>
       )}
+      <Disclosure
+        title="Site and reference"
+        summary={ORDER_FIELDS.flatMap(({ key }) => reading.texts[key] || []).join(' · ')}
+        forceOpen={ORDER_FIELDS.some(({ key }) => reading.fields[key].error)}
+      >
+        <FieldList bare fields={ORDER_FIELDS} reading={reading} onChange={onChange} />
+      </Disclosure>
       {managing && (
         <SavedMixesSheet
           mix={mixOf(reading, mark)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
+import { findOrderDoubts } from '@/calculators/concrete/takeoff';
 import { Button } from '@/components/common/Button';
 import { accepted } from '@/components/common/toast';
 import { ShareOrder } from '@/components/export/ShareOrder';
@@ -21,7 +22,7 @@ export function SharePour({
   return (
     <>
       <Button grow icon="document-text-outline" label="Pour sheet" busy={busy !== undefined} onPress={print} />
-      <ShareOrder grow before={before} text={(settings) => pourOrderText(pour, heading, settings, new Date())} />
+      <ShareOrder grow before={() => confirmDoubts(findOrderDoubts(pour), update)} text={(settings) => pourOrderText(pour, heading, settings, new Date())} />
     </>
   );
 }

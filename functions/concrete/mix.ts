@@ -46,3 +46,17 @@ export function mixName(mix: Mix, mark: DecimalMark): string {
   const grade = gradeOf(mix);
   return grade ? `${grade} (${ratioText(mix, mark)})` : ratioText(mix, mark);
 }
+
+/** The leanest concrete in use is about 1:6:12, and none has much more sand than gravel. */
+export const isLikelyMix = ([cement, sand, gravel]: Mix): boolean =>
+  sand <= 8 * cement && gravel <= 14 * cement && sand <= 2.5 * gravel && sand + gravel >= cement;
+
+/** The mix that an unlikely one becomes when a lost decimal point is put back, as 1:15:3 becomes 1:1.5:3. */
+export const guessMix = ([cement, sand, gravel]: Mix): Mix | undefined =>
+  (
+    [
+      [cement, sand / 10, gravel],
+      [cement, sand, gravel / 10],
+      [cement, sand / 10, gravel / 10],
+    ] as Mix[]
+  ).find((mix) => mix[1] >= cement && mix[2] >= cement && isLikelyMix(mix));

@@ -1,4 +1,5 @@
 import { FRESH_BASIS } from '@/calculators/basis';
+import { changeOption } from '@/calculators/concrete/changeOption';
 import { runPour } from '@/calculators/concrete/runPour';
 import { premixBagField } from '@/calculators/concrete/supplies/premix';
 import { stepField } from '@/calculators/concrete/supplies/readyMix';
@@ -51,7 +52,7 @@ export function typeConcreteJob({
   premixBag,
 }: ConcreteJob): JobState {
   const supply = readyMixStep ? 'readyMix' : premixBag && 'premix';
-  const concrete = typed({ mix, grade, wastage: wastagePct, supply });
+  const concrete = typed({ mix, wastage: wastagePct });
   if (bag) concrete.bagMass = withUnit(bag);
   if (readyMixStep) concrete[stepField(FRESH_BASIS).key] = withUnit(readyMixStep);
   if (premixBag) concrete[premixBagField(FRESH_BASIS).key] = withUnit(premixBag);
@@ -63,7 +64,9 @@ export function typeConcreteJob({
     else owners.push({ ...emptyMember(own.id), ...own });
   });
   for (const [owner, opening] of voids) owners[owner]?.voids.push(opening);
-  return { ...freshJob('slab'), members: owners, concrete };
+  const job = { ...freshJob('slab'), members: owners, concrete };
+  const choices = typed({ supply, grade: grade ?? (mix ? undefined : '') });
+  return Object.entries(choices).reduce((now, [key, entry]) => changeOption(now, FRESH_BASIS, key, entry), job);
 }
 
 export const concreteJobs: Handlers = {

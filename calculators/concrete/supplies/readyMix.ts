@@ -1,4 +1,4 @@
-import { describeLoads, describeShortLoad } from '@/calculators/concrete/loads';
+import { loadsText, shortLoadText } from '@/calculators/concrete/loads';
 import { wetFigure } from '@/calculators/concrete/siteMixFigures';
 import { writerFor } from '@/calculators/concrete/writer';
 import { text } from '@/calculators/fields/build';
@@ -102,9 +102,9 @@ export const READY_MIX: Supply = {
       stats: [wet, measureFigure('needed', 'With wastage', total('neededM3'), unit, mark), trucks],
       glance: [{ ...wet, label: 'Net' }, trucks],
       details: [],
-      shares: each.map((one, at) => `Order ${one.text} ${one.unit}: ${describeLoads(lines[at], mark)}`),
+      shares: each.map((one, at) => `Order ${one.text} ${one.unit}: ${loadsText(lines[at], mark)}`),
       lines,
-      advice: lines.flatMap((line) => describeShortLoad(line, mark) ?? []),
+      advice: lines.flatMap((line) => shortLoadText(line, mark) ?? []),
     };
   },
   working(portions, reading, basis) {

@@ -1,9 +1,9 @@
 import { expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
-import { switchPour } from '@/calculators/concrete/edit';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { workingOf } from '@/calculators/concrete/working';
+import { switchJob } from '@/calculators/job/switchJob';
 import { BUYING_UNITS } from '@/data/concreteSupply';
 import { SHAPE_KEYS } from '@/types/pour';
 import { IMPERIAL, member, pour, run, stateOf, values } from '@/tests/support/pours';
@@ -32,6 +32,8 @@ const inMm = (inches) => ({ text: (inches * 25.4).toFixed(1), unit: 'mm' });
 const inFeet = (inches) => ({ text: `${Math.floor(inches / 12)}' ${inches % 12}"`, unit: 'ft' });
 
 function typed({ shape, inches, count, mix: own }, write = inMm) {
+  // A thickened edge is deeper than its slab, and leaves room in the middle.
+  if (shape === 'thickenedSlab') inches = [...inches.slice(0, 2).map((side) => 5 * side), inches[5], inches[4], inches[3] + 1];
   const sizes = MEMBER_SHAPES[shape].fields.map(({ kind }, at) =>
     kind === 'count' ? String(inches[at]) : write(inches[at]),
   );
@@ -60,9 +62,9 @@ it('agrees between metric and imperial entry', () =>
 it('keeps every size through a switch of units and back', () =>
   check(drafts, (all) => {
     const state = stateOf(all.map((one) => typed(one)));
-    const there = switchPour(state, FRESH_BASIS, 'imperial');
+    const there = switchJob(state, FRESH_BASIS, 'imperial');
     close(run(there).total.wetM3, run(state).total.wetM3);
-    expectSameTotals(run(state), run(switchPour(there, IMPERIAL, 'metric')));
+    expectSameTotals(run(state), run(switchJob(there, IMPERIAL, 'metric')));
   }));
 
 it.each(['site', 'readyMix', 'premix'])('changes no total when a member is split in two (%s)', (supply) =>
