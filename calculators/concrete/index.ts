@@ -1,3 +1,4 @@
+import { tileKeyOf } from '@/calculators/job/freshJob';
 import type { Calculator } from '@/calculators/types';
 import { SHAPE_KEYS, type ShapeKey } from '@/types/pour';
 import { MEMBER_SHAPES } from './shapes';
@@ -11,7 +12,7 @@ const SHARED_WORDS =
   'm5 m7.5 m10 m15 m20 m25 m30';
 
 export const CONCRETE_CALCULATORS: Calculator[] = SHAPE_KEYS.map((key) => ({
-  key,
+  key: tileKeyOf(key),
   title: MEMBER_SHAPES[key].title,
   group: 'Concrete',
   icon: 'cube-outline',

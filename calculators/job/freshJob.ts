@@ -10,9 +10,12 @@ export const emptyMember = (id: string, shape?: ShapeKey): Member => ({
   marks: [],
 });
 
-/** An empty job for a tile. A shape's key starts it with one such member, and any other as steel only. */
+/** `wall` is the masonry calculator's. */
+export const tileKeyOf = (shape: ShapeKey): string => (shape === 'wall' ? 'concreteWall' : shape);
+
+/** An empty job for a tile. A shape's tile starts it with one such member, and any other as steel only. */
 export function freshJob(tileKey: string): JobState {
-  const shape = SHAPE_KEYS.find((key) => key === tileKey);
+  const shape = SHAPE_KEYS.find((key) => tileKeyOf(key) === tileKey);
   const members = shape ? [emptyMember('first', shape)] : [];
   return { kind: 'job', steelOnly: !shape, members, concrete: {}, steel: {}, lastMark: 0 };
 }

@@ -1,6 +1,7 @@
 import { spanKeysOf, supportsOf } from '@/calculators/concrete/frameFields';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
-import { readFields, refuse } from '@/calculators/fields/read';
+import { THICKNESS } from '@/calculators/concrete/shapes/slabs';
+import { entryOf, readFields, refuse } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import type { Sizes } from '@/functions/concrete/solids';
 import { sum } from '@/functions/measure/arithmetic';
@@ -43,7 +44,8 @@ const formOf = (shape: ShapeKey | undefined, fields: Field[], reading: Reading):
 
 function readMemberForm(member: Member, slab: FollowedSlab | undefined, basis: Basis): Form {
   const fields = memberFields(member);
-  const reading = readFields(fields, typeof slab === 'object' ? { ...member.entries, slab } : member.entries, basis);
+  const followed = typeof slab === 'object' && { slab: entryOf(THICKNESS, { thickness: slab }, basis) };
+  const reading = readFields(fields, { ...member.entries, ...followed }, basis);
   if (slab === 'gone') refuse(reading, fail('Its slab is no longer in the job. Choose again', 'slab'));
   else if (slab && !reading.values.slab) {
     // The error, if there is one, is shown in the slab, where it can be mended.

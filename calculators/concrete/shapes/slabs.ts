@@ -1,13 +1,14 @@
 import { drawLanding, drawSlab } from '@/calculators/concrete/drawings/boxes';
 import { drawCircularSlab } from '@/calculators/concrete/drawings/circularSlab';
 import { drawThickenedSlab } from '@/calculators/concrete/drawings/thickenedSlab';
+import type { MeasureField } from '@/calculators/fields/types';
 import { SOLIDS } from '@/functions/concrete/solids';
 import { settle } from '@/functions/measure/rounding';
 import { fail } from '@/types/result';
 import { layer, span } from './sizes';
 import type { ConcreteShape } from './types';
 
-const THICKNESS = layer('thickness', 'Thickness', 0.025, 1.2);
+export const THICKNESS: MeasureField = layer('thickness', 'Thickness', 0.025, 1.2);
 
 export const SLAB: ConcreteShape = {
   ...SOLIDS.slab,

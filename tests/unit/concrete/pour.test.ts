@@ -40,8 +40,8 @@ describe('site mix', () => {
     ['yd3', '1.036 yd³', '2.072 yd³'],
     ['ft3', '27.969 ft³', '55.938 ft³'],
     ['brass', '0.28 brass', '0.559 brass'],
-    ['tonne', '1.267 tonne', '2.376 tonne'],
-    ['shortTon', '1.397 short ton', '2.619 short ton'],
+    ['tonne', '1.267 tonnes', '2.376 tonnes'],
+    ['shortTon', '1.397 short tons', '2.619 short tons'],
   ])('buys sand and gravel in %s', (unit, sand, gravel) => {
     expect(shown(pour([slab()], { 'buyingUnit:metric': unit }))).toMatchObject({ sand, gravel });
   });
@@ -50,7 +50,7 @@ describe('site mix', () => {
     const byVolume = pour([slab()], { bulking: '25' });
     expect(shown(byVolume)).toMatchObject({ sand: '0.99 m³', gravel: '1.584 m³', dry: '2.772 m³' });
     expect(byVolume.total.lines[1].density).toBeCloseTo(1280);
-    expect(shown(pour([slab()], { bulking: '25', 'buyingUnit:metric': 'tonne' })).sand).toBe('1.267 tonne');
+    expect(shown(pour([slab()], { bulking: '25', 'buyingUnit:metric': 'tonne' })).sand).toBe('1.267 tonnes');
   });
 
   it('gauges a batch for one bag', () => {
