@@ -1,6 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
-import { billTotals, formatMoney, formatRate, lineAmount, rateDigits } from '@/functions/billing/money';
+import { formatMoney, formatRate, lineAmount, rateDigits } from '@/functions/billing/money';
+import { totalsOf } from '@/functions/quote/totals';
+
+function billTotals(items, taxPct) {
+  const { lines, subtotal, tax, total } = totalsOf({ items, taxPct });
+  return { amounts: lines.map(({ amount }) => amount), subtotal, tax, total };
+}
 
 const cents = (money) => BigInt(money.replace('.', ''));
 const seeded = { seed: 2, numRuns: 2000 };

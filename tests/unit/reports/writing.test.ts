@@ -43,7 +43,7 @@ describe('a bill of several calculations', () => {
 
   it('prints each one’s title over its lines, which the subtotal still spans', () => {
     const { report, workbook } = from('a', 'a', 'b', undefined);
-    const order = /Footings.*Cement.*Cement.*Roof &lt;slab&gt;.*Cement.*Other lines.*Cement/s;
+    const order = /Footings.*Cement.*Cement.*Roof &lt;slab&gt;.*Cement.*Other items.*Cement/s;
     const { content } = fileOf('xls', workbook(), brandingOf(''));
     expect(pageOf(report(), brandingOf('')).html).toMatch(order);
     expect(content).toMatch(order);
@@ -56,7 +56,7 @@ describe('a bill of several calculations', () => {
 });
 
 describe('a file’s name', () => {
-  const nameOf = (subject) => fileNameOf({ subject, title: 'Pour sheet', facts: [] }, DATE, 'xlsx');
+  const nameOf = (subject, edition?) => fileNameOf({ subject, edition, title: 'Pour sheet', facts: [] }, DATE, 'xlsx');
 
   it.each([
     ['Garage', 'Garage - Pour sheet 2026-03-02.xlsx'],
@@ -66,12 +66,19 @@ describe('a file’s name', () => {
   ])('of %s', (subject, name) => expect(nameOf(subject)).toBe(name));
 
   it('is usable for any subject', () => {
-    const usable = (subject) => {
-      const name = nameOf(subject);
+    const cranes = '🏗'.repeat(80);
+    const usable = (subject, edition) => {
+      const name = nameOf(subject, edition);
       expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
       expect(decodeURIComponent(encodeURIComponent(name))).not.toMatch(/^[. ]|[<>:"/\\|?*%#\0-\x1f]/);
     };
-    fc.assert(fc.property(anyText, usable), { ...seeded, examples: [['🏗'.repeat(80)]] });
+    fc.assert(fc.property(anyText, anyText, usable), {
+      ...seeded,
+      examples: [
+        [cranes, ''],
+        [cranes, cranes],
+      ],
+    });
   });
 });
 
