@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { batchesOf } from '@/calculators/concrete/batches';
-import type { PourCost } from '@/calculators/concrete/cost';
 import { isSolved, runPour, type SolvedPour } from '@/calculators/concrete/runPour';
 import { writerFor } from '@/calculators/concrete/writer';
+import { LiveCost } from '@/components/boq/LiveCost';
 import { statOf } from '@/components/calculator/Results';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -12,8 +12,9 @@ import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
 import type { JobProps } from '@/components/job/pages';
+import { UNITS } from '@/data/units';
+import { fromBase } from '@/functions/measure/convert';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { usePourCost } from '@/hooks/usePourCost';
 import { SharePour } from './SharePour';
 
 /** The longest number that a third of a small phone's width holds. */
@@ -53,16 +54,6 @@ function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement
   );
 }
 
-function Cost({ cost: { lines, total, perVolume, complete } }: { cost: PourCost }): ReactElement {
-  return (
-    <Card title="Cost">
-      <Figures stats={complete ? [total, perVolume] : [total]} />
-      <StatList stats={lines} />
-      {!complete && <Text variant="caption">Add the missing prices in the Library to see the whole cost.</Text>}
-    </Card>
-  );
-}
-
 function AtTheMixer({ pour }: { pour: SolvedPour }): ReactElement | null {
   const batches = batchesOf(pour);
   if (batches.length === 0) return null;
@@ -81,7 +72,8 @@ function AtTheMixer({ pour }: { pour: SolvedPour }): ReactElement | null {
 
 function Results({ pour, heading, saved, update, open }: JobProps & { pour: SolvedPour }): ReactElement {
   const { headline, stats, details, layers, advice = [] } = pour.total;
-  const cost = usePourCost(pour, saved);
+  const { volume } = writerFor(pour.options.basis).units;
+  const placed = { quantity: fromBase(pour.total.wetM3, volume), unit: `${UNITS[volume].symbol} placed` };
   return (
     <>
       <Card title="Results">
@@ -99,7 +91,7 @@ function Results({ pour, heading, saved, update, open }: JobProps & { pour: Solv
         </View>
       </Card>
       <ByMix pour={pour} />
-      {cost && <Cost cost={cost} />}
+      <LiveCost lines={pour.total.lines} saved={saved} per={placed} />
       <AtTheMixer pour={pour} />
     </>
   );

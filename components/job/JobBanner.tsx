@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import type { SolvedPour } from '@/calculators/concrete/runPour';
-import { isSolved } from '@/calculators/concrete/runPour';
+import { isSolved, type SolvedPour } from '@/calculators/concrete/runPour';
 import { readJob } from '@/calculators/job/readJob';
 import { sizeMembers } from '@/calculators/job/sizeMembers';
 import type { JobProblem } from '@/calculators/job/types';
 import { showWeight } from '@/calculators/schedule/show';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { statOf } from '@/components/calculator/Results';
-import { usePourCost } from '@/hooks/usePourCost';
+import { formatMoney } from '@/functions/billing/money';
+import { useLiveCost } from '@/hooks/useLiveCost';
 import type { JobPage, JobProps } from './pages';
 
 interface Props extends JobProps {
@@ -33,12 +33,13 @@ function pageOfProblem({ memberId, markId, inSteel }: JobProblem, onShow?: strin
 export function JobBanner({ job, basis, open, saved, compact, onShow }: Props): ReactElement {
   const { pour, steel, problem } = readJob(job, basis);
   const solved = pour && isSolved(pour) ? pour : undefined;
-  const cost = usePourCost(steel ? undefined : solved, saved);
+  const cost = useLiveCost(solved && !steel ? solved.total.lines : [], saved);
   const weight = steel?.totals && { label: 'Steel', text: showWeight(steel.totals.netKg, basis) };
   if (solved) {
     const { headline, glance } = solved.total;
     const stats = glance.map(statOf);
-    const second = weight ?? (cost?.complete ? cost.total : undefined);
+    const priced = cost.items.length > 0 && cost.unpriced === 0;
+    const second = weight ?? (priced && { label: 'Total cost', text: formatMoney(cost.total, cost.currency, basis.decimalMark) });
     return (
       <ResultBanner
         {...statOf(headline)}

@@ -31,7 +31,7 @@ export function JobViews({ handle, ...props }: JobProps & { handle: WorkHandle }
   const [chosen, setChosen] = useState(names[0]);
   const lone = !job.steelOnly && job.members.length === 1 ? job.members[0] : undefined;
   const bare = job.steelOnly && job.members.length === 0;
-  const tabbed = (!lone?.shape && !bare) || steel !== undefined || chosen !== names[0];
+  const tabbed = chosen !== names[0] || !(bare || (lone?.shape && !steel));
   const Body = chosen === 'Members' && lone?.shape ? LoneMember : VIEWS[chosen];
   const named = lone?.shape ? MEMBER_SHAPES[lone.shape].title : counted(job.members.length, 'member');
   return (

@@ -32,38 +32,65 @@ it('sizes a slab from one tap and three numbers (acceptance check 1)', async () 
   expect(screen.queryByText(/Dry/)).toBeNull();
 });
 
-it('adds, deducts, marks, removes and restores members, and keeps them over a restart', async () => {
+it('keeps a void with its member through a copy, a removal, an Undo and a restart', async () => {
   await typeSlab();
-  expect(screen.queryByText('1 member')).toBeNull();
   await press('Circular slab');
   await press('Slab');
   expect(field('Length')).toHaveDisplayValue('4');
 
   await press('Add void');
-  expectShown('2 members');
-  await fill({ Length: '10', Width: '2', Name: 'Hatch' });
-  expect(total()).toHaveTextContent(/Hatch – Voids \(3\.00 m³\) are larger than the concrete \(1\.80 m³\)/);
-
-  await press('Slab 1');
-  await press('Show the problem');
-  await fill({ Length: '1' });
-  expect(total()).toHaveTextContent(/1\.50 m³/);
-
-  await fill({ Width: '' });
-  await press('Remove');
-  await press('Show the working');
+  await fill({ 'Void length': '10', 'Void width': '2' });
+  expect(total()).toHaveTextContent(/Voids \(3\.00 m³\) are larger than the concrete \(1\.80 m³\)/);
+  await fill({ 'Void length': '5', 'Void width': '1' });
+  expect(total()).toHaveTextContent(/Check void size1\.05 m³/);
+  expectShown('Void in Slab 1 is longer than its member.');
+  await fill({ 'Void length': '2' });
+  await press('Remove void');
+  expect(total()).toHaveTextContent(/1\.80 m³/);
   await press('Undo');
-  expect(screen.queryByText('The working')).toBeNull();
-  await fill({ Width: '2' });
+
+  await press('Duplicate');
+  await fill({ Thickness: '', Name: 'Porch' });
+  await press('Done');
+  expect(total()).toHaveTextContent(/PorchEnter thickness/);
+  await press('Show the problem');
+  await fill({ Thickness: '0.1' });
+  expect(total()).toHaveTextContent(/2\.50 m³/);
 
   await press('Remove');
   await fill({ Count: '2' });
   await press('Undo');
-  expect(total()).toHaveTextContent(/3\.30 m³/);
+  expect(total()).toHaveTextContent(/4\.00 m³/);
 
   await restart('/calculator/slab');
-  expect(field('Name')).toHaveDisplayValue('Hatch');
-  expect(total()).toHaveTextContent(/3\.30 m³/);
+  await press('Porch');
+  expect(field('Void length')).toHaveDisplayValue('2');
+  expect(total()).toHaveTextContent(/4\.00 m³/);
+});
+
+it('offers a beam the job’s slab, which it then follows', async () => {
+  await typeSlab();
+  await press('Add member');
+  await press('Beam');
+  await fill({ Length: '3', 'Span 2': '2', Width: '200', Depth: '450' });
+  expect(total()).toHaveTextContent(/2\.25 m³/);
+  await press('Slab 1');
+  expect(total()).toHaveTextContent(/2\.10 m³/);
+  await press('Back');
+  await press('Slab 1');
+  await fill({ Thickness: '0.25' });
+  expect(total()).toHaveTextContent(/3\.20 m³/);
+});
+
+it('shows the cost once the Library has prices', async () => {
+  await typeSlab();
+  expect(screen.queryByText('Cost')).toBeNull();
+  await priceGoods({ cement: 9.5 });
+  expectShown('Part cost', '$114.00');
+  await priceGoods({ sand: 50, gravel: 37.5 });
+  // 114 + 0.792 × 50 + 1.584 × 37.5, and that over 1.8 m³.
+  expect(total()).toHaveTextContent(/Total cost\$213\.00/);
+  expectShown('$118.33');
 });
 
 it('offers a saved mix and the last buying unit in the next pour', async () => {
@@ -73,18 +100,22 @@ it('offers a saved mix and the last buying unit in the next pour', async () => {
   await press('My mixes');
   await fill({ 'Mix name': 'Yard mix' });
   await press('Save 1:2.5:3.5');
+  await press('Save to project');
+  await fill({ 'Project name': 'Yard' });
+  await press('Create and save');
 
   await restart('/calculator/footing');
   await fill({ Length: '2', Width: '1', Depth: '0.5' });
   await press('Yard mix');
   // 1.54 m³ dry: 0.55 m³ of sand at 1,600 kg/m³, and 0.77 m³ of gravel at 1,500.
-  expect(total()).toHaveTextContent(/Sand0\.88 tonneGravel1\.155 tonne/);
+  expect(total()).toHaveTextContent(/Sand0\.88 tonnesGravel1\.155 tonnes/);
 });
 
 it('shows the grade that a lone member took from its own mix, since the order follows it', async () => {
   await typeSlab();
   await press('Duplicate');
   await fill({ 'Own mix': 'M20' });
+  await press('Done');
   await press('Slab 1');
   await press('Remove');
   await press('Ready-mix');
@@ -97,28 +128,13 @@ it('doubts a slab 150 m thick where the result stands, also from another member'
   expect(total()).toHaveTextContent(/Check thickness1,800\.00 m³/);
   await press('Duplicate');
   await fill({ Thickness: '0.15' });
-  expect(total()).toHaveTextContent(/Check member 1/);
+  expect(total()).toHaveTextContent(/Check Slab 1/);
 });
 
-it('doubts a void that is larger than its own member, and says why', async () => {
+it('asks about a doubt before the order is shared, and takes its cure', async () => {
   await typeSlab();
-  await press('Duplicate');
-  await press('Add void');
-  await fill({ Length: '10', Width: '2' });
-  // 2 × 1.8 m³ less 3 m³.
-  expect(total()).toHaveTextContent(/Check void size0\.60 m³/);
-  expectShown(/larger than the member above/);
-  await press('Slab 1');
-  expect(total()).toHaveTextContent(/Check member 3/);
-});
-
-it('asks before it clears several members', async () => {
-  await typeSlab();
-  await press('Duplicate');
-  await press('Start again');
-  await press('Cancel');
-  expect(total()).toHaveTextContent(/3\.60 m³/);
-  await press('Start again');
-  await press('Clear');
-  expect(field('Length')).toHaveDisplayValue('');
+  await fill({ Thickness: '150' });
+  await press('Share order');
+  await press('Change to 150 mm');
+  expect(total()).toHaveTextContent(/Wet volume1\.80 m³/);
 });
