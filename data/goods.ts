@@ -37,6 +37,7 @@ export const GOODS: Record<GoodsKind, GoodsFacts> = {
   formwork: { label: 'Formwork', category: 'other', units: AREA },
   membrane: { label: 'Membrane', category: 'other', units: soldIn('m², ft², roll', 'ft², yd², roll') },
   fill: { label: 'Fill', category: 'aggregate', units: BULK },
+  base: { label: 'Gravel base', category: 'aggregate', units: BULK },
   brick: { label: 'Bricks', category: 'masonry', units: PIECES },
   block: { label: 'Blocks', category: 'masonry', units: PIECES },
   tile: { label: 'Tiles', category: 'finish', units: soldIn('nos, m², ft²', 'each, ft², m²') },

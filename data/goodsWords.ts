@@ -94,8 +94,14 @@ export const GOODS_WORDS: readonly GoodsWords[] = [
   },
   {
     kind: 'fill',
-    noun: anyOf('(?:back)?fill|hardcore|sub-?base|m[ou]{1,2}rr?[ua]m'),
-    words: anyOf('material|granular|select|imported|clean|compacted|dirt|earth|soil|gravel|sand'),
+    noun: anyOf('(?:back)?fill|m[ou]{1,2}rr?[ua]m'),
+    words: anyOf('material|granular|select|imported|clean|dirt|earth|soil'),
+  },
+  {
+    kind: 'base',
+    noun: anyOf('(?:gravel|road|stone|aggregate) base|base (?:gravel|rock|course)|sub-?base|hardcore|crusher run'),
+    words: anyOf('material|granular|crushed|compactable|type 1'),
+    pack: BAGGED,
   },
   {
     kind: 'brick',

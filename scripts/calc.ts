@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { measureJobs } from './calc/measure';
 import { concreteJobs } from './calc/concrete';
 import { billJobs } from './calc/bill';
+import { priceJobs } from './calc/price';
 import { barJobs } from './calc/bar';
 import { memberJobs } from './calc/member';
 import { cutJobs } from './calc/cut';
@@ -14,6 +15,7 @@ const handlers = new Map(
     ...measureJobs,
     ...concreteJobs,
     ...billJobs,
+    ...priceJobs,
     ...barJobs,
     ...memberJobs,
     ...cutJobs,

@@ -15,6 +15,7 @@ export const GOODS_KINDS = [
   'formwork',
   'membrane',
   'fill',
+  'base',
   'brick',
   'block',
   'tile',

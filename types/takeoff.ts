@@ -21,6 +21,7 @@ export const materialLineSchema = z.object({
     'paint',
     'tile',
     'fill',
+    'base',
     'membrane',
     'mesh',
     'bindingWire',

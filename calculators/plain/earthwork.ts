@@ -57,7 +57,7 @@ export const EARTHWORK: FormCalculator = {
     if (texts.work === 'fill') {
       if (values.compaction >= 100) return fail('Compaction must be under 100%', 'compaction');
       const headline = bulkFigure('fill', 'Fill to bring', fillToBring(volume, values.compaction), basis);
-      const lines = [{ ...lineOf(headline), description: 'Fill material' }];
+      const lines = [{ ...lineOf(headline, 'fill'), description: 'Fill material' }];
       return ok({
         title: `Fill ${sizes}`,
         measures,

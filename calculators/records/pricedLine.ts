@@ -2,7 +2,7 @@ import { goodsKey, goodsName } from '@/functions/billing/goods';
 import { goodsOf, isUnpriced, priceOf, type ItemFigures } from '@/functions/billing/items';
 import { hasRival, materialFor } from '@/functions/billing/learn';
 import { materialWithId } from '@/functions/billing/library';
-import { inEverySize, rateKeys } from '@/functions/billing/rates';
+import { inEverySize } from '@/functions/billing/rates';
 import { canShare, canSpanSizes, isSamePrice, linesReached, usualReach, type Reach } from '@/functions/billing/reach';
 import type { Material } from '@/types/material';
 import type { BoqItem, Project } from '@/types/project';
@@ -83,5 +83,5 @@ export function priceLine(
 /** What one prompt prices: the line's goods in every size, or the line alone if it shares no rate. */
 export function promptKey(item: BoqItem): string {
   const goods = item.ownPrice ? undefined : goodsOf(item);
-  return goods ? goodsKey(rateKeys(item).length > 1 ? inEverySize(goods) : goods) : item.id;
+  return goods ? goodsKey(goods.kind === 'steel' ? inEverySize(goods) : goods) : item.id;
 }

@@ -1,8 +1,10 @@
 import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
+import { gradeKey } from '@/functions/concrete/grades';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Material } from '@/types/material';
 import type { UnitSystem } from '@/types/measure';
 import type { BoqItem, Price, Project } from '@/types/project';
+import type { MaterialLine } from '@/types/takeoff';
 import { isUnpriced, withPrice } from './items';
 import { materialPrice } from './library';
 import { packOf, QUANTITY_DECIMALS, quantityIn, unitLabel } from './pricing';
@@ -43,7 +45,15 @@ function priceBehind({ source, rate, unit, density }: BareItem, material?: Mater
   return { ...per, rate, density };
 }
 
-function explain(bare: BareItem, material?: Material): BoqItem {
+/** A source that tells its goods only in words, with them stated as a calculator now states them. */
+function withGoods(source: MaterialLine): MaterialLine {
+  if (source.kind === 'other' && source.key === 'fill' && !source.customId) return { ...source, kind: 'fill' };
+  const grade = source.kind === 'readyMix' && source.description.replace(/^Ready-mix concrete ?/, '');
+  return grade ? { ...source, grade, key: `readyMix:${gradeKey(grade)}` } : source;
+}
+
+function explain(stored: BareItem, material?: Material): BoqItem {
+  const bare = { ...stored, source: stored.source && withGoods(stored.source) };
   const { density, ...item } = bare;
   const { source, quantity, unit, description } = item;
   const price = item.rate > 0 ? priceBehind(bare, material) : undefined;

@@ -109,9 +109,13 @@ export function dropCalculation(project: Project, calculationId: string): Projec
   return { ...left, billed, items };
 }
 
+/** A weight of steel is billed to the whole kilogram or pound, or to a tenth under ten. */
+const billedQuantity = ({ kind, quantity }: MaterialLine): number =>
+  roundTo(quantity, kind === 'steel' || kind === 'bindingWire' ? Number(quantity < 10) : QUANTITY_DECIMALS);
+
 const isSameNeed = (a: MaterialLine, b: MaterialLine): boolean =>
   a.unit === b.unit &&
-  roundTo(a.quantity, QUANTITY_DECIMALS) === roundTo(b.quantity, QUANTITY_DECIMALS) &&
+  billedQuantity(a) === billedQuantity(b) &&
   (['rate', 'kgEach', 'metresEach'] as const).every((fact) => roundTo(a[fact] ?? -1, 6) === roundTo(b[fact] ?? -1, 6));
 
 /** The bill's lines that no longer say what their calculation does. */

@@ -8,11 +8,12 @@ type Rates = NonNullable<Project['rates']>;
 
 export const inEverySize = (goods: Goods): Goods => ({ ...goods, size: undefined });
 
-/** Where a project may hold a line's rate, nearest first: a bar takes that of its size, else that of all steel. */
+/** Where a project may hold a line's rate, nearest first: a bar takes that of its size and grade, else that of any. */
 export function rateKeys(item: ItemFigures): string[] {
   const goods = goodsOf(item);
-  if (!goods) return [];
-  return goods.kind === 'steel' && goods.size ? [goodsKey(goods), goodsKey(inEverySize(goods))] : [goodsKey(goods)];
+  if (goods?.kind !== 'steel') return goods ? [goodsKey(goods)] : [];
+  const ungraded = { ...goods, grade: undefined };
+  return [...new Set([goods, inEverySize(goods), ungraded, inEverySize(ungraded)].map(goodsKey))];
 }
 
 /** The key of the rate that a project has for a line's goods. */

@@ -21,12 +21,12 @@ export function canShare(item: ItemFigures): boolean {
 
 /** Steel by weight costs much the same in every size. A price per bar or per metre holds for one. */
 export const canSpanSizes = (item: ItemFigures): boolean =>
-  rateKeys(item).length > 1 && byWeight(packedUnit(priceOf(item) ?? item));
+  goodsOf(item)?.kind === 'steel' && goodsOf(item)?.size !== undefined && byWeight(packedUnit(priceOf(item) ?? item));
 
 /** The bill's lines that a rate on this one would reach, apart from itself. */
 export function linesReached(project: Project, id: string, item: ItemFigures, reach: Reach): BoqItem[] {
   const keys = rateKeys(item);
-  const key = reach === 'goods' ? keys[0] : keys.at(-1);
+  const key = reach === 'goods' ? keys[0] : keys[1];
   if (reach === 'line' || key === undefined) return [];
   return project.items.filter((other) => {
     if (other.id === id || other.ownPrice || !rateKeys(other).includes(key)) return false;

@@ -57,7 +57,7 @@ export const BASE: Layer = {
         figure: { ...figure, note: unit === units.volume ? undefined : shown(looseM3) },
         line: {
           key: 'base',
-          kind: 'fill',
+          kind: 'base',
           description: BASE.title,
           quantity: figure.value,
           unit: figure.unit,

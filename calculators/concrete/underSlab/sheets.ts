@@ -90,9 +90,11 @@ function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
             result: figureText(figure),
           },
         ];
+        const { texts, values } = alike[0].reading;
+        const goods = { size, grade: texts[type.key] || undefined, m2Each: values[long] * values[wide] };
         return {
           figure,
-          line: { key: figure.key, kind: key, description, quantity: figure.value, unit: noun, size },
+          line: { key: figure.key, kind: key, description, quantity: figure.value, unit: noun, ...goods },
           steps,
         };
       });
