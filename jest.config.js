@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@gorhom',
   'standard-navigation',
   'nanoid',
+  'country-to-currency',
 ];
 
 const COMPONENTS = '^(?!.*/node_modules/).*/(app|components|hooks)/.*\\.tsx?$';
@@ -32,7 +33,8 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'] }] },
+      transformIgnorePatterns: ['/node_modules/(?!country-to-currency)'],
       moduleNameMapper,
     },
     phone('ios'),

@@ -15,5 +15,4 @@ export const DEFAULT_SETTINGS: Settings = {
   paper: 'A4',
   savedMixes: [],
   remembered: {},
-  lastMaterials: {},
 };

@@ -1,39 +1,28 @@
 import { format } from 'date-fns/format';
 import { LIMITS } from '@/constants/limits';
-import { pickFile } from '@/services/backup/pickFile';
-import { planRestore } from '@/services/backup/plan';
-import { readBackup, REFUSALS } from '@/services/backup/read';
-import { writeBackup } from '@/services/backup/write';
-import { readLogo, removeLogo, storeLogo } from '@/services/logo';
+import { readProject } from '@/services/backup/projectCopies';
+import { writeBackup, writeProject } from '@/services/backup/write';
 import { shareFile } from '@/services/share';
 import { repository } from '@/services/storage';
-import { attempt } from '@/services/storage/keyValue';
-import type { OnProgress } from '@/services/storage/textStore';
-import type { Backup, RestorePlan } from '@/types/backup';
-import { fail, ok, type Failure, type Result } from '@/types/result';
-import type { StoredRecord } from '@/types/stored';
-import { loadStores } from './boot';
+import { fail, ok, type Result } from '@/types/result';
 import { flushPending } from './pending';
-import { inTurn, save } from './queue';
-import { loadSettings, storedSettings } from './settings';
-
-/** Told the share of the work that is done, from 0 to 1. */
-export type Progress = (share: number) => void;
+import { stage, type Progress } from './progress';
+import { PROJECT_NOT_FOUND } from './projects';
+import { inTurn, Refusal } from './queue';
+import { portableSettings, updateSettings } from './settings';
 
 const BACKUP_FAILED = 'Could not create the backup – try again';
-const RESTORE_FAILED = 'Could not restore, and nothing was changed. The phone’s storage may be full.';
+const SHARE_FAILED = 'Could not share the project – try again';
 const TOO_LARGE = `A backup holds up to ${LIMITS.backupBytes / 1e6} MB. Export and delete finished projects, then try again.`;
-const REDRAW_MS = 100;
 
-/** Reports a stage that spans `from` to `to` of the whole, pausing now and then so that the screen can draw. */
-function stage(progress: Progress, from: number, to: number): OnProgress {
-  let drawn = Date.now();
-  return async (done, total) => {
-    if (Date.now() - drawn < REDRAW_MS) return;
-    progress(from + (to - from) * Math.min(1, done / total));
-    await new Promise((resume) => setTimeout(resume));
-    drawn = Date.now();
-  };
+async function share(name: string, content: string, failure: string): Promise<Result<void>> {
+  if (content.length > LIMITS.backupBytes) return fail(TOO_LARGE);
+  try {
+    await shareFile({ name: `${name}.json`, mimeType: 'application/json', content });
+    return ok(undefined);
+  } catch {
+    return fail(failure);
+  }
 }
 
 /** Writes everything to one file and offers it through the share sheet. */
@@ -41,78 +30,29 @@ export async function backUp(progress: Progress): Promise<Result<void>> {
   progress(0);
   await flushPending();
   const now = new Date();
-  const lastBackupAt = now.toISOString();
   const made = await inTurn(async () => {
-    const settings = { createdAt: lastBackupAt, ...(await storedSettings()), lastBackupAt };
-    return writeBackup(repository, settings, await readLogo(settings.logoPath), stage(progress, 0, 1));
+    const { settings } = await portableSettings();
+    const text = await writeBackup(repository, settings, now.toISOString(), stage(progress, 0, 1));
+    return { text, backedUp: Object.fromEntries((await repository.listProjects()).map(({ id, edits }) => [id, edits])) };
   }, BACKUP_FAILED);
   if (!made.ok) return made;
-  if (made.value.length > LIMITS.backupBytes) return fail(TOO_LARGE);
   progress(1);
-  try {
-    const name = `Estimator backup ${format(now, 'yyyy-MM-dd HHmm')}.json`;
-    await shareFile({ name, mimeType: 'application/json', content: made.value });
-  } catch {
-    return fail(BACKUP_FAILED);
-  }
-  // The file is good even if its date cannot be noted, as when the store is full. Noting it is not an edit.
-  await inTurn(async () => {
-    await save({ kind: 'settings', data: { createdAt: lastBackupAt, ...(await storedSettings()), lastBackupAt } });
-    await loadSettings();
-  });
-  return ok(undefined);
+  const shared = await share(`Estimator backup ${format(now, 'yyyy-MM-dd HHmm')}`, made.value.text, BACKUP_FAILED);
+  // The file is good even if it cannot be noted, as when the store is full.
+  if (shared.ok) await updateSettings({ lastBackupAt: now.toISOString(), backedUp: made.value.backedUp });
+  return shared;
 }
 
-const refusal = (cause: string): Failure => fail(`${cause} Nothing was changed.`);
-
-export interface Offer {
-  backup: Backup;
-  plan: RestorePlan;
-}
-
-/** Checks a file's text and works out what restoring it would do. It changes nothing. */
-async function inspectBackup(text: string, progress: Progress): Promise<Result<Offer>> {
-  const read = await readBackup(text, stage(progress, 0, 0.8));
-  if (!read.ok) return refusal(read.error);
+/** Writes one project to a file of the backup's format, and offers that through the share sheet. */
+export async function shareProject(id: string, withPrices: boolean): Promise<Result<void>> {
   await flushPending();
-  const backup = read.value;
-  return inTurn(
-    async () => ({ backup, plan: await planRestore(repository, backup, stage(progress, 0.8, 1)) }),
-    RESTORE_FAILED,
-  );
-}
-
-/** Undefined if the user picks no file. */
-export async function chooseBackup(progress: Progress): Promise<Result<Offer> | undefined> {
-  try {
-    const file = await pickFile();
-    if (!file) return undefined;
-    progress(0);
-    // A video picked by mistake would not fit in memory.
-    const text = file.bytes > LIMITS.backupBytes ? undefined : await attempt(file.text());
-    file.release();
-    return text === undefined ? refusal(REFUSALS.notBackup) : await inspectBackup(text, progress);
-  } catch {
-    return fail('Could not open that file – try again');
-  }
-}
-
-/** All of it is restored or none. The plan is made afresh, in case anything was saved meanwhile. */
-export function restoreBackup(backup: Backup, progress: Progress): Promise<Result<void>> {
-  progress(0);
-  return inTurn(async () => {
-    const { changes, takesLogo } = await planRestore(repository, backup, stage(progress, 0, 0.2));
-    const oldLogo = (await storedSettings()).logoPath;
-    const logoPath = takesLogo && backup.logo ? await storeLogo(backup.logo) : undefined;
-    const withLogo = (record: StoredRecord): StoredRecord =>
-      logoPath && record.kind === 'settings' ? { kind: 'settings', data: { ...record.data, logoPath } } : record;
-    try {
-      await repository.put(changes.map(withLogo), stage(progress, 0.2, 1));
-    } catch (error) {
-      await removeLogo(logoPath);
-      throw error;
-    }
-    if (logoPath) await removeLogo(oldLogo);
-    await loadStores();
-  }, RESTORE_FAILED);
+  const made = await inTurn(async () => {
+    const copy = await readProject(repository, id);
+    if (!copy) throw new Refusal(PROJECT_NOT_FOUND);
+    const unreadable = repository.unreadable.filter(({ projectId }) => projectId === id).map(({ key }) => key);
+    return { name: copy.name, text: writeProject(copy, withPrices, unreadable, new Date().toISOString()) };
+  }, SHARE_FAILED);
+  if (!made.ok) return made;
+  const name = fileName(`Estimator project ${made.value.name}`);
+  return share(withPrices ? name : `${name} (no prices)`, made.value.text, SHARE_FAILED);
 }

@@ -1,23 +1,21 @@
 import { create } from 'zustand';
-import { unlinked } from '@/functions/billing/unlinked';
+import { dropCalculation } from '@/functions/billing/follow';
 import { newId } from '@/functions/newId';
 import { timestampAfter } from '@/functions/timestamp';
 import { repository } from '@/services/storage';
-import { summaryOf } from '@/services/storage/projectIndex';
 import type { Calculation } from '@/types/calculation';
 import type { Note } from '@/types/note';
-import type { Project, ProjectSummary } from '@/types/project';
+import type { Project } from '@/types/project';
 import type { Result } from '@/types/result';
 import type { Settings } from '@/types/settings';
+import type { ProjectSummary, WholeProject } from '@/types/stored';
+import { loadDrafts } from './drafts';
 import { including, newestFirst, without } from './lists';
+import { flushPending } from './pending';
 import { inTurn, Refusal, save, withinLimits } from './queue';
 import { storedSettings } from './settings';
 
-export interface OpenProject {
-  project: Project;
-  calculations: Calculation[];
-  notes: Note[];
-}
+export type OpenProject = WholeProject;
 
 type Change = (project: Project) => Project;
 
@@ -29,14 +27,14 @@ export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<st
   open: {},
 }));
 
-const NOT_FOUND = 'This project was deleted, or cannot be read.';
+export const PROJECT_NOT_FOUND = 'This project was deleted, or cannot be read.';
 
 async function storedProject(id: string): Promise<Project> {
   const project = await repository.get('project', id);
   if (project) return project;
   forget(id);
   await repository.listProjects();
-  throw new Refusal(NOT_FOUND);
+  throw new Refusal(PROJECT_NOT_FOUND);
 }
 
 async function changed(id: string, change: Change = unchanged): Promise<Project> {
@@ -46,9 +44,10 @@ async function changed(id: string, change: Change = unchanged): Promise<Project>
 
 function show(project: Project, change?: (contents: OpenProject) => Partial<OpenProject>): void {
   useProjects.setState(({ summaries, open }) => {
+    const summary = repository.lastSummary(project.id);
     const contents = open[project.id];
     return {
-      summaries: newestFirst(including(summaries, summaryOf(project))),
+      summaries: summary ? newestFirst(including(summaries, summary)) : summaries,
       open: contents ? { ...open, [project.id]: { ...contents, ...change?.(contents), project } } : open,
     };
   });
@@ -79,15 +78,14 @@ export async function loadProjects(): Promise<void> {
 }
 
 export const openProject = (id: string): Promise<Result<OpenProject>> =>
-  inTurn(async () => useProjects.getState().open[id] ?? loadContents(await storedProject(id)), NOT_FOUND);
+  inTurn(async () => useProjects.getState().open[id] ?? loadContents(await storedProject(id)), PROJECT_NOT_FOUND);
 
 type ProjectFields = Pick<Project, 'name'> & Partial<Omit<Project, 'items' | 'createdAt' | 'updatedAt'>>;
 
 /** An empty project as it would be created. Nothing is stored. */
 export function newProject(fields: ProjectFields, { currency }: Pick<Settings, 'currency'>): Project {
   const now = timestampAfter();
-  const project = { id: newId(), currency, taxPct: 0, ...fields, items: [], createdAt: now, updatedAt: now };
-  return project;
+  return { id: newId(), currency, taxPct: 0, ...fields, items: [], createdAt: now, updatedAt: now };
 }
 
 /** A form that passes its own `id` makes one project however often it is submitted. */
@@ -113,9 +111,11 @@ export function changeProject(id: string, change: Change): Promise<Result<Projec
 }
 
 export function deleteProject(id: string): Promise<Result<void>> {
+  void flushPending();
   return inTurn(async () => {
     await repository.deleteProject(id);
     forget(id);
+    await loadDrafts();
   });
 }
 
@@ -162,21 +162,14 @@ export function changeCalculation(
   });
 }
 
-const unlinkedFrom =
-  (calculationId: string): Change =>
-  (project) => ({
-    ...project,
-    items: project.items.map((item) => (item.calculationId === calculationId ? unlinked(item) : item)),
-  });
-
-/** Its BOQ lines stay, as if they had been typed. */
+/** Its BOQ lines stay, as if they had been typed. Its draft goes. */
 export function deleteCalculation(projectId: string, id: string): Promise<Result<void>> {
+  void flushPending();
   return inTurn(async () => {
-    const before = await storedProject(projectId);
-    const billed = before.items.some((item) => item.calculationId === id);
-    const project = billed ? await changed(projectId, unlinkedFrom(id)) : before;
-    await repository.delete('calculation', [projectId, id], billed ? [{ kind: 'project', data: project }] : []);
+    const project = await changed(projectId, (before) => dropCalculation(before, id));
+    await repository.delete('calculation', [projectId, id], [{ kind: 'project', data: project }]);
     show(project, ({ calculations }) => ({ calculations: without(calculations, id) }));
+    await loadDrafts();
   });
 }
 
@@ -192,8 +185,8 @@ export function saveNote(edited: Omit<Note, 'updatedAt'> | Note): Promise<Result
 
 export function deleteNote(projectId: string, id: string): Promise<Result<void>> {
   return inTurn(async () => {
-    const project = await storedProject(projectId);
-    await repository.delete('note', [projectId, id]);
+    const project = await changed(projectId);
+    await repository.delete('note', [projectId, id], [{ kind: 'project', data: project }]);
     show(project, ({ notes }) => ({ notes: without(notes, id) }));
   });
 }

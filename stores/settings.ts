@@ -1,19 +1,32 @@
 import { create } from 'zustand';
 import { DEFAULT_SETTINGS } from '@/data/defaults';
-import { timestampAfter } from '@/functions/timestamp';
+import { NO_EDITS } from '@/functions/history/edits';
+import { logosIn, swapLogos } from '@/services/backup/logos';
+import { phoneRegion } from '@/services/locale';
+import { readLogo } from '@/services/logo';
 import { repository } from '@/services/storage';
-import type { Entry } from '@/types/measure';
+import { attempt } from '@/services/storage/keyValue';
 import type { Result } from '@/types/result';
 import type { Settings } from '@/types/settings';
-import { writeSoon } from './pending';
+import type { Stored } from '@/types/stored';
 import { inTurn, save } from './queue';
 
 export const useSettings = create<{ settings: Settings }>(() => ({ settings: DEFAULT_SETTINGS }));
 
-export const storedSettings = async (): Promise<Settings> => (await repository.get('settings')) ?? DEFAULT_SETTINGS;
+function freshSettings(): Settings {
+  const { code, currency = DEFAULT_SETTINGS.currency } = phoneRegion();
+  return { ...DEFAULT_SETTINGS, currency, offerUsUnits: code === 'US' || undefined };
+}
 
+export const storedSettings = async (): Promise<Settings> => (await repository.get('settings')) ?? freshSettings();
+
+/** A fresh install stores what it took from the region, so that a later change of region moves nothing. That is no edit. */
 export async function loadSettings(): Promise<void> {
-  useSettings.setState({ settings: await storedSettings() });
+  const stored = await repository.get('settings');
+  const settings = stored ?? freshSettings();
+  useSettings.setState({ settings });
+  if (stored || repository.unreadable.some(({ kind }) => kind === 'settings')) return;
+  await attempt(repository.put([{ kind: 'settings', data: settings, history: NO_EDITS }]));
 }
 
 export function updateSettings(
@@ -21,18 +34,20 @@ export function updateSettings(
 ): Promise<Result<Settings>> {
   return inTurn(async () => {
     const before = await storedSettings();
-    const changes = typeof patch === 'function' ? patch(before) : patch;
-    const updatedAt = timestampAfter(before.updatedAt);
-    const settings = { createdAt: updatedAt, ...before, ...changes, updatedAt };
+    const settings = { ...before, ...(typeof patch === 'function' ? patch(before) : patch) };
     await save({ kind: 'settings', data: settings });
     useSettings.setState({ settings });
     return settings;
   });
 }
 
-/** Makes an entry the default of its field in new work. */
-export function rememberEntry(key: string, entry: Entry): void {
-  writeSoon(`remember:${key}`, () =>
-    updateSettings(({ remembered }) => ({ remembered: { ...remembered, [key]: entry } })),
-  );
+/** The stored settings as a file holds them, with a data URL for each logo, and the path that each of those came from. */
+export async function portableSettings(): Promise<{ settings: Stored<'settings'>; paths: Map<string, string> }> {
+  const { data, history } = (await repository.getStored('settings')) ?? { data: freshSettings() };
+  const urls = new Map<string, string | undefined>();
+  for (const path of logosIn(data)) urls.set(path, await readLogo(path));
+  return {
+    settings: { kind: 'settings', data: swapLogos(data, (path) => urls.get(path)), history },
+    paths: new Map([...urls].flatMap(([path, url]) => (url ? [[url, path]] : []))),
+  };
 }

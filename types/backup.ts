@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { RecordKind, StoredRecord } from './stored';
+import type { RecordKind, Removal, StoredRecord } from './stored';
 
 export const BACKUP_FORMAT = 'construction-estimator-backup';
 
@@ -9,33 +9,39 @@ export const backupHeadSchema = z.object({ format: z.literal(BACKUP_FORMAT), ver
 /** Records are checked one by one, so that a damaged one costs only itself. */
 export const backupFileSchema = z.object({
   createdAt: z.string().check(z.refine((text) => !isNaN(Date.parse(text)))),
+  /** Set in the file of one shared project. */
+  handover: z.optional(z.enum(['priced', 'unpriced'])),
   logo: z.optional(z.unknown()),
   records: z.array(z.unknown()),
   unreadable: z.optional(z.record(z.string(), z.unknown())),
 });
 
-/** A file's contents, checked and safe to store. */
+export type Handover = z.infer<typeof backupFileSchema>['handover'];
+
+/** A file's contents, checked and safe to store. Where its settings would name a logo's file, they hold its data URL. */
 export interface Backup {
   createdAt: string;
-  /** A PNG as a data URL. */
-  logo?: string;
+  handover?: Handover;
   records: StoredRecord[];
   /** How many things in the file cannot be restored. */
   leftOut: number;
 }
 
-/** What restoring a file would do on this phone. */
+/** What a restore does with one thing in the file. `kept` is the phone's, which is the later. */
+export interface Outcome {
+  kind: RecordKind | 'mix';
+  /** A setting goes by its key. */
+  name: string;
+  fate: 'added' | 'replaced' | 'twice' | 'kept';
+  /** The name of the second copy. */
+  copy?: string;
+}
+
+/** What restoring a file would do on this phone. The things that both have alike have no outcome. */
 export interface RestorePlan {
-  holds: Record<RecordKind, number>;
-  /** The records to write. */
+  outcomes: Outcome[];
   changes: StoredRecord[];
-  /** Whether the settings among them take the file's logo. */
-  takesLogo: boolean;
-  /** The names of the things of which the file has the newer copy. */
-  replaced: string[];
-  /** The names of the new projects that keep the BOQ lines which a newer copy would lose. */
-  setAside: string[];
-  /** The names of the things of which the phone has the newer copy. */
-  kept: string[];
-  leftOut: number;
+  removals: Removal[];
+  /** Where each of the file's projects is on the phone afterwards, and how many of its edits the file has. */
+  projects: { id: string; edits: number }[];
 }

@@ -65,6 +65,3 @@ export const projectSchema = z.object({
   ...quoteFields,
 });
 export type Project = z.infer<typeof projectSchema>;
-
-/** What the list shows of a project, known without reading its contents. */
-export type ProjectSummary = Pick<Project, 'id' | 'name' | 'client' | 'location' | 'updatedAt'>;

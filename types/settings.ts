@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { entriesSchema, unitSystemSchema } from './measure';
 
-export const settingsSchema = z.object({
+/** What the user sets on the Settings tab. */
+const choicesSchema = z.object({
   unitSystem: unitSystemSchema,
+  /** The one that new projects and Library prices take. */
   currency: z.string(),
   wastagePct: z.number().check(z.gte(0), z.lte(100)),
   lapMultiplier: z.number().check(z.positive()),
@@ -14,14 +16,26 @@ export const settingsSchema = z.object({
   contactLines: z.string(),
   footer: z.string(),
   paper: z.enum(['A4', 'Letter']),
+});
+export type ChoiceKey = keyof z.infer<typeof choicesSchema>;
+export const CHOICE_KEYS = Object.keys(choicesSchema.shape) as ChoiceKey[];
+
+const alternativeSchema = z
+  .object({ key: z.enum(CHOICE_KEYS), value: z.union([z.string(), z.number()]) })
+  .check(z.refine(({ key, value }) => choicesSchema.shape[key].safeParse(value).success));
+export type Alternative = z.infer<typeof alternativeSchema>;
+
+export const settingsSchema = z.extend(choicesSchema, {
   savedMixes: z.array(z.object({ name: z.string(), ratio: z.string() })),
+  /** A backup's values for settings that this phone had changed too. They wait until the user takes or discards them. */
+  alternatives: z.optional(z.array(alternativeSchema)),
   /** The last entry in each field that remembers it, by field key. */
   remembered: entriesSchema,
-  /** The id of the material that last priced each kind of line. */
-  lastMaterials: z.record(z.string(), z.string()),
+  /** Set on a fresh install in the US, until the offer of feet, 94 lb bags and Letter is answered. */
+  offerUsUnits: z.optional(z.boolean()),
+  /** When this phone last made a backup file. */
   lastBackupAt: z.optional(z.string()),
-  /** When these settings were first saved. It tells a restore whether two copies share a history. */
-  createdAt: z.optional(z.string()),
-  updatedAt: z.optional(z.string()),
+  /** How many edits of each project are in a backup, by its id. */
+  backedUp: z.optional(z.record(z.string(), z.number())),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -8,7 +8,7 @@ import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
 import { confirmDelete } from '@/components/saving/confirmDelete';
 import { deleteProject } from '@/stores/projects';
-import type { ProjectSummary } from '@/types/project';
+import type { ProjectSummary } from '@/types/stored';
 import { projectFacts, updatedText } from './labels';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ProjectSummary } from '@/types/project';
+import type { ProjectSummary } from '@/types/stored';
 
 export const projectFacts = ({ client, location }: ProjectSummary): string =>
   [client, location].filter(Boolean).join(' · ');

@@ -20,14 +20,15 @@ export function limitBrokenBy({ kind, data }: StoredRecord): string | undefined 
         return `A BOQ holds up to ${grouped(LIMITS.boqLines)} lines. Start another project for the rest.`;
       }
       const long = data.items.find(
-        (item) => item.description.length > LIMITS.description || item.unit.length > LIMITS.unit,
+        (item) => item.description.length > LIMITS.lineDescription || item.unit.length > LIMITS.unit,
       );
       return tooLong(
         ['A project’s name', data.name, LIMITS.name],
         ['The client', data.client, LIMITS.description],
         ['The location', data.location, LIMITS.description],
-        ['A line’s description', long?.description, LIMITS.description],
+        ['A line’s description', long?.description, LIMITS.lineDescription],
         ['A unit', long?.unit, LIMITS.unit],
+        ['The currency symbol', data.currency, LIMITS.currency],
       );
     }
     case 'calculation':

@@ -1,19 +1,20 @@
-import * as z from 'zod/mini';
-import { parseJson } from '@/functions/parseJson';
-import { FORMAT_VERSION, type RecordKind, type RecordOf, type StoredRecord, type Unreadable } from '@/types/stored';
-import { checked, spotChecked } from './checks';
+import type { RecordKind, Stored, StoredRecord, Unreadable } from '@/types/stored';
+import { decode, encode } from './envelope';
 import { beside, isUnder, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
 import { attempt } from './keyValue';
-import type { StoredText } from './parts';
 import type { TextStore } from './textStore';
 
-const envelopeSchema = z.object({ version: z.int().check(z.gte(1)), data: z.optional(z.unknown()) });
+/** What reading one key gives. */
+type Reading =
+  | { outcome: 'record'; record: StoredRecord }
+  | { outcome: 'absent' }
+  | { outcome: 'unreadable'; cause: Unreadable['cause'] }
+  | { outcome: 'storeFailed' };
 
-function decode(kind: RecordKind, { text, whole }: StoredText): StoredRecord | Unreadable['cause'] {
-  const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-  if (!envelope || whole === false) return 'damaged';
-  if (envelope.version > FORMAT_VERSION) return 'newer';
-  return (whole ? spotChecked : checked)(kind, envelope.data) ?? 'damaged';
+/** A record, if there is one, and the key at which it is safe to write it. */
+interface Place<Kind extends RecordKind> {
+  key: string;
+  record?: Stored<Kind>;
 }
 
 /** Turns stored texts into records and back, and keeps a list of those that cannot be read. */
@@ -52,33 +53,46 @@ export class Records {
     return (keys ?? []).filter((key) => isUnder(key, prefix));
   }
 
-  /** The record, if there is one, and the key at which it is safe to write it. Throws if there is no such key. */
-  async find<Kind extends RecordKind>(kind: Kind, own: string): Promise<{ key: string; data?: RecordOf<Kind> }> {
-    let failedReads = 0;
+  /** Looks at a record's own key, and then beside it for as long as what is there cannot be read. Throws if the store fails. */
+  async find<Kind extends RecordKind>(kind: Kind, own: string): Promise<Place<Kind>> {
+    let failures = 0;
     for (let key = own; ; key = beside(key)) {
-      const stored = await attempt(this.texts.read(key));
-      if (stored === undefined && failedReads++ > 0) throw new Error('The store cannot be read');
-      const found = stored === undefined ? 'failedRead' : stored && this.recordIn(kind, own, stored);
-      this.note(kind, key, typeof found === 'string' ? found : undefined);
-      if (found === 'failedRead' && this.proven.has(key)) throw new Error('The store cannot be read just now');
-      if (typeof found === 'string' || this.displaced.has(beside(key))) continue;
-      this.proven.add(key);
-      return { key, data: found?.data as RecordOf<Kind> | undefined };
+      const reading = await this.read(kind, key);
+      switch (reading.outcome) {
+        case 'storeFailed':
+          if (failures++ > 0) throw new Error('The store cannot be read');
+          this.note(kind, key, 'failedRead');
+          if (this.proven.has(key)) throw new Error('The store cannot be read just now');
+          continue;
+        case 'unreadable':
+          this.note(kind, key, reading.cause);
+          continue;
+        case 'record':
+        case 'absent':
+          this.note(kind, key, undefined);
+          if (this.displaced.has(beside(key))) continue;
+          this.proven.add(key);
+          return { key, record: reading.outcome === 'record' ? (reading.record as Stored<Kind>) : undefined };
+      }
     }
   }
 
   encode(record: StoredRecord): string {
-    const text = JSON.stringify({ version: FORMAT_VERSION, data: record.data });
+    const text = encode(record);
     this.latest.set(record.kind, { text, record });
     return text;
   }
 
-  private recordIn(kind: RecordKind, own: string, stored: StoredText): StoredRecord | Unreadable['cause'] {
+  private async read(kind: RecordKind, key: string): Promise<Reading> {
+    const stored = await attempt(this.texts.read(key));
+    if (stored === undefined) return { outcome: 'storeFailed' };
+    if (stored === null) return { outcome: 'absent' };
     const known = this.latest.get(kind);
-    const record = known?.text === stored.text ? known.record : decode(kind, stored);
-    if (typeof record === 'string') return record;
+    const decoded = known?.text === stored.text ? known : decode(kind, stored);
+    if ('cause' in decoded) return { outcome: 'unreadable', cause: decoded.cause };
+    const { record } = decoded;
     this.latest.set(kind, { text: stored.text, record });
-    return keyOfRecord(record) === own ? record : 'damaged';
+    return keyOfRecord(record) === ownKey(key) ? { outcome: 'record', record } : { outcome: 'unreadable', cause: 'damaged' };
   }
 
   private note(kind: RecordKind, key: string, cause: Unreadable['cause'] | undefined): void {

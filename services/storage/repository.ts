@@ -1,10 +1,18 @@
-import type { ProjectSummary } from '@/types/project';
-import type { RecordKind, RecordOf, StoredRecord, Unreadable } from '@/types/stored';
-import { isWritable } from './checks';
+import {
+  FORMAT_VERSION,
+  type ProjectSummary,
+  type RecordKind,
+  type RecordOf,
+  type Removal,
+  type Stored,
+  type StoredRecord,
+  type Unreadable,
+} from '@/types/stored';
 import { childIdOf, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
 import { attempt, type KeyValueStore } from './keyValue';
-import { INDEX, readIndex, summaryOf, writeIndex } from './projectIndex';
+import { INDEX, indexChange, readIndex, summarise, summaryOf, type Summaries } from './projectIndex';
 import { Records } from './records';
+import { Stamper, type Step } from './stamp';
 import { TextStore, type Change, type OnProgress } from './textStore';
 
 const READS_AT_ONCE = 25;
@@ -16,6 +24,10 @@ const READS_AT_ONCE = 25;
 export class Repository {
   private readonly texts: TextStore;
   private readonly records: Records;
+  private readonly stamper = new Stamper();
+  private summaries: Summaries = new Map();
+  /** The oldest that a record may have. */
+  private format = FORMAT_VERSION;
 
   constructor(store: KeyValueStore) {
     this.texts = new TextStore(store);
@@ -32,48 +44,82 @@ export class Repository {
     await this.records.start();
   }
 
+  async getStored<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<Stored<Kind> | undefined> {
+    return (await this.records.find(kind, keyOf(kind, path))).record;
+  }
+
   async get<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<RecordOf<Kind> | undefined> {
-    return (await this.records.find(kind, keyOf(kind, path))).data;
+    return (await this.getStored(kind, ...path))?.data;
   }
 
   /** All of a kind, or all of a project's. */
-  async getAll<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<RecordOf<Kind>[]> {
-    const all: RecordOf<Kind>[] = [];
-    await this.each(kind, path, (data) => void all.push(data));
+  async getAllStored<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<Stored<Kind>[]> {
+    const all: Stored<Kind>[] = [];
+    await this.each(kind, path, (record) => void all.push(record));
     return all;
   }
 
-  /** Like `getAll`, holding only a few records at a time. */
+  async getAll<Kind extends RecordKind>(kind: Kind, ...path: Path): Promise<RecordOf<Kind>[]> {
+    return (await this.getAllStored(kind, ...path)).map(({ data }) => data);
+  }
+
+  /** Like `getAllStored`, holding only a few records at a time. */
   async each<Kind extends RecordKind>(
     kind: Kind,
     path: Path,
-    visit: (data: RecordOf<Kind>) => void | Promise<void>,
+    visit: (record: Stored<Kind>) => void | Promise<void>,
   ): Promise<void> {
     const keys = [...new Set((await this.records.keysUnder(kind, path)).map(ownKey))].sort();
     for (let start = 0; start < keys.length; start += READS_AT_ONCE) {
       const batch = keys.slice(start, start + READS_AT_ONCE).map((key) => attempt(this.records.find(kind, key)));
-      for (const found of await Promise.all(batch)) if (found?.data) await visit(found.data);
+      for (const found of await Promise.all(batch)) if (found?.record) await visit(found.record);
     }
   }
 
   /** Saves all of the records or none. */
   put(records: StoredRecord[], onProgress?: OnProgress): Promise<void> {
-    return this.write(records, [], onProgress);
+    return this.change(records, [], onProgress);
+  }
+
+  /** Saves some records and removes others: all of that, or none. */
+  async change(records: StoredRecord[], removals: Removal[], onProgress?: OnProgress): Promise<void> {
+    const stepAt = async (kind: RecordKind, own: string, after?: StoredRecord): Promise<Step> => {
+      const { key, record } = await this.records.find(kind, own);
+      return { key, before: record as StoredRecord | undefined, after };
+    };
+    const planned: Step[] = [];
+    for (const [kind, ...path] of removals) planned.push(await stepAt(kind, keyOf(kind, path)));
+    for (const record of records) planned.push(await stepAt(record.kind, keyOfRecord(record), record));
+    const steps = this.stamper.stamp(planned);
+    const changes = steps.map(({ key, after }): Change => [key, after ? () => this.records.encode(after) : null]);
+
+    let { summaries } = this;
+    if (records.some(({ kind }) => kind === 'project')) {
+      ({ summaries } = await readIndex(this.texts));
+      await summarise(summaries, steps, (id) => this.getAll('calculation', id));
+      changes.push(indexChange(this.format, summaries));
+    }
+    await this.texts.write(changes, onProgress);
+    this.summaries = summaries;
+    for (const [key] of changes) this.records.written(key);
   }
 
   /** `along` is saved in the same step. A calculation takes its draft with it. */
-  async delete(kind: Exclude<RecordKind, 'project'>, path: Path, along: StoredRecord[] = []): Promise<void> {
-    const { key } = await this.records.find(kind, keyOf(kind, path));
-    const keys = [key, ...(kind === 'calculation' ? await this.draftsOf([key]) : [])];
-    await (along.length > 0 ? this.write(along, keys) : this.texts.remove(keys));
+  async delete(kind: Removal[0], path: Path, along: StoredRecord[] = []): Promise<void> {
+    const removals: Removal[] = [[kind, ...path]];
+    if (kind === 'calculation') removals.push(['draft', path[1]]);
+    if (along.length + removals.length > 1) return this.change(along, removals);
+    await this.texts.remove([(await this.records.find(kind, keyOf(kind, path))).key]);
   }
 
   /** With its BOQ, its calculations, their bars and drafts, and its notes. */
   async deleteProject(id: string): Promise<void> {
     const own = keyOf('project', [id]);
     const { key } = await this.records.find('project', own);
-    const children = (await this.texts.keys()).filter((other) => projectIdOf(other) === id && ownKey(other) !== own);
-    await this.texts.remove([key, ...children, ...(await this.draftsOf(children))]);
+    const keys = await this.texts.keys();
+    const children = keys.filter((other) => projectIdOf(other) === id && ownKey(other) !== own);
+    const drafts = new Set(children.map((child) => keyOf('draft', [childIdOf(child)])));
+    await this.texts.remove([key, ...children, ...keys.filter((other) => drafts.has(ownKey(other)))]);
     for (const child of children) this.records.unreadable.delete(child);
     await this.listProjects();
   }
@@ -83,21 +129,29 @@ export class Repository {
     const index = await readIndex(this.texts);
     const keys = await this.records.keysUnder('project', []);
     const suspect = new Set(keys.filter((key) => key !== ownKey(key) || this.records.unreadable.has(key)).map(ownKey));
-    const summaries: ProjectSummary[] = [];
-    let stale = false;
+    const summaries: Summaries = new Map();
+    let stale = index.format !== this.format;
     for (const key of new Set(keys.map(ownKey))) {
-      const indexed = suspect.has(key) ? undefined : index.get(projectIdOf(key) ?? '');
-      const summary = indexed ?? (await attempt(this.records.find('project', key)))?.data;
-      if (summary) summaries.push(summaryOf(summary));
+      const indexed = suspect.has(key) ? undefined : index.summaries.get(projectIdOf(key) ?? '');
+      const summary = indexed ?? (await attempt(this.readSummary(key)));
+      if (summary) summaries.set(summary.id, summary);
       stale ||= summary !== indexed;
     }
-    if (stale || summaries.length !== index.size) await attempt(writeIndex(this.texts, summaries));
-    return summaries;
+    if (stale || summaries.size !== index.summaries.size) {
+      await attempt(this.texts.write([indexChange(this.format, summaries)]));
+    }
+    this.summaries = summaries;
+    return [...summaries.values()];
   }
 
-  /** How many records there are, without reading any. Throws if the store cannot be listed. */
-  async count(): Promise<number> {
-    return (await this.texts.keys()).filter((key) => key !== INDEX).length;
+  /** As the last write or listing left it. */
+  lastSummary(projectId: string): ProjectSummary | undefined {
+    return this.summaries.get(projectId);
+  }
+
+  /** The key of every record, readable or not. Throws if the store cannot be listed. */
+  async keys(): Promise<string[]> {
+    return (await this.texts.keys()).filter((key) => key !== INDEX);
   }
 
   /** The stored text of every unreadable record met so far, by key. */
@@ -105,37 +159,8 @@ export class Repository {
     return this.texts.salvage([...this.records.unreadable.keys()]);
   }
 
-  private async draftsOf(keys: string[]): Promise<string[]> {
-    const drafts = new Set(keys.map((key) => keyOf('draft', [childIdOf(key)])));
-    return (await this.texts.keys()).filter((key) => drafts.has(key));
-  }
-
-  private async write(records: StoredRecord[], removed: string[], onProgress?: OnProgress): Promise<void> {
-    const changes = removed.map((key): Change => [key, null]);
-    for (const record of records) {
-      const { key } = await this.records.find(record.kind, keyOfRecord(record));
-      changes.push([key, () => this.textFor(record)]);
-    }
-    const projects = records.flatMap(({ kind, data }) => (kind === 'project' ? [data] : []));
-    const write = (): Promise<void> => this.texts.write(changes, onProgress);
-    await (projects.length > 0 ? this.reindexing(projects, write) : write());
-    for (const [key] of changes) this.records.written(key);
-  }
-
-  /** The index is away while projects change, so that a stop in between leaves nothing stale. */
-  private async reindexing(projects: ProjectSummary[], write: () => Promise<void>): Promise<void> {
-    const index = await readIndex(this.texts);
-    await this.texts.remove([INDEX]);
-    try {
-      await write();
-      for (const project of projects) index.set(project.id, summaryOf(project));
-    } finally {
-      await attempt(writeIndex(this.texts, index.values()));
-    }
-  }
-
-  private textFor(record: StoredRecord): string {
-    if (!isWritable(record)) throw new Error(`This ${record.kind} could not be read back`);
-    return this.records.encode(record);
+  private async readSummary(key: string): Promise<ProjectSummary | undefined> {
+    const { record } = await this.records.find('project', key);
+    return record && summaryOf(record, await this.getAll('calculation', record.data.id));
   }
 }

@@ -20,6 +20,8 @@ export class TextStore {
   /** Values that are committed but may not be under their own keys yet. */
   private committed = new Map<string, string | null>();
   private settled = false;
+  /** Writes that found no room, oldest first. They are read as if made, and no other write passes them. */
+  private waiting: Map<string, string | null>[] = [];
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -34,11 +36,16 @@ export class TextStore {
   }
 
   async keys(): Promise<string[]> {
-    const keys = new Set([...(await this.store.keys()), ...this.committed.keys()]);
-    return [...keys].filter((key) => key !== COMMIT && !ownerOf(key) && this.committed.get(key) !== null);
+    const keys = new Set(await this.store.keys());
+    for (const values of [this.committed, ...this.waiting]) {
+      for (const [key, value] of values) keys[value === null ? 'delete' : 'add'](key);
+    }
+    return [...keys].filter((key) => key !== COMMIT && !ownerOf(key));
   }
 
   async read(key: string): Promise<StoredText | null> {
+    const text = this.waiting.find((texts) => texts.has(key))?.get(key);
+    if (text !== undefined) return text === null ? null : { text };
     const value = this.committed.has(key) ? this.committed.get(key) : await this.store.get(key);
     return typeof value === 'string' ? textOf(this.store, key, value) : null;
   }
@@ -53,6 +60,22 @@ export class TextStore {
   }
 
   async write(changes: Change[], onProgress?: OnProgress): Promise<void> {
+    await this.writeWaiting();
+    await this.writeNow(changes, onProgress);
+  }
+
+  /** For texts that can be made again at the next start. If they cannot be written, they wait in memory. */
+  async writeOrHold(texts: Map<string, string | null>): Promise<void> {
+    if (this.waiting.push(texts) === 1) await attempt(this.writeWaiting());
+  }
+
+  private async writeWaiting(): Promise<void> {
+    for (; this.waiting.length > 0; this.waiting.shift()) {
+      await this.writeNow([...this.waiting[0]].map(([key, text]) => [key, text === null ? null : () => text]));
+    }
+  }
+
+  private async writeNow(changes: Change[], onProgress?: OnProgress): Promise<void> {
     if (!this.settled) await this.recover();
     const replaced = await this.partsUnder(changes.map(([key]) => key));
     const only = changes.length === 1 ? changes[0][1]?.() : undefined;
@@ -67,10 +90,12 @@ export class TextStore {
   async remove(keys: string[]): Promise<void> {
     if (!this.settled) await attempt(this.recover());
     const rest = [...keys.slice(1), ...(await this.partsUnder(keys))];
-    if (rest.length > 0 && (await attempt(this.write(keys.map((key) => [key, null])).then(() => true)))) return;
+    const atOnce = rest.length > 0 && (await attempt(this.write(keys.map((key) => [key, null])).then(() => true)));
+    if (atOnce) return;
     if (keys.some((key) => this.committed.has(key))) throw new Error('The last write is not finished');
     await this.store.remove([keys[0]]);
     await attempt(this.store.remove(rest));
+    for (const texts of this.waiting) for (const key of keys) texts.delete(key);
   }
 
   private async partsUnder(keys: string[]): Promise<string[]> {
