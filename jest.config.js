@@ -33,7 +33,12 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'] }] },
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          { configFile: false, presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'] },
+        ],
+      },
       transformIgnorePatterns: ['/node_modules/(?!country-to-currency)'],
       moduleNameMapper,
     },

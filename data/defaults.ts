@@ -1,5 +1,6 @@
 import type { Densities } from '@/types/basis';
 import type { Settings } from '@/types/settings';
+import { UNITS } from './units';
 
 export const DEFAULT_DENSITIES: Densities = { cement: 1440, sand: 1600, gravel: 1500 };
 
@@ -15,4 +16,10 @@ export const DEFAULT_SETTINGS: Settings = {
   paper: 'A4',
   savedMixes: [],
   remembered: {},
+};
+
+export const US_SETTINGS: Partial<Settings> = {
+  unitSystem: 'imperial',
+  bagMass: 94 * UNITS.lb.factor,
+  paper: 'Letter',
 };

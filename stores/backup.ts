@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { LIMITS } from '@/constants/limits';
+import { fileNameOf } from '@/reports/heading';
 import { readProject } from '@/services/backup/projectCopies';
 import { writeBackup, writeProject } from '@/services/backup/write';
 import { shareFile } from '@/services/share';
@@ -18,7 +19,7 @@ const TOO_LARGE = `A backup holds up to ${LIMITS.backupBytes / 1e6} MB. Export a
 async function share(name: string, content: string, failure: string): Promise<Result<void>> {
   if (content.length > LIMITS.backupBytes) return fail(TOO_LARGE);
   try {
-    await shareFile({ name: `${name}.json`, mimeType: 'application/json', content });
+    await shareFile({ name, mimeType: 'application/json', content });
     return ok(undefined);
   } catch {
     return fail(failure);
@@ -33,11 +34,14 @@ export async function backUp(progress: Progress): Promise<Result<void>> {
   const made = await inTurn(async () => {
     const { settings } = await portableSettings();
     const text = await writeBackup(repository, settings, now.toISOString(), stage(progress, 0, 1));
-    return { text, backedUp: Object.fromEntries((await repository.listProjects()).map(({ id, edits }) => [id, edits])) };
+    return {
+      text,
+      backedUp: Object.fromEntries((await repository.listProjects()).map(({ id, edits }) => [id, edits])),
+    };
   }, BACKUP_FAILED);
   if (!made.ok) return made;
   progress(1);
-  const shared = await share(`Estimator backup ${format(now, 'yyyy-MM-dd HHmm')}`, made.value.text, BACKUP_FAILED);
+  const shared = await share(`Estimator backup ${format(now, 'yyyy-MM-dd HHmm')}.json`, made.value.text, BACKUP_FAILED);
   // The file is good even if it cannot be noted, as when the store is full.
   if (shared.ok) await updateSettings({ lastBackupAt: now.toISOString(), backedUp: made.value.backedUp });
   return shared;
@@ -53,6 +57,9 @@ export async function shareProject(id: string, withPrices: boolean): Promise<Res
     return { name: copy.name, text: writeProject(copy, withPrices, unreadable, new Date().toISOString()) };
   }, SHARE_FAILED);
   if (!made.ok) return made;
-  const name = fileName(`Estimator project ${made.value.name}`);
-  return share(withPrices ? name : `${name} (no prices)`, made.value.text, SHARE_FAILED);
+  const heading = {
+    subject: made.value.name,
+    title: withPrices ? 'Estimator project' : 'Estimator project, no prices',
+  };
+  return share(fileNameOf(heading, new Date(), 'json'), made.value.text, SHARE_FAILED);
 }

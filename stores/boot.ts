@@ -12,7 +12,8 @@ let stopWatching: (() => void) | undefined;
 
 /** Fills the stores from the repository; one that fails does not hold up the others. Call it within a turn. */
 export async function loadStores(): Promise<void> {
-  for (const load of [loadSettings, loadMaterials, loadCustomCalcs, loadProjects, loadDrafts]) await load().catch(() => undefined);
+  for (const load of [loadSettings, loadMaterials, loadCustomCalcs, loadProjects, loadDrafts])
+    await load().catch(() => undefined);
 }
 
 /** Reads what the first screens need, and no project's contents. It never fails. */

@@ -62,8 +62,10 @@ async function takeBack(saved: readonly Material[], before: readonly Material[])
     added.delete(id);
     return { kind: 'material' as const, data: { ...old, updatedAt: timestampAfter(updatedAt) } };
   });
-  await repository.put(restored);
-  for (const id of added) await repository.delete('material', [id]);
+  await repository.change(
+    restored,
+    [...added].map((id) => ['material', id]),
+  );
   await loadMaterials();
 }
 

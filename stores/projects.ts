@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { dropCalculation } from '@/functions/billing/follow';
 import { newId } from '@/functions/newId';
+import { tellApart } from '@/functions/projects/tellApart';
 import { timestampAfter } from '@/functions/timestamp';
 import { repository } from '@/services/storage';
 import type { Calculation } from '@/types/calculation';
@@ -21,7 +22,7 @@ type Change = (project: Project) => Project;
 
 const unchanged: Change = (project) => project;
 
-/** Every list is newest first. `open` has the contents of the projects that `openProject` has loaded. */
+/** Every list is newest first, and no two summaries have one name. `open` has the contents of the projects that `openProject` has loaded. */
 export const useProjects = create<{ summaries: ProjectSummary[]; open: Record<string, OpenProject> }>(() => ({
   summaries: [],
   open: {},
@@ -42,22 +43,20 @@ async function changed(id: string, change: Change = unchanged): Promise<Project>
   return { ...change(before), id, updatedAt: timestampAfter(before.updatedAt) };
 }
 
+const listed = (): ProjectSummary[] => newestFirst(tellApart(repository.listed));
+
 function show(project: Project, change?: (contents: OpenProject) => Partial<OpenProject>): void {
-  useProjects.setState(({ summaries, open }) => {
-    const summary = repository.lastSummary(project.id);
+  useProjects.setState(({ open }) => {
     const contents = open[project.id];
     return {
-      summaries: summary ? newestFirst(including(summaries, summary)) : summaries,
+      summaries: listed(),
       open: contents ? { ...open, [project.id]: { ...contents, ...change?.(contents), project } } : open,
     };
   });
 }
 
 function forget(id: string): void {
-  useProjects.setState(({ summaries, open: { [id]: _gone, ...open } }) => ({
-    summaries: without(summaries, id),
-    open,
-  }));
+  useProjects.setState(({ open: { [id]: _gone, ...open } }) => ({ summaries: without(listed(), id), open }));
 }
 
 async function loadContents(project: Project): Promise<OpenProject> {
@@ -69,7 +68,8 @@ async function loadContents(project: Project): Promise<OpenProject> {
 
 /** Reads the list, and again any project that is open. */
 export async function loadProjects(): Promise<void> {
-  useProjects.setState({ summaries: newestFirst(await repository.listProjects()) });
+  await repository.listProjects();
+  useProjects.setState({ summaries: listed() });
   for (const id of Object.keys(useProjects.getState().open)) {
     const project = await repository.get('project', id);
     if (project) await loadContents(project);

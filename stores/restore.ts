@@ -9,6 +9,7 @@ import { repository } from '@/services/storage';
 import type { Backup, RestorePlan } from '@/types/backup';
 import { fail, type Failure, type Result } from '@/types/result';
 import type { Settings } from '@/types/settings';
+import type { StoredRecord } from '@/types/stored';
 import { loadStores } from './boot';
 import { flushPending } from './pending';
 import { stage, type Progress } from './progress';
@@ -25,15 +26,16 @@ export type Scope = 'everything' | 'projects';
 export interface Offer {
   backup: Backup;
   plan: RestorePlan;
+  projectsOnly: boolean;
 }
 
-function within(backup: Backup, scope: Scope): Backup {
-  if (scope === 'everything' && !backup.handover) return backup;
-  return { ...backup, records: backup.records.filter(({ kind }) => ['project', 'calculation', 'note'].includes(kind)) };
-}
+const inProject = ({ kind }: StoredRecord): boolean => ['project', 'calculation', 'note'].includes(kind);
 
 /** Checks the file that the user picks, and works out what restoring it would do. Undefined if none is picked. */
-export async function chooseBackup(progress: Progress, scope: Scope = 'everything'): Promise<Result<Offer> | undefined> {
+export async function chooseBackup(
+  progress: Progress,
+  scope: Scope = 'everything',
+): Promise<Result<Offer> | undefined> {
   const file = await chooseText(LIMITS.backupBytes);
   if (!file?.ok) return file && refusal(file);
   progress(0);
@@ -41,9 +43,10 @@ export async function chooseBackup(progress: Progress, scope: Scope = 'everythin
   return inTurn(async () => {
     const read = await readBackup(file.value.content, stage(progress, 0, 0.7));
     if (!read.ok) throw new Refusal(refusal(read).error);
-    const backup = within(read.value, scope);
+    const projectsOnly = scope === 'projects' || read.value.handover !== undefined;
+    const backup = projectsOnly ? { ...read.value, records: read.value.records.filter(inProject) } : read.value;
     const { settings } = await portableSettings();
-    return { backup, plan: await planRestore(repository, backup, settings, stage(progress, 0.7, 1)) };
+    return { backup, projectsOnly, plan: await planRestore(repository, backup, settings, stage(progress, 0.7, 1)) };
   }, 'Could not read that file, and nothing was changed. Try again.');
 }
 
@@ -66,7 +69,13 @@ export async function restoreBackup(backup: Backup, progress: Progress): Promise
     let unused = wanted.filter((logo) => !held.includes(logo));
     try {
       for (const logo of unused) paths.set(logo, await storeLogo(logo));
-      const stored = merged && { ...merged, data: noteBackedUp(swapLogos(merged.data, (logo) => paths.get(logo)), plan) };
+      const stored = merged && {
+        ...merged,
+        data: noteBackedUp(
+          swapLogos(merged.data, (logo) => paths.get(logo)),
+          plan,
+        ),
+      };
       const changes = plan.changes.map((record) => (record === merged ? stored : record));
       await repository.change(changes, plan.removals, stage(progress, 0.2, 1));
       unused = held.filter((logo) => !wanted.includes(logo));

@@ -3,11 +3,11 @@ import { DEFAULT_SETTINGS } from '@/data/defaults';
 import { NO_EDITS } from '@/functions/history/edits';
 import { logosIn, swapLogos } from '@/services/backup/logos';
 import { phoneRegion } from '@/services/locale';
-import { readLogo } from '@/services/logo';
+import { readLogo, removeLogo } from '@/services/logo';
 import { repository } from '@/services/storage';
 import { attempt } from '@/services/storage/keyValue';
 import type { Result } from '@/types/result';
-import type { Settings } from '@/types/settings';
+import type { Alternative, Settings } from '@/types/settings';
 import type { Stored } from '@/types/stored';
 import { inTurn, save } from './queue';
 
@@ -39,6 +39,17 @@ export function updateSettings(
     useSettings.setState({ settings });
     return settings;
   });
+}
+
+/** Takes or discards a value that a restore brought. The logo that loses is deleted. */
+export async function settleAlternative({ key, value }: Alternative, taken: boolean): Promise<Result<Settings>> {
+  const logos = logosIn(useSettings.getState().settings);
+  const saved = await updateSettings(({ alternatives }) => ({
+    ...(taken && { [key]: value }),
+    alternatives: alternatives?.filter((other) => other.key !== key || other.value !== value),
+  }));
+  for (const logo of logos) if (saved.ok && !logosIn(saved.value).includes(logo)) await removeLogo(logo);
+  return saved;
 }
 
 /** The stored settings as a file holds them, with a data URL for each logo, and the path that each of those came from. */

@@ -4,16 +4,12 @@ import type { Field, Reading, TextField } from '@/calculators/fields/types';
 import { lapField } from '@/calculators/steel/fields';
 import { LIMITS } from '@/constants/limits';
 import type { Settings } from '@/types/settings';
-
-const CURRENCIES = ['$', '₹', '£', '€', 'Rs', 'AED', 'R', '₦', '₱'];
+import { currencyField } from './currency';
 
 /** Each field's key is the name of its setting, and it starts at the stored value. */
 export function settingsFields(settings: Settings): Field[] {
-  const own = (
-    key: 'currency' | 'companyName' | 'contactLines' | 'footer',
-    label: string,
-    maxLength: number,
-  ): TextField => text(key, label, maxLength, { optional: true, initial: settings[key] });
+  const own = (key: 'companyName' | 'contactLines' | 'footer', label: string, maxLength: number): TextField =>
+    text(key, label, maxLength, { optional: true, initial: settings[key] });
   const within = (section: string, fields: Field[]): Field[] => fields.map((field) => ({ ...field, section }));
   const systems = [
     { value: 'metric', label: 'Metric' },
@@ -23,11 +19,7 @@ export function settingsFields(settings: Settings): Field[] {
   return [
     ...within('Units', [
       choice('unitSystem', 'Unit system', systems, { control: 'segments', initial: settings.unitSystem }),
-      {
-        ...own('currency', 'Currency symbol', LIMITS.currency),
-        literal: true,
-        presets: CURRENCIES.map((symbol) => ({ label: symbol, entry: { text: symbol } })),
-      },
+      { ...currencyField('For new projects and Library prices'), initial: settings.currency },
     ]),
     ...within('Defaults for new work', [{ ...WASTAGE, key: 'wastagePct' }, lapField(settings.unitSystem), BAG_MASS]),
     ...within('On your reports', [

@@ -7,26 +7,29 @@ import { Screen, ScrollBody } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { FieldList } from '@/components/fields/FieldList';
 import { useEditor } from '@/components/saving/useEditor';
+import { withCurrency } from '@/functions/billing/rates';
 import { newId } from '@/functions/newId';
 import { useBasis } from '@/hooks/useBasis';
 import { changeProject, createProject } from '@/stores/projects';
 import type { Project } from '@/types/project';
 
-/** A project's name, client and location. With no project, it makes one. */
+/** A project's name, client, location and currency. With no project, it makes one. */
 export function ProjectEditor({ project }: { project?: Project }): ReactElement {
+  const basis = useBasis();
   const [{ id, first }] = useState(() => ({
     id: project?.id ?? newId(),
-    first: projectEntries(project ?? { name: '' }),
+    first: projectEntries(project ?? { name: '', currency: basis.currency }),
   }));
   const [entries, setEntries] = useState(first);
   const [tried, setTried] = useState(false);
-  const reading = readFields(PROJECT_FIELDS, entries, useBasis());
+  const reading = readFields(PROJECT_FIELDS, entries, basis);
   const { onBack, busy, commit } = useEditor(PROJECT_FIELDS.some(({ key }) => entries[key].text !== first[key].text));
 
   const save = (): void => {
     if (!reading.valid) return setTried(true);
     const details = projectDetails(reading);
-    if (project) commit(() => changeProject(id, (stored) => ({ ...stored, ...details })));
+    if (project)
+      commit(() => changeProject(id, (stored) => ({ ...withCurrency(stored, details.currency), ...details })));
     else
       commit(
         () => createProject({ ...details, id }),

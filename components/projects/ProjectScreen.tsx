@@ -12,6 +12,7 @@ import type { OpenProject } from '@/stores/projects';
 import { CalculationsTab } from './CalculationsTab';
 import { projectFacts } from './labels';
 import type { ProjectTab } from './paths';
+import { ProjectActions } from './ProjectActions';
 
 const TABS: Option<ProjectTab>[] = [
   { value: 'calculations', label: 'Calculations' },
@@ -29,6 +30,7 @@ export function ProjectScreen({ project, calculations }: OpenProject): ReactElem
         label="Edit project"
         onPress={() => router.navigate(`/projects/${project.id}/edit`)}
       />
+      <ProjectActions project={project} />
     </StackHeader>
   );
   const tabs = (

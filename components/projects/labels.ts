@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ProjectSummary } from '@/types/stored';
 
-export const projectFacts = ({ client, location }: ProjectSummary): string =>
+export const projectFacts = ({ client, location }: Pick<ProjectSummary, 'client' | 'location'>): string =>
   [client, location].filter(Boolean).join(' · ');
 
 export const projectText = (project: ProjectSummary): string => `${project.name} ${projectFacts(project)}`;

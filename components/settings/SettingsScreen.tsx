@@ -7,6 +7,7 @@ import { Columns, Screen, ScrollBody } from '@/components/common/Screen';
 import { TabHeader } from '@/components/common/TabHeader';
 import { FieldList } from '@/components/fields/FieldList';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { Alternatives } from './Alternatives';
 import { LogoCard } from './LogoCard';
 
 export function SettingsScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
     >
       <ScrollBody>
         <UnreadableNotice />
+        <Alternatives />
         <Columns
           inputs={<FieldList fields={fields.slice(0, company)} reading={reading} onChange={change} showMissing />}
           results={

@@ -8,7 +8,11 @@ export function relink(whole: WholeProject, projectId: string, idOf: (calculatio
     project: {
       ...project,
       id: projectId,
-      items: items.map((item) => ({ ...item, projectId, calculationId: item.calculationId && idOf(item.calculationId) })),
+      items: items.map((item) => ({
+        ...item,
+        projectId,
+        calculationId: item.calculationId && idOf(item.calculationId),
+      })),
       billed: billed && Object.fromEntries(Object.entries(billed).map(([id, lines]) => [idOf(id), lines])),
       sections: sections?.map((section) => ({ ...section, calculationIds: section.calculationIds.map(idOf) })),
     },

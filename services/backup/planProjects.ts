@@ -33,7 +33,11 @@ async function write(planning: Planning, match: Match<ProjectCopy>, placed: Name
   const isTaken = (id: string): boolean => (homes.has(id) ? homes.get(id) !== placed.id : drafts.has(id));
   const reused = new Set(ids.values());
   for (const { id } of incoming.content.calculations) {
-    if (!ids.has(id)) ids.set(id, freeId(id, (one) => isTaken(one) || reused.has(one)));
+    if (!ids.has(id))
+      ids.set(
+        id,
+        freeId(id, (one) => isTaken(one) || reused.has(one)),
+      );
     reused.add(ids.get(id)!);
     homes.set(ids.get(id)!, placed.id);
   }

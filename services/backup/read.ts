@@ -7,7 +7,7 @@ import { readRecords } from './readRecords';
 
 const REFUSALS = {
   empty: 'This file is empty. Copy or download it again.',
-  notBackup: 'This file is not a backup or a project from this app. Their names start with “Estimator”.',
+  notBackup: 'This file is not a backup or a project from this app. Choose one with “Estimator” in its name.',
   cutShort: 'This file is cut short: its end is missing. Copy or download it again.',
   damaged: 'This file is damaged. Try another copy of it.',
   newer: 'This file comes from a newer version of the app. Update the app, then open it.',

@@ -25,7 +25,10 @@ function recordIn(line: unknown): StoredRecord | undefined {
 }
 
 function withLogo({ data, history }: Stored<'settings'>, logo: unknown): Stored<'settings'> {
-  const settings = swapLogos({ ...data, logoPath: logo ? String(logo) : undefined }, (url) => logoSchema.safeParse(url).data);
+  const settings = swapLogos(
+    { ...data, logoPath: logo ? String(logo) : undefined },
+    (url) => logoSchema.safeParse(url).data,
+  );
   // A logo that was damaged on the way is not one that the user removed.
   const { logoPath: _edits, ...others } = history?.fields ?? {};
   const lost = Boolean(logo) && !settings.logoPath;

@@ -9,7 +9,10 @@ import type { Planning } from './planning';
 import { recordsOf, type ProjectCopy } from './projectCopies';
 
 /** The calculations and notes that an unreadable project hid stay, beside the file's where the two differ. */
-export async function rescueHidden({ repository, plan, homes, inhabited }: Planning, copy: ProjectCopy): Promise<ProjectCopy> {
+export async function rescueHidden(
+  { repository, plan, homes, inhabited }: Planning,
+  copy: ProjectCopy,
+): Promise<ProjectCopy> {
   if (!inhabited.has(copy.id)) return copy;
   const { project, calculations, notes } = copy.content;
   function extra<T extends { id: string; title: string }>(kind: 'calculation' | 'note', ours: T[], theirs: T[]): T[] {

@@ -92,7 +92,9 @@ export class Records {
     if ('cause' in decoded) return { outcome: 'unreadable', cause: decoded.cause };
     const { record } = decoded;
     this.latest.set(kind, { text: stored.text, record });
-    return keyOfRecord(record) === ownKey(key) ? { outcome: 'record', record } : { outcome: 'unreadable', cause: 'damaged' };
+    return keyOfRecord(record) === ownKey(key)
+      ? { outcome: 'record', record }
+      : { outcome: 'unreadable', cause: 'damaged' };
   }
 
   private note(kind: RecordKind, key: string, cause: Unreadable['cause'] | undefined): void {

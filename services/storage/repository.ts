@@ -141,12 +141,12 @@ export class Repository {
       await attempt(this.texts.write([indexChange(this.format, summaries)]));
     }
     this.summaries = summaries;
-    return [...summaries.values()];
+    return this.listed;
   }
 
   /** As the last write or listing left it. */
-  lastSummary(projectId: string): ProjectSummary | undefined {
-    return this.summaries.get(projectId);
+  get listed(): ProjectSummary[] {
+    return [...this.summaries.values()];
   }
 
   /** The key of every record, readable or not. Throws if the store cannot be listed. */
