@@ -1,7 +1,8 @@
+import { loadsText } from '@/calculators/concrete/loads';
 import type { DecimalMark } from '@/types/measure';
 import type { MaterialLine } from '@/types/takeoff';
 import { right } from './columns';
-import { loadsText, needText, type Order } from './order';
+import { needText, type Order } from './order';
 import type { Report } from './types';
 
 /** What to buy, as a page for a supplier: no prices and no terms. */

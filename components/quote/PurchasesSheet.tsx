@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { loadsText, shortLoadText } from '@/calculators/concrete/loads';
 import { SectionChips } from '@/components/boq/SectionChips';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
@@ -8,7 +9,7 @@ import { isOutOfDate } from '@/functions/billing/follow';
 import { purchasesOf } from '@/functions/quote/purchases';
 import { useBasis } from '@/hooks/useBasis';
 import { useLetterhead } from '@/hooks/useLetterhead';
-import { loadsText, needText, orderLineText, orderText, shortLoadText } from '@/reports/order';
+import { needText, orderLineText, orderText } from '@/reports/order';
 import { purchasesReport } from '@/reports/purchases';
 import { SomeRows } from './SomeRows';
 import type { BillSheetProps } from './types';

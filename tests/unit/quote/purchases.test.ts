@@ -1,11 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
+import { shortLoadText } from '@/calculators/concrete/loads';
 import { cementLine, steelLine } from '@/calculators/materialLines';
 import { findBarSize } from '@/data/barSizes';
 import { removeItem } from '@/functions/billing/boq';
 import { billCalculation } from '@/functions/billing/follow';
 import { purchasesOf } from '@/functions/quote/purchases';
 import { addSection, placeCalculation } from '@/functions/quote/sections';
-import { orderLineText, orderText, shortLoadText } from '@/reports/order';
+import { orderLineText, orderText } from '@/reports/order';
 import { purchasesReport } from '@/reports/purchases';
 import { brandingOf, DATE, pageOf, projectOf } from '@/tests/support/reports';
 
