@@ -1,10 +1,18 @@
 import { expect, it } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
+import { saveMaterials } from '@/stores/materials';
 import { control, field, fill, launch, press, restart, screen, total } from '@/tests/support/app';
 
 async function typeSlab() {
   await launch();
   await press('Slab');
   await fill({ Length: '4', Width: '3', Thickness: '0.15' });
+}
+
+function priceGoods(prices) {
+  const priced = BUILT_IN_MATERIALS.filter(({ id }) => prices[id]);
+  return act(() => saveMaterials(priced.map((one) => ({ ...one, unitPrice: prices[one.id], currency: 'USD' }))));
 }
 
 const expectShown = (...texts) => texts.forEach((text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
