@@ -43,11 +43,7 @@ const usable = (text: string, length: number): string =>
     .trim();
 
 /** "Garage - Bill of quantities 2027-01-06.pdf", in any script. */
-export function fileNameOf(
-  { subject, title, edition = '' }: Omit<Heading, 'facts'>,
-  date: Date,
-  extension: string,
-): string {
+export function fileNameOf({ subject, title, edition = '' }: Heading, date: Date, extension: string): string {
   const lead = usable(subject, edition ? SUBJECT_BESIDE_EDITION : SUBJECT_LENGTH);
   const words = [lead && `${lead} -`, title.replace(UNUSABLE, ' '), usable(edition, EDITION_LENGTH), dayOf(date)];
   return `${words.filter(Boolean).join(' ')}.${extension}`;

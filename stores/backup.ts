@@ -61,5 +61,5 @@ export async function shareProject(id: string, withPrices: boolean): Promise<Res
     subject: made.value.name,
     title: withPrices ? 'Estimator project' : 'Estimator project, no prices',
   };
-  return share(fileNameOf(heading, new Date(), 'json'), made.value.text, SHARE_FAILED);
+  return share(fileNameOf({ ...heading, facts: [] }, new Date(), 'json'), made.value.text, SHARE_FAILED);
 }
