@@ -1,24 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { SteelOrder } from '@/calculators/cutting/order';
 import { startCutting, type Cutting } from '@/calculators/cutting/plan';
+import { takeTurn } from '@/calculators/cutting/turns';
 import { sumOf } from '@/functions/measure/arithmetic';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 import { ok, type Result } from '@/types/result';
 
-/** The clock decides only when the screen gets its turn, and never what the plan is. */
-const TURN_MS = 12;
 const REPORT_MS = 300;
-
-/** Works for one turn, on the list that has had the least. True once all are done. */
-function takeTurn({ solvers }: Cutting): boolean {
-  const until = Date.now() + TURN_MS;
-  for (;;) {
-    const [next] = solvers.filter(({ done }) => !done).sort((a, b) => a.progress - b.progress);
-    if (!next || Date.now() >= until) return !next;
-    next.advance();
-  }
-}
 
 export interface Planning {
   /** The best so far. */
@@ -31,18 +20,6 @@ const planningOf = ({ solvers, order }: Cutting): Planning => ({
   order: order(),
   progress: solvers.every(({ done }) => done) ? undefined : sumOf(solvers, ({ progress }) => progress) / solvers.length,
 });
-
-/** The finished plan, to print or to bill, worked out in turns so that the screen stays alive. */
-export async function finishCuttingPlan(
-  job: JobState,
-  basis: Basis,
-  memberIds?: readonly string[],
-): Promise<Result<SteelOrder>> {
-  const cutting = startCutting(job, basis, memberIds);
-  if (!cutting.ok) return cutting;
-  while (!takeTurn(cutting.value)) await new Promise((resume) => setTimeout(resume));
-  return ok(cutting.value.order());
-}
 
 /** A first plan at once, and better ones as they are found. The work stops when the screen goes. */
 export function useCuttingPlan(job: JobState, basis: Basis): Result<Planning> {

@@ -1,5 +1,7 @@
+import { finishCuttingPlan } from '@/calculators/cutting/turns';
 import { choicesToRemember } from '@/calculators/work/defaults';
 import { describeEffect, withCalculation, type Intent } from '@/calculators/work/intent';
+import { ownBasis, takeoffOf } from '@/calculators/work/kinds';
 import { billingFor, copyOf, NO_PLAN, recordOf } from '@/calculators/work/record';
 import { checkQuantities } from '@/functions/billing/boq';
 import { newId } from '@/functions/newId';
@@ -7,7 +9,7 @@ import { timestampAfter } from '@/functions/timestamp';
 import { phoneDecimalMark } from '@/services/locale';
 import { repository } from '@/services/storage';
 import type { Calculation, Inputs } from '@/types/calculation';
-import { fail, type Result } from '@/types/result';
+import { fail, ok, type Result } from '@/types/result';
 import type { Takeoff } from '@/types/takeoff';
 import { dropDraft, renameDraft } from './drafts';
 import { currentLibrary } from './materials';
@@ -27,6 +29,18 @@ export interface Saving {
 
 /** Over its own record, into a project as a new calculation, or into a project still to be made. */
 export type Destination = { to: 'saved' } | { to: 'project'; id: string } | { to: 'new'; name: string };
+
+/** Steel that may be billed as bars to buy waits here for its cutting plan. */
+export async function prepareSaving(work: Saving['work'], takeoff: Takeoff, intent: Intent): Promise<Result<Saving>> {
+  if (intent === 'boq' && takeoff.billings.every(({ lines }) => lines.length === 0))
+    return fail('This result has no material to add to a BOQ');
+  const { state, saved } = work;
+  const billingKey = saved?.billingKey;
+  const mayCut = state.kind === 'job' && takeoff.bars?.length && (intent === 'boq' || billingKey === 'stock');
+  const plan = mayCut ? await finishCuttingPlan(state, ownBasis(work)) : undefined;
+  const planned = plan?.ok ? takeoffOf(work, plan.value) : ok(takeoff);
+  return planned.ok ? ok({ work, takeoff: planned.value, intent, billingKey }) : planned;
+}
 
 function placeOf({ id, saved }: Saving['work'], destination: Destination): Pick<Calculation, 'id' | 'projectId'> {
   if (destination.to === 'saved' && saved) return { id, projectId: saved.projectId };

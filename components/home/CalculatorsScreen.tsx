@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen, ScrollBody } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { TabHeader } from '@/components/common/TabHeader';
+import { UsUnitsOffer } from '@/components/settings/UsUnitsOffer';
 import { useLogo } from '@/hooks/useLogo';
 import { useCustomCalcs } from '@/stores/customCalcs';
 import { useSettings } from '@/stores/settings';
@@ -36,6 +37,7 @@ export function CalculatorsScreen(): ReactElement {
       }
     >
       <ScrollBody>
+        {!searching && <UsUnitsOffer />}
         {!searching && <Unfinished />}
         <TileGroups groups={groups} />
         {groups.length === 0 && (

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import type { Intent } from '@/calculators/work/intent';
 import { takeoffOf } from '@/calculators/work/kinds';
 import { Button } from '@/components/common/Button';
-import { accepted, toast } from '@/components/common/toast';
+import { accepted } from '@/components/common/toast';
 import { useBusy } from '@/hooks/useBusy';
-import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
 import type { WorkHandle } from '@/hooks/useWork';
-import type { Saving } from '@/stores/saving';
+import { prepareSaving, type Saving } from '@/stores/saving';
 import { changeWork, readWork } from '@/stores/work';
 import { confirmDoubts } from './confirmDoubts';
 import { SaveSheet } from './SaveSheet';
@@ -22,16 +21,9 @@ interface Props {
 /** Undefined where the user is sent back to the calculator. */
 async function prepare(handle: WorkHandle, intent: Intent): Promise<Saving | undefined> {
   const work = readWork(handle);
-  const unplanned = accepted(takeoffOf(work));
-  if (!unplanned || !(await confirmDoubts(unplanned.doubts, (cure) => changeWork(handle, cure)))) return undefined;
-  if (intent === 'boq' && !unplanned.billings.some(({ lines }) => lines.length > 0))
-    return void toast.error('This result has no material to add to a BOQ');
-  const { state, basis, saved } = work;
-  const needsPlan =
-    state.kind === 'job' && unplanned.bars?.length && (intent === 'boq' || saved?.billingKey === 'stock');
-  const plan = needsPlan ? await finishCuttingPlan(state, basis) : undefined;
-  const takeoff = plan?.ok ? accepted(takeoffOf(work, plan.value)) : unplanned;
-  return takeoff && { work, takeoff, intent, billingKey: saved?.billingKey };
+  const takeoff = accepted(takeoffOf(work));
+  if (!takeoff || !(await confirmDoubts(takeoff.doubts, (cure) => changeWork(handle, cure)))) return undefined;
+  return accepted(await prepareSaving(work, takeoff, intent));
 }
 
 /** Add to BOQ and Save to project, for every calculator. */

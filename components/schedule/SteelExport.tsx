@@ -7,7 +7,7 @@ import { Segments } from '@/components/common/Segments';
 import { ExportSheet } from '@/components/export/ExportSheet';
 import type { JobProps } from '@/components/job/pages';
 import { counted } from '@/functions/measure/format';
-import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
+import { finishCuttingPlan } from '@/calculators/cutting/turns';
 import { CheckRow } from './CheckRow';
 import { confirmSteel } from './confirmSteel';
 import { GradePrompt } from './GradePrompt';

@@ -4,7 +4,7 @@ import { stockBilling } from '@/calculators/cutting/billing';
 import { marksText, offcutText, proofText } from '@/calculators/cutting/describe';
 import { stretchesOf } from '@/calculators/cutting/picture';
 import { findBarSize } from '@/data/barSizes';
-import { finishCuttingPlan } from '@/hooks/useCuttingPlan';
+import { finishCuttingPlan } from '@/calculators/cutting/turns';
 import { cuttingSections } from '@/reports/cutting';
 import { steelOrderText } from '@/reports/cuttingOrder';
 
