@@ -4,6 +4,7 @@ export const LIMITS = {
   count: 10_000,
   pourMembers: 500,
   memberVoids: 50,
+  trimmedVoids: 50,
   spans: 20,
   scheduleMarks: 2_000,
   lappedPieces: 1_000,

@@ -6,6 +6,7 @@ import { billJobs } from './calc/bill';
 import { priceJobs } from './calc/price';
 import { barJobs } from './calc/bar';
 import { memberJobs } from './calc/member';
+import { drawnJobs } from './calc/drawn';
 import { cutJobs } from './calc/cut';
 import { plainJobs } from './calc/plain';
 import { expressionJobs } from './calc/expression';
@@ -18,6 +19,7 @@ const handlers = new Map(
     ...priceJobs,
     ...barJobs,
     ...memberJobs,
+    ...drawnJobs,
     ...cutJobs,
     ...plainJobs,
     ...expressionJobs,

@@ -1,39 +1,39 @@
-import { choice, length, shortLength, usually } from '@/calculators/fields/build';
-import type { ChoiceField, MeasureField } from '@/calculators/fields/types';
-import { barSizeField } from '@/calculators/schedule/barSizeField';
+import { choice, percent, shortLength, usually } from '@/calculators/fields/build';
+import type { ChoiceField, Field, MeasureField, NumberField } from '@/calculators/fields/types';
 import { coverField } from '@/calculators/steel/fields';
-import type { UnitSystem } from '@/types/measure';
+import type { FormContext } from './types';
 
-export const SIZES = 'Member';
+const half = true;
 
 /** A default in millimetres or in inches, whichever is in use. */
 export const usual = (mm: string, inches: string): MeasureField['initial'] => usually([mm, 'mm'], [inches, 'in']);
 
-export const longSide = (key: string, label: string): MeasureField =>
-  length(key, label, { section: SIZES, likely: [0.2, 300] });
+export const cover = ({ basis }: FormContext, mm: string, inches: string): MeasureField =>
+  coverField(basis.unitSystem, { initial: usual(mm, inches), half, presetsWhileEditing: true });
 
-export const shortSide = (key: string, label: string): MeasureField =>
-  shortLength(key, label, { section: SIZES, likely: [0.05, 3] });
+export const edgeCover = ({ basis }: FormContext): MeasureField => ({
+  ...coverField(basis.unitSystem, { optional: true, placeholder: 'Same', half, presetsWhileEditing: true }),
+  key: 'edgeCover',
+  label: 'Edge cover',
+});
 
-export const cover = (system: UnitSystem, mm: string, inches: string): MeasureField =>
-  coverField(system, { section: SIZES, initial: usual(mm, inches) });
+/** A length of bar that has a customary size. */
+export const usualLength = (key: string, label: string, mm: string, inches: string): MeasureField =>
+  shortLength(key, label, { initial: usual(mm, inches), likely: [0.025, 3], half });
 
-export const barSize = (
-  key: string,
-  label: string,
-  system: UnitSystem,
-  section: string,
-  [metric, imperial]: [string, string],
-): ChoiceField => ({ ...barSizeField(key, label, system, { metric, imperial }), section });
+export const optionalLength = (key: string, label: string, placeholder: string, most = 3): MeasureField =>
+  shortLength(key, label, { optional: true, placeholder, likely: [0.025, most], half });
 
-export const spacing = (key: string, label: string, section: string, mm: string, inches: string): MeasureField =>
-  shortLength(key, label, { section, initial: usual(mm, inches), likely: [0.04, 1] });
+/** A share of a span. */
+export const share = (key: string, label: string, initial: string, max: number, min = 0): NumberField =>
+  percent(key, label, { initial, min, max, optional: min === 0, half });
 
 /** A choice among `{value: label}`, in order. Numbers cannot be the values, since objects sort them first. */
-export const oneOf = (key: string, label: string, section: string, labels: Record<string, string>): ChoiceField =>
-  choice(
-    key,
-    label,
-    Object.entries(labels).map(([value, text]) => ({ value, label: text })),
-    { section },
-  );
+export function oneOf(key: string, label: string, labels: Record<string, string>, initial?: string): ChoiceField {
+  const options = Object.entries(labels).map(([value, text]) => ({ value, label: text }));
+  return choice(key, label, options, { initial, ...(options.length === 2 && { control: 'segments', half }) });
+}
+
+export const when = (wanted: unknown, ...fields: Field[]): Field[] => (wanted ? fields : []);
+
+export const ENDS = { straight: 'Straight', hook90: '90° hooks', hook180: '180° hooks' };

@@ -1,66 +1,107 @@
-import { switchSystem } from '@/calculators/fields/entries';
+import { shortText } from '@/calculators/fields/labels';
 import { findDoubts, findProblem, readFields, refuse } from '@/calculators/fields/read';
 import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
 import type { SizedMember } from '@/calculators/job/types';
-import type { Method } from '@/functions/rebar/types';
+import { cachedBy } from '@/calculators/schedule/cachedBy';
 import type { Basis } from '@/types/basis';
 import type { Doubt } from '@/types/doubt';
-import type { Entries, UnitSystem } from '@/types/measure';
-import type { ShapeKey } from '@/types/pour';
-import { noteOf, summaryOf } from './describe';
-import { legEntry } from './legEntry';
-import { SLAB } from './slab';
+import type { Entries } from '@/types/measure';
+import { fail, type Result } from '@/types/result';
+import { detailingOf, fieldsOf, formOf } from './forms';
+import { marksOf, type BarRules, type DerivedMark } from './marks';
+import { readSet } from './readSet';
+import { isSetField } from './setField';
+import type { BarsForm, Drawn, Pictures, SetField, WordedBars } from './types';
 
-/** What a member's bars need to know of their schedule. */
-export interface BarRules {
-  basis: Basis;
-  method: Method;
-  step: number;
-  lapMultiplier: number;
-}
-
-/** Like bars of one member, whole: the schedule numbers them, counts the members and laps them. */
-export interface DerivedMark {
-  /** Names the set of bars, and is the same after any edit. */
-  key: string;
-  entries: Entries;
-  /** How its length and its number were found. */
-  rule: string;
-  flags: string[];
-}
+export { canReinforce, reinforcementFields, switchReinforcement } from './forms';
+export type { DerivedMark } from './marks';
 
 export interface Reinforcement extends WithProblem {
+  form: BarsForm;
   fields: Field[];
   reading: Reading;
+  /** The entries that would confirm the sets that still stand at their examples. Undefined where none does. */
+  examples?: Entries;
   doubts: Doubt<Entries>[];
+  /** Its sets in a line: "Bottom 3-16 · Top 2-12 · Stirrups 8@150 · Cover 25 mm". */
   summary: string;
+  /** Absent while there is a problem, or the member's sizes cannot be read. */
   marks?: DerivedMark[];
+  /** Absent while the member's sizes cannot be read. */
+  draw?: () => Pictures;
 }
 
-export const canReinforce = (shape?: ShapeKey): boolean => shape === 'slab';
+const textOf = ({ key, example = '' }: SetField, { texts }: Reading): string => texts[key] || example;
 
-export const reinforcementFields = ({ member }: SizedMember, basis: Basis): Field[] =>
-  canReinforce(member.shape) ? SLAB.fields((key) => member.reinforcement?.[key]?.text, basis).slice(3) : [];
-
-/** A member's reinforcement in other units, with the same bars. */
-export const switchReinforcement = (sized: SizedMember, basis: Basis, to: UnitSystem): Entries | undefined =>
-  sized.member.reinforcement &&
-  switchSystem(reinforcementFields(sized, basis), sized.member.reinforcement, basis, to, true);
-
-export function reinforce(sized: SizedMember, { basis }: BarRules): Reinforcement {
-  const fields = reinforcementFields(sized, basis);
-  const reading = readFields(fields, sized.member.reinforcement ?? {}, basis);
-  const read = { fields, reading, doubts: findDoubts(fields, reading), summary: '', ...findProblem(fields, reading) };
-  if (!sized.member.reinforcement || !sized.geometry || !reading.valid || !fields.length) return read;
-  const sets = SLAB.bars({ ...reading, values: { ...reading.values, ...sized.geometry.sizes } }, basis);
-  if (!sets.ok) return { ...read, ...refuse(reading, sets) };
-  const marks = sets.value.map((set, at): DerivedMark => {
-    const texts = { code: set.code, size: set.size.id, each: String(set.each), note: noteOf(set, basis) };
-    const entries = Object.fromEntries([
-      ...Object.entries(texts).map(([key, text]) => [key, { text }]),
-      ...Object.entries(set.legs).map(([key, leg]) => [key, legEntry(leg, basis)]),
-    ]);
-    return { key: `bottom:${at}`, entries, rule: 'From cover to cover.', flags: [] };
-  });
-  return { ...read, marks, summary: summaryOf(sets.value, reading.values.cover, basis) };
+function doubtExamples(fields: readonly SetField[], examples: Entries): Doubt<Entries> {
+  const listed = fields.map(({ label, example }) => `${label.toLowerCase()} ${example}`).join(', ');
+  return {
+    caution: 'Example bars',
+    text: `These bars are only examples: ${listed}. Enter the drawing’s own.`,
+    cure: { label: 'Keep these bars', apply: (entries) => ({ ...entries, ...examples }) },
+  };
 }
+
+function summarise(fields: readonly SetField[], sets: Drawn['sets'], reading: Reading, basis: Basis): string {
+  const { values, texts } = reading;
+  const named = fields
+    .filter(({ key }) => sets[key]?.length)
+    .map((field) => `${field.label.replace(/,.*/, '')} ${texts[field.key] || `e.g. ${field.example}`}`);
+  return [...named, ...(values.cover ? [`Cover ${shortText(values.cover, basis)}`] : [])].join(' · ');
+}
+
+function readReinforcement(sized: SizedMember, rules: BarRules): Reinforcement {
+  const { member, geometry } = sized;
+  const { basis } = rules;
+  const form = formOf(sized, basis);
+  const fields = fieldsOf(form);
+  const reading = readFields(fields, member.reinforcement ?? {}, basis);
+  const { values, texts } = reading;
+
+  const setFields = fields.filter(isSetField);
+  const sets: Drawn['sets'] = {};
+  for (const field of setFields) {
+    const read = readSet(textOf(field, reading), field.notation, basis);
+    if (read.ok) sets[field.key] = read.value;
+  }
+  const unconfirmed = setFields.filter(({ key, example }) => example && !texts[key]);
+  const examples = unconfirmed.length
+    ? Object.fromEntries(unconfirmed.map((field) => [field.key, { text: textOf(field, reading) }]))
+    : undefined;
+  const doubts = [...findDoubts(fields, reading), ...(examples ? [doubtExamples(unconfirmed, examples)] : [])];
+  const summary = summarise(setFields, sets, reading, basis);
+  const read = { form, fields, reading, examples, doubts, summary, ...findProblem(fields, reading) };
+  const detailing = detailingOf(member.shape);
+  if (!geometry || !detailing) return read;
+
+  const typedValues = Object.fromEntries(
+    Object.entries(values).filter(([key]) => reading.fields[key].entry.text.trim()),
+  );
+  const drawn: Drawn = {
+    ...geometry,
+    values,
+    typedValues,
+    texts,
+    sets,
+    lap: values.ownLap || rules.lapMultiplier,
+    basis,
+  };
+  // The other sets are still drawn while one is half typed.
+  const numbersRead = fields.every(({ kind, key }) => kind === 'text' || kind === 'choice' || key in values);
+  const bars: Result<WordedBars[]> = numbersRead ? detailing.bars(drawn) : fail('');
+  const draw = (): Pictures => detailing.draw(drawn, bars.ok ? bars.value : []);
+  if (!reading.valid) return { ...read, draw };
+  const marks = bars.ok ? marksOf(bars.value, drawn, rules) : bars;
+  if (marks.ok) return { ...read, draw, marks: marks.value };
+  refuse(reading, marks);
+  return { ...read, draw, ...findProblem(fields, reading) };
+}
+
+/** Reads a member's reinforcement and makes its marks. A member that has none reads as its examples. */
+export const reinforce = cachedBy(readReinforcement, ({ basis, method, step, lapMultiplier }) => [
+  basis.unitSystem,
+  basis.decimalMark,
+  method,
+  step,
+  lapMultiplier,
+]);

@@ -1,78 +1,99 @@
-import { length } from '@/calculators/fields/build';
-import { shortText } from '@/calculators/fields/labels';
-import type { Reading } from '@/calculators/fields/types';
-import type { Basis } from '@/types/basis';
-import { fail, ok, type Result } from '@/types/result';
-import { ENDS, hookOf, insideCovers, throughBar, type Layer } from './barSets';
-import { drawSlab } from './drawMats';
-import { cover, longSide, oneOf, shortSide } from './fields';
-import { matFields, matOf } from './mat';
-import type { BarSet, MemberTemplate } from './types';
+import { count } from '@/calculators/fields/build';
+import { WAYS } from '@/functions/members/bars';
+import { layMat } from '@/functions/members/mat';
+import { areaUnder, panelArea, type Bays } from '@/functions/members/slab';
+import type { Ending, Ends, Panel } from '@/functions/members/types';
+import { ok, type Result } from '@/types/result';
+import { baysOf } from './bays';
+import { drawSlab } from './drawMat';
+import { countingText, ENDS_TEXT, joinBars, spacingOf } from './drawn';
+import { cover, edgeCover, ENDS, oneOf, when } from './fields';
+import * as mats from './mats';
+import { panelOf, trimming, voidFields, voidPlaces } from './panel';
+import { setField } from './setField';
+import { dowelBars, dowelSet, thickEdgeBars, thickEdgeExtras } from './slabEdges';
+import { barsOverSupports, stripsOf, topDepth, topExtras, topRules, withCranks } from './slabTop';
+import type { BarsForm, Detailing, Drawn, FormContext, WordedBars } from './types';
 
-const SECTION = 'Ends and cranks';
+const { BOTTOM, TOP } = mats;
 
-const straight = (layer: Layer, { texts }: Reading): BarSet => ({ ...layer, ...throughBar(layer.run, texts.ends) });
+const CHORDS = count('chords', 'Lengths of bar', { initial: '4', likely: [1, 20], half: true });
 
-/** Every second bar rises at 45° to the top of the slab near both edges. `under` is the steel that it lies on. */
-function cranked(layer: Layer, under: number, reading: Reading, basis: Basis): Result<BarSet[]> {
-  const { values, texts } = reading;
-  const rise = insideCovers(reading, 'thickness') - under - layer.size.diameter;
-  if (rise < 2 * layer.size.diameter)
-    return fail(`The slab is too thin to crank these bars: they would rise ${shortText(rise, basis)}.`, 'thickness');
-  const top = (values.crankAt || (layer.run + 2 * values.cover) / 5) - values.cover;
-  const middle = layer.run - 2 * (top + rise);
-  if (top <= 0) return fail('The crank must start inside the cover.', 'crankAt');
-  if (middle <= 0) return fail('The cranks would meet. Start them nearer the edge.', 'crankAt');
-  const each = Math.floor(layer.each / 2);
-  const legs = { A: top, B: rise * Math.SQRT2, C: middle, D: rise, E: top };
-  return ok([
-    { ...straight(layer, reading), each: layer.each - each, detail: 'the straight ones' },
-    {
-      ...layer,
-      detail: 'every second one, cranked',
-      each,
-      code: '46',
-      legs,
-      hooks: hookOf(texts.ends),
-      field: 'crankAt',
-    },
+function form(context: FormContext): BarsForm {
+  const round = context.member.shape === 'circularSlab';
+  const thickened = context.member.shape === 'thickenedSlab';
+  return {
+    main: [
+      setField(context, BOTTOM[0], 'Lengthwise', 'layer', ['10@150', '#4@12"']),
+      setField(context, BOTTOM[1], 'Crosswise', 'layer', ['10@150', '#4@12"']),
+      cover(context, '20', '3/4'),
+      edgeCover(context),
+      ...voidFields(context),
+      ...when(thickened, setField(context, 'edgeBars', 'Bars in each edge', 'counts', ['2-12', '2-#4'])),
+    ],
+    extras: [
+      ...(thickened ? thickEdgeExtras(context) : []),
+      ...(round ? [] : topExtras(context)),
+      mats.topMat(context),
+      mats.chairSet(context),
+      ...(round ? [] : [dowelSet(context)]),
+      ...voidPlaces(context),
+    ],
+    rules: [
+      oneOf('slabEnds', 'Bar ends', ENDS),
+      ...(round ? [CHORDS] : topRules(context)),
+      ...mats.chairRules(context),
+    ],
+  };
+}
+
+function matBars(drawn: Drawn, panel: Panel, bays: readonly Bays[]): Result<WordedBars[]> {
+  const { values, texts, sizes } = drawn;
+  const ending: Ending = { ends: texts.slabEnds as Ends };
+  const layers = mats.layersOf(drawn, [...BOTTOM, ...TOP]).map(({ set, way, layer }) => {
+    const onTop = set === TOP[way];
+    const rule = panel.round
+      ? `Chord: one in the middle of each strip, in at most ${values.chords} lengths, each the shortest of its group${ENDS_TEXT[ending.ends]}.`
+      : `Mat bar: from cover to cover${ENDS_TEXT[ending.ends]}.${countingText(layer, 'inside the covers')}`;
+    const bars = mats.wordedInPanel(drawn, layMat(panel, way, layer, ending, values.chords), {
+      set,
+      role: onTop ? `Top ${mats.WAY_NAMES[way]}` : ['Lengthwise', 'Crosswise'][way],
+      rule,
+      spacing: spacingOf(layer),
+      headroom: sizes.thickness - 2 * values.cover,
+    });
+    return onTop ? ok(bars) : withCranks(drawn, panel, way, bays, bars, ending);
+  });
+  return joinBars(layers);
+}
+
+function bars(drawn: Drawn): Result<WordedBars[]> {
+  const { sizes, values } = drawn;
+  const face = panelOf(drawn);
+  if (!face.ok) return face;
+  const panel = face.value;
+  const [along, across] = WAYS.map((way) => baysOf(drawn, way, panel.sides[way]));
+  if (!along.ok) return along;
+  if (!across.ok) return across;
+  const bays = [along.value, across.value];
+
+  const [topMat, topBars] = [mats.depthOf(drawn, TOP), topDepth(drawn)];
+  const steel = mats.depthOf(drawn, BOTTOM) + Math.max(topMat, topBars);
+  const misfit =
+    mats.checkMat(drawn, panel, BOTTOM) ??
+    mats.checkMat(drawn, panel, TOP) ??
+    mats.checkMat(drawn, panel, ['topBars', 'topBars']) ??
+    mats.checkDepth(drawn, 'thickness', sizes.thickness, steel, [...BOTTOM, ...TOP, 'topBars']);
+  if (misfit) return misfit;
+
+  const underTop = topMat ? panelArea(panel) : topBars && areaUnder(panel, stripsOf(drawn, panel, bays));
+  return joinBars([
+    matBars(drawn, panel, bays),
+    barsOverSupports(drawn, panel, bays),
+    drawn.shape === 'thickenedSlab' ? thickEdgeBars(drawn, panel) : ok([]),
+    ok([...trimming(drawn, panel), ...dowelBars(drawn, panel)]),
+    mats.chairBars(drawn, underTop, sizes.thickness - 2 * values.cover - steel),
   ]);
 }
 
-export const SLAB: MemberTemplate = {
-  title: 'Slab',
-  fields: (chosen, { unitSystem }) => [
-    longSide('length', 'Length'),
-    longSide('width', 'Width'),
-    shortSide('thickness', 'Thickness'),
-    cover(unitSystem, '20', '3/4'),
-    ...matFields(unitSystem, ['10 mm', '#4'], ['150', '12']),
-    oneOf('ends', 'Bar ends', SECTION, ENDS),
-    oneOf('cranks', 'Crank every second bar', SECTION, {
-      none: 'No cranks',
-      cross: 'Crosswise',
-      long: 'Lengthwise',
-      both: 'Both ways',
-    }),
-    ...((chosen('cranks') ?? 'none') === 'none'
-      ? []
-      : [length('crankAt', 'Edge to top of crank', { section: SECTION, optional: true, placeholder: 'Span ÷ 5' })]),
-  ],
-  draw: drawSlab,
-  bars: (reading, basis) => {
-    const mat = matOf(reading, 'thickness', basis);
-    if (!mat.ok) return mat;
-    const { long, cross } = mat.value;
-    // The bars of the shorter span carry more, and lie lowest.
-    const [lower, upper] = cross.run <= long.run ? [cross, long] : [long, cross];
-    const sets: BarSet[] = [];
-    for (const [way, layer] of Object.entries(mat.value)) {
-      const made = [way, 'both'].includes(reading.texts.cranks)
-        ? cranked(layer, layer === upper ? lower.size.diameter : 0, reading, basis)
-        : ok([straight(layer, reading)]);
-      if (!made.ok) return made;
-      sets.push(...made.value);
-    }
-    return ok(sets);
-  },
-};
+export const SLAB: Detailing = { form, bars, draw: drawSlab };

@@ -41,6 +41,7 @@ const PENS: Record<Ink, Omit<Stroke, 'd'>> = {
   hidden: { ...face('none'), width: 1, dash: '4 3' },
   bar: { fill: 'none', stroke: colors.heading, width: 3 },
   thinBar: { fill: 'none', stroke: colors.secondary, width: 1.75 },
+  fineBar: { fill: 'none', stroke: colors.secondary, width: 1 },
   dot: { fill: colors.heading, stroke: colors.heading, width: 1.5 },
 };
 

@@ -43,12 +43,12 @@ export function endHeight({ size, shape: { code, legs, hooks = [0, 0] } }: Bars)
   return curve + (turn === 90 ? standardTail(size, d, turn, false) : curve);
 }
 
-export const times = (bars: readonly Bars[], factor: number): Bars[] =>
+export const times = <B extends Bars>(bars: readonly B[], factor: number): B[] =>
   bars.map((one) => ({ ...one, each: one.each * factor }));
 
 /** Joins the like bars of each place. Bars that are alike only by chance stay apart, as they may differ after an edit. */
-export function gather(bars: readonly Bars[]): Bars[] {
-  const joined = new Map<string, Bars>();
+export function gather<B extends Bars>(bars: readonly B[]): B[] {
+  const joined = new Map<string, B>();
   const kinds = new Map<string, number>();
   for (const one of bars) {
     const likeness = [one.place, ...Object.values(one.shape.legs).map((leg) => Math.round(leg * 1e5 + 0.01))].join();

@@ -1,6 +1,7 @@
 import { sum, sumOf } from '@/functions/measure/arithmetic';
 import { linksInZones } from '@/functions/rebar/barCount';
-import { clip, endedBar, insideCovers, lengthOf } from './bars';
+import { fitInRow, minimumGap, type BarRow } from '@/functions/rebar/spacing';
+import { clip, countOf, endedBar, insideCovers, lengthOf, thickest } from './bars';
 import type { EndZone } from './links';
 import type { Bars, Counted, Ending, Reach, Run } from './types';
 
@@ -78,3 +79,40 @@ export function stirrupRuns(beam: Beam, first: number): Run[] {
 
 export const countLinks = (runs: readonly Run[], spacing: number, zone?: EndZone): number =>
   sumOf(runs, (run) => linksInZones(lengthOf(run), spacing, zone));
+
+/** A beam's section with its bars. `link` is the stirrups' diameter, or 0. */
+export type Cage = Record<'width' | 'depth' | 'cover' | 'link', number> & Record<CageSet, Counted[]>;
+
+export type CageSet = 'bottom' | 'extraBottom' | 'second' | 'top' | 'extraTop' | 'side';
+
+export function rowOf({ width, cover, link }: Cage, groups: readonly Counted[]): BarRow {
+  const count = countOf(groups);
+  const diameter = sumOf(groups, (group) => group.count * group.size.diameter) / count;
+  return { width, cover, link, count, diameter, largest: thickest(...groups) };
+}
+
+export const fullerRow = ({ top, bottom }: Cage): Counted[] => (countOf(top) > countOf(bottom) ? top : bottom);
+
+/** The sets in each row, from a face inwards. Extra bars join the first row that has room for them, or make another. */
+export function rowsAt(cage: Cage, face: 'top' | 'bottom'): CageSet[][] {
+  const through: CageSet[] = face === 'top' ? ['top'] : ['bottom', 'second'];
+  const rows = through.filter((set) => cage[set].length).map((set) => [set]);
+  const extra = face === 'top' ? 'extraTop' : 'extraBottom';
+  if (!cage[extra].length) return rows;
+  const roomy = rows.find(([set]) => fitInRow(rowOf(cage, [...cage[set], ...cage[extra]])).fits);
+  return roomy ? rows.map((row) => (row === roomy ? [...row, extra] : row)) : [...rows, [extra]];
+}
+
+/** The least section that holds these rows with the minimum gap between them. Side bars stand in pairs. */
+export function leastSection(cage: Cage): { width: number; depth: number } {
+  const rows = [...rowsAt(cage, 'bottom'), ...rowsAt(cage, 'top')];
+  const diameters = rows.map((row) => thickest(...row.flatMap((set) => cage[set])));
+  const [side, sideBars] = [thickest(...cage.side), countOf(cage.side)];
+  const pairs = Math.ceil(sideBars / 2);
+  const largest = Math.max(side, ...diameters);
+  const shell = 2 * (cage.cover + cage.link);
+  return {
+    width: shell + Math.max(largest, sideBars > 1 ? 2 * side + minimumGap(side) : 0),
+    depth: shell + sum(diameters) + pairs * side + Math.max(0, rows.length + pairs - 1) * minimumGap(largest),
+  };
+}

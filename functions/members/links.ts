@@ -1,6 +1,7 @@
 import type { BarSize } from '@/data/barSizes';
 import { spacesInSpan } from '@/functions/rebar/barCount';
 import { setback } from '@/functions/rebar/bending';
+import type { Faces } from '@/functions/rebar/spacing';
 import type { BarShape } from './types';
 
 /** Links that stand closer for a length at each end. */
@@ -31,10 +32,9 @@ export const helix = (diameter: number, height: number, pitch: number, extraTurn
 
 /**
  * The outside width of an inner link. It goes round the two bars nearest the third points of an even row inside a link
- * that is `outer` wide. A row of under four has no such bars, and the legs then stand at the third points.
+ * that is `outer` wide. The row has at least four.
  */
 export function innerLinkWidth(outer: number, link: number, diameter: number, count: number): number {
-  if (count < 4) return (outer - link) / 3 + link;
   const round = diameter + 2 * link;
   const spaces = count - 1;
   return ((outer - round) * (spaces - 2 * Math.round(spaces / 3))) / spaces + round;
@@ -56,3 +56,14 @@ export function diamond(width: number, depth: number, size: BarSize, hook: numbe
   const legs = { A: side, B: side, C: side, D: side };
   return { code: '99', legs, turns: [blunt, sharp, blunt], hooks: [135, 135], link: true };
 }
+
+/** The outside sides of a column's inner tie, which holds bars of the two fuller faces. */
+export const innerTieSides = (
+  [width, depth]: readonly [number, number],
+  [across, down]: Faces,
+  link: number,
+  diameter: number,
+): [number, number] =>
+  across > down
+    ? [innerLinkWidth(width, link, diameter, across), depth]
+    : [width, innerLinkWidth(depth, link, diameter, down)];

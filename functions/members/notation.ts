@@ -27,7 +27,7 @@ const DASHED_SPACING = form(`(${SIZE})-(.+)`);
 const CENTRES = / ?(c\/c|c\.?c\.?|cts|crs|ctrs|cent(re|er)s?|o\.? ?c\.?|o\/c|on cent(re|er))\.?$/;
 
 /** No bar is thicker than this many millimetres, and none is spaced closer; few are spaced wider in inches. */
-const SIZES_END = 50;
+export const SIZES_END = 50;
 
 function readSize(text: string, system: UnitSystem): Result<Callout> {
   const number = Number(/\d+/.exec(text)![0]);

@@ -1,6 +1,7 @@
 import type { BarSize } from '@/data/barSizes';
 import { sum, sumOf } from '@/functions/measure/arithmetic';
 import { roundUp } from '@/functions/measure/rounding';
+import { isUnder } from '@/functions/rebar/checks';
 import { clip, endedBar, gather, lengthOf, otherWay } from './bars';
 import { bandOf, coveredRun, layBand } from './mat';
 import type { Bars, Ending, Layer, Panel, Reach, Run, Way } from './types';
@@ -12,6 +13,16 @@ export type Bays = number | readonly number[];
 export interface Strip {
   place: string;
   run: Run;
+}
+
+/** In metres. Bays from centre to centre fall short of the slab by half of each outer support. */
+const OUTER_SUPPORTS = 1;
+
+/** Typed bays, with what they lack of the slab's side shared between the two end ones. Undefined where they are not its bays. */
+export function fitBays(lengths: readonly number[], side: number): number[] | undefined {
+  const short = side - sum(lengths);
+  if (isUnder(short, 0) || isUnder(OUTER_SUPPORTS, short)) return undefined;
+  return lengths.map((length, at) => (at === 0 || at === lengths.length - 1 ? length + short / 2 : length));
 }
 
 export function bayRuns(side: number, bays: Bays): Run[] {
@@ -95,7 +106,13 @@ export function crankEverySecond(
     const legs = { A: start.leg, B: rise * Math.SQRT2, C: lengthOf(bay) - 2 * (top + rise), D: rise, E: end.leg };
     const { hooks } = endedBar(0, start.ending, end.ending);
     const place = `crank@${equal ? Number(Boolean(before && after)) : number}`;
-    return { place, size: whole.size, each, shape: { code: '46', legs, hooks } };
+    return {
+      place,
+      size: whole.size,
+      each,
+      shape: { code: '46', legs, hooks },
+      bands: whole.bands?.map((band) => ({ ...band, along: run })),
+    };
   });
   return gather([{ ...whole, each: whole.each - each }, ...cranked]);
 }
