@@ -4,9 +4,13 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
+import { StatStrip } from '@/components/common/StatStrip';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
+import { quantityFigures } from '@/components/quote/glanceFigures';
 import { confirmDelete } from '@/components/saving/confirmDelete';
+import { formatMoney } from '@/functions/billing/money';
+import { useBasis } from '@/hooks/useBasis';
 import { deleteProject } from '@/stores/projects';
 import type { ProjectSummary } from '@/types/stored';
 import { projectFacts, updatedText } from './labels';
@@ -23,7 +27,13 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 }
 
 export function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
-  const { id, name, client, location, updatedAt } = project;
+  const { id, name, client, location, updatedAt, total, currency } = project;
+  const basis = useBasis();
+  const figures = [
+    ...(total ? [{ label: 'Total', text: formatMoney(total, currency, basis.decimalMark) }] : []),
+    ...quantityFigures(project, basis),
+  ];
+  const hint = [projectFacts(project), ...figures.map(({ label, text }) => `${label} ${text}`)].filter(Boolean);
   const remove = (): void =>
     void confirmDelete(name, () => deleteProject(id), 'Its calculations, BOQ and notes are deleted with it.');
   return (
@@ -45,7 +55,8 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
                 {location ? <Fact icon="location-outline" text={location} /> : null}
               </View>
             ) : null}
-            <PressCover label={name} hint={projectFacts(project)} onPress={press} />
+            {figures.length > 0 && <StatStrip stats={figures} />}
+            <PressCover label={name} hint={hint.join(', ')} onPress={press} />
           </View>
           <View className="absolute right-1 top-3.5">
             <IconButton kind="bare" icon="trash-outline" label={`Delete ${name}`} onPress={remove} />

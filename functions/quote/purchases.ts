@@ -22,6 +22,7 @@ const BOUGHT: readonly GoodsKind[] = [
   'mesh',
   'membrane',
   'fill',
+  'base',
   'brick',
   'block',
   'tile',

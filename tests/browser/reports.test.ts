@@ -3,7 +3,8 @@ import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { launchChromium } from '../support/browser';
 import { readPdf, readSpreadsheet } from '../support/documents';
-import { billOf, brandingOf, fileOf, pageOf, everyReport } from '../support/reports';
+import { everyReport } from '../support/everyReport';
+import { billOf, brandingOf, fileOf, pageOf } from '../support/reports';
 import { LOGO, times } from '../unit/storage/samples';
 
 let browser;
@@ -68,7 +69,7 @@ async function paragraphsOf(html) {
 }
 
 test('users’ text is the same text in every PDF', async () => {
-  const reports = await everyReport(ALL.length * 4, textAt);
+  const reports = everyReport(ALL.length * 4, textAt);
   for (const [name, { report }] of Object.entries(reports)) {
     const { html } = pageOf(report(), brandingOf(ALL.join(' ')));
     const rows = (await paragraphsOf(html)).filter((text) => text !== EXPECTED.join(' '));
@@ -116,7 +117,7 @@ for (const format of ['xls', 'xlsx'] as const) {
       ...small,
     ]);
 
-    const sheets = read((await everyReport(ALL.length, textAt)).schedule);
+    const sheets = read(everyReport(ALL.length * 4, textAt).schedule);
     for (const name of ['Schedule', 'By member']) {
       const members = sheets[name].filter((row) => row.length > 2).map(([member]) => member);
       assert.deepEqual([...new Set(members)].slice(1, -1), EXPECTED, name);
