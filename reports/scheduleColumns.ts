@@ -79,6 +79,7 @@ export function barColumns({ basis }: ScheduleRules): BarColumn[] {
     ...ends.map(({ allowance }) => allowance),
     sometimes('Hook allowance (d)', ({ bar: { spec } }) => linkHookKey(spec.shape) && spec.allowances[0]),
     sometimes('Bent as', ({ bar }) => bar.spec.asLink && 'Tie'),
+    sometimes('If longer than stock', ({ bar }) => bar.keptWhole && 'Keep it whole'),
     size('Span', ({ bar }) => !bar.piece && bar.spaced?.span),
     size('Spacing', ({ bar }) => !bar.piece && bar.spaced?.spacing),
     number('Members', ({ bar }) => bar.members),

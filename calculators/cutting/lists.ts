@@ -54,7 +54,7 @@ export function cutLists(marks: readonly CutMark[], stock: Stock, display: Displ
   const tooLong = marks.find((mark) => isOverStock(mark, { stock: stock.length }));
   if (tooLong)
     return fail(
-      `Mark ${tooLong.mark} is ${showLength(tooLong.cutLength, display)} and cannot be lapped from ${stock.label} stock. Change the mark, or choose longer stock.`,
+      `Mark ${tooLong.mark} is ${showLength(tooLong.cutLength, display)}, longer than the ${stock.label} stock, and is not lapped. Change the mark, or choose longer stock.`,
     );
   const sizes = [...new Set(marks.map(({ size }) => size))].sort((a, b) => a.diameter - b.diameter);
   const listFor = (size: BarSize): CutList =>

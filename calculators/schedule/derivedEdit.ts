@@ -24,7 +24,13 @@ export function entriesOfDerived(derived: Entries, { mark = '', edit }: KeptMark
 }
 
 /** What a choice reads as where a member's reinforcement leaves it out. */
-const UNSAID: Record<string, string> = { hookStart: '0', hookEnd: '0', bentAs: 'bar', countBy: 'count' };
+const UNSAID: Record<string, string> = {
+  hookStart: '0',
+  hookEnd: '0',
+  bentAs: 'bar',
+  countBy: 'count',
+  overStock: 'lap',
+};
 
 const isSameEntry = (a: Entry, b: Entry): boolean => a.text === b.text && a.unit === b.unit;
 

@@ -27,7 +27,7 @@ export interface ListedMark extends WithProblem {
   flags: string[];
   /** Its stated length is too far from ours. */
   differs: boolean;
-  /** Why a bar that is longer than stock has no laps. */
+  /** Why a bar that is longer than stock could not be lapped. */
   unlapped?: string;
   /** Set for a mark that the member's reinforcement makes. `moved`: the member has changed since it was edited. */
   derived?: { rule: string; edited: boolean; moved: boolean };
@@ -39,6 +39,8 @@ export const MOVED = 'Its member has changed since this mark was edited';
 
 function lapsOf(whole: ScheduledBar, rules: ScheduleRules): Pick<ListedMark, 'bars' | 'flags' | 'unlapped'> {
   if (!isOverStock(whole, rules)) return { bars: [whole], flags: whole.flags };
+  if (whole.keptWhole)
+    return { bars: [whole], flags: [`Longer than the ${rules.stockText} stock, and kept whole`, ...whole.flags] };
   const lapped = lapBar(whole, rules);
   if (!lapped.ok) {
     const unlapped = `Longer than the ${rules.stockText} stock, and not lapped. ${lapped.error}`;

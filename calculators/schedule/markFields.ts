@@ -67,7 +67,7 @@ const COUNT_BY = choice(
 );
 const BY_NUMBER = [count('each', 'Bars in each', { half })];
 const BY_SPACING = [
-  length('span', 'Span', { help: 'First bar to last', half }),
+  length('span', 'Span', { help: 'First bar to last', likely: [0.05, 200], half }),
   shortLength('spacing', 'Spacing', { likely: [0.025, 1.5], half }),
 ];
 
@@ -78,6 +78,15 @@ const membersField = (entries: Entries): Field =>
 const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true, half });
 const STATED = shortLength('stated', 'Stated length', { optional: true, half });
 const LAP = number('lap', 'Own lap', { suffix: '× d', min: 1, max: 200, optional: true, half });
+const OVER_STOCK = choice(
+  'overStock',
+  'If longer than stock',
+  [
+    { value: 'lap', label: 'Lap it' },
+    { value: 'whole', label: 'Keep it whole' },
+  ],
+  { control: 'segments' },
+);
 const NOTE = text('note', 'Note', LIMITS.description, { optional: true });
 
 /** A mark's fields, in the groups that its editor shows. */
@@ -104,7 +113,7 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
     countBy: COUNT_BY,
     hooks: hookFields(shape, entries, method === 'site'),
     mark: MARK,
-    more: [STATED, LAP, NOTE],
+    more: [NOTE, STATED, LAP, OVER_STOCK],
   };
 }
 

@@ -13,7 +13,7 @@ import { scheduleRules } from './rules';
 
 /** What belongs to one mark alone. */
 const isOwn = (key: string): boolean =>
-  isLetter(key) || ['each', 'span', 'spacing', 'stated', 'lap', 'note'].includes(key);
+  isLetter(key) || ['each', 'span', 'spacing', 'stated', 'lap', 'overStock', 'note'].includes(key);
 
 /** The names that the job's marks take up, but for the mark at `except`. */
 export function takenNames(job: JobState, basis: Basis, except?: MarkPlace): Set<string> {

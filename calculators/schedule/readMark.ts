@@ -78,5 +78,7 @@ export function barOf({ reading, spec, cut, flags }: MarkReading, memberCount?: 
   const spaced = spacing ? { span, spacing } : undefined;
   const stated = values.stated || undefined;
   const ownLap = values.lap || undefined;
-  return weighBar({ mark: texts.mark, note: texts.note, spec, cut, members, each, spaced, stated, ownLap, flags });
+  const { mark, note } = texts;
+  const keptWhole = texts.overStock === 'whole';
+  return weighBar({ mark, note, spec, cut, members, each, spaced, stated, ownLap, keptWhole, flags });
 }

@@ -15,6 +15,8 @@ interface CountedBar {
   stated?: number;
   /** In diameters, where it does not take the schedule's lap. */
   ownLap?: number;
+  /** It is not lapped however long it is, as where it is specially rolled or takes couplers. */
+  keptWhole: boolean;
   /** Where it is a lapped piece of a longer bar: "Piece 1 of 2, lap 480 mm". */
   piece?: string;
   /** The legs that are hard to bend. */

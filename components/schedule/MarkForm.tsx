@@ -35,7 +35,7 @@ export function MarkForm({ job, basis, shown, editing, onSubmit, ...common }: Pr
   );
   const needLook = (fields: Field[]): boolean =>
     fields.some(({ key }) => reading.fields[key].error ?? reading.fields[key].doubt);
-  const typed = groups.more.filter(({ key }) => reading.fields[key].entry.text.trim());
+  const typed = groups.more.filter(({ kind, key }) => kind !== 'choice' && reading.fields[key].entry.text.trim());
   const members = { ...groups.members, placeholder: sized.count?.toString() };
   const firstLeg = groups.legs.find(({ key }) => isLetter(key))?.key;
   return (
@@ -53,6 +53,7 @@ export function MarkForm({ job, basis, shown, editing, onSubmit, ...common }: Pr
         )}
         <ShapePicker
           shape={chosenShape(mark.entries)}
+          spec={mark.read.spec}
           onChange={(code) => editing.change((entries) => withShape(entries, code))}
         />
         {list([groups.size, ...groups.legs, ...groups.count], { onSubmit, autoFocus: editing.justAdded && firstLeg })}
@@ -60,7 +61,7 @@ export function MarkForm({ job, basis, shown, editing, onSubmit, ...common }: Pr
       </Card>
       {groups.hooks.length > 0 && <Card>{list(groups.hooks)}</Card>}
       <Disclosure
-        title="Note, stated length, lap"
+        title="Note, stated length, laps"
         summary={typed.map(({ key, label }) => `${label}: ${reading.fields[key].entry.text}`).join(' · ')}
         forceOpen={needLook(groups.more)}
       >

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { steelPrint } from '@/calculators/schedule/print';
-import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { barsOf, readSchedule } from '@/calculators/schedule/readSchedule';
 import { showTonnage } from '@/calculators/schedule/show';
 import { Card } from '@/components/common/Card';
 import { Segments } from '@/components/common/Segments';
 import { ExportSheet } from '@/components/export/ExportSheet';
+import { BvbsExport } from '@/components/importing/BvbsExport';
 import type { JobProps } from '@/components/job/pages';
 import { counted } from '@/functions/measure/format';
 import { finishCuttingPlan } from '@/calculators/cutting/turns';
@@ -45,6 +46,12 @@ export function SteelExport({ first = 'schedule', onClose, ...props }: Props): R
       onClose={onClose}
       before={before}
       problem={problem}
+      after={
+        kind === 'order' &&
+        !problem && (
+          <BvbsExport rules={print.rules} heading={print.heading} bars={barsOf(print.members)} before={before} />
+        )
+      }
       {...(kind === 'order' ? cutAndBentExports(print) : scheduleExports(print, plan))}
     >
       <Segments label="What to send" options={KINDS} value={kind} onChange={setKind} />

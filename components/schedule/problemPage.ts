@@ -1,4 +1,5 @@
 import type { Schedule } from '@/calculators/schedule/readSchedule';
+import { isOverStock } from '@/calculators/schedule/scheduledBar';
 import type { JobPage } from '@/components/job/pages';
 
 /** The page on which a schedule's problem, or else that of its cutting plan, is put right. */
@@ -6,7 +7,7 @@ export function problemPage({ problemAt, rules, members }: Schedule): JobPage {
   if (problemAt) return problemAt.markId ? { kind: 'mark', ...problemAt } : { kind: 'bars', ...problemAt };
   if (rules.problem) return { kind: 'steelSettings' };
   for (const { id, marks } of members) {
-    const mark = marks.find(({ unlapped }) => unlapped);
+    const mark = marks.find(({ bars }) => bars.some((bar) => isOverStock(bar, rules)));
     if (mark) return { kind: 'mark', memberId: id, markId: mark.id };
   }
   return { kind: 'mark' };

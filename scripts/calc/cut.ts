@@ -6,9 +6,9 @@ import type { Handlers } from './job';
 import { typeSchedule } from './schedule';
 
 export const cutJobs: Handlers = {
-  /** The job's unit is taken as a millimetre. */
+  /** The job's unit is taken as a millimetre, and its pieces as bars that may not be lapped. */
   cut({ stock, pieces, effort }: { stock: number; pieces: Piece[]; effort?: string }) {
-    const marks = pieces.map(({ length, count }) => ({ A: `${length} mm`, each: count }));
+    const marks = pieces.map(({ length, count }) => ({ A: `${length} mm`, each: count, overStock: 'whole' }));
     const job = typeSchedule({ stock: `${stock} mm`, search: effort }, marks);
     const order = job.ok ? planCutting(job.value, FRESH_BASIS) : job;
     if (!order.ok) return order;

@@ -101,7 +101,12 @@ describe('a pour with no total', () => {
       0,
       /Voids \(2.25 m³\) are larger than the concrete \(1.80 m³\)/,
     ],
-    ['the void that tips the balance', [slab({ voids: [hole(['6', '3'])] }), slab({ voids: [hole(['3', '3'])] })], 1, /larger/],
+    [
+      'the void that tips the balance',
+      [slab({ voids: [hole(['6', '3'])] }), slab({ voids: [hole(['3', '3'])] })],
+      1,
+      /larger/,
+    ],
     [
       'a void larger than its own mix',
       [slab({ count: '9' }), slab({ mix: 'M5', voids: [hole(['5', '3'], { mix: '1:5:10' })] })],

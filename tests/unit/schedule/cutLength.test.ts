@@ -1,5 +1,4 @@
 import { describe, expect, it } from '@jest/globals';
-import { warningsOf } from '@/calculators/schedule/readMark';
 import { workingOf } from '@/calculators/schedule/working';
 import { BAR_SIZES } from '@/data/barSizes';
 import { cutMm, IMPERIAL, markOf, rulesOf } from './typing';
@@ -12,6 +11,18 @@ const STIRRUP = { code: '52', size: '8 mm', A: 180, B: 400 };
 describe('the bar tables', () => {
   it('has the eleven US sizes and no others', () => {
     expect(BAR_SIZES.imperial.map(({ number }) => number)).toEqual([3, 4, 5, 6, 7, 8, 9, 10, 11, 14, 18]);
+  });
+
+  it('has the metric sizes of Austrian and Japanese schedules', () => {
+    const weights = { 9: 0.499, 13: 1.04, 19: 2.23, 24: 3.55, 26: 4.17, 30: 5.55 };
+    for (const [size, kg] of Object.entries(weights)) expect(markOf({ size: `${size} mm`, A: 1000 }).whole.kg).toBe(kg);
+    expect(['D13', 'D19'].map((size) => markOf({ size, A: 1000 }).whole.kg)).toEqual([0.995, 2.25]);
+  });
+
+  it('offers the usual sizes of the job’s system first', () => {
+    const first = (basis) => markOf({}, {}, basis).read.groups.size.options.slice(0, 3);
+    expect(first(undefined).map(({ value }) => value)).toEqual(['8 mm', '10 mm', '12 mm']);
+    expect(first(IMPERIAL).map(({ value }) => value)).toEqual(['#3', '#4', '#5']);
   });
 
   it.each([...BAR_SIZES.metric, ...BAR_SIZES.imperial])('$id weighs what a round bar of steel does', (size) => {
@@ -55,7 +66,7 @@ describe('the site rule', () => {
   });
 
   it('weighs the rounded length', () => {
-    const { bar } = markOf({ ...STIRRUP, each: 25, members: 4 }, { step: '50 mm' });
+    const { whole: bar } = markOf({ ...STIRRUP, each: 25, members: 4 }, { step: '50 mm' });
     expect(bar.kg).toBeCloseTo(100 * 1.35 * 0.395, 9);
   });
 });
@@ -101,11 +112,13 @@ describe('a bar that cannot exist', () => {
     ['A', { code: '75', size: '8 mm', A: 40, B: 100 }, 'A must be at least 48 mm'],
     ['B', { code: '77', size: '8 mm', A: 400, B: 7, C: 5 }, 'the turns overlap'],
     ['A', { code: '67', A: 7000, R: 1000 }, 'more than a full circle'],
+    // 3π/4 × 20 − 24 = 23.1
+    ['allowance', { ...STIRRUP, allowance: 2 }, 'curve alone takes 23.1 mm'],
     ['spacing', { A: 900, countBy: 'spacing', span: 3, spacing: 0.15 }, 'own diameter'],
   ])('is an error on %s of %j', (key, texts, message) => {
-    const { bar, isError, reading } = markOf(texts);
+    const { whole: bar, isError, read } = markOf(texts);
     expect([bar, isError]).toEqual([undefined, true]);
-    expect(reading.fields[key].error).toContain(message);
+    expect(read.reading.fields[key].error).toContain(message);
   });
 
   it('is no error where slight bends fit on very short legs', () => {
@@ -120,7 +133,7 @@ describe('a bar that cannot exist', () => {
 });
 
 describe('flags', () => {
-  const flags = (texts, settings?) => warningsOf(markOf(texts), rulesOf(settings));
+  const flags = (texts, settings?) => markOf(texts, settings).flags;
 
   it('names an end leg under P, and a middle leg under 10d or 13d', () => {
     expect(flags({ code: '21', size: '16 mm', A: 139, B: 159, C: 140 })).toEqual([
@@ -137,9 +150,12 @@ describe('flags', () => {
   });
 
   it('counts hooks towards the stock length', () => {
-    expect(flags({ A: '12 m' })).toEqual([]);
-    expect(flags({ A: '12 m', hookEnd: 90 })).toEqual(['Longer than the 12 m stock']);
-    expect(flags({ A: '7 m' }, { stock: '20 ft' })).toEqual(['Longer than the 6.096 m stock']);
+    const overStock = 'whole';
+    expect(flags({ A: '12 m', overStock })).toEqual([]);
+    expect(flags({ A: '12 m', hookEnd: 90, overStock })).toEqual(['Longer than the 12 m stock, and kept whole']);
+    expect(flags({ A: '7 m', overStock }, { stock: '20 ft' })).toEqual([
+      'Longer than the 6.096 m stock, and kept whole',
+    ]);
   });
 });
 

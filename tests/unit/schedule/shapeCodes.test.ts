@@ -37,7 +37,7 @@ it('has 36 codes, each once', () => expect(new Set(SHAPE_CODES.map(({ code }) =>
 describe.each(SHAPE_CODES)('code $code', (shape) => {
   it('has a BS length within max(3d, 25 mm, 0.5%) of its exact length', () => {
     const agrees = (texts) => {
-      const [bs, exact] = ['bs8666', 'exact'].map((method) => markOf(texts, { method }).cut);
+      const [bs, exact] = ['bs8666', 'exact'].map((method) => markOf(texts, { method }).read.cut);
       const { d, r } = exact.gauge;
       const roundedQ = shape.code === '47' ? (findBarSize(texts.size).hookWidth ?? 0) - (3 * d + 2 * r) : 0;
       const tolerance = Math.max(3 * d, 0.025, 0.005 * exact.length) + 2 * Math.max(0, roundedQ);
@@ -47,7 +47,7 @@ describe.each(SHAPE_CODES)('code $code', (shape) => {
   });
 
   it('labels each of its letters once, and lights the one being edited', () => {
-    const { spec, groups } = markOf({ code: shape.code });
+    const { spec, groups } = markOf({ code: shape.code }).read;
     const letters = groups.legs.map(({ key }) => key).filter((key) => key.length === 1);
     const drawing = letteredSketch(spec);
     expect(drawing.dimensions.map(({ label }) => label).sort()).toEqual(letters);
@@ -62,8 +62,8 @@ describe.each(SHAPE_CODES)('code $code', (shape) => {
     const sizes = fc.record(Object.fromEntries(Object.keys(shape.sample).map((key) => [key, size])));
     const hook = fc.constantFrom(0, 90, 135, 180);
     const holds = (texts, hookStart, hookEnd, method) => {
-      const read = markOf({ ...texts, code: shape.code, hookStart, hookEnd }, { method });
-      expect(read.bar ? read.bar.cutLength > 0 && Number.isFinite(read.bar.kg) : read.problem).toBeTruthy();
+      const { read, whole, problem } = markOf({ ...texts, code: shape.code, hookStart, hookEnd }, { method });
+      expect(whole ? whole.cutLength > 0 && Number.isFinite(whole.kg) : problem).toBeTruthy();
       const { strokes } = layOut(letteredSketch(read.spec), { width: 200, height: 120, fontSize: 12 });
       expect(strokes.map(({ d }) => d).join('')).toMatch(/^[ML\d .-]+$/);
     };
@@ -76,7 +76,7 @@ describe.each(SHAPE_CODES)('code $code', (shape) => {
 
 describe('the sketch', () => {
   const extent = (texts) => {
-    const points = letteredSketch(markOf(texts).spec).outlines.flatMap((outline) => outline.points);
+    const points = letteredSketch(markOf(texts).read.spec).outlines.flatMap((outline) => outline.points);
     const [width, height] = [0, 1].map((axis) => {
       const values = points.map((point) => point[axis]);
       return Math.max(...values) - Math.min(...values);

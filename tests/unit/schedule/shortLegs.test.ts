@@ -1,20 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
-import { FRESH_BASIS } from '@/calculators/basis';
-import { readMark } from '@/calculators/schedule/readMark';
 import { SHAPE_CODES } from '@/data/shapeCodes';
+import { markOf } from './typing';
 
 describe.each(['site', 'exact', 'bs8666'] as const)('legs too short for their bends, by the %s method', (method) => {
-  const read = (texts: object) =>
-    readMark(
-      Object.fromEntries(
-        Object.entries({ mark: '01', each: 1, size: '25 mm', ...texts }).map(([key, text]) => [
-          key,
-          { text: String(text) },
-        ]),
-      ),
-      { basis: FRESH_BASIS, method, step: 0 },
-    );
+  const read = (texts: object) => markOf({ size: '25 mm', ...texts }, { method });
 
   // 20 + 20 − 2 × 25 is −10 mm. A leg needs r + d = 87 + 25.
   it('are an error on the leg where the cut length would be negative', () =>
@@ -26,7 +16,7 @@ describe.each(['site', 'exact', 'bs8666'] as const)('legs too short for their be
         fc.constantFrom(...SHAPE_CODES),
         fc.array(fc.integer({ min: 1, max: 400 }), { minLength: 7, maxLength: 7 }),
         ({ code }, legs) => {
-          const { bar, isError } = read({
+          const { whole: bar, isError } = read({
             code,
             ...Object.fromEntries([...'ABCDEFR'].map((letter, at) => [letter, legs[at]])),
           });

@@ -1,30 +1,77 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
-import { splitMark } from '@/calculators/members/splitMark';
-import { readSchedule } from '@/calculators/schedule/readSchedule';
+import { changeMark } from '@/calculators/schedule/editMarks';
+import { setSteelEntry } from '@/calculators/schedule/rules';
 import { SHAPE_CODES } from '@/data/shapeCodes';
-import { IMPERIAL, inches, mm, typed } from './support';
+import { IMPERIAL, markOf, marksIn, mm, piecesIn, rulesOf, scheduleOf } from './typing';
 
-const scheduleOf = (texts, settings = {}) => ({
-  kind: 'schedule',
-  entries: typed(settings),
-  marks: [{ id: 'long', entries: typed({ mark: '07', member: 'B1', size: '16 mm', each: 1, ...texts }) }],
-});
+const inches = (metres) => Math.round((metres / 0.0254) * 1e4) / 1e4;
 
-function split(texts, settings = {}, basis = FRESH_BASIS) {
-  const next = splitMark(scheduleOf(texts, settings), 'long', basis);
-  return next.ok ? readSchedule(next.value, basis).totals.bars : next.error;
+const longMark = (texts, settings?, basis?) => markOf({ mark: '07', size: '16 mm', ...texts }, settings, basis);
+
+/** A mark's pieces, or why it has none. */
+function split(...given: Parameters<typeof longMark>) {
+  const { bars, unlapped } = longMark(...given);
+  return unlapped ?? bars;
 }
 
-const shapes = (bars) => bars.map(({ code, count, cutLength }) => [code, count, mm(cutLength)]);
+const shapes = (bars) => bars.map(({ spec, count, cutLength }) => [spec.shape.code, count, mm(cutLength)]);
+
+describe('laps follow the whole bar', () => {
+  const job = scheduleOf([{ size: '12 mm', A: '20 m', each: 1 }]);
+  const place = { memberId: job.members[0].id, markId: job.members[0].marks[0].id };
+  const set = (now, key, text) => setSteelEntry(now, key, { text });
+  const lengths = (now) => piecesIn(now).map(({ mark, count, cutLength }) => [mark, count, mm(cutLength)]);
+
+  it('through a new lap and a new size', () => {
+    expect(piecesIn(job)[0].piece).toBe('Piece 1 of 2, lap 480 mm');
+    const thicker = changeMark(set(job, 'lap', '57'), FRESH_BASIS, place, (now) => ({
+      ...now,
+      size: { text: '25 mm' },
+    }));
+    expect(piecesIn(thicker)[1].piece).toBe('Piece 2 of 2, lap 1,425 mm');
+    expect(lengths(thicker)).toEqual([
+      ['01a', 1, 12_000],
+      ['01b', 1, 8000 + 1425],
+    ]);
+  });
+
+  it('through a new stock and a new method, and back', () => {
+    const short = set(job, 'stock', '6');
+    expect(lengths(short)).toEqual([
+      ['01a', 3, 6000],
+      ['01b', 1, 20_000 + 3 * 480 - 18_000],
+    ]);
+    expect(lengths(set(short, 'method', 'bs8666'))[1]).toEqual(['01b', 1, 3450]);
+    expect(lengths(set(short, 'stock', '20'))).toEqual([['01', 1, 20_000]]);
+  });
+
+  it('unless it has a lap of its own, or is kept whole', () => {
+    expect(shapes(split({ A: '20 m', lap: 50 }))[1]).toEqual(['00', 1, 8000 + 800]);
+    expect(shapes(split({ A: '20 m', overStock: 'whole' }))).toEqual([['00', 1, 20_000]]);
+  });
+
+  it('and a piece’s name cannot be given to another mark', () => {
+    const clash = scheduleOf([
+      { mark: '1', A: '9 m', each: 1 },
+      { mark: '1a', A: '2 m', each: 1 },
+    ]);
+    expect(marksIn(set(clash, 'stock', '6')).map(({ problem }) => problem)).toEqual([
+      undefined,
+      'Another bar has this mark',
+    ]);
+  });
+});
 
 describe('splitting a bar longer than stock', () => {
   it('takes 3 pieces for 24 m, and states the lap', () => {
     const bars = split({ A: '24 m', each: 5, members: 2, note: 'Top' });
-    expect(bars.map(({ mark, member, each, note, cutLength }) => [mark, member, each, note, mm(cutLength)])).toEqual([
-      ['07a', 'B1', 10, 'Pieces 1–2 of 3, lap 640 mm. Top', 12_000],
-      ['07b', 'B1', 5, 'Piece 3 of 3, lap 640 mm. Top', 2 * 640],
+    expect(
+      bars.map(({ mark, each, count, note, piece, cutLength }) => [mark, each, count, note, piece, mm(cutLength)]),
+    ).toEqual([
+      ['07a', 10, 20, 'Top', 'Pieces 1–2 of 3, lap 640 mm', 12_000],
+      ['07b', 5, 10, 'Top', 'Piece 3 of 3, lap 640 mm', 2 * 640],
     ]);
   });
 
@@ -37,19 +84,19 @@ describe('splitting a bar longer than stock', () => {
 
   it('keeps a U bar’s legs on its two ends', () => {
     const bars = split({ code: '21', A: 300, B: 15_000, C: 500 });
-    expect(bars.map(({ code, spec }) => [code, mm(spec.sizes.A), mm(spec.sizes.B)])).toEqual([
+    expect(bars.map(({ spec }) => [spec.shape.code, mm(spec.sizes.A), mm(spec.sizes.B)])).toEqual([
       ['11', 300, 12_000 - 300 + 32],
       ['11', 15_000 - 11_732 + 640, 500],
     ]);
   });
 
   it('names a piece with opposite right angles a Z, not a crank', () => {
-    expect(split({ code: '23', A: 15_000, B: 400, C: 500 }).map(({ code }) => code)).toEqual(['00', '23']);
+    expect(split({ code: '23', A: 15_000, B: 400, C: 500 }).map(({ spec }) => spec.shape.code)).toEqual(['00', '23']);
   });
 
   it('makes two cranks of a double crank', () => {
     const bars = split({ code: '46', A: 2000, B: 283, C: 14_000, D: 200, E: 1500 });
-    expect(bars.map(({ code, spec }) => [code, mm(spec.sizes.B), mm(spec.sizes.D)])).toEqual([
+    expect(bars.map(({ spec }) => [spec.shape.code, mm(spec.sizes.B), mm(spec.sizes.D)])).toEqual([
       ['26', 283, 200],
       ['26', 283, 200],
     ]);
@@ -73,28 +120,24 @@ describe('splitting a bar longer than stock', () => {
     expect(shapes(split({ code: '75', A: 8000, B: 500 }))).toEqual([['67', 3, 8361 + 640]]);
   });
 
-  it('keeps a count by spacing, and starts a new mark before a count passes 10,000', () => {
+  it('laps a length that has no shape, and leaves it without one', () =>
+    expect(shapes(split({ code: 'none', A: '20 m' }))).toEqual([
+      ['none', 1, 12_000],
+      ['none', 1, 8640],
+    ]));
+
+  it('keeps a count by spacing', () => {
     const bars = split({ A: '40 m', countBy: 'spacing', span: 400, spacing: 100 });
-    expect(bars.map(({ each }) => each)).toEqual([2 * 4001, 4001, 4001]);
+    expect(bars.map(({ each }) => each)).toEqual([3 * 4001, 4001]);
   });
 
   it.each([
-    [{ code: '52', A: 3000, B: 4000 }, {}, /Mark 07 cannot be split. Shape 52 \(Stirrup\) is bent from one piece/],
+    [{ code: '52', A: 3000, B: 4000 }, {}, /not lapped. Shape 52 \(Stirrup\) is bent from one piece/],
     [{ code: '98', A: 9000, B: 2000, C: 300, D: 300 }, {}, /Shape 98/],
     [{ A: '30 m' }, { stock: 1 }, /lap of 640 mm is more than half a stock bar/],
     [{ code: '41', A: 600, B: 600, C: 600, D: 600, E: 600 }, { stock: 2 }, /No straight leg/],
     [{ A: '90000 m' }, {}, /too many pieces/],
-    [{ A: '12 m' }, {}, /needs no lap/],
-    [{ A: '' }, {}, /Finish this mark/],
-    [{ A: '30 m' }, { stock: 'x' }, /Stock length/],
   ])('refuses %j with %j', (texts, settings, message) => expect(split(texts, settings)).toMatch(message));
-
-  it('refuses to take a schedule past 2,000 marks', () => {
-    const full = scheduleOf({ A: '20 m' });
-    for (let at = 1; at < 2000; at++)
-      full.marks.push({ id: `${at}`, entries: typed({ mark: `m${at}`, A: 900, each: 1 }) });
-    expect(splitMark(full, 'long', FRESH_BASIS).error).toMatch(/at most 2,000 marks/);
-  });
 });
 
 describe('for any open shape, method, step and stock', () => {
@@ -122,8 +165,8 @@ describe('for any open shape, method, step and stock', () => {
       [...new Set(shape.legs)].forEach((letter, at) => (sizes[letter] += extra[at]));
       const legs = Object.fromEntries(Object.entries(sizes).map(([letter, size]) => [letter, `${size} mm`]));
       const texts = { ...bar, ...legs, code: shape.code, legs: 4, turn1: 60, turn2: 100, hand2: 'right', turn3: 70 };
-      const { totals, rules } = readSchedule(scheduleOf(texts, settings), basis);
-      const whole = totals?.bars[0];
+      const rules = rulesOf(settings, basis);
+      const { whole } = longMark(texts, settings, basis);
       if (!whole || mm(whole.cutLength) <= mm(rules.stock)) return;
       const marks = split(texts, settings, basis);
       if (typeof marks === 'string') return void expect(marks).toMatch(/No straight leg/);
