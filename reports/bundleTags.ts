@@ -35,7 +35,10 @@ function paintTag({ bar, member }: PrintedBar, { rules, heading }: SteelPrint, w
       'small',
       width,
     ),
-    line(joined([showWeight(bar.kg, basis), grade, texts.reference, heading.project, heading.title]), 'small'),
+    line(
+      joined([showWeight(bar.kg, basis), grade, heading.project, texts.reference || heading.title, bar.note]),
+      'small',
+    ),
   ]);
   const room = { width, height: Math.max(24, height - above.height - below.height), fontSize: 12, weight: 0.8 };
   return markup`${above.html}${drawingSvg(sketch, room)}${below.html}`;

@@ -21,8 +21,8 @@ export const weightText = (kg: number, { unitSystem, decimalMark }: Display): st
 /** Sizes longer than this would run into each other on the sketch, which then shows the letters. */
 const SKETCH_ROOM = 26;
 
-/** Fourteen such rows fit under the first page's head on Letter paper, the shorter of the two. */
-const SKETCH_HEIGHT = 54;
+/** Fourteen such rows fit under the first page's head on Letter paper, with room for some flags. */
+const SKETCH_HEIGHT = 50;
 
 function sketchCell(spec: BarSpec, display: Display): Cell {
   if (spec.shape.form === 'bare') return '';

@@ -16,7 +16,7 @@ const STIRRUP = { code: '52', size: '8 mm', A: 180, B: 400, each: 20 };
 const printOf = (marks, settings = {}, basis = FRESH_BASIS) => steelPrint(scheduleOf(marks, settings), basis, HEADING);
 
 function pagesOf(report, paper = 'A4') {
-  const steps = printableOf(report, { ...SENDER, paper }, DATE);
+  const steps = printableOf(report, { ...SENDER, paper, logo: 'data:image/png;base64,' }, DATE);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value.html.split('<div class="page">').slice(1);
