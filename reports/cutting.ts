@@ -2,7 +2,7 @@ import { leftText, marksText, offcutText, piecesText, proofText, stockText } fro
 import type { Stock } from '@/calculators/cutting/lists';
 import type { BarPattern, Purchase, SizeOrder, SteelOrder } from '@/calculators/cutting/order';
 import { stretchesOf } from '@/calculators/cutting/picture';
-import { showWeight } from '@/calculators/schedule/show';
+import { showWeight, unbroken } from '@/calculators/schedule/show';
 import { colors } from '@/constants/theme';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
@@ -29,7 +29,7 @@ function patternTable({ size, bars, patterns }: SizeOrder, stock: Stock, display
     String(at + 1),
     { text: formatNumber(pattern.repeat, display.decimalMark), strong: true },
     { paint: (width) => barSvg(pattern, stock, width), height: BAR_HEIGHT },
-    pattern.cuts.map((cut) => `${piecesText(cut, display)} for ${marksText(cut, display)}`).join('; '),
+    pattern.cuts.map((cut) => `${unbroken(piecesText(cut, display))} for ${marksText(cut, display)}`).join('; '),
     leftText(pattern, display),
   ];
   return {

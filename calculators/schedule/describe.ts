@@ -12,7 +12,7 @@ import type { StatedTotal } from './readSchedule';
 import type { ScheduleRules } from './rules';
 import type { ScheduledBar } from './scheduledBar';
 import { METHOD_NAMES } from './settingFields';
-import { showBare, showLength } from './show';
+import { showBare, showLength, unbroken } from './show';
 
 export const shapeTitle = ({ name, code, form }: ShapeCode): string => (form === 'bare' ? name : `${name} (${code})`);
 
@@ -40,8 +40,6 @@ export function letterText({ shape, sizes }: BarSpec, letter: string, display: D
     ? counted(sizes[letter], 'turn', display.decimalMark)
     : showBare(sizes[letter], display);
 }
-
-const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** Each typed size after its letter: "A 300". */
 export const legList = (spec: BarSpec, display: Display): string[] =>

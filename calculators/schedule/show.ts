@@ -41,3 +41,6 @@ export function showTonnage(kg: number, { unitSystem, decimalMark }: Display): s
   const value = formatNumber(fromBase(kg, SCHEDULE_UNITS[unitSystem].tonnage), decimalMark, 3, 3);
   return `${value} ${unitSystem === 'metric' ? 'tonnes' : 'short tons'}`;
 }
+
+/** A figure that stays on one line with its letter or its unit. */
+export const unbroken = (text: string): string => text.replace(/ /g, '\u00a0');
