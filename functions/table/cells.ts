@@ -80,7 +80,7 @@ export function numberIn(cell: SourceCell, mark: DecimalMark): number | undefine
 export const isNothing = (cell: SourceCell): boolean => cell === '' || cell === '-' || cell === '–' || cell === '—';
 
 /** Whether at least this share of the cells pass. */
-export const mostly = <T>(cells: readonly T[], test: (cell: T) => unknown, share = 0.6): boolean =>
+export const mostly = <T>(cells: readonly T[], test: (cell: T, at: number) => unknown, share = 0.6): boolean =>
   cells.length > 0 && cells.filter(test).length >= share * cells.length;
 
 /** A to Z, then AA. */

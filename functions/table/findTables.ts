@@ -92,6 +92,7 @@ function tablesIn(source: Source, rules: Rules): (FoundTable & { score: number }
 /** Rows with no header are a table where most have the same cells, a number among them. */
 function bareTable(source: Source): FoundTable[] {
   const rows = source.rows.flatMap((row, at) => (row.length ? [{ at, place: 'body' as const }] : []));
+  if (source.labels) return [{ source, labels: source.labels, rows }];
   const regular = rows.filter(({ at }) => source.rows[at].length > 1 && source.rows[at].some(isNumeric));
   const widths = new Set(regular.map(({ at }) => source.rows[at].length));
   return regular.length * 2 >= rows.length && widths.size <= 8 ? [{ source, labels: [], rows }] : [];
@@ -99,7 +100,7 @@ function bareTable(source: Source): FoundTable[] {
 
 /** Every table of a file, the likeliest first. */
 export function findTables(sources: readonly Source[], rules: Rules): FoundTable[] {
-  const headed = sources.map((source) => tablesIn(source, rules));
+  const headed = sources.map((source) => (source.labels ? [] : tablesIn(source, rules)));
   const isFilled = ({ rows }: FoundTable): number => Number(rows.some(({ place }) => place === 'body'));
   return [
     ...headed.flat().sort((a, b) => isFilled(b) - isFilled(a) || b.score - a.score),

@@ -6,6 +6,8 @@ export interface Source {
   name: string;
   /** Row 1 of the file is at 0. A row may be shorter than the others. */
   rows: SourceCell[][];
+  /** Its columns, where the format names them and no row does. */
+  labels?: string[];
   /** What the file's reader has to say of a row. One that is `unusable` is left out for that reason. */
   remarks?: Map<number, { text: string; unusable?: boolean }>;
   /** It was separated text, where a comma in a number can split a cell. */

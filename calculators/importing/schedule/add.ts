@@ -1,0 +1,40 @@
+import { appendMembers, removeMembers, type NamedMarks } from '@/calculators/schedule/appendMembers';
+import { numberMarks } from '@/calculators/schedule/numbering';
+import type { Basis } from '@/types/basis';
+import type { JobState } from '@/types/job';
+import type { Entries } from '@/types/measure';
+import { ok, type Result } from '@/types/result';
+
+/** What a file adds to a job. */
+export interface ScheduleImport {
+  members: NamedMarks[];
+  /** Steel settings that it brings. */
+  settings: Entries;
+}
+
+export interface Imported {
+  job: JobState;
+  memberIds: string[];
+  /** Takes it all back from the job as that then is. What has been changed since stays. */
+  undo: (job: JobState) => JobState;
+}
+
+/** The preview and the button both add with this. */
+export function addImport(before: JobState, basis: Basis, { members, settings }: ScheduleImport): Result<Imported> {
+  const set = Object.keys(settings).length ? { ...before, steel: { ...before.steel, ...settings } } : before;
+  const added = appendMembers(set, basis, members);
+  if (!added.ok) return added;
+  const { memberIds } = added.value;
+  const after = numberMarks(added.value.job, basis);
+  const undo = (job: JobState): JobState => {
+    const steel = { ...job.steel };
+    for (const key in settings) {
+      if (steel[key]?.text !== settings[key].text) continue;
+      if (before.steel[key]) steel[key] = before.steel[key];
+      else delete steel[key];
+    }
+    const lastMark = job.lastMark === after.lastMark ? before.lastMark : job.lastMark;
+    return { ...removeMembers(job, memberIds), steel, lastMark };
+  };
+  return ok({ job: after, memberIds, undo });
+}

@@ -1,0 +1,89 @@
+import { OUTSIDE, saysTotal, type Layout, type TableRow } from '@/calculators/importing/layout';
+import type { ScheduleRules } from '@/calculators/schedule/rules';
+import { LIMITS } from '@/constants/limits';
+import type { Steps } from '@/functions/steps';
+import { isNumeric } from '@/functions/table/cells';
+import { readRow, type RowMark } from './readRow';
+import { isSize } from './sizes';
+import type { FileUnits } from './units';
+
+type Row = TableRow<string>;
+
+export interface FileMember {
+  name: string;
+  count?: number;
+  /** The row that named it, where that is a heading. */
+  heading?: Row;
+  marks: (RowMark & { row: Row })[];
+}
+
+const COUNT = /^(\d{1,4}) ?(nos?|off|x|×)\.?$/i;
+const NOTE = /^(notes?\b|n\.?b\b|all (dim|len|bar)|[†*`#])/i;
+
+const isTotal = (row: Row): boolean => (row.cells.size === undefined || !isSize(row.cells.size)) && saysTotal(row);
+
+/** A row of one phrase, with perhaps a count of members beside it. */
+function headingOf({ whole, cells, corrected }: Row): Pick<FileMember, 'name' | 'count'> | undefined {
+  if (corrected) return cells.member !== undefined && cells.size === undefined ? { name: String(cells.member) } : undefined;
+  if (whole.length > 4 && whole[1] !== '' && whole[2] !== '' && whole[3] !== '') return undefined;
+  const filled = whole.filter((cell) => cell !== '');
+  const count = filled.map((cell) => COUNT.exec(String(cell))?.[1]).find(Boolean) ?? (filled.length === 2 ? cells.members : undefined);
+  const words = filled.filter((cell) => !COUNT.test(String(cell)) && !isNumeric(cell));
+  const isHeading = words.length === 1 && filled.length <= 2 && !NOTE.test(String(words[0]));
+  const isBar = filled.length === 2 && !count && (cells.size ?? cells.length ?? cells.total ?? cells.each) !== undefined && cells.size !== words[0];
+  return isHeading && !isBar && !isSize(words[0]) ? { name: String(words[0]), count: Number(count) || undefined } : undefined;
+}
+
+/** The rows that are neither totals nor headings, which the units are judged by. */
+export const barRows = (rows: readonly Row[]): Row[] =>
+  rows.filter((row) => row.place === 'body' && !row.barred && !headingOf(row) && !isTotal(row));
+
+/** Reads each row, under the member that its own cell, the cell above or a heading names. `fillDown` is off where a blank means no member. */
+export function* readMembers(
+  layout: Layout<string>,
+  bars: readonly Row[],
+  units: FileUnits,
+  rules: ScheduleRules,
+  fillDown: boolean,
+): Steps<FileMember[]> {
+  const { rows, leaveOut } = layout;
+  const members: FileMember[] = [];
+  const byName = new Map<string, FileMember>();
+  const isBar = new Set(bars);
+  const named = layout.labelOf('member') !== undefined;
+  let member: FileMember = { name: '', marks: [] };
+  const dropHeading = (): void => {
+    const { heading, marks } = member;
+    if (heading && marks.length === 0) leaveOut(heading, heading.place === 'body' ? 'A heading or note with no bars under it' : OUTSIDE[heading.place]);
+  };
+  const begin = (next: FileMember): void => {
+    if (next !== member) dropHeading();
+    member = next;
+  };
+
+  for (const [at, row] of rows.entries()) {
+    if (!isBar.has(row)) {
+      const total = isTotal(row);
+      // Of the rows over a header, only the last can name a member.
+      const mayHead = row.place === 'body' || (!named && rows[at + 1]?.place === 'body');
+      const heading = mayHead && !row.barred && !total ? headingOf(row) : undefined;
+      if (heading) begin({ ...heading, name: heading.name.slice(0, LIMITS.name), heading: row, marks: [] });
+      else leaveOut(row, row.barred ?? (row.place === 'body' ? 'It is a total' : OUTSIDE[row.place]));
+      continue;
+    }
+    if (named && (row.cells.member !== undefined || !fillDown) && row.cells.size !== undefined) {
+      const name = String(row.cells.member ?? '').slice(0, LIMITS.name);
+      if (!byName.has(name)) byName.set(name, { name, marks: [] });
+      begin(byName.get(name)!);
+    } else if (row.cells.member !== undefined) begin({ name: String(row.cells.member).slice(0, LIMITS.name), marks: [] });
+    const read = readRow(row, units, rules, member.count);
+    if (read.ok) {
+      if (member.marks.length === 0) members.push(member);
+      member.count ??= read.value.members;
+      member.marks.push({ ...read.value, row });
+    } else leaveOut(row, row.whole.filter(String).length === 1 ? 'A note or a stray cell' : read.error);
+    yield at / rows.length;
+  }
+  dropHeading();
+  return members;
+}
