@@ -8,6 +8,7 @@ import { barJobs } from './calc/bar';
 import { memberJobs } from './calc/member';
 import { drawnJobs } from './calc/drawn';
 import { cutJobs } from './calc/cut';
+import { importJobs } from './calc/imports';
 import { plainJobs } from './calc/plain';
 import { expressionJobs } from './calc/expression';
 
@@ -21,6 +22,7 @@ const handlers = new Map(
     ...memberJobs,
     ...drawnJobs,
     ...cutJobs,
+    ...importJobs,
     ...plainJobs,
     ...expressionJobs,
   }),

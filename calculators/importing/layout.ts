@@ -107,11 +107,12 @@ export function layOut<Role extends string>(
     const whole = source.rows[at];
     const typed = corrections.texts[at];
     const cells: TableRow<Role>['cells'] = {};
-    if (place === 'body')
-      for (const { role, column } of used) if (!isNothing(whole[column] ?? '')) cells[role] = whole[column];
+    for (const { role, column } of used) if (!isNothing(whole[column] ?? '')) cells[role] = whole[column];
     for (const role in typed) cells[role as Role] = tidy(typed[role]) || undefined;
-    const barred = byUser.has(at) ? 'You left it out' : barOn(table, at, place, !!typed);
-    return { at, place: typed ? 'body' : place, whole, cells, corrected: !!typed, barred };
+    // A new name for the member that a row heads leaves the row what it was.
+    const corrected = !!typed && Object.keys(typed).join() !== 'heading';
+    const barred = byUser.has(at) ? 'You left it out' : barOn(table, at, place, corrected);
+    return { at, place: corrected ? 'body' : place, whole, cells, corrected, barred };
   });
 
   const leftOut: PreviewRow[] = [];

@@ -39,6 +39,12 @@ export interface RowWords {
   value?: string;
 }
 
+export interface EditableCell {
+  role: string;
+  label: string;
+  text: string;
+}
+
 export interface PreviewRow {
   /** Its place in the file. */
   at: number;
@@ -48,6 +54,10 @@ export interface PreviewRow {
   remark?: string;
   /** It names the member of the rows under it. */
   heading?: boolean;
+  /** That name is a cell of the member's first row, and not a row of its own. */
+  named?: boolean;
+  /** What can be typed over, where that is not its cells. */
+  cells?: EditableCell[];
 }
 
 /** A file as it would be added. `Value` is what adding it takes. */
@@ -59,7 +69,7 @@ export interface Preview<Value = unknown> {
   found: PreviewRow[];
   leftOut: PreviewRow[];
   /** The cells of a row that can be typed over. */
-  cellsOf: (at: number) => { role: string; label: string; text: string }[];
+  cellsOf: (at: number) => EditableCell[];
   stats: { label: string; text: string; note?: string }[];
   notices: string[];
   /** The label of the button that adds it. */

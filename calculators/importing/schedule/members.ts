@@ -12,8 +12,10 @@ type Row = TableRow<string>;
 export interface FileMember {
   name: string;
   count?: number;
-  /** The row that named it, where that is a heading. */
-  heading?: Row;
+  /** The row that named it. */
+  first?: Row;
+  /** That row is a heading, and no bar. */
+  heading?: boolean;
   marks: (RowMark & { row: Row })[];
 }
 
@@ -24,7 +26,7 @@ const isTotal = (row: Row): boolean => (row.cells.size === undefined || !isSize(
 
 /** A row of one phrase, with perhaps a count of members beside it. */
 function headingOf({ whole, cells, corrected }: Row): Pick<FileMember, 'name' | 'count'> | undefined {
-  if (corrected) return cells.member !== undefined && cells.size === undefined ? { name: String(cells.member) } : undefined;
+  if (corrected) return undefined;
   if (whole.length > 4 && whole[1] !== '' && whole[2] !== '' && whole[3] !== '') return undefined;
   const filled = whole.filter((cell) => cell !== '');
   const count = filled.map((cell) => COUNT.exec(String(cell))?.[1]).find(Boolean) ?? (filled.length === 2 ? cells.members : undefined);
@@ -33,6 +35,13 @@ function headingOf({ whole, cells, corrected }: Row): Pick<FileMember, 'name' | 
   const isBar = filled.length === 2 && !count && (cells.size ?? cells.length ?? cells.total ?? cells.each) !== undefined && cells.size !== words[0];
   return isHeading && !isBar && !isSize(words[0]) ? { name: String(words[0]), count: Number(count) || undefined } : undefined;
 }
+
+/** The user may have typed another name for it. */
+const memberAt = (first: Row, name: string): FileMember => ({
+  name: String(first.cells.heading ?? name).slice(0, LIMITS.name),
+  first,
+  marks: [],
+});
 
 /** The rows that are neither totals nor headings, which the units are judged by. */
 export const barRows = (rows: readonly Row[]): Row[] =>
@@ -53,8 +62,9 @@ export function* readMembers(
   const named = layout.labelOf('member') !== undefined;
   let member: FileMember = { name: '', marks: [] };
   const dropHeading = (): void => {
-    const { heading, marks } = member;
-    if (heading && marks.length === 0) leaveOut(heading, heading.place === 'body' ? 'A heading or note with no bars under it' : OUTSIDE[heading.place]);
+    const { heading, first, marks } = member;
+    if (!heading || !first || marks.length) return;
+    leaveOut(first, first.place === 'body' ? 'A heading or note with no bars under it' : OUTSIDE[first.place]);
   };
   const begin = (next: FileMember): void => {
     if (next !== member) dropHeading();
@@ -67,15 +77,15 @@ export function* readMembers(
       // Of the rows over a header, only the last can name a member.
       const mayHead = row.place === 'body' || (!named && rows[at + 1]?.place === 'body');
       const heading = mayHead && !row.barred && !total ? headingOf(row) : undefined;
-      if (heading) begin({ ...heading, name: heading.name.slice(0, LIMITS.name), heading: row, marks: [] });
+      if (heading) begin({ ...memberAt(row, heading.name), count: heading.count, heading: true });
       else leaveOut(row, row.barred ?? (row.place === 'body' ? 'It is a total' : OUTSIDE[row.place]));
       continue;
     }
-    if (named && (row.cells.member !== undefined || !fillDown) && row.cells.size !== undefined) {
-      const name = String(row.cells.member ?? '').slice(0, LIMITS.name);
-      if (!byName.has(name)) byName.set(name, { name, marks: [] });
+    if (row.cells.member !== undefined || (named && !fillDown)) {
+      const name = String(row.cells.member ?? '');
+      if (!byName.has(name)) byName.set(name, memberAt(row, name));
       begin(byName.get(name)!);
-    } else if (row.cells.member !== undefined) begin({ name: String(row.cells.member).slice(0, LIMITS.name), marks: [] });
+    }
     const read = readRow(row, units, rules, member.count);
     if (read.ok) {
       if (member.marks.length === 0) members.push(member);

@@ -47,10 +47,11 @@ function markRow({ row, remarks }: FileMember['marks'][number], listed: ListedMa
 }
 
 function foundRows(members: readonly FileMember[], listed: readonly MemberSteel[], source: Source, basis: Basis): PreviewRow[] {
-  return members.flatMap(({ name, count = 1, heading, marks }, at): PreviewRow[] => {
+  return members.flatMap(({ name, count = 1, heading, first, marks }, at): PreviewRow[] => {
     const rows = marks.map((mark, place) => markRow(mark, listed[at].marks[place], source, basis));
     const words = (): { title: string } => ({ title: count > 1 ? `${name} × ${count}` : name });
-    return name ? [{ at: (heading ?? marks[0].row).at, heading: true, words }, ...rows] : rows;
+    const cells = [{ role: 'heading', label: 'Member', text: name }];
+    return first && name ? [{ at: first.at, heading: true, named: !heading, cells, words }, ...rows] : rows;
   });
 }
 

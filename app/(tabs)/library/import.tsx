@@ -1,0 +1,1 @@
+export { LibraryImport as default } from '@/components/importing/LibraryImport';
