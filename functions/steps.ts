@@ -35,3 +35,8 @@ export async function inSlices<T>(steps: Steps<T>, onProgress: (share: number) =
     until = Date.now() + SLICE_MS;
   }
 }
+
+/** Runs the steps to their end at once, where no screen is waiting. */
+export function finished<T>(steps: Steps<T>): T {
+  for (let next = steps.next(); ; next = steps.next()) if (next.done) return next.value;
+}

@@ -42,7 +42,10 @@ async function open<Value>(
   bytes: Uint8Array,
   onProgress: (share: number) => void,
 ): Promise<Result<Opened<Value>>> {
-  const [importers] = await Promise.all([import('@/calculators/importing'), new Promise((painted) => setTimeout(painted, PAINT_MS))]);
+  const [importers] = await Promise.all([
+    import('@/calculators/importing'),
+    new Promise((painted) => setTimeout(painted, PAINT_MS)),
+  ]);
   const importer = choose(importers);
   const read = await inSlices(importer.open(bytes), (share) => onProgress(share / 2));
   if (!read.ok) return read;
@@ -64,7 +67,9 @@ export function useImport<Value>(choose: ChooseImporter<Value>): Importing<Value
     const isLatest = (): boolean => latest.current.run === own;
     setError(undefined);
     setPercent(0);
-    const done = await work((share) => isLatest() && setPercent(5 * Math.floor(share * 20))).catch(() => fail(REFUSALS.unreadable));
+    const done = await work((share) => isLatest() && setPercent(5 * Math.floor(share * 20))).catch(() =>
+      fail(REFUSALS.unreadable),
+    );
     if (!isLatest()) return;
     setPercent(undefined);
     setOpened(done.ok ? done.value : undefined);
@@ -78,16 +83,24 @@ export function useImport<Value>(choose: ChooseImporter<Value>): Importing<Value
     error,
     async chooseFile() {
       const file = await chooseBytes(LIMITS.importBytes);
-      if (file) await run(async (onProgress) => (file.ok ? open(choose, file.value.name, file.value.content, onProgress) : file));
+      if (file)
+        await run(async (onProgress) =>
+          file.ok ? open(choose, file.value.name, file.value.content, onProgress) : file,
+        );
     },
     // A byte order mark says that the text is UTF-8, and that it is text whatever its first letters are.
-    readText: (text) => run((onProgress) => open(choose, 'Pasted rows', new TextEncoder().encode(`\ufeff${text}`), onProgress)),
+    readText: (text) =>
+      run((onProgress) => open(choose, 'Pasted rows', new TextEncoder().encode(`\ufeff${text}`), onProgress)),
     async correct(change) {
       if (!opened) return;
       const corrections = change(latest.current.corrections);
       latest.current.corrections = corrections;
       await run(async (onProgress) =>
-        ok({ ...opened, corrections, preview: await inSlices(opened.importer.preview(opened.sources, corrections), onProgress) }),
+        ok({
+          ...opened,
+          corrections,
+          preview: await inSlices(opened.importer.preview(opened.sources, corrections), onProgress),
+        }),
       );
     },
     discard() {

@@ -35,7 +35,9 @@ export interface Layout<Role extends string> {
   assume: <T extends string>(assumption: Omit<Assumption, 'value'> & { guess?: T }) => T | undefined;
   leaveOut: (row: TableRow<Role>, reason: string) => void;
   /** Completes a preview. An unanswered question comes before any other problem. */
-  finish: <Value>(rest: Pick<Preview<Value>, 'found' | 'stats' | 'notices' | 'action' | 'problem' | 'value'>) => Preview<Value>;
+  finish: <Value>(
+    rest: Pick<Preview<Value>, 'found' | 'stats' | 'notices' | 'action' | 'problem' | 'value'>,
+  ) => Preview<Value>;
 }
 
 const columnName = (labels: readonly string[], at: number): string => labels[at] || `Column ${columnLetter(at)}`;
@@ -154,7 +156,8 @@ export function layOut<Role extends string>(
 
 export const OUTSIDE = { above: 'It is above the table', elsewhere: 'It is in another table' } as const;
 
-const TOTAL = /^(grand |sub ?-?|net |page )?(totals?|sum|summe|gesamt)\b|^net weight|\btotals?:?$|^(carried|brought) forward/i;
+const TOTAL =
+  /^(grand |sub ?-?|net |page )?(totals?|sum|summe|gesamt)\b|^net weight|\btotals?:?$|^(carried|brought) forward/i;
 
 export const saysTotal = ({ whole, corrected }: TableRow<string>): boolean =>
   !corrected && whole.some((cell) => typeof cell === 'string' && cell.length > 2 && TOTAL.test(cell));

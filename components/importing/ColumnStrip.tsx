@@ -24,7 +24,12 @@ export function ColumnStrip({ columns, roles, onChange }: Props): ReactElement {
           const taken = options.find(({ value }) => value === column.role)?.label;
           return (
             <View key={column.at} className="min-w-24 max-w-44 overflow-hidden rounded-md border border-line">
-              <View className={clsx('flex-row items-center justify-between gap-1 px-2 py-1.5', column.role ? 'bg-tint' : 'bg-well')}>
+              <View
+                className={clsx(
+                  'flex-row items-center justify-between gap-1 px-2 py-1.5',
+                  column.role ? 'bg-tint' : 'bg-well',
+                )}
+              >
                 <Text variant="chip" color={column.role ? 'deep' : 'secondary'} className="shrink">
                   {taken}
                 </Text>

@@ -19,7 +19,10 @@ export function ImportPage({ job, basis, update, close }: JobProps): ReactElemen
     update(() => added.job);
     close();
     const marks = sumOf(file.members, (member) => member.marks.length);
-    toast.done(`Added ${counted(marks, 'mark', basis.decimalMark)}`, { label: 'Undo', onPress: () => update(added.undo) });
+    toast.done(`Added ${counted(marks, 'mark', basis.decimalMark)}`, {
+      label: 'Undo',
+      onPress: () => update(added.undo),
+    });
   }
   return (
     <ImportScreen

@@ -33,8 +33,16 @@ export function ImportScreen<Value>({ title, words, importer, onAdd, adding, onC
         pinned={progress}
         footer={
           <>
-            <Button grow kind={pasted ? 'quiet' : 'brand'} label="Choose a file" disabled={busy} onPress={() => void chooseFile()} />
-            {pasted ? <Button grow kind="brand" label="Read the rows" disabled={busy} onPress={() => void readText(pasted)} /> : null}
+            <Button
+              grow
+              kind={pasted ? 'quiet' : 'brand'}
+              label="Choose a file"
+              disabled={busy}
+              onPress={() => void chooseFile()}
+            />
+            {pasted ? (
+              <Button grow kind="brand" label="Read the rows" disabled={busy} onPress={() => void readText(pasted)} />
+            ) : null}
           </>
         }
       >
@@ -46,14 +54,28 @@ export function ImportScreen<Value>({ title, words, importer, onAdd, adding, onC
   const { value, action } = preview;
   async function back(): Promise<void> {
     const typed = Object.keys(corrections.texts).length > 0;
-    const question = { title: 'Drop your corrections?', text: 'Nothing has been added yet.', action: 'Drop', danger: true };
+    const question = {
+      title: 'Drop your corrections?',
+      text: 'Nothing has been added yet.',
+      action: 'Drop',
+      danger: true,
+    };
     if (!typed || (await confirm(question))) discard();
   }
   return (
     <Screen
       header={<StackHeader title={title} subtitle={name} onBack={() => void back()} />}
       pinned={percent ? progress : undefined}
-      footer={<Button grow kind="brand" label={action} disabled={!value} busy={busy || adding} onPress={() => value && onAdd(value)} />}
+      footer={
+        <Button
+          grow
+          kind="brand"
+          label={action}
+          disabled={!value}
+          busy={busy || adding}
+          onPress={() => value && onAdd(value)}
+        />
+      }
     >
       <PreviewList preview={preview} table={corrections.table} onCorrect={(change) => void correct(change)} />
     </Screen>

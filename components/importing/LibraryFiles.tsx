@@ -14,7 +14,11 @@ export function LibraryFiles(): ReactElement {
       <Button grow icon="download-outline" label="Import" onPress={() => router.navigate('/library/import')} />
       <Button grow icon="share-outline" label="Export" onPress={() => setExporting(true)} />
       {exporting && (
-        <Sheet title="Export the Library" subtitle="Change its prices, then import it again" onClose={() => setExporting(false)}>
+        <Sheet
+          title="Export the Library"
+          subtitle="Change its prices, then import it again"
+          onClose={() => setExporting(false)}
+        >
           <ExportRows workbook={() => libraryWorkbook(currentLibrary().materials)} />
         </Sheet>
       )}

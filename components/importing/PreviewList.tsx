@@ -32,14 +32,21 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
   ].filter(({ rows }) => rows.length);
   const list = lists.find(({ value }) => value === chosen) ?? lists.at(0);
   const asked = assumptions.find(({ question }) => question);
-  const choice: Assumption[] = tables.length > 1 ? [{ key: TABLE, label: 'Table', options: tables, value: String(table) }] : [];
-  const onAnswer = (key: string, value: string): void => onCorrect(key === TABLE ? chooseTable(Number(value)) : answer(key, value));
+  const choice: Assumption[] =
+    tables.length > 1 ? [{ key: TABLE, label: 'Table', options: tables, value: String(table) }] : [];
+  const onAnswer = (key: string, value: string): void =>
+    onCorrect(key === TABLE ? chooseTable(Number(value)) : answer(key, value));
 
   const header = (
     <View className="gap-3">
       {asked ? (
         <Notice tone="warning" text={asked.question!}>
-          <Chips {...asked} wrap={asked.options.length < 8} value={undefined} onChange={(value) => onAnswer(asked.key, value)} />
+          <Chips
+            {...asked}
+            wrap={asked.options.length < 8}
+            value={undefined}
+            onChange={(value) => onAnswer(asked.key, value)}
+          />
         </Notice>
       ) : problem ? (
         <Notice tone={found.length ? 'info' : 'error'} text={problem} />
@@ -57,7 +64,11 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
           )}
         </Card>
       )}
-      <ColumnStrip columns={preview.columns} roles={preview.roles} onChange={(at, role) => onCorrect(setRole(at, role))} />
+      <ColumnStrip
+        columns={preview.columns}
+        roles={preview.roles}
+        onChange={(at, role) => onCorrect(setRole(at, role))}
+      />
       <Assumptions assumptions={[...choice, ...assumptions.filter(({ value }) => value)]} onAnswer={onAnswer} />
       {list && (
         <Chips
@@ -65,7 +76,10 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
           wrap
           value={list.value}
           onChange={setChosen}
-          options={lists.map(({ value, name, rows }) => ({ value, label: `${name} ${rows.filter(({ heading }) => !heading).length}` }))}
+          options={lists.map(({ value, name, rows }) => ({
+            value,
+            label: `${name} ${rows.filter(({ heading }) => !heading).length}`,
+          }))}
         />
       )}
     </View>

@@ -7,7 +7,9 @@ import { Text } from '@/components/common/Text';
 
 export function PreviewRowCard({ row, onPress }: { row: PreviewRow; onPress: () => void }): ReactElement {
   const { title, detail, value } = row.words();
-  const cover = <PressCover label={title} hint={[detail, value, row.remark].filter(Boolean).join(', ')} onPress={onPress} />;
+  const cover = (
+    <PressCover label={title} hint={[detail, value, row.remark].filter(Boolean).join(', ')} onPress={onPress} />
+  );
   if (row.heading)
     return (
       <View className="min-h-12 flex-row items-center gap-2 px-1">

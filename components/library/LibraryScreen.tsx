@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { UnreadableNotice } from '@/components/backup/UnreadableNotice';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -10,6 +10,7 @@ import { BODY, Screen } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { TabHeader } from '@/components/common/TabHeader';
 import { Text } from '@/components/common/Text';
+import { LibraryFiles } from '@/components/importing/LibraryFiles';
 import { formatRate } from '@/functions/billing/money';
 import { formatNumber } from '@/functions/measure/format';
 import { newId } from '@/functions/newId';
@@ -70,7 +71,12 @@ export function LibraryScreen(): ReactElement {
         renderItem={({ item }) => <MaterialCard material={item} mark={decimalMark} />}
         contentContainerStyle={[BODY, { gap: 8, paddingTop: 4 }]}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<UnreadableNotice kinds={['material']} />}
+        ListHeaderComponent={
+          <View className="gap-2">
+            <UnreadableNotice kinds={['material']} />
+            {!query && <LibraryFiles />}
+          </View>
+        }
         ListEmptyComponent={
           <EmptyState icon="search" title="No material matches" text="Try part of its name, or add it." />
         }

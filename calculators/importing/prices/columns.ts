@@ -63,7 +63,10 @@ export const PRICE_TABLE: TableKind<PriceRole> = {
       if (column !== undefined) roles[column] = role;
     };
     take('price', [...columns].reverse());
-    take('name', [...columns].sort((a, b) => meanLength(samples[b]) - meanLength(samples[a])));
+    take(
+      'name',
+      [...columns].sort((a, b) => meanLength(samples[b]) - meanLength(samples[a])),
+    );
     take('unit', columns);
   },
 };

@@ -33,7 +33,8 @@ export function matchMaterials(prices: readonly Named[], library: readonly Mater
   });
 }
 
-const textOf = (cell: SourceCell | undefined, most: number): string | undefined => (cell === undefined ? undefined : String(cell).slice(0, most));
+const textOf = (cell: SourceCell | undefined, most: number): string | undefined =>
+  cell === undefined ? undefined : String(cell).slice(0, most);
 
 /** What the app's own sheet states of a material. */
 function statedGoods({ row: { cells } }: Named, old: Material | undefined): Pick<Material, 'goods' | 'pack'> {
@@ -58,13 +59,27 @@ export function materialOf(price: Named, old: Material | undefined, isOurs: bool
   const sameUnit = old && unitKey(old.unit) === unitKey(unit);
   const material = old ? { ...old, ...(!sameUnit && { unit, pack: understood().pack }) } : understood();
   // A row that was typed into the app's own sheet has no category, and is read by its name like any other.
-  if (isOurs && (category || row.cells.goods)) Object.assign(material, statedGoods(price, old), category && { category });
+  if (isOurs && (category || row.cells.goods))
+    Object.assign(material, statedGoods(price, old), category && { category });
   const { density = 0 } = price;
-  if (density && (!old?.isBuiltIn || (density >= BULK_DENSITY.min! && density <= BULK_DENSITY.max!))) material.density = density;
+  if (density && (!old?.isBuiltIn || (density >= BULK_DENSITY.min! && density <= BULK_DENSITY.max!)))
+    material.density = density;
   return price.price === undefined ? material : { ...material, unitPrice: price.price, currency: price.currency };
 }
 
 const factsOf = ({ unit, unitPrice, currency, category, density, pack, goods }: Material): string =>
-  [unit, unitPrice, currency, category, density, pack, goods?.kind, goods?.size, goods?.grade, goods?.name, goods?.measure].join('\n');
+  [
+    unit,
+    unitPrice,
+    currency,
+    category,
+    density,
+    pack,
+    goods?.kind,
+    goods?.size,
+    goods?.grade,
+    goods?.name,
+    goods?.measure,
+  ].join('\n');
 
 export const isUnchanged = (material: Material, old: Material): boolean => factsOf(material) === factsOf(old);

@@ -2,7 +2,8 @@ import { numberIn } from '@/functions/table/cells';
 import type { SourceCell } from '@/functions/table/types';
 import type { DecimalMark } from '@/types/measure';
 
-const CURRENCY = /[A-Z]{0,2}[$₹€£¥₦₱₩₪₺₫฿]|\b(?:Rs|RS|INR|USD|EUR|GBP|AED|SAR|QAR|AUD|CAD|NZD|ZAR|NGN|KES|PKR|CHF|SGD)(?![A-Za-z])\.?/;
+const CURRENCY =
+  /[A-Z]{0,2}[$₹€£¥₦₱₩₪₺₫฿]|\b(?:Rs|RS|INR|USD|EUR|GBP|AED|SAR|QAR|AUD|CAD|NZD|ZAR|NGN|KES|PKR|CHF|SGD)(?![A-Za-z])\.?/;
 
 const SYMBOLS: Record<string, string> = { INR: '₹', USD: '$', US$: '$', EUR: '€', GBP: '£' };
 
@@ -18,6 +19,8 @@ export function priceIn(cell: SourceCell, mark: DecimalMark): { price: number; p
   const text = typeof cell === 'string' ? cell.replace(CURRENCY, '').replace(/(\/|[.,])[-–=]$/, '') : cell;
   const [, figure = text, per] = /^(.*\d) *(?:\/|per ) *([a-z].*)$/i.exec(String(text)) ?? [];
   // 1/2 is no price, though it is a number.
-  const price = String(figure).includes('/') ? undefined : numberIn(typeof figure === 'string' ? figure.trim() : figure, mark);
+  const price = String(figure).includes('/')
+    ? undefined
+    : numberIn(typeof figure === 'string' ? figure.trim() : figure, mark);
   return price === undefined ? undefined : { price, per };
 }

@@ -8,7 +8,8 @@ import type { FilePrice } from './readPrices';
 /** The same for cum and m³, and for nos and each. */
 export const unitKey = (unit: string): string => sureUnit(unit) ?? nounNamed(unit);
 
-export const priceKey = ({ name, unit }: Pick<FilePrice, 'name' | 'unit'>): string => `${nameKey(name)}\n${unitKey(unit)}`;
+export const priceKey = ({ name, unit }: Pick<FilePrice, 'name' | 'unit'>): string =>
+  `${nameKey(name)}\n${unitKey(unit)}`;
 
 /** The end of a long name is often what tells it from the next, so its middle goes. */
 function shortened(name: string, tag: string): string {
@@ -24,7 +25,10 @@ function shortened(name: string, tag: string): string {
  * Gives each price a name that fits the Library and is the same at the next import. One that is too long, or that
  * another row has, ends in its code. A row that only repeats another is left out.
  */
-export function namePrices(prices: readonly FilePrice[], { leaveOut, labelOf }: Layout<PriceRole>): (FilePrice & { fitted: string })[] {
+export function namePrices(
+  prices: readonly FilePrice[],
+  { leaveOut, labelOf }: Layout<PriceRole>,
+): (FilePrice & { fitted: string })[] {
   if (labelOf('goods') !== undefined) return prices.map((price) => ({ ...price, fitted: shortened(price.name, '') }));
   const seen = new Map<string, FilePrice>();
   const sharing = new Map<string, number>();

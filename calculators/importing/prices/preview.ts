@@ -14,17 +14,31 @@ import { isUnchanged, matchMaterials, materialOf } from './merge';
 import { namePrices, unitKey } from './names';
 import { readPrices } from './readPrices';
 
-function priceRow(at: number, material: Material, old: Material | undefined, renamed: boolean, { decimalMark }: Basis): PreviewRow {
+function priceRow(
+  at: number,
+  material: Material,
+  old: Material | undefined,
+  renamed: boolean,
+  { decimalMark }: Basis,
+): PreviewRow {
   const rateOf = ({ unitPrice, currency }: Material): string =>
     currency === undefined ? 'No price' : formatRate({ quantity: 1, rate: unitPrice }, currency, decimalMark);
-  const moved = old?.currency !== undefined && (unitKey(old.unit) !== unitKey(material.unit) || old.currency !== material.currency);
-  const change = (): string => (!old ? 'New' : isUnchanged(material, old) ? 'No change' : `Was ${old.currency ? rateOf(old) : 'unpriced'}`);
+  const moved =
+    old?.currency !== undefined && (unitKey(old.unit) !== unitKey(material.unit) || old.currency !== material.currency);
+  const change = (): string =>
+    !old ? 'New' : isUnchanged(material, old) ? 'No change' : `Was ${old.currency ? rateOf(old) : 'unpriced'}`;
   return {
     at,
-    remark: moved ? `It replaces ${rateOf(old)} per ${old.unit}` : renamed ? 'Its name is too long or is shared, so it is changed' : undefined,
+    remark: moved
+      ? `It replaces ${rateOf(old)} per ${old.unit}`
+      : renamed
+        ? 'Its name is too long or is shared, so it is changed'
+        : undefined,
     words: () => ({
       title: material.name,
-      detail: [`Per ${material.unit}`, material.goods && `Prices ${goodsName(material.goods)}`, change()].filter(Boolean).join(' · '),
+      detail: [`Per ${material.unit}`, material.goods && `Prices ${goodsName(material.goods)}`, change()]
+        .filter(Boolean)
+        .join(' · '),
       value: rateOf(material),
     }),
   };
@@ -38,10 +52,16 @@ function findNothing({ labelOf, rows }: Layout<PriceRole>): string {
     : 'No row can be read as a price. Check the columns, and the rows left out.';
 }
 
-function* preview(sources: readonly Source[], corrections: Corrections, library: readonly Material[], basis: Basis): Steps<Preview<Material[]>> {
+function* preview(
+  sources: readonly Source[],
+  corrections: Corrections,
+  library: readonly Material[],
+  basis: Basis,
+): Steps<Preview<Material[]>> {
   const layout = layOut(sources, PRICE_TABLE, corrections);
   const prices = namePrices(yield* readPrices(layout, basis), layout);
-  if (prices.length === 0) return layout.finish({ found: [], stats: [], notices: [], action: 'Save prices', problem: findNothing(layout) });
+  if (prices.length === 0)
+    return layout.finish({ found: [], stats: [], notices: [], action: 'Save prices', problem: findNothing(layout) });
 
   const isOurs = layout.labelOf('goods') !== undefined;
   const olds = matchMaterials(prices, library);

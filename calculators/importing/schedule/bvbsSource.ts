@@ -43,7 +43,10 @@ function cellsOf(record: BvbsRecord, rules: ScheduleRules): Cells {
 }
 
 export function* bvbsSource(bytes: Uint8Array, rules: ScheduleRules): Steps<Result<Source[]>> {
-  const lines = strFromU8(bytes, true).replace(/^\xef\xbb\xbf/, '').trimEnd().split(/\r\n?|\n/);
+  const lines = strFromU8(bytes, true)
+    .replace(/^\xef\xbb\xbf/, '')
+    .trimEnd()
+    .split(/\r\n?|\n/);
   if (lines.length > LIMITS.importRows) return fail(REFUSALS.rows);
   const remarks: Source['remarks'] = new Map();
   const records: (Cells | string)[] = [];
@@ -53,10 +56,16 @@ export function* bvbsSource(bytes: Uint8Array, rules: ScheduleRules): Steps<Resu
     records.push(cells ?? tidy(line.slice(0, 200)));
     if (!read.ok) remarks.set(at, { text: read.error, unusable: true });
     else if (!cells!['Shape code'])
-      remarks.set(at, { text: `${read.value.outline ? 'The app cannot bend this shape' : 'The file gives no flat shape'}. Only its length is taken` });
+      remarks.set(at, {
+        text: `${read.value.outline ? 'The app cannot bend this shape' : 'The file gives no flat shape'}. Only its length is taken`,
+      });
     yield at / lines.length;
   }
-  const labels = [...new Set([...FIRST, ...records.flatMap((cells) => (typeof cells === 'string' ? [] : Object.keys(cells)))])];
-  const rows = records.map((cells) => (typeof cells === 'string' ? [cells].filter(Boolean) : labels.map((label) => cells[label] ?? '')));
+  const labels = [
+    ...new Set([...FIRST, ...records.flatMap((cells) => (typeof cells === 'string' ? [] : Object.keys(cells)))]),
+  ];
+  const rows = records.map((cells) =>
+    typeof cells === 'string' ? [cells].filter(Boolean) : labels.map((label) => cells[label] ?? ''),
+  );
   return ok([{ name: '', rows, labels, remarks, bvbs: true }]);
 }

@@ -16,13 +16,16 @@ export function checkRowTotals(marks: Marks, units: FileUnits, rules: ScheduleRu
   if (units.lengthRole === 'totalLength') return 0;
   const totalled = marks.filter(({ row, length }) => length && row.cells.totalLength !== undefined);
   const figures = totalled.map(({ row }) => numberIn(row.cells.totalLength!, units.mark) ?? 0);
-  const step = [1, 0.1].find((one) => figures.every((figure) => Math.abs(figure / one - Math.round(figure / one)) < 1e-6)) ?? 0.01;
+  const step =
+    [1, 0.1].find((one) => figures.every((figure) => Math.abs(figure / one - Math.round(figure / one)) < 1e-6)) ?? 0.01;
   const rounding = toBase(step / 2, units.unitOf('totalLength'));
   return totalled.filter(({ row, members, each, length, remarks }) => {
     const theirs = lengthIn(row, 'totalLength', units, rules)?.metres;
     const ours = members * each * length!;
     if (!theirs || Math.abs(theirs - ours) <= rounding + ours / 1000) return false;
-    return remarks.push(`The file’s total is ${showRun(theirs, rules.basis)}, but count × length is ${showRun(ours, rules.basis)}`);
+    return remarks.push(
+      `The file’s total is ${showRun(theirs, rules.basis)}, but count × length is ${showRun(ours, rules.basis)}`,
+    );
   }).length;
 }
 
@@ -30,7 +33,12 @@ export function checkRowTotals(marks: Marks, units: FileUnits, rules: ScheduleRu
 const SAME_WEIGHT = 0.03;
 
 /** A notice where the file's weights are not those of its bars, as when they hide an allowance. */
-export function checkWeights({ labelOf }: Layout<string>, marks: Marks, units: FileUnits, { basis }: ScheduleRules): string[] {
+export function checkWeights(
+  { labelOf }: Layout<string>,
+  marks: Marks,
+  units: FileUnits,
+  { basis }: ScheduleRules,
+): string[] {
   const label = labelOf('weight');
   if (label === undefined) return [];
   let [figures, ours, us] = [0, 0, false];

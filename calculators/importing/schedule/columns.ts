@@ -36,6 +36,7 @@ const LABELS: Record<string, string> = {
   helixTurns: 'Helix turns',
   ...HOOK_LABELS,
   bentAs: 'Bent as',
+  overStock: 'If longer than stock',
   span: 'Span',
   spacing: 'Spacing',
 };
@@ -64,17 +65,24 @@ const RULES = [
   rule('^bends$', 'bends'),
   rule('^helix turns$', 'helixTurns'),
   rule('^bent as$', 'bentAs'),
+  rule('^if longer than stock$', 'overStock'),
   rule(`^span${UNIT}$`, 'span'),
   rule('spacing|^c/c', 'spacing'),
   rule('^stated length', 'stated'),
   rule('\\b(weight|wt|mass|gewicht|poids|peso|kgs?|lbs?)\\b', 'weight'),
   rule('\\b(total|tot|overall) (bar |cut |cutting |rebar )?(length|len|lgth)|length total|gesamtlange', 'totalLength'),
-  rule('\\bcut(ting)? (length|len)|length (of |per )?(each|one|1|bar)|\\b(bar|rebar|unit) length|einzellange', 'length'),
+  rule(
+    '\\bcut(ting)? (length|len)|length (of |per )?(each|one|1|bar)|\\b(bar|rebar|unit) length|einzellange',
+    'length',
+  ),
   rule(`^((length|len|lgth|lange|longueur|longitud)${UNIT}$)`, 'length'),
   rule(`\\b${NO} (of )?${MEMBER}$|^(members|mbrs)$`, 'members'),
   rule(`\\btotal (${NO}|bars|pcs|pieces)\\b`, 'total'),
   rule('\\b(in each|each|per (member|mbr|element|unit|set))\\b', 'each'),
-  rule(`^(qty|quantity|count|pcs|pieces|bars|anzahl|stuck|stk|nos)( (nos?|pcs))?$|\\b${NO} (of )?(re)?(bars?|rods?|pieces)\\b`, 'count'),
+  rule(
+    `^(qty|quantity|count|pcs|pieces|bars|anzahl|stuck|stk|nos)( (nos?|pcs))?$|\\b${NO} (of )?(re)?(bars?|rods?|pieces)\\b`,
+    'count',
+  ),
   rule('\\b(dia|diam|diameter|durchmesser)\\b', 'size'),
   rule('\\bsize\\b', 'size'),
   rule('\\bmarks?\\b|^(bar |rebar )?(label|id|tag)$|^pos(ition)?\\b|^bar (no|nr|number|ref)$', 'mark'),
@@ -102,7 +110,8 @@ function fits(role: string, cells: readonly SourceCell[]): boolean {
   if (role === 'size') return mostly(cells, isSize) && !isSerial(cells);
   if (role === 'count') return mostly(cells, isWhole) && !isSerial(cells);
   if (role === 'code') return mostly(cells, shapeIn, 0.3);
-  if (role === 'mark') return mostly(cells, (cell) => String(cell).length <= 12) && new Set(cells).size * 3 > cells.length;
+  if (role === 'mark')
+    return mostly(cells, (cell) => String(cell).length <= 12) && new Set(cells).size * 3 > cells.length;
   if (['members', 'each', 'total'].includes(role)) return mostly(cells, isWhole);
   if (['length', 'totalLength', 'weight'].includes(role)) return mostly(cells, isNumeric);
   return true;
@@ -133,8 +142,16 @@ export const SCHEDULE_TABLE: TableKind<string> = {
     const has = (role: string): boolean => roles.includes(role);
     const isOurs = factsAbove(table).has('method');
     roles.forEach((role, at) => {
-      if (role === 'count') roles[at] = has('each') ? (has('total') ? undefined : 'total') : has('total') || has('members') ? 'each' : 'total';
-      const idle = role === 'unitWeight' || (role === 'spacing' && !has('span')) || (role === 'span' && !has('spacing'));
+      if (role === 'count')
+        roles[at] = has('each')
+          ? has('total')
+            ? undefined
+            : 'total'
+          : has('total') || has('members')
+            ? 'each'
+            : 'total';
+      const idle =
+        role === 'unitWeight' || (role === 'spacing' && !has('span')) || (role === 'span' && !has('spacing'));
       // The remarks in the app's own sheet are its flags, which it makes again.
       if (idle || (isOurs && table.labels[at] === 'Remarks')) roles[at] = undefined;
     });

@@ -21,7 +21,9 @@ export function countsOf({ cells }: TableRow<string>, mark: DecimalMark, inherit
     if (count !== undefined && count >= 1 && Number.isInteger(count)) read[role] = count;
     // A total that cannot be read is only a check that cannot be made.
     else if (role !== 'total' || !read.each)
-      return fail(count === 0 ? `Its ${NAMES[role]} is 0` : `The ${NAMES[role]}, ${quoted(cell)}, is not a whole number`);
+      return fail(
+        count === 0 ? `Its ${NAMES[role]} is 0` : `The ${NAMES[role]}, ${quoted(cell)}, is not a whole number`,
+      );
   }
   const { each, total } = read;
   if (!each) {
@@ -31,6 +33,8 @@ export function countsOf({ cells }: TableRow<string>, mark: DecimalMark, inherit
   }
   const members = read.members ?? (total && total % each === 0 ? total / each : (inherited ?? 1));
   const differs = total !== undefined && total !== members * each;
-  const remark = differs ? `The file’s total is ${total} bars, but ${members} × ${each} is ${members * each}` : undefined;
+  const remark = differs
+    ? `The file’s total is ${total} bars, but ${members} × ${each} is ${members * each}`
+    : undefined;
   return ok({ members, each, remark });
 }

@@ -29,11 +29,19 @@ function headingOf({ whole, cells, corrected }: Row): Pick<FileMember, 'name' | 
   if (corrected) return undefined;
   if (whole.length > 4 && whole[1] !== '' && whole[2] !== '' && whole[3] !== '') return undefined;
   const filled = whole.filter((cell) => cell !== '');
-  const count = filled.map((cell) => COUNT.exec(String(cell))?.[1]).find(Boolean) ?? (filled.length === 2 ? cells.members : undefined);
+  const count =
+    filled.map((cell) => COUNT.exec(String(cell))?.[1]).find(Boolean) ??
+    (filled.length === 2 ? cells.members : undefined);
   const words = filled.filter((cell) => !COUNT.test(String(cell)) && !isNumeric(cell));
   const isHeading = words.length === 1 && filled.length <= 2 && !NOTE.test(String(words[0]));
-  const isBar = filled.length === 2 && !count && (cells.size ?? cells.length ?? cells.total ?? cells.each) !== undefined && cells.size !== words[0];
-  return isHeading && !isBar && !isSize(words[0]) ? { name: String(words[0]), count: Number(count) || undefined } : undefined;
+  const isBar =
+    filled.length === 2 &&
+    !count &&
+    (cells.size ?? cells.length ?? cells.total ?? cells.each) !== undefined &&
+    cells.size !== words[0];
+  return isHeading && !isBar && !isSize(words[0])
+    ? { name: String(words[0]), count: Number(count) || undefined }
+    : undefined;
 }
 
 /** The user may have typed another name for it. */

@@ -24,12 +24,19 @@ import { barRows, readMembers, type FileMember } from './members';
 import { assumeSettings } from './settings';
 import { assumeUnits } from './units';
 
-function markRow({ row, remarks }: FileMember['marks'][number], listed: ListedMark, source: Source, basis: Basis): PreviewRow {
+function markRow(
+  { row, remarks }: FileMember['marks'][number],
+  listed: ListedMark,
+  source: Source,
+  basis: Basis,
+): PreviewRow {
   const { name, whole, differs, flags, read } = listed;
   const given = row.cells.mark;
   const all = [
     ...remarks,
-    given !== undefined && String(given) !== name && `Its mark ${quoted(given)} is ${String(given).length > name.length ? 'too long' : 'taken'}`,
+    given !== undefined &&
+      String(given) !== name &&
+      `Its mark ${quoted(given)} is ${String(given).length > name.length ? 'too long' : 'taken'}`,
     source.remarks?.get(row.at)?.text,
     // In BVBS every bent bar differs, which one notice says.
     differs && !source.bvbs && flags[0],
@@ -46,7 +53,12 @@ function markRow({ row, remarks }: FileMember['marks'][number], listed: ListedMa
   };
 }
 
-function foundRows(members: readonly FileMember[], listed: readonly MemberSteel[], source: Source, basis: Basis): PreviewRow[] {
+function foundRows(
+  members: readonly FileMember[],
+  listed: readonly MemberSteel[],
+  source: Source,
+  basis: Basis,
+): PreviewRow[] {
   return members.flatMap(({ name, count = 1, heading, first, marks }, at): PreviewRow[] => {
     const rows = marks.map((mark, place) => markRow(mark, listed[at].marks[place], source, basis));
     const words = (): { title: string } => ({ title: count > 1 ? `${name} × ${count}` : name });
@@ -59,17 +71,25 @@ function findMissingColumn({ labelOf, rows }: Layout<string>): string | undefine
   const lacks = (...roles: string[]): boolean => roles.every((role) => labelOf(role) === undefined);
   if (!rows.some(({ place }) => place === 'body')) return 'The table has no rows under its header.';
   if (lacks('each', 'total')) return 'No column holds the number of bars. Choose it among the columns.';
-  return lacks('length', 'stated', 'totalLength', 'A') ? 'No column holds the length. Choose it among the columns.' : undefined;
+  return lacks('length', 'stated', 'totalLength', 'A')
+    ? 'No column holds the length. Choose it among the columns.'
+    : undefined;
 }
 
-function* preview(sources: readonly Source[], corrections: Corrections, job: JobState, basis: Basis): Steps<Preview<ScheduleImport>> {
+function* preview(
+  sources: readonly Source[],
+  corrections: Corrections,
+  job: JobState,
+  basis: Basis,
+): Steps<Preview<ScheduleImport>> {
   const layout = layOut(sources, SCHEDULE_TABLE, corrections);
   const { source } = layout.table;
   const nothing = { found: [], stats: [], notices: [], action: 'Add marks' };
   const bars = barRows(layout.rows);
   // Far past the limit, no row need be read to know it.
   const crowded = bars.length > 2 * LIMITS.scheduleMarks && checkRoom(job, bars.length);
-  if (crowded) return layout.finish({ ...nothing, problem: `The table has ${counted(bars.length, 'row')}. ${crowded.error}` });
+  if (crowded)
+    return layout.finish({ ...nothing, problem: `The table has ${counted(bars.length, 'row')}. ${crowded.error}` });
 
   const units = assumeUnits(layout, bars);
   const facts = factsAbove(layout.table);
@@ -78,13 +98,18 @@ function* preview(sources: readonly Source[], corrections: Corrections, job: Job
   const members = yield* readMembers(layout, bars, units, rules, !facts.has('method'));
   const marks = members.flatMap((member) => member.marks);
   if (marks.length === 0) {
-    const problem = findMissingColumn(layout) ?? 'No row can be read as a bar. Check the columns, and the rows left out.';
+    const problem =
+      findMissingColumn(layout) ?? 'No row can be read as a bar. Check the columns, and the rows left out.';
     return layout.finish({ ...nothing, problem });
   }
 
-  const value = { settings, members: members.map(({ name, count, marks: own }) => ({ name, count, marks: own.map(({ entries }) => entries) })) };
+  const value = {
+    settings,
+    members: members.map(({ name, count, marks: own }) => ({ name, count, marks: own.map(({ entries }) => entries) })),
+  };
   const added = addImport(job, basis, value);
-  if (!added.ok) return layout.finish({ ...nothing, problem: `The table has ${counted(marks.length, 'mark')}. ${added.error}` });
+  if (!added.ok)
+    return layout.finish({ ...nothing, problem: `The table has ${counted(marks.length, 'mark')}. ${added.error}` });
   yield 1;
   const listed = readSchedule(added.value.job, basis).members.slice(-members.length);
   const { netKg } = totalSteel(listed, rules);
@@ -99,8 +124,18 @@ function* preview(sources: readonly Source[], corrections: Corrections, job: Job
     found: foundRows(members, listed, source, rules.basis),
     stats: [
       { label: 'Marks', text: formatNumber(marks.length, basis.decimalMark) },
-      { label: 'Bars', text: formatNumber(marks.reduce((sum, mark) => sum + mark.members * mark.each, 0), basis.decimalMark) },
-      { label: 'Weight', text: showWeight(netKg, rules.basis), note: stated?.differing ? `File: ${showWeight(stated.kg, rules.basis)}` : undefined },
+      {
+        label: 'Bars',
+        text: formatNumber(
+          marks.reduce((sum, mark) => sum + mark.members * mark.each, 0),
+          basis.decimalMark,
+        ),
+      },
+      {
+        label: 'Weight',
+        text: showWeight(netKg, rules.basis),
+        note: stated?.differing ? `File: ${showWeight(stated.kg, rules.basis)}` : undefined,
+      },
     ],
     notices: [
       ...notices,
@@ -109,7 +144,12 @@ function* preview(sources: readonly Source[], corrections: Corrections, job: Job
         : some(stated?.differing ?? 0, 'stated length', 'differs from ours.', 'differ from ours.')),
       ...some(wrongTotals, 'row total', 'is not its count × length.', 'are not their count × length.'),
       ...checkWeights(layout, marks, units, rules),
-      ...some(bare, 'mark', 'has only a length: it is cut and billed, but not drawn.', 'have only a length: they are cut and billed, but not drawn.'),
+      ...some(
+        bare,
+        'mark',
+        'has only a length: it is cut and billed, but not drawn.',
+        'have only a length: they are cut and billed, but not drawn.',
+      ),
     ],
   });
 }

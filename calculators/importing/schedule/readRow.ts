@@ -34,7 +34,12 @@ interface Length {
 const [STRAIGHT] = SHAPE_CODES;
 
 /** Undefined for an empty cell or a 0, and null for one that is no length. */
-export function lengthIn({ cells }: TableRow<string>, role: string, units: FileUnits, rules: ScheduleRules): Length | undefined | null {
+export function lengthIn(
+  { cells }: TableRow<string>,
+  role: string,
+  units: FileUnits,
+  rules: ScheduleRules,
+): Length | undefined | null {
   const cell = cells[role];
   if (cell === undefined) return undefined;
   const unit = units.unitOf(role);
@@ -49,7 +54,10 @@ export function lengthIn({ cells }: TableRow<string>, role: string, units: FileU
   const read = parseLength(text, unit, units.mark);
   if (!read.ok) return null;
   // Feet, inches and fractions stay as the file wrote them.
-  return { metres: read.value, entry: /^[\d\s'"/-]+$/.test(text) ? { text, unit } : entryFor(read.value, unit, decimalMark) };
+  return {
+    metres: read.value,
+    entry: /^[\d\s'"/-]+$/.test(text) ? { text, unit } : entryFor(read.value, unit, decimalMark),
+  };
 }
 
 const problemIn = (entries: Entries, rules: ScheduleRules): string | undefined => readMark(entries, rules).problem;
@@ -58,7 +66,12 @@ const problemIn = (entries: Entries, rules: ScheduleRules): string | undefined =
  * One row as a mark, or the reason that it is none. A shape that cannot be bent as given falls back to the row's
  * cut length. `memberCount` is its member's, where that is known already.
  */
-export function readRow(row: TableRow<string>, units: FileUnits, rules: ScheduleRules, memberCount?: number): Result<RowMark> {
+export function readRow(
+  row: TableRow<string>,
+  units: FileUnits,
+  rules: ScheduleRules,
+  memberCount?: number,
+): Result<RowMark> {
   const { cells } = row;
   const size = units.sizeOf(cells.size);
   if (!size) return fail(cells.size === undefined ? 'It has no bar size' : `${quoted(cells.size)} is not a bar size`);
@@ -71,7 +84,8 @@ export function readRow(row: TableRow<string>, units: FileUnits, rules: Schedule
   const given = lengthOf(units.lengthRole);
   const unreadable = given === null ? `${quoted(cells[units.lengthRole]!)} is not a length` : undefined;
   const metres = given && units.forAll ? given.metres / (members * each) : given?.metres;
-  const length = given && (units.forAll ? entryFor(metres!, units.unitOf(units.lengthRole), rules.basis.decimalMark) : given.entry);
+  const length =
+    given && (units.forAll ? entryFor(metres!, units.unitOf(units.lengthRole), rules.basis.decimalMark) : given.entry);
   const stated = units.statesApart ? lengthOf('stated')?.entry : length;
 
   const entries: Entries = { size: { text: size.id }, each: { text: String(each) } };
@@ -80,6 +94,7 @@ export function readRow(row: TableRow<string>, units: FileUnits, rules: Schedule
   if (stated) entries.stated = stated;
   const note = cells.note === undefined ? '' : ownNote(cells).slice(0, LIMITS.description);
   if (note) entries.note = { text: note };
+  if (cells.overStock && /whole/i.test(String(cells.overStock))) entries.overStock = { text: 'whole' };
   const [span, spacing] = cells.span ? [lengthOf('span'), lengthOf('spacing')] : [];
   if (span && spacing && barsInSpan(span.metres, spacing.metres) === each)
     Object.assign(entries, { countBy: { text: 'spacing' }, span: span.entry, spacing: spacing.entry });
@@ -90,14 +105,26 @@ export function readRow(row: TableRow<string>, units: FileUnits, rules: Schedule
   if (shape && shape !== NO_SHAPE && (hasLegs || shape === STRAIGHT)) {
     const legOf = (role: string): Entry | undefined => {
       const leg = lengthOf(role);
-      return leg === null ? { text: String(cells[role]) } : (leg?.entry ?? (shape === STRAIGHT && length ? length : undefined));
+      return leg === null
+        ? { text: String(cells[role]) }
+        : (leg?.entry ?? (shape === STRAIGHT && length ? length : undefined));
     };
     const shaped = withShape(entries, shape, cells, legOf, rules, units.mark);
     const problem = shaped ? problemIn(shaped, rules) : 'Its turns are not given';
-    if (shaped && !problem) return ok({ entries: shaped, members, each, length: metres, remarks: unreadable ? [...remarks, unreadable] : remarks });
+    if (shaped && !problem)
+      return ok({
+        entries: shaped,
+        members,
+        each,
+        length: metres,
+        remarks: unreadable ? [...remarks, unreadable] : remarks,
+      });
     unbent = `Shape ${shape.code}: ${problem}`;
   } else if (hasLegs && shape !== NO_SHAPE)
-    unbent = cells.code === undefined ? 'It has legs but no shape code' : `${quoted(cells.code)} is not a shape code of BS 8666:2020`;
+    unbent =
+      cells.code === undefined
+        ? 'It has legs but no shape code'
+        : `${quoted(cells.code)} is not a shape code of BS 8666:2020`;
 
   if (!length) return fail([unreadable ?? 'It has no length', unbent].filter(Boolean).join('. '));
   const bare = { ...entries, code: { text: NO_SHAPE.code }, A: length };

@@ -23,7 +23,10 @@ function statedSettings(facts: ReadonlyMap<string, string>, basis: Basis): Entri
   const [name, rounded] = facts.get('method')?.split(', rounded up to ') ?? [];
   const method = METHODS.find((one) => METHOD_NAMES[one] === name);
   if (!method) return {};
-  const entries: Entries = { method: { text: method }, step: { text: rounded ?? facts.get('rounded up to') ?? 'None' } };
+  const entries: Entries = {
+    method: { text: method },
+    step: { text: rounded ?? facts.get('rounded up to') ?? 'None' },
+  };
   const fields = settingFields(entries, basis.unitSystem);
   for (const { key, label } of fields) {
     const text = facts.get(labelKey(label));
@@ -41,7 +44,9 @@ function closestMethod(job: JobState, basis: Basis, rows: readonly TableRow<stri
     const rules = scheduleRules({ ...job, steel: { ...job.steel, method: { text: method } } }, basis);
     return rows.slice(0, SAMPLE_ROWS).filter((row) => {
       const read = readRow(row, units, rules);
-      return !read.ok || read.value.remarks.length || listOwnMark({ id: '', entries: read.value.entries }, rules, 1).differs;
+      return (
+        !read.ok || read.value.remarks.length || listOwnMark({ id: '', entries: read.value.entries }, rules, 1).differs
+      );
     }).length;
   };
   const now = misses(present);
@@ -72,7 +77,10 @@ export function assumeSettings(
     label: 'Check cut lengths by',
     options: METHODS.map((value) => ({ value, label: METHOD_NAMES[value] })),
     guess,
-    why: written || guess === present ? undefined : 'The file’s lengths agree with it best. It becomes the schedule’s method.',
+    why:
+      written || guess === present
+        ? undefined
+        : 'The file’s lengths agree with it best. It becomes the schedule’s method.',
   })!;
   return { settings: method === present && !written ? {} : { ...stated, method: { text: method } }, notices };
 }

@@ -5,7 +5,8 @@ import type { SourceCell } from '@/functions/table/types';
 import type { UnitSystem } from '@/types/measure';
 
 const US = /^(?:#|no\.? ?)(\d+)(?: \(.*\))?$|^(\d+) ?#$/;
-const METRIC = /^(?:[htyrbnd]|db|rb|ha|hy|hd|tmt|tor|dia|[øφϕ⌀∅])?[ .-]?([\d.,]+) ?(?:mm)? ?(?:dia\.?|[øφϕ⌀∅]|tmt|tor)?$/;
+const METRIC =
+  /^(?:[htyrbnd]|db|rb|ha|hy|hd|tmt|tor|dia|[øφϕ⌀∅])?[ .-]?([\d.,]+) ?(?:mm)? ?(?:dia\.?|[øφϕ⌀∅]|tmt|tor)?$/;
 
 const byNumber = (number: number | undefined, system: UnitSystem): BarSize | undefined =>
   findBarSize(system === 'metric' ? `${number} mm` : `#${number}`);

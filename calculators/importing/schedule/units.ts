@@ -60,7 +60,11 @@ function unitByCells(cells: readonly SourceCell[], mark: DecimalMark): UnitId | 
   return /'|ft|\d-\d/.test(text) ? 'ft' : text.includes('"') ? 'in' : unitInLabel(text.replace(/\d/g, ' '));
 }
 
-function assumeSizes({ assume, labelOf }: Layout<string>, rows: readonly Row[], metricLengths: boolean): FileUnits['sizeOf'] {
+function assumeSizes(
+  { assume, labelOf }: Layout<string>,
+  rows: readonly Row[],
+  metricLengths: boolean,
+): FileUnits['sizeOf'] {
   const label = labelOf('size');
   const cells = [...new Set(rows.flatMap((row) => row.cells.size ?? []))];
   const bare = cells.filter((cell) => numberIn(cell, '.') !== undefined);
@@ -99,13 +103,16 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
   const lengthRoles = ['length', 'stated', 'totalLength'].filter((role) => labelOf(role) !== undefined);
   const [lengthRole = 'length'] = lengthRoles;
   const sample = rows.slice(0, SAMPLE_ROWS);
-  const cellsOf = (...roles: string[]): SourceCell[] => sample.flatMap(({ cells }) => roles.flatMap((role) => cells[role] ?? []));
+  const cellsOf = (...roles: string[]): SourceCell[] =>
+    sample.flatMap(({ cells }) => roles.flatMap((role) => cells[role] ?? []));
 
   const numeric = [...lengthRoles, ...letters, 'members', 'each', 'total', 'weight'];
   // No bar is 2,375 m long, nor 2.375 mm. Where no unit is stated, both readings give one length.
   const mark = assumeDecimalMark(layout, rows, numeric, (role, written) => {
     if (role !== 'length' && !letters.includes(role)) return undefined;
-    const inMm = stated(role) ? stated(role) === 'mm' : written === ',' || cellsOf(role).some((cell) => /^\d{3}$/.test(String(cell)));
+    const inMm = stated(role)
+      ? stated(role) === 'mm'
+      : written === ',' || cellsOf(role).some((cell) => /^\d{3}$/.test(String(cell)));
     return inMm ? otherMark(written) : written;
   });
   const number = (cell: SourceCell = ''): number => numberIn(cell, mark) ?? NaN;
@@ -119,7 +126,8 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
   const system = sample.map(({ cells }) => sizeOf(cells.size)).find(Boolean)?.system ?? 'metric';
 
   const [example = ''] = cellsOf(lengthRole);
-  const tooLong = header && lengthRole === 'length' && !areBars(lengthsIf(false), header) && areBars(lengthsIf(true), header);
+  const tooLong =
+    header && lengthRole === 'length' && !areBars(lengthsIf(false), header) && areBars(lengthsIf(true), header);
   const forAll =
     lengthRoles.length === 1 &&
     assume({
@@ -129,11 +137,18 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
         { value: 'one', label: 'One bar' },
         { value: 'all', label: 'All the row’s bars' },
       ],
-      guess: lengthRole === 'totalLength' ? 'all' : tooLong && !/each|cut|bar/i.test(labelOf('length')!) ? undefined : 'one',
+      guess:
+        lengthRole === 'totalLength' ? 'all' : tooLong && !/each|cut|bar/i.test(labelOf('length')!) ? undefined : 'one',
       question: `The lengths, such as ${quoted(example)}, are long for one bar. Is each for one bar, or for all in its row?`,
     }) === 'all';
 
-  const assumeUnit = (key: string, label: string, cells: SourceCell[], said: UnitId | undefined, guess?: UnitId): UnitId =>
+  const assumeUnit = (
+    key: string,
+    label: string,
+    cells: SourceCell[],
+    said: UnitId | undefined,
+    guess?: UnitId,
+  ): UnitId =>
     assume<UnitId>({
       key,
       label: `${label} in`,
@@ -143,7 +158,9 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
       question: said
         ? `The header says ${said}, but ${label.toLowerCase()} such as ${quoted(cells[0])} do not look it. Which unit are they in?`
         : `No unit is stated for ${label.toLowerCase()} such as ${quoted(cells[0])}. Which unit are they in?`,
-    }) ?? said ?? 'mm';
+    }) ??
+    said ??
+    'mm';
 
   const lengths = lengthsIf(forAll);
   const byMagnitude = unitByMagnitude(lengths, system);
@@ -152,8 +169,15 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
   const lengthUnit =
     example === ''
       ? 'mm'
-      : assumeUnit('lengthUnit', 'Lengths', cellsOf(lengthRole), header, belied || absurd ? undefined : (header ?? unitByCells(cellsOf(lengthRole), mark) ?? byMagnitude));
-  const metresOf = (row: Row): number => toBase(number(row.cells[lengthRole]) / (forAll ? countOf(row) : 1), lengthUnit);
+      : assumeUnit(
+          'lengthUnit',
+          'Lengths',
+          cellsOf(lengthRole),
+          header,
+          belied || absurd ? undefined : (header ?? unitByCells(cellsOf(lengthRole), mark) ?? byMagnitude),
+        );
+  const metresOf = (row: Row): number =>
+    toBase(number(row.cells[lengthRole]) / (forAll ? countOf(row) : 1), lengthUnit);
 
   const legCells = cellsOf(...letters);
   const legSum = ({ cells }: Row): number => sum(letters.map((letter) => number(cells[letter]) || 0));
@@ -162,13 +186,19 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
     unitByCells(legCells, mark) ??
     unitByRatio(sample.map((row) => [legSum(row), metresOf(row)])) ??
     unitByMagnitude(sample.map(legSum).filter(Boolean), system);
-  const legUnit = legCells.length ? assumeUnit('legUnit', 'Legs', legCells, legHeader, legHeader ?? legGuess()) : lengthUnit;
+  const legUnit = legCells.length
+    ? assumeUnit('legUnit', 'Legs', legCells, legHeader, legHeader ?? legGuess())
+    : lengthUnit;
   const totalUnit =
-    stated('totalLength') ?? unitByRatio(sample.map((row) => [number(row.cells.totalLength), metresOf(row) * countOf(row)])) ?? 'm';
+    stated('totalLength') ??
+    unitByRatio(sample.map((row) => [number(row.cells.totalLength), metresOf(row) * countOf(row)])) ??
+    'm';
 
   const units = new Map<string, UnitId>([
     // A column keeps a unit of its own, unless the user has put another for all the legs.
-    ...[...letters, 'span', 'spacing'].map((role) => [role, (legUnit === legHeader && stated(role)) || legUnit] as const),
+    ...[...letters, 'span', 'spacing'].map(
+      (role) => [role, (legUnit === legHeader && stated(role)) || legUnit] as const,
+    ),
     ['stated', stated('stated') ?? lengthUnit],
     ['totalLength', totalUnit],
     [lengthRole, lengthUnit],
