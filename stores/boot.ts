@@ -1,4 +1,5 @@
 import { onBackground } from '@/services/background';
+import { phoneDecimalMark } from '@/services/locale';
 import { repository } from '@/services/storage';
 import { loadCustomCalcs } from './customCalcs';
 import { loadDrafts } from './drafts';
@@ -22,7 +23,7 @@ export async function boot(): Promise<void> {
   stopWatching = onBackground(() => void flushPending());
   await inTurn(async () => {
     useProjects.setState({ open: {} });
-    await repository.start();
+    await repository.start(phoneDecimalMark());
     await loadStores();
   });
 }

@@ -1,4 +1,5 @@
 import { parseJson } from '@/functions/parseJson';
+import { phoneDecimalMark } from '@/services/locale';
 import type { OnProgress } from '@/services/storage/textStore';
 import { BACKUP_FORMAT, backupFileSchema, backupHeadSchema, type Backup } from '@/types/backup';
 import { fail, ok, type Result } from '@/types/result';
@@ -46,5 +47,17 @@ export async function readBackup(content: string, onProgress: OnProgress): Promi
   if (text.includes('\uFFFD')) return fail(REFUSALS.encoding);
 
   const { createdAt, handover } = file;
-  return ok({ createdAt, handover, ...(await readRecords(file, head.version, onProgress)) });
+  const half =
+    (which: number): OnProgress =>
+    (done, total) =>
+      onProgress(which * total + done, 2 * total);
+  if (head.version < FORMAT_VERSION) {
+    const { upgradeFile } = await import('@/services/format1');
+    file.records = await upgradeFile(file.records, createdAt, phoneDecimalMark(), half(0));
+  }
+  return ok({
+    createdAt,
+    handover,
+    ...(await readRecords(file, head.version < FORMAT_VERSION ? half(1) : onProgress)),
+  });
 }

@@ -8,7 +8,7 @@ import { limitBrokenBy } from '@/services/storage/limits';
 import { ownerOf } from '@/services/storage/parts';
 import type { OnProgress } from '@/services/storage/textStore';
 import type { Backup, backupFileSchema } from '@/types/backup';
-import { FORMAT_VERSION, RECORD_KINDS, type Stored, type StoredRecord } from '@/types/stored';
+import { RECORD_KINDS, type Stored, type StoredRecord } from '@/types/stored';
 import { swapLogos } from './logos';
 
 const logoSchema = z.string().check(z.regex(/^data:image\/png;base64,[\w+/=]+$/));
@@ -38,7 +38,6 @@ function withLogo({ data, history }: Stored<'settings'>, logo: unknown): Stored<
 /** The records of a file that can be restored, and a count of the rest. */
 export async function readRecords(
   file: z.infer<typeof backupFileSchema>,
-  version: number,
   onProgress: OnProgress,
 ): Promise<Pick<Backup, 'records' | 'leftOut'>> {
   const lines = file.records;

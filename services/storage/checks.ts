@@ -15,7 +15,7 @@ function thinned(value: unknown, keep: (row: unknown) => boolean): unknown {
 }
 
 /** A date that cannot be read would stop the list that shows it. */
-const hasDates = (data: object): boolean =>
+export const hasDates = (data: object): boolean =>
   Object.entries(data).every(
     ([name, value]) => !name.endsWith('At') || value === undefined || !isNaN(Date.parse(value)),
   );

@@ -1,3 +1,4 @@
+import type { DecimalMark } from '@/types/measure';
 import {
   FORMAT_VERSION,
   type ProjectSummary,
@@ -38,9 +39,15 @@ export class Repository {
     return this.records.missing;
   }
 
-  /** Finishes or drops whatever was under way when the app last stopped. */
-  async start(): Promise<void> {
+  /** Finishes or drops whatever was under way when the app last stopped, and upgrades what an older release stored. */
+  async start(mark: DecimalMark): Promise<void> {
     await attempt(this.texts.recover());
+    const upgrade = async (): Promise<boolean> => {
+      const keys = await this.keys();
+      return keys.length === 0 || (await import('@/services/format1')).upgradeStore(this.texts, keys, mark);
+    };
+    const isCurrent = (await readIndex(this.texts)).format === FORMAT_VERSION || (await attempt(upgrade()));
+    this.format = isCurrent ? FORMAT_VERSION : 1;
     await this.records.start();
   }
 
