@@ -29,7 +29,7 @@ export function unitFor(line: MaterialLine, stated: Pick<Price, 'unit' | 'pack'>
   const named = stated === line ? own : packedUnit(stated);
   const unit = sameThing(own, named) ? withContents(named, own.holds) : named;
   const kgPerM = line.kind === 'steel' && findBarSize(line.size ?? '')?.kgPerM;
-  if (!kgPerM) return unit;
+  if (!kgPerM || !(unit.holds.length ?? unit.holds.mass)) return unit;
   const { length, mass = length && length * kgPerM } = unit.holds;
   return { ...unit, holds: { mass, length: length ?? (mass && mass / kgPerM) } };
 }

@@ -1,38 +1,35 @@
 import { describe, expect, it } from '@jest/globals';
 import { FRESH_BASIS } from '@/calculators/basis';
-import { pourOptions, runPour } from '@/calculators/concrete/runPour';
+import { runPour } from '@/calculators/concrete/runPour';
 import { customCalculator } from '@/calculators/custom';
 import { runForm } from '@/calculators/runForm';
-import { mergeLines } from '@/functions/billing/boq';
-import { outputKey, priceLines } from '@/functions/billing/pricing';
+import { offersFor } from '@/functions/billing/offers';
+import { typeConcreteJob } from '@/scripts/calc/concrete';
 import type { Project } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
-import { CEMENT, material, SAND, STEEL } from './goods';
+import { add, CEMENT, EMPTY, material, rates, SAND, save, STEEL } from './goods';
 
 const rateOf = (line: MaterialLine, name: string, unit = line.unit) =>
-  priceLines([line], [material(name, unit, 7)], {}, 'metric')[0].rate;
+  rates(add(EMPTY, [line], [material(name, unit, 7)]))[0];
 
 /** A slab of 4 × 3 × 0.15 m in each grade: 1.8 m³, ordered as 2. */
 function readyMix(...grades: string[]) {
-  const sizes = { length: { text: '4' }, width: { text: '3' }, thickness: { text: '0.15' } };
-  const members = grades.map((text) => ({ id: text, shape: 'slab' as const, entries: { ...sizes, grade: { text } } }));
-  return runPour({ members }, pourOptions({ entries: { supply: { text: 'readyMix' } } }, FRESH_BASIS)).total!.lines;
+  const members = grades.map((grade) => ({ shape: 'slab' as const, length: 4, width: 3, thickness: 0.15, grade }));
+  return runPour(typeConcreteJob({ members, readyMixStep: '0.5 m3' }), FRESH_BASIS).total!.lines;
 }
 
 describe('a ready-mix line that is updated', () => {
   const bill = (project: Project, grades: string[], m20: number) => {
     const library = [material('RMC M20', 'm³', m20), material('RMC M25', 'm³', 120)];
-    return mergeLines(
-      project,
-      { calculationId: 'slab', billingKey: 'materials' },
-      priceLines(readyMix(...grades), library, {}, 'metric'),
-      'metric',
-    );
+    return add(project, readyMix(...grades), library);
   };
-  const first = bill({ id: 'p', name: 'Garage', createdAt: '', updatedAt: '', taxPct: 0, items: [] }, ['M20'], 100);
+  const first = bill(EMPTY, ['M20'], 100);
   const figures = ({ items }: Project) => items.map(({ quantity, rate }) => `${quantity} at ${rate}`);
 
   it('takes the price of its new grade', () => expect(figures(bill(first, ['M25'], 100))).toEqual(['2 at 120']));
+
+  it('is one order for two spellings of a grade', () =>
+    expect(readyMix('4000 psi', '4,000 psi').map(({ quantity }) => quantity)).toEqual([4]));
 
   it('keeps its rate when a second grade joins it', () =>
     expect(figures(bill(first, ['M20', 'M25'], 999))).toEqual(['2 at 100', '2 at 120']));
@@ -50,6 +47,10 @@ describe('goods of another grade, size or kind', () => {
     expect([rateOf(line, same), rateOf(line, other)]).toEqual([7, 0]);
   });
 
+  it.each(['4000', '4 ksi', ''])('leaves a grade typed as "%s" unpriced by 3000 psi', (grade) =>
+    expect(rateOf(readyMix(grade)[0], 'Ready-mix 3000 psi')).toBe(0),
+  );
+
   it('prices tiles only at their own size', () => {
     const tiles: MaterialLine = { key: 'tiles:600x300', kind: 'tile', description: 'Tiles', quantity: 50, unit: 'nos' };
     for (const name of ['Tile', 'Tile 300x600', 'Tile 60 × 30 cm', 'Tile 12" x 24"'])
@@ -63,9 +64,15 @@ describe('goods of another grade, size or kind', () => {
   );
 
   it('does not take handling, tests or spacers for the goods', () => {
-    const blocks: MaterialLine = { key: 'units', kind: 'masonry', description: 'Block', quantity: 149, unit: 'nos' };
+    const blocks: MaterialLine = {
+      key: 'units:ukBlock',
+      kind: 'masonry',
+      description: 'Block',
+      quantity: 149,
+      unit: 'nos',
+    };
     expect([rateOf(blocks, 'Concrete blocks'), rateOf(blocks, 'Cover blocks')]).toEqual([7, 0]);
-    for (const name of ['Cement unloading', 'Cement testing']) expect(rateOf(CEMENT, name)).toBe(0);
+    expect(rateOf(CEMENT, 'Cement bag unloading')).toBe(0);
     expect(rateOf(SAND, 'Sand loading')).toBe(0);
   });
 
@@ -77,11 +84,11 @@ describe('goods of another grade, size or kind', () => {
     };
     const [bed, sump] = [lineOf('a', 'Flower bed'), lineOf('b', 'Sump')];
     const topsoil = material('Topsoil', 'm³', 30);
-    const priced = priceLines([bed, sump], [topsoil], { [outputKey(bed)]: topsoil.id }, 'metric');
-    expect(priced.map(({ description, rate }) => [description, rate])).toEqual([
-      ['Flower bed', 30],
-      ['Sump', 0],
-    ]);
+    const first = add(EMPTY, [bed]);
+    const [{ item }] = offersFor(first.items[0], { materials: [topsoil], currency: '$' });
+    const { materials } = save(first, first.items[0].id, item, { toLibrary: true }, [topsoil]);
+    const next = add(add(EMPTY, [bed], materials), [{ ...sump, description: 'Flower bed' }], materials, 'sump');
+    expect(rates(next)).toEqual([30, 0]);
   });
 
   it('does not take other steel for rebar, or work for a material', () => {

@@ -1,15 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
-import { outputKey, priceLines } from '@/functions/billing/pricing';
 import type { Material } from '@/types/material';
-import type { UnitSystem } from '@/types/measure';
 import type { MaterialLine } from '@/types/takeoff';
-import { BARS, CEMENT, GRAVEL, material, SAND, STEEL } from './goods';
+import { add, BARS, CEMENT, EMPTY, GRAVEL, material, rows, SAND, STEEL } from './goods';
 
-function billed(line: MaterialLine, materials: Material[], system: UnitSystem = 'metric', last = {}) {
-  const [{ quantity, unit, rate }] = priceLines([line], materials, last, system);
-  return [quantity, unit, rate];
-}
+const billed = (line: MaterialLine, materials: Material[]) => rows(add(EMPTY, [line], materials))[0].slice(1);
 const rateOf = (line: MaterialLine, ...materials: Material[]) => billed(line, materials)[2];
 
 describe('the unit of a price', () => {
@@ -53,9 +48,8 @@ describe('the unit of a price', () => {
   );
 
   it('reads a bare ton by the unit system, and spells it out', () => {
-    const sand = [material('Sand', 'ton', 30)];
-    expect(billed(SAND, sand, 'metric')).toEqual([1.267, 'tonne', 30]);
-    expect(billed(SAND, sand, 'imperial')).toEqual([1.397, 'short ton', 30]);
+    expect(billed(SAND, [material('Sand', 'ton', 30, {}, 'metric')])).toEqual([1.267, 'tonne', 30]);
+    expect(billed(SAND, [material('Sand', 'ton', 30, {}, 'imperial')])).toEqual([1.397, 'short ton', 30]);
   });
 
   it('drops a leading "per"', () => expect(billed(CEMENT, [material('Cement', 'per bag', 9)])).toEqual([12, 'bag', 9]));
@@ -76,7 +70,13 @@ describe('the unit of a price', () => {
     expect(billed(CEMENT, [material('Cement', 'kg', 0.2)])).toEqual([600, 'kg', 0.2]));
 
   it('prices bricks by the thousand, and never as blocks', () => {
-    const bricks: MaterialLine = { key: 'brick', kind: 'masonry', description: 'Bricks', quantity: 2450, unit: 'nos' };
+    const bricks: MaterialLine = {
+      key: 'units:modularBrick',
+      kind: 'masonry',
+      description: 'Bricks',
+      quantity: 2450,
+      unit: 'nos',
+    };
     expect(billed(bricks, [material('Red brick', '1000 nos', 600)])).toEqual([2.45, '1000 nos', 600]);
     expect(rateOf(bricks, material('Concrete block', 'each', 2))).toBe(0);
   });
@@ -106,8 +106,7 @@ describe('packs and bars of another size', () => {
   });
 
   it('refuses a bar of another size even if it was last used', () => {
-    const wrong = material('Rebar 12 mm', 'bar', 20);
-    expect(billed(BARS, [wrong], 'metric', { [outputKey(BARS)]: wrong.id })[2]).toBe(0);
+    expect(rateOf(BARS, material('Rebar 12 mm', 'bar', 20, { preferredAt: '2027' }))).toBe(0);
   });
 
   it('prices bars by weight or by length', () => {
@@ -143,15 +142,15 @@ describe('which material prices a line', () => {
   const [named, opc, ppc] = [material(' CEMENT', 'bag', 1), material('OPC 53', 'bag', 2), material('PPC', 'bag', 3)];
 
   it('takes the last used, then the same name, then the only fit', () => {
-    expect(billed(CEMENT, [named, opc, ppc], 'metric', { cement: ppc.id })[2]).toBe(3);
-    expect(billed(CEMENT, [named, opc], 'metric', { cement: 'deleted' })[2]).toBe(1);
+    expect(rateOf(CEMENT, named, { ...opc, preferredAt: '2026' }, { ...ppc, preferredAt: '2027' })).toBe(3);
+    expect(rateOf(CEMENT, named, opc)).toBe(1);
     expect(rateOf(CEMENT, opc, material('Sand', 'bag', 9))).toBe(2);
   });
 
   it('does not guess between two', () => expect(rateOf(CEMENT, opc, ppc)).toBe(0));
 
   it('passes over materials with no price', () =>
-    expect(rateOf(CEMENT, material('Cement', 'bag', 0, { isBuiltIn: true }), opc)).toBe(2));
+    expect(rateOf(CEMENT, material('Cement', 'bag', '', { isBuiltIn: true }), opc)).toBe(2));
 
   it.each([
     'Cement paint',
@@ -161,15 +160,39 @@ describe('which material prices a line', () => {
     'Cement board',
     'Sand cement mix',
     'Fly ash',
+    'Carriage for cement',
+    'PVC solvent cement',
+    'Cement unloading',
+    'Cement testing',
   ])('"%s" never prices cement', (name) => {
-    for (const unit of ['bag', 'kg', 'each'])
+    for (const unit of ['bag', 'kg', 'each', 'tonne'])
       expect(rateOf(CEMENT, material(name, unit, 7, { category: 'cement' }))).toBe(0);
   });
 
-  it('goes by category for a brand or another language', () => {
-    expect(rateOf(CEMENT, material('सीमेंट', 'bag', 7, { category: 'cement' }))).toBe(7);
-    expect(rateOf(CEMENT, material('Screws', 'kg', 7, { category: 'cement' }))).toBe(0);
+  it('goes by the goods that are stated, and never by the category', () => {
+    expect(rateOf(CEMENT, material('सीमेंट', 'bag', 7, { goods: { kind: 'cement' } }))).toBe(7);
+    expect(rateOf(CEMENT, material('Screws', 'bag', 7, { category: 'cement' }))).toBe(0);
   });
+
+  it('takes no price in another currency', () =>
+    expect(rateOf(CEMENT, material('Cement', 'bag', 390, { currency: '₹' }))).toBe(0));
+
+  it('takes bars by the quintal, and not a fitting of the same size', () => {
+    const library = [material('TMT bars', 'quintal', 6000), material('10 mm steel dowel pin', 'kg', 95)];
+    expect(billed({ ...STEEL, size: '10 mm' }, library)).toEqual([1.8, 'quintal', 6000]);
+  });
+
+  it.each([
+    ['Rebar above 12 mm', [0, 0, 7]],
+    ['Rebar 12 mm and above', [0, 7, 7]],
+    ['Rebar below 12 mm', [7, 0, 0]],
+    ['TMT up to 12mm', [7, 7, 0]],
+    ['Rebar 10, 16 mm', [7, 0, 7]],
+  ])('reads the sizes of "%s"', (name, expected) =>
+    expect(['10 mm', '12 mm', '16 mm'].map((size) => rateOf({ ...STEEL, size }, material(name, 'kg', 7)))).toEqual(
+      expected,
+    ),
+  );
 
   it('tells sand from gravel', () => {
     const library = [material('Fine aggregate', 'm3', 1), material('20 mm coarse aggregate', 'm3', 2)];
@@ -181,6 +204,7 @@ describe('which material prices a line', () => {
       key: 'rmc',
       kind: 'readyMix',
       description: 'Ready-mix M20',
+      grade: 'M20',
       quantity: 6,
       unit: 'm³',
       density: 2400,
