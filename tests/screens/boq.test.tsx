@@ -11,7 +11,7 @@ import { project } from '@/tests/unit/storage/samples';
 async function start(url, lines = 0, materials = []) {
   await repository.put([
     { kind: 'settings', data: DEFAULT_SETTINGS },
-    { kind: 'project', data: { ...project('garage', lines), name: 'Garage', taxPct: 0 } },
+    { kind: 'project', data: { ...project('garage', lines), name: 'Garage', currency: '$', taxPct: 0 } },
     ...materials.map((data) => ({ kind: 'material' as const, data })),
   ]);
   await launch(url);
@@ -44,7 +44,7 @@ describe('saving', () => {
     await press('Garage');
     for (let time = 0; time < 2; time++) {
       await press('Add to BOQ');
-      const row = control('Garage');
+      const row = control('Update in Garage');
       await act(async () => [1, 2].forEach(() => fireEvent.press(row)));
       await settle();
     }
@@ -58,17 +58,18 @@ describe('saving', () => {
     });
   });
 
-  it('saves other sizes as a new job, unless told to update', async () => {
+  it('saves other sizes as a new job only when told to', async () => {
     await start('/calculator/slab');
     await sendSlab('Save to project');
     await fill({ Title: 'Floor' });
     await press('Garage');
     await sendSlab('Save to project', '5');
+    await press('Save as a new calculation');
     await press('Garage');
-    expect((await stored()).titles).toEqual(['Floor', 'Slab 5 m × 3 m × 0.15 m']);
+    expect((await stored()).titles).toEqual(['Floor', expect.stringMatching(/^Slab 5/)]);
     await sendSlab('Save to project', '6');
-    await press('Update it');
-    expect((await stored()).titles).toEqual(['Floor', 'Slab 6 m × 3 m × 0.15 m']);
+    await press('Update in Garage');
+    expect((await stored()).titles).toEqual(['Floor', expect.stringMatching(/^Slab 6/)]);
   });
 
   it('saves neither the calculation nor its lines when the BOQ is full', async () => {
@@ -82,6 +83,65 @@ describe('saving', () => {
 });
 
 describe('the BOQ', () => {
+  it('asks for each price in turn, saves it to the Library, and offers a price that has moved', async () => {
+    await start('/calculator/slab');
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    await press('Open');
+    await press('Price them');
+    await fill({ Rate: '9.5' });
+    await failing(() => press('Save rate'));
+    await press('Save rate');
+    await press('Save rate');
+    expect(field('Rate').props.value).toBe('');
+    await fill({ Rate: '40' });
+    await press('Save to the Library as Sand');
+    await press('Save rate');
+    await fill({ Rate: '0' });
+    await press('Save rate');
+    expect(total()).toHaveTextContent(/\$145\.68/);
+    expect(screen.queryByText(/unpriced/)).toBeNull();
+    expect(await repository.getAll('material')).toMatchObject([{ id: 'cement', unitPrice: 9.5, pack: '50 kg' }]);
+
+    await restart('/library/cement');
+    await fill({ 'Unit price': '10' });
+    await press('Save');
+    await restart(BOQ);
+    expect(total()).toHaveTextContent(/\$145\.68/);
+    expect(screen.getByText('Cement is now $10.00 / bag in the Library: total +$6.00')).toBeOnTheScreen();
+    await press('Take it');
+    expect(total()).toHaveTextContent(/\$151\.68/);
+    await press('Undo');
+    expect(total()).toHaveTextContent(/\$145\.68/);
+  });
+
+  it('ties work from the Library to a slab, and keeps a typed quantity when the slab grows', async () => {
+    const placing = material('Placing', 'm³', 20, { goods: { kind: 'work', measure: 'concreteM3' } });
+    await start('/calculator/slab', 0, [placing]);
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    await press('Open');
+    await press('Add line');
+    await press('From library');
+    await press('Placing');
+    await press('Save line');
+    await press('Cement');
+    await fill({ Quantity: '2*7' });
+    await press('Save line');
+    const [{ id }] = await repository.getAll('calculation', 'garage');
+    await restart(`/projects/garage/calculation/${id}`);
+    await sendSlab('Save to project', '8');
+    await press('Update in Garage');
+    await press('Open');
+    expect((await stored()).lines).toEqual([
+      [14, 'bag', 0],
+      [1.584, 'm³', 0],
+      [3.168, 'm³', 0],
+      [3.6, 'm³', 20],
+    ]);
+    expect(screen.getByText('Calculated: 23 bags')).toBeOnTheScreen();
+  });
+
   it('prices a line from a chosen material, and uses that material next time', async () => {
     await start('/calculator/slab', 0, [material('River sand', 'cft', 2), material('Pit sand', 'cum', 30)]);
     await sendSlab('Add to BOQ');

@@ -1,10 +1,9 @@
 import { describe, expect, it } from '@jest/globals';
 import { FRESH_BASIS } from '@/calculators/basis';
-import { runPour } from '@/calculators/concrete/runPour';
 import { customCalculator } from '@/calculators/custom';
 import { runForm } from '@/calculators/runForm';
 import { offersFor } from '@/functions/billing/offers';
-import { typeConcreteJob } from '@/scripts/calc/concrete';
+import { member, pour } from '@/tests/support/pours';
 import type { Project } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
 import { add, CEMENT, EMPTY, material, rates, SAND, save, STEEL } from './goods';
@@ -14,8 +13,8 @@ const rateOf = (line: MaterialLine, name: string, unit = line.unit) =>
 
 /** A slab of 4 × 3 × 0.15 m in each grade: 1.8 m³, ordered as 2. */
 function readyMix(...grades: string[]) {
-  const members = grades.map((grade) => ({ shape: 'slab' as const, length: 4, width: 3, thickness: 0.15, grade }));
-  return runPour(typeConcreteJob({ members, readyMixStep: '0.5 m3' }), FRESH_BASIS).total!.lines;
+  const members = grades.map((grade) => member('slab', ['4', '3', '0.15'], { grade }));
+  return pour(members, { supply: 'readyMix' }).total!.lines;
 }
 
 describe('a ready-mix line that is updated', () => {
