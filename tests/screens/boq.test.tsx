@@ -166,7 +166,7 @@ describe('the BOQ', () => {
     await press('Save line');
     expect(total()).toHaveTextContent(/\$300\.00/);
     await press('Binding wire');
-    await press('tonne');
+    await fill({ Unit: 'tonne' });
     await press('Save line');
     expect((await stored()).lines).toEqual([[0.25, 'tonne', 1200]]);
     await press('Binding wire');
