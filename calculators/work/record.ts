@@ -59,10 +59,10 @@ const SAME_FIGURE = 1e-6;
 /** Both results, where a saved calculation no longer works out as it was stored because a rule has been corrected. */
 export function describeCorrection(saved: Calculation): string | undefined {
   const now = takeoffOf({ ...saved, state: openState(saved) });
-  if (!now.ok) return `Saved as ${saved.summary}. By today’s rules it has no result.`;
+  if (!now.ok) return `As saved: ${saved.summary}. By today’s rules it has no result.`;
   const moved = Object.entries(now.value.outputs).some(([key, { value }]) => {
     const was = saved.outputs[key]?.value ?? value;
     return Math.abs(was - value) > SAME_FIGURE * Math.abs(was);
   });
-  return moved ? `Saved as ${saved.summary}. By today’s rules it is ${now.value.summary}.` : undefined;
+  return moved ? `As saved: ${saved.summary}. By today’s rules: ${now.value.summary}.` : undefined;
 }

@@ -80,7 +80,13 @@ const ON_SAVED = {
   async duplicate({ book, app, work, calculation }) {
     const title = book.newId();
     const { id } = must(await app.duplicateCalculation(calculation, title));
-    book.works.unshift({ ...work, id, draft: undefined, removed: undefined, saved: { ...work.saved, title, billed: false } });
+    book.works.unshift({
+      ...work,
+      id,
+      draft: undefined,
+      removed: undefined,
+      saved: { ...work.saved, title, billed: false },
+    });
   },
   async deleteCalculation({ book, app, work, project, noted }) {
     noted.typedLines = [...(noted.typedLines ?? []), ...(await needsOf(work))];
@@ -100,7 +106,9 @@ const ON_SAVED = {
   },
   async placeInSection({ book, app, work, project }) {
     const id = book.newId();
-    must(await app.changeProject(project.id, (now) => placeCalculation(addSection(now, { id, name: id }), work.id, id)));
+    must(
+      await app.changeProject(project.id, (now) => placeCalculation(addSection(now, { id, name: id }), work.id, id)),
+    );
   },
   async duplicateProject({ book, app, project, calculations, noted }) {
     const { id: projectId } = must(await app.duplicateProject(project.id));

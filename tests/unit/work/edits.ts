@@ -1,6 +1,7 @@
 // Each edit changes a plan in place, and gives the app's own edit for the same step. It gives none where it cannot apply.
 import { changeOption } from '@/calculators/concrete/changeOption';
 import * as members from '@/calculators/job/editMembers';
+import { enterBars, removeBars } from '@/calculators/members/edit';
 import { addMark, changeMark, removeMark } from '@/calculators/schedule/editMarks';
 import { must } from '@/tests/unit/storage/phone';
 import { CHOICES, choose, chooseBars, planMember, SHAPES } from './plans';
@@ -76,11 +77,11 @@ export const JOB_EDITS = {
   },
   reinforce({ member, pick, basis }) {
     const bars = (member.bars = chooseBars(member.shape, pick, basis));
-    return (job) => members.changeMember(job, member.id, (one) => ({ ...one, reinforcement: entriesOf(bars) }));
+    return (job) => enterBars(job, member.id, entriesOf(bars));
   },
   removeBars({ member }) {
     member.bars = undefined;
-    return (job) => members.changeMember(job, member.id, (one) => ({ ...one, reinforcement: undefined }));
+    return (job) => removeBars(job, member.id);
   },
   addMark({ member, pick, basis, id }) {
     const texts = choose(CHOICES.mark, pick, basis);

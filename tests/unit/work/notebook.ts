@@ -87,7 +87,8 @@ async function checkWork(book: Notebook, work) {
   const inputs = book.user.read(await book.open(work, false));
   const [now, fresh] = [takeoffOf(inputs), await freshTakeoff(work, planOf(work))];
   expect(now.ok).toBe(fresh.ok);
-  if (now.ok) expect([figuresOf(now.value), now.value.billings]).toEqual([figuresOf(fresh.value), fresh.value.billings]);
+  if (now.ok)
+    expect([figuresOf(now.value), now.value.billings]).toEqual([figuresOf(fresh.value), fresh.value.billings]);
   if (planOf(work).members) checkNumbers(structuredClone(planOf(work)), inputs.state);
   if (!work.saved) return expect(inputs.saved).toBeUndefined();
   const saved = (await freshTakeoff(work, work.saved.plan)).value;
@@ -115,7 +116,9 @@ export async function checkAll(book: Notebook) {
   const { useDrafts, useProjects } = book.user.app;
   const ids = (list) => list.map(({ id }) => id).sort();
   expect(ids(useProjects.getState().summaries)).toEqual(ids(book.projects));
-  expect(ids(book.works.filter(({ draft }) => draft))).toEqual(expect.arrayContaining(ids(useDrafts.getState().drafts)));
+  expect(ids(book.works.filter(({ draft }) => draft))).toEqual(
+    expect.arrayContaining(ids(useDrafts.getState().drafts)),
+  );
   for (const work of book.works) await checkWork(book, work);
   for (const project of book.projects) await checkBill(book, project);
 }

@@ -37,7 +37,9 @@ export const choose = (choices, pick, { decimalMark }) =>
 
 export function chooseBars(shape, pick, basis) {
   const inInches = (text) =>
-    text.replace(/^(\d+)@(\d+)/, (_, size, gap) => `${US_SIZES[size]}@${gap / 25}"`).replace(/-(\d+)/, (_, size) => `-${US_SIZES[size]}`);
+    text
+      .replace(/^(\d+)@(\d+)/, (_, size, gap) => `${US_SIZES[size]}@${gap / 25}"`)
+      .replace(/-(\d+)/, (_, size) => `-${US_SIZES[size]}`);
   const bars = Object.entries(choose(BARS[shape], pick, basis));
   return Object.fromEntries(bars.map(([key, text]) => [key, basis.unitSystem === 'metric' ? text : inInches(text)]));
 }

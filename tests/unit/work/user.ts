@@ -1,4 +1,5 @@
 // Works the real stores with the calls that the screens make, and no screen.
+import { readdirSync, readFileSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import { inSystem } from '@/calculators/basis';
 import { findCalculator } from '@/calculators/catalogue';
@@ -7,12 +8,27 @@ import { freshState, takeoffOf } from '@/calculators/work/kinds';
 import { Disk } from '@/tests/unit/storage/disk';
 import { backupOf, launch, must, restore } from '@/tests/unit/storage/phone';
 
-// The calculators hold no state, so a restart need not load them again.
-const PURE = ['basis', 'cutting/turns', ...'changed defaults intent kinds record'.split(' ').map((one) => `work/${one}`)];
-for (const name of PURE) {
-  const exports = jest.requireActual(`@/calculators/${name}`);
-  jest.doMock(`@/calculators/${name}`, () => exports);
+// What the stores import from the pure layers holds no state, so a restart need not load it again.
+const imported = ['stores', 'services', 'services/backup', 'services/storage'].flatMap((folder) =>
+  readdirSync(folder)
+    .filter((file) => file.endsWith('.ts'))
+    .flatMap(
+      (file) =>
+        readFileSync(`${folder}/${file}`, 'utf8').match(
+          /@\/(calculators|constants|data|functions|reports|types)\/[\w/]+/g,
+        ) ?? [],
+    ),
+);
+for (const name of new Set(imported)) {
+  const exports = jest.requireActual(name);
+  jest.doMock(name, () => exports);
 }
+
+export const region = { decimalSeparator: '.' };
+jest.doMock('@/services/locale', () => ({
+  phoneDecimalMark: () => region.decimalSeparator,
+  phoneRegion: () => ({ code: '' }),
+}));
 
 export const entriesOf = (texts) =>
   Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, { text: String(text) }]));
@@ -26,13 +42,17 @@ export class User {
 
   static async start(disk = new Disk('android')) {
     const user = new User();
+    region.decimalSeparator = '.';
     await user.launch(disk);
     return user;
   }
 
   async launch(disk) {
     const app = await launch(disk);
-    this.app = Object.assign(app, ...['work', 'saving', 'duplicate'].map((name) => jest.requireActual(`@/stores/${name}`)));
+    this.app = Object.assign(
+      app,
+      ...['work', 'saving', 'duplicate'].map((name) => jest.requireActual(`@/stores/${name}`)),
+    );
   }
 
   async restart() {
