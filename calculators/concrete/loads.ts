@@ -18,4 +18,3 @@ export function shortLoadText(line: MaterialLine, mark: DecimalMark): string | u
   if (!loads?.nearlyEmpty) return undefined;
   return `${line.description}: the last load is only ${quantityWithUnit(loads.rest, line.unit, mark)}. Ask the supplier to spread it over the others.`;
 }
-

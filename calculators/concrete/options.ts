@@ -55,7 +55,12 @@ export interface PourOptions extends WithProblem {
 function read(entries: Entries, basis: Basis, withBase: boolean): PourOptions {
   const supply = SUPPLIES[readFields([SUPPLY], entries, basis).texts.supply];
   const fields = [SUPPLY, ...supply.fields(entries, basis), ...(withBase ? [baseUnitField(basis)] : []), FORMWORK];
-  const { reading, problem, isError, fields: all } = readForm([...fields, ...supply.fineFields, ...ORDER_FIELDS], entries, basis);
+  const {
+    reading,
+    problem,
+    isError,
+    fields: all,
+  } = readForm([...fields, ...supply.fineFields, ...ORDER_FIELDS], entries, basis);
   const doubts = findDoubts(all, reading).map((doubt) =>
     liftDoubt(doubt, (job: JobState, apply) => ({ ...job, concrete: apply(job.concrete) })),
   );

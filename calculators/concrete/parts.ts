@@ -1,6 +1,7 @@
 import { sizeText } from '@/calculators/fields/labels';
 import type { Reading } from '@/calculators/fields/types';
 import type { Amounts, Sizes, Solid } from '@/functions/concrete/solids';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { counted } from '@/functions/measure/format';
 import type { DecimalMark } from '@/types/measure';
 import { spanKeysOf } from './frameFields';
@@ -24,6 +25,9 @@ export interface Part {
   /** For its whole count. All are positive, also for a void. */
   amounts: Amounts;
 }
+
+export const netVolume = (parts: readonly Part[]): number =>
+  sumOf(parts, ({ amounts, isVoid }) => (isVoid ? -amounts.m3 : amounts.m3));
 
 /** "4 m × 3 m × 0.15 m", from the sizes that can be read. A beam's spans are added in brackets. */
 export function describeSizes({ fields }: ConcreteShape, reading: Reading, mark: DecimalMark): string {

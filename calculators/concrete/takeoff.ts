@@ -14,10 +14,12 @@ import { MEMBER_SHAPES } from './shapes';
 
 /** A client reads it in the bill, so several members go by what they are made of. */
 export function pourTitle({ members, options }: PourRun): string {
-  if (members.length !== 1) return members.some(({ sized }) => hasSteel(sized.member)) ? 'Reinforced concrete' : 'Concrete';
+  if (members.length !== 1)
+    return members.some(({ sized }) => hasSteel(sized.member)) ? 'Reinforced concrete' : 'Concrete';
   const { member, form } = members[0].sized;
   const shape = MEMBER_SHAPES[member.shape!];
-  const title = form.reading.texts.name || `${shape.title} ${describeSizes(shape, form.reading, options.basis.decimalMark)}`;
+  const title =
+    form.reading.texts.name || `${shape.title} ${describeSizes(shape, form.reading, options.basis.decimalMark)}`;
   return title.trim().slice(0, LIMITS.name);
 }
 

@@ -1,5 +1,5 @@
 import type { PourOptions } from '@/calculators/concrete/options';
-import { describeSizes } from '@/calculators/concrete/parts';
+import { describeSizes, netVolume } from '@/calculators/concrete/parts';
 import { readMember } from '@/calculators/concrete/readMember';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { writerFor } from '@/calculators/concrete/writer';
@@ -7,7 +7,6 @@ import { reinforce } from '@/calculators/members/reinforce';
 import { hasSteel, readSteel } from '@/calculators/schedule/readSteel';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showWeight } from '@/calculators/schedule/show';
-import { sumOf } from '@/functions/measure/arithmetic';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { findSizeDoubts } from './memberDoubts';
 import type { MemberReading } from './sizeMembers';
@@ -51,7 +50,6 @@ export function describeMember(
   const cast = options && member.shape ? readMember(sized, options) : undefined;
   const steel = hasSteel(member) ? describeSteel(sized, rules) : undefined;
   const parts = cast?.parts ?? [];
-  const m3 = sumOf(parts, ({ amounts, isVoid }) => (isVoid ? -amounts.m3 : amounts.m3));
   const sizes = [
     member.shape ? describeSizes(MEMBER_SHAPES[member.shape], form.reading, mark) : (steel?.summary ?? 'No marks yet'),
     voids.length > 0 && counted(voids.length, 'void', mark),
@@ -62,7 +60,9 @@ export function describeMember(
       .filter(Boolean)
       .join(' '),
     sizes: sizes.filter(Boolean).join(', '),
-    amounts: [parts.length > 0 && writerFor(rules.basis).shown(m3), steel?.weight].flatMap((text) => text || []),
+    amounts: [parts.length > 0 && writerFor(rules.basis).shown(netVolume(parts)), steel?.weight].flatMap(
+      (text) => text || [],
+    ),
     problem: (cast ?? form).problem ?? steel?.problem,
     caution: (cast?.doubts ?? findSizeDoubts(sized))[0]?.caution ?? steel?.caution,
   };

@@ -3,13 +3,14 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   subtitle?: string;
-  /** Takes over the back button, the back gesture and Android's back key, as for an editor within a screen. */
+  /** Takes over the back button, the back gesture, Android's key and a browser's Back, as for an editor within a screen. */
   onBack?: () => void;
   /** Actions at the right. */
   children?: ReactNode;
@@ -19,6 +20,7 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 
 function BackGuard({ onBack }: { onBack: () => void }): null {
   const navigation = useNavigation();
+  useBrowserBack(onBack);
   usePreventRemove(true, ({ data: { action } }) =>
     action.type === 'GO_BACK' || action.type === 'POP' ? onBack() : navigation.dispatch(action),
   );

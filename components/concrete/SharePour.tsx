@@ -22,7 +22,11 @@ export function SharePour({
   return (
     <>
       <Button grow icon="document-text-outline" label="Pour sheet" busy={busy !== undefined} onPress={print} />
-      <ShareOrder grow before={() => confirmDoubts(findOrderDoubts(pour), update)} text={(settings) => pourOrderText(pour, heading, settings, new Date())} />
+      <ShareOrder
+        grow
+        before={() => confirmDoubts(findOrderDoubts(pour), update)}
+        text={(settings) => pourOrderText(pour, heading, settings, new Date())}
+      />
     </>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { netVolume } from '@/calculators/concrete/parts';
 import { isSolved, type SolvedPour } from '@/calculators/concrete/runPour';
+import { writerFor } from '@/calculators/concrete/writer';
 import { readJob } from '@/calculators/job/readJob';
 import { sizeMembers } from '@/calculators/job/sizeMembers';
 import type { JobProblem } from '@/calculators/job/types';
@@ -38,15 +40,18 @@ export function JobBanner({ job, basis, open, saved, compact, onShow }: Props): 
   if (solved) {
     const { headline, glance } = solved.total;
     const stats = glance.map(statOf);
+    const shown = solved.members.length > 1 && solved.members.find(({ sized }) => sized.member.id === onShow);
+    const share = shown && { label: 'This member', text: writerFor(basis).shown(netVolume(shown.parts)) };
     const priced = cost.items.length > 0 && cost.unpriced === 0;
-    const second = weight ?? (priced && { label: 'Total cost', text: formatMoney(cost.total, cost.currency, basis.decimalMark) });
+    const second =
+      weight ?? (priced && { label: 'Total cost', text: formatMoney(cost.total, cost.currency, basis.decimalMark) });
     return (
       <ResultBanner
         {...statOf(headline)}
         // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
         note={headline.key === 'wet' ? undefined : headline.note}
         caution={findCaution(solved, onShow) ?? (problem && 'Check the steel')}
-        aside={second ? [stats[0], second] : stats.slice(0, compact ? 2 : 3)}
+        aside={share ? [share, weight ?? stats[0]] : second ? [stats[0], second] : stats.slice(0, compact ? 2 : 3)}
         compact={compact}
         narrow
       />

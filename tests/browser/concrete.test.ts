@@ -7,17 +7,26 @@ import { printedPage, readPdf } from '../support/documents';
 import { GARAGE, HOUSE } from '../support/pourJobs';
 import { manyMembers, member, openPour, stateOf } from '../support/pours';
 
+/** Starts on the first member's tile, and ends on the Concrete view. */
 async function typeJob(app, job) {
   for (const [at, [Name, shape, sizes, more]] of job.entries()) {
-    // The second member is added at once, because a member gets a mix of its own only among others.
-    if (at === 0) await app.press('Add member');
-    if (at < 2) await app.page.getByRole('button', { name: new RegExp(`^\\w+ ${at + 1}$`) }).click();
-    else await app.press(more?.void ? 'Add void' : 'Add member');
-    await app.press(MEMBER_SHAPES[shape].title);
+    if (more?.void) {
+      await app.press('Add void');
+      await app.fill({ 'Void length': sizes[0], 'Void width': sizes[1], 'Void name': Name });
+      continue;
+    }
+    if (at > 0) for (const control of ['Add member', MEMBER_SHAPES[shape].title]) await app.press(control);
     for (const [place, size] of sizes.entries()) await app.fill({ [MEMBER_SHAPES[shape].fields[place].label]: size });
     await app.fill({ Name, ...(more?.count && { Count: more.count }) });
-    if (more?.mix) await app.fill({ 'Own mix': more.mix });
+    if (more?.mix && at > 0) await app.fill({ 'Own mix': more.mix });
   }
+  // A member gets a mix of its own only among others.
+  const [[first, , , more]] = job;
+  if (more?.mix) {
+    for (const control of ['Done', first]) await app.press(control);
+    await app.fill({ 'Own mix': more.mix });
+  }
+  for (const control of ['Done', 'Concrete']) await app.press(control);
 }
 
 const totalShows = (app, text) => app.total().filter({ hasText: text }).waitFor();
@@ -37,7 +46,7 @@ test('a slab takes one tap and three numbers, with its answer in sight on a smal
   withApp(async (app) => {
     await app.press('Slab');
     const { y, height } = await app.field('Thickness').boundingBox();
-    assert.ok(y + height / 2 < (await app.control('Add to BOQ').boundingBox()).y, 'Thickness shows without scrolling');
+    assert.ok(y + height < (await app.control('Add to BOQ').boundingBox()).y, 'Thickness shows without scrolling');
     await app.field('Length').click();
     for (const size of ['4', '3', '0.15']) {
       await app.page.keyboard.type(size);
@@ -63,9 +72,14 @@ test('the garage, in feet and inches, ends in an order for 13 yd³', () =>
 
       await app.page.reload();
       await totalShows(app, /order\s*13 yd³/i);
+      for (const control of ['Concrete', 'Share order', 'Go back']) await app.press(control);
+      await app.fill({ Grade: '4000 psi' });
       await app.press('Share order');
       await app.see('Order copied');
-      assert.match(await app.page.evaluate('navigator.clipboard.readText()'), /Ready-mix concrete: 13 yd³/);
+      assert.match(
+        await app.page.evaluate('navigator.clipboard.readText()'),
+        /Date: .*Ready-mix concrete 4000 psi: 13 yd³ \(1 load of 10 yd³ and 1 of 3 yd³\)/s,
+      );
 
       const { text } = await pourSheet(app, 'pour-garage');
       assertHolds(text, [`24' 6" × 22' 0" × 4"`, '24.5 × 22 × 0.33333 = 179.667 ft³', '11.691 yd³ × (1 + 10%)']);
@@ -96,10 +110,10 @@ test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
 
     await app.page.getByRole('tab', { name: 'Calculations' }).click();
     await app.press('Frame');
-    await app.press('Show all');
     await app.press('Stub columns');
     // 16 more stubs are 1.9872 m³, or 16.5 bags more than the 633.65.
     await app.fill({ Count: '32' });
+    await app.press('Done');
     await app.press('Save to project');
     await app.press('Update it and its 3 BOQ lines');
     await app.press('Open');
@@ -120,19 +134,39 @@ test('a full pour with long names and large sizes stays tidy, and refuses a 501s
       'slab',
       stateOf([raft, ...manyMembers(499)], { formwork: 'yes', 'buyingUnit:metric': 'shortTon' }),
     );
-    await app.press('More');
-    await assertTidy(app);
-    await app.press('Add member');
-    await app.see('A pour holds at most 500 members');
-
-    await app.press('Show all');
-    await app.see('Tap one to edit it');
+    const rows = app.page.getByRole('button', { name: /^(Raft|Blinding|Pad|Stub)/ });
+    const [sixth, add] = await Promise.all([rows.nth(5).boundingBox(), app.control('Add member').boundingBox()]);
+    assert.ok(sixth.y + sixth.height <= add.y + 1, 'six members are in sight');
     assert.ok((await app.page.getByRole('button').count()) < 150, 'the list is virtualised');
     await assertTidy(app);
-    await app.press('Back');
 
+    await app.press('Add member');
+    await assertTidy(app);
+    await app.press('Beam');
+    await app.see('A job holds at most 500 members');
+    for (const control of ['Back', name, 'Add void']) await app.press(control);
+    await app.fill({ 'Void length': '2', 'Void width': '2' });
+    await assertTidy(app);
+
+    for (const control of ['Done', 'Concrete', 'More']) await app.press(control);
+    await assertTidy(app);
     await app.press('Show the working');
     await app.see('Volumes, sizes in m');
     await assertTidy(app);
     assertHolds((await pourSheet(app, 'pour-full')).text, ['<east> wing', 'Formwork area']);
+  }));
+
+test('the browser’s Back closes one page at a time, and then leaves the job', () =>
+  withApp(async (app) => {
+    const heading = (name) => app.page.getByRole('heading', { name, exact: true }).waitFor();
+    await app.press('Slab');
+    await app.fill({ Length: '4', Width: '3', Thickness: '0.15' });
+    for (const control of ['Duplicate', 'Add bars']) await app.press(control);
+    for (const name of ['Slab 2', '2 members']) {
+      await app.page.goBack();
+      await heading(name);
+      await app.page.waitForURL(/calculator\/slab/);
+    }
+    await app.page.goBack();
+    await heading('Calculators');
   }));

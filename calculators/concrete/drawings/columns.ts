@@ -17,7 +17,12 @@ const SECTION_GAP = 0.55;
 const SLAB_SHARE = 0.14;
 
 /** Splits the height from floor to floor into the column's own concrete and the slab over it, which is dashed. */
-function underSlab({ values }: Reading, left: number, width: number, height: number): [counted: number, slab: Outline[]] {
+function underSlab(
+  { values }: Reading,
+  left: number,
+  width: number,
+  height: number,
+): [counted: number, slab: Outline[]] {
   if (!values.slab) return [height, []];
   const slab = SLAB_SHARE * height;
   return [height - slab, [dashedBox(left, height - slab, width + 2 * slab, slab, 'slab')]];
@@ -33,7 +38,11 @@ export function drawColumn(reading: Reading, mark: DecimalMark): Drawing {
   const dimension = dimensioner(reading, mark);
   const [counted, slab] = underSlab(reading, 0, width + depth / 2, height);
   return {
-    outlines: [...prism(rectangle(0, 0, width, counted), depth), ...slab, { ink: 'top', points: section, key: SECTION }],
+    outlines: [
+      ...prism(rectangle(0, 0, width, counted), depth),
+      ...slab,
+      { ink: 'top', points: section, key: SECTION },
+    ],
     dimensions: [
       dimension('height', [0, 0], [0, height], 'left'),
       dimension('width', section[0], section[1], 'right'),
@@ -50,7 +59,11 @@ export function drawRoundColumn(reading: Reading, mark: DecimalMark): Drawing {
   const dimension = dimensioner(reading, mark);
   const [counted, slab] = underSlab(reading, -diameter / 2, diameter, height);
   return {
-    outlines: [...cylinder(diameter, counted), ...slab, { ink: 'top', points: arc([x, foot + radius], radius), key: SECTION }],
+    outlines: [
+      ...cylinder(diameter, counted),
+      ...slab,
+      { ink: 'top', points: arc([x, foot + radius], radius), key: SECTION },
+    ],
     dimensions: [
       dimension('height', [-diameter / 2, 0], [-diameter / 2, height], 'left'),
       dimension('diameter', [x - radius, foot], [x + radius, foot], 'right'),

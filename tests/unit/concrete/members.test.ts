@@ -101,7 +101,13 @@ describe('a void', () => {
     [[['4.1', '1']], 'Void in Slab 2 is longer than its member.'],
     [[['1', '3.1']], 'Void in Slab 2 is wider than its member.'],
     [[['1', '1', '0.2']], 'Void in Slab 2 is thicker than its member.'],
-    [[['3', '3'], ['2', '3']], 'The voids in Slab 2 are together larger than it is.'],
+    [
+      [
+        ['3', '3'],
+        ['2', '3'],
+      ],
+      'The voids in Slab 2 are together larger than it is.',
+    ],
     [[['4', '3']], undefined],
   ])('of %j is doubted in a 4 × 3 × 0.15 slab: %s', (sizes, text) => {
     const voids = sizes.map((one) => opening('slab', one));
@@ -116,7 +122,10 @@ describe('a beam or a column as drawn', () => {
   const job = stateOf([roof, beam, member('column', ['230', '450', '3'], under)], { formwork: 'yes' });
   const volumes = (one) => run(one).total.parts.map(({ amounts }) => amounts.m3);
   const expectUnder = (one, t) =>
-    expect(volumes(one).slice(-2)).toEqual([expect.closeTo(10.1 * 0.23 * (0.45 - t), 9), expect.closeTo(0.1035 * (3 - t), 9)]);
+    expect(volumes(one).slice(-2)).toEqual([
+      expect.closeTo(10.1 * 0.23 * (0.45 - t), 9),
+      expect.closeTo(0.1035 * (3 - t), 9),
+    ]);
 
   it('counts the clear spans, below the slab, and forms only that', () => {
     expectUnder(job, 0.125);
@@ -140,7 +149,10 @@ describe('a beam or a column as drawn', () => {
 
   it('has no total while its slab is gone, and is offered another choice', () => {
     const gone = removeMember(job, roof.id);
-    expect(run(gone).problem).toMatchObject({ memberId: beam.id, problem: expect.stringMatching(/no longer in the job/) });
+    expect(run(gone).problem).toMatchObject({
+      memberId: beam.id,
+      problem: expect.stringMatching(/no longer in the job/),
+    });
     const { fields } = withSlabChoice(sizeMembers(gone, FRESH_BASIS)[0], gone, FRESH_BASIS);
     expect(fields.find(({ key }) => key === 'slabFrom').options).toEqual([{ value: '', label: 'No slab' }]);
     expectUnder(insertMember(gone, roof, 0).value, 0.125);

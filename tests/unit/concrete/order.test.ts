@@ -24,7 +24,11 @@ describe('a change of supply', () => {
       ['Ready-mix concrete M20', 4],
       ['Ready-mix concrete M7.5', 2],
     ]);
-    for (const way of [['readyMix', 'site'], ['readyMix', 'premix', 'site'], ['premix', 'readyMix', 'site']])
+    for (const way of [
+      ['readyMix', 'site'],
+      ['readyMix', 'premix', 'site'],
+      ['premix', 'readyMix', 'site'],
+    ])
       expect(mixesOf(supplied(job, way))).toEqual(['M20 (1:1.5:3)', 'M7.5 (1:4:8)']);
   });
 
@@ -121,14 +125,21 @@ describe('under a slab', () => {
     const metres = (least, most) => fc.integer({ min: least * 100, max: most * 100 }).map((cm) => cm / 100);
     const covers = (pieces, size, lap, run) => pieces * (size - lap) + lap >= run - 1e-9;
     fc.assert(
-      fc.property(metres(1, 40), metres(1, 40), metres(2, 30), metres(1, 5), metres(0, 0.5), (a, b, long, wide, lap) => {
-        const [along, across] = layMesh([a, b], [long, wide], lap);
-        const fits = (x, y) => covers(along, long, lap, x) && covers(across, wide, lap, y);
-        expect(fits(a, b) || fits(b, a)).toBe(true);
-        const { strips, stripLength, rolls } = layMembrane([a, b], [long, wide], lap, 1);
-        expect(covers(strips, wide, lap, stripLength === a ? b : a)).toBe(true);
-        expect(rolls * long * wide).toBeGreaterThanOrEqual(a * b - 1e-9);
-      }),
+      fc.property(
+        metres(1, 40),
+        metres(1, 40),
+        metres(2, 30),
+        metres(1, 5),
+        metres(0, 0.5),
+        (a, b, long, wide, lap) => {
+          const [along, across] = layMesh([a, b], [long, wide], lap);
+          const fits = (x, y) => covers(along, long, lap, x) && covers(across, wide, lap, y);
+          expect(fits(a, b) || fits(b, a)).toBe(true);
+          const { strips, stripLength, rolls } = layMembrane([a, b], [long, wide], lap, 1);
+          expect(covers(strips, wide, lap, stripLength === a ? b : a)).toBe(true);
+          expect(rolls * long * wide).toBeGreaterThanOrEqual(a * b - 1e-9);
+        },
+      ),
       { seed: 5, numRuns: 200 },
     );
   });

@@ -33,7 +33,8 @@ const inFeet = (inches) => ({ text: `${Math.floor(inches / 12)}' ${inches % 12}"
 
 function typed({ shape, inches, count, mix: own }, write = inMm) {
   // A thickened edge is deeper than its slab, and leaves room in the middle.
-  if (shape === 'thickenedSlab') inches = [...inches.slice(0, 2).map((side) => 5 * side), inches[5], inches[4], inches[3] + 1];
+  if (shape === 'thickenedSlab')
+    inches = [...inches.slice(0, 2).map((side) => 5 * side), inches[5], inches[4], inches[3] + 1];
   const sizes = MEMBER_SHAPES[shape].fields.map(({ kind }, at) =>
     kind === 'count' ? String(inches[at]) : write(inches[at]),
   );

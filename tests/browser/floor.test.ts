@@ -1,0 +1,78 @@
+// One floor of a house, typed as its drawing gives it, with no mark typed by hand.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertTidy } from '../support/audit';
+import { withApp } from '../support/browser';
+import { printedPage, readPdf, readSpreadsheet, downloaded } from '../support/documents';
+import { countEffort } from '../support/effort';
+
+async function typeFloor({ tap, type }) {
+  await tap('Slab');
+  await type({ Length: '11.02', Width: '8.4', Thickness: '0.125' });
+  await tap('Add bars');
+  await type({ Lengthwise: '8@150', Crosswise: '8@150' });
+  await tap('Add top bars');
+  await type({ 'Top bars': '8@200', Distribution: '8@300', 'Bays along': '3', 'Bays across': '2' });
+  await tap('Done');
+
+  await tap('Add member');
+  await tap('Column');
+  await type({ Width: '230', Depth: '450', Height: '3', Count: '12', Name: 'Columns' });
+  await tap('Slab 1');
+  await tap('Add bars');
+  await type({ 'Main bars': '4-16 + 4-12', Ties: '8@150' });
+  await tap('Add cross ties');
+  await type({ 'Cross ties': '2' });
+  await tap('Done');
+
+  await tap('Add member');
+  await tap('Beam');
+  await type({ Length: '3.4', 'Span 2': '3', 'Span 3': '3.7', Width: '230', Depth: '450', 'Support width': '230' });
+  await type({ Count: '3', Name: 'Long beams' });
+  await tap('Slab 1');
+  await tap('Add bars');
+  await type({ Bottom: '2-16', Top: '2-12', Stirrups: '8@150' });
+  await tap('Add extra bars');
+  await type({ 'Extra top': '1-16', 'Extra bottom': '1-16' });
+  await tap('Done');
+
+  await tap('Duplicate');
+  await type({ 'Span 1': '3.6', 'Span 2': '3.45', 'Span 3': '', 'Support width': '450' });
+  await type({ Count: '4', Name: 'Cross beams' });
+  await tap('Done');
+}
+
+/** Each row of the exported schedule as its member, mark and size. The Share sheet must be open. */
+async function readMarks(app) {
+  const { Schedule } = await readSpreadsheet(await downloaded(app.page, () => app.press('Excel (.xlsx)')));
+  return Schedule.filter(([, mark]) => /^\d\d[a-z]?$/.test(mark)).map((row) => row.slice(0, 3).join(' '));
+}
+
+test('a floor reaches its schedule in 30 taps and 65 fields, and follows two changed fields', (t) =>
+  withApp(async (app) => {
+    const { page } = app;
+    const totalShows = (text) => app.total().filter({ hasText: text }).waitFor();
+    const hand = countEffort(app);
+    await typeFloor(hand);
+    await totalShows(/19\.515 m³.*2,181\.1 kg/);
+    await assertTidy(app);
+    await hand.tap('Steel');
+    await hand.tap('Share');
+    const html = await printedPage(page, () => hand.tap('PDF'));
+    t.diagnostic(JSON.stringify(hand.effort));
+    assert.ok(hand.effort.taps <= 30 && hand.effort.fields <= 65, JSON.stringify(hand.effort));
+    const { text, overflows } = await readPdf(page.context().browser(), html, 'floor');
+    assert.deepEqual(overflows, []);
+    for (const part of ['Columns', 'Long beams', 'Cross beams', '180', '1,844', '2,181.1'])
+      assert.ok(text.includes(part), part);
+    const marks = await readMarks(app);
+    assert.ok(marks.length >= 20, `${marks.length} marks`);
+
+    for (const control of ['Close', 'Members', 'Slab 1']) await app.press(control);
+    await app.fill({ Thickness: '0.15' });
+    for (const control of ['Done', 'Columns']) await app.press(control);
+    await app.fill({ Count: '14' });
+    await totalShows(/22\.051 m³.*2,283\.7 kg/);
+    for (const control of ['Done', 'Steel', 'Share']) await app.press(control);
+    assert.deepEqual(await readMarks(app), marks);
+  }));
