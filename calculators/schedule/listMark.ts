@@ -59,7 +59,7 @@ function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: numb
   const over = cut && stated ? stated - cut.length : 0;
   const differs = isUnder(STATED_TOLERANCE[rules.basis.unitSystem], Math.abs(over));
   const statedFlag = (): string =>
-    `Stated as ${showLength(stated, rules.basis)}, which is ${showLength(Math.abs(over), rules.basis)} ${over > 0 ? 'longer' : 'shorter'}`;
+    `Stated as ${showLength(stated, rules.basis)}: ${showLength(Math.abs(over), rules.basis)} ${over > 0 ? 'longer' : 'shorter'}`;
   return {
     id,
     name: reading.texts.mark,

@@ -63,13 +63,6 @@ export function OrderCard(props: Props): ReactElement {
       action={<Text variant="label" color="secondary">{`${offcutText(order, display)} offcut`}</Text>}
     >
       <Status {...props} />
-      <StatList
-        stats={order.sizes.map((one) => ({
-          label: one.size.label,
-          text: counted(one.bars, 'bar', display.decimalMark),
-          note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
-        }))}
-      />
       <GradePrompt {...props} />
       <View className="flex-row gap-2">
         <ShareOrder
@@ -80,6 +73,13 @@ export function OrderCard(props: Props): ReactElement {
         />
         <Button grow label="Cut and bent" icon="construct-outline" onPress={onCutAndBent} />
       </View>
+      <StatList
+        stats={order.sizes.map((one) => ({
+          label: one.size.label,
+          text: counted(one.bars, 'bar', display.decimalMark),
+          note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
+        }))}
+      />
     </Card>
   );
 }

@@ -19,6 +19,8 @@ export function MarkPage({ memberId, markId, ...props }: JobProps & Partial<Mark
   const [active, setActive] = useState<string>();
   const [triedId, setTriedId] = useState<string>();
   const [acting, setActing] = useState(false);
+  // A flag that comes up while a leg is typed must not push that leg from under the thumb.
+  const [flaggedAtFirst] = useState(Boolean(editing.shown?.mark.flags.length));
   const wide = useIsWide();
   // An Undo that is still on offer would change the job under this page.
   useEffect(() => dismissToast(), []);
@@ -62,7 +64,7 @@ export function MarkPage({ memberId, markId, ...props }: JobProps & Partial<Mark
           inputs={
             <>
               <MarkOrigin {...props} shown={shown} />
-              {!fresh && <MarkFlags shown={shown} />}
+              {flaggedAtFirst && <MarkFlags shown={shown} />}
               {readFirst && working}
               <MarkForm
                 job={props.job}
@@ -73,7 +75,7 @@ export function MarkPage({ memberId, markId, ...props }: JobProps & Partial<Mark
                 onSubmit={fresh && addAndNext}
                 showMissing={triedId === place.markId}
               />
-              {fresh && <MarkFlags shown={shown} />}
+              {!flaggedAtFirst && <MarkFlags shown={shown} />}
             </>
           }
           results={!readFirst && working}

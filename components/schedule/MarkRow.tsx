@@ -27,7 +27,7 @@ function RowSketch({ mark: { read }, display, wide }: Pick<Props, 'mark' | 'disp
       {read.spec.shape.form === 'bare' ? (
         <Icon name="help" color="deep" />
       ) : (
-        <Sketch drawing={drawing} {...box} fontSize={11} weight={0.65} />
+        <Sketch drawing={drawing} width={box.width - 4} height={box.height} fontSize={11} weight={0.65} />
       )}
     </View>
   );
@@ -35,19 +35,27 @@ function RowSketch({ mark: { read }, display, wide }: Pick<Props, 'mark' | 'disp
 
 export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, onOpen }: Props): ReactElement {
   const { id, name, read, whole, bars, problem, flags, derived } = mark;
-  const what = `${read.spec.size.id} · ${read.reading.texts.note || barName(read.spec)}`;
-  const counts = whole && countText(mark, display) + (derived?.edited ? ' · edited' : '');
+  const what = read.reading.texts.note || barName(read.spec);
+  const counts = whole && `${whole.size.id} · ${countText(mark, display)}`;
   const weight = whole && showWeight(sumAll(bars).kg, display);
+  const edited = derived?.edited ? 'Edited' : undefined;
   const flag = read.doubts[0]?.text ?? flags[0];
   return (
     <View testID="mark" className="min-h-[51px] flex-row items-center gap-2 border-b border-line bg-card px-3 py-1">
       <RowSketch mark={mark} display={display} wide={wide} />
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="figure">{name}</Text>
+          <Text variant="figure" color="deep">
+            {name}
+          </Text>
           <Text variant="label" numberOfLines={1} className="flex-1">
             {what}
           </Text>
+          {edited && (
+            <Text variant="chip" color="deep">
+              {edited}
+            </Text>
+          )}
         </View>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="caption" color={problem ? 'error' : undefined} className="shrink">
@@ -58,7 +66,7 @@ export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, on
         {flag && !problem && (
           <View className="flex-row gap-1">
             <Icon name="warning" color="warning" size={16} />
-            <Text variant="caption" color="warning" numberOfLines={2} className="flex-1">
+            <Text variant="caption" color="warning" numberOfLines={1} className="flex-1">
               {flag}
             </Text>
           </View>
@@ -66,7 +74,7 @@ export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, on
       </View>
       <PressCover
         label={markTitle(name)}
-        hint={[what, problem, counts, weight, flag].filter(Boolean).join(', ')}
+        hint={[what, edited, problem, counts, weight, flag].filter(Boolean).join(', ')}
         onPress={() => onOpen(memberId, id)}
       />
     </View>

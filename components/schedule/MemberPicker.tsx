@@ -62,7 +62,7 @@ export function MemberPicker({ name, onPress }: { name: string; onPress: () => v
   return (
     <View className="gap-1">
       <Text variant="label">Member</Text>
-      <View className="min-h-14 flex-row items-center gap-1 rounded-md border-[1.5px] border-fieldLine px-3">
+      <View className="min-h-[50px] flex-row items-center gap-1 rounded-md border-[1.5px] border-fieldLine px-3">
         <Text variant="label" numberOfLines={2} className="flex-1">
           {memberTitle(name)}
         </Text>

@@ -30,7 +30,7 @@ export function TotalsSheet({ totals, stated, rules, onClose }: Props): ReactEle
   });
   const stats = [
     weighed('Net weight', netKg),
-    ...(stated ? [weighed('As stated', stated.kg, `. ${statedText(stated, basis)}`)] : []),
+    ...(stated ? [weighed('As stated', stated.kg, `\n${statedText(stated, basis)}`)] : []),
     ...(wastagePct ? [weighed(`With ${wastageText(rules)}`, grossKg)] : []),
     ...(wireKg ? [{ label: 'Binding wire', text: showWeight(wireKg, basis) }] : []),
     { label: 'Cut pieces', text: formatNumber(totals.count, mark), note: counted(totals.marks, 'mark', mark) },

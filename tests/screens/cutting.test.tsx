@@ -35,13 +35,19 @@ describe('the cutting plan', () => {
     expect(screen.getByText('12 mm: 90 bars')).toBeOnTheScreen();
   });
 
-  it('names a mark that is longer than stock, and laps it', async () => {
+  it('laps a mark that is longer than stock, and leads to one that is kept whole', async () => {
     await planFor([15000, 4]);
-    expect(screen.getByText('Mark 01 is 15,000 mm, longer than the 12 m stock.')).toBeOnTheScreen();
-    expect(screen.queryByText('Bars to buy')).toBeNull();
-    await press('Split with laps');
-    await settle();
     // Four whole bars, and four pieces of 3,000 + 40 × 12, three to a bar.
     expect(screen.getByText('12 mm: 6 bars')).toBeOnTheScreen();
+    await press('Steel');
+    await press('Mark 01');
+    await press('Note, stated length, laps');
+    await press('Keep it whole');
+    await press('Done');
+    await press('Cutting');
+    expect(screen.getByText(/^Mark 01 is 15,000 mm, longer than the 12 m stock/)).toBeOnTheScreen();
+    expect(screen.queryByText('Bars to buy')).toBeNull();
+    await press('Show the problem');
+    expect(screen.getByText('Longer than the 12 m stock, and kept whole')).toBeOnTheScreen();
   });
 });

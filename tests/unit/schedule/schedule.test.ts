@@ -81,8 +81,8 @@ describe('a stated length', () => {
   it.each([
     [2385, []],
     [2335, []],
-    [2386, ['Stated as 2,386 mm, which is 26 mm longer']],
-    [2300, ['Stated as 2,300 mm, which is 60 mm shorter']],
+    [2386, ['Stated as 2,386 mm: 26 mm longer']],
+    [2300, ['Stated as 2,300 mm: 60 mm shorter']],
   ])('of %d beside our 2,360 is flagged with %j', (stated, flags) => {
     expect(markOf({ ...L, stated })).toMatchObject({ flags, whole: { cutLength: expect.closeTo(2.36, 9) } });
   });
