@@ -51,7 +51,8 @@ export const HOUSE_COST: FormCalculator = {
     const units = unit.value === 'm2' ? (['m2', 'ft2'] as const) : (['ft2', 'm2'] as const);
     return [
       choice('tier', 'Quality tier', TIERS, { initial: tier.value }),
-      area('area', 'Built-up area per floor', {
+      area('area', 'Area per floor', {
+        placeholder: 'Built-up',
         half: true,
         likely: [5, 20_000],
         units: { metric: units, imperial: units },
@@ -62,7 +63,7 @@ export const HOUSE_COST: FormCalculator = {
         suffix: currency,
         max: LIMITS.rate,
         remember: true,
-        help: 'Once saved, it is kept for the next estimate',
+        help: 'Remembered when you save',
       }),
       choice('houseRateUnit', 'Priced per', RATE_UNITS, {
         half: true,

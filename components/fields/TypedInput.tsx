@@ -61,7 +61,7 @@ export const TypedInput = memo(function TypedInput({ control, echo, half, focuse
   const Units = half ? UnitStepper : UnitToggle;
   return (
     <View className="flex-1 gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text variant="label" className="shrink">
           {label}
         </Text>

@@ -4,6 +4,7 @@ import { switchSystem } from '@/calculators/fields/entries';
 import type { ChoiceField } from '@/calculators/fields/types';
 import { formDoubts, type FormRun } from '@/calculators/runForm';
 import type { FormCalculator } from '@/calculators/types';
+import { LiveCost } from '@/components/boq/LiveCost';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { Results, statOf } from '@/components/calculator/Results';
@@ -88,6 +89,15 @@ export function FormFields(): ReactElement {
 }
 
 export function FormResults(): ReactNode {
-  const { outcome, figures } = useAfterTyping(useOpenForm().run);
-  return outcome ? <Results {...outcome} /> : figures && <Results figures={figures} />;
+  const { work, run } = useOpenForm();
+  const { outcome, figures } = useAfterTyping(run);
+  if (!outcome) return figures && <Results figures={figures} />;
+  // Lines that bring their own rates are the result itself.
+  const toPrice = outcome.lines?.some(({ rate }) => rate === undefined) && outcome.lines;
+  return (
+    <>
+      <Results {...outcome} />
+      {toPrice && <LiveCost lines={toPrice} saved={work.saved} />}
+    </>
+  );
 }

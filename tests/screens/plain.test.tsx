@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { colors } from '@/constants/theme';
-import { control, fill, launch, press, restart, screen, total, within } from '@/tests/support/app';
+import { control, field, fill, launch, press, restart, screen, total, within } from '@/tests/support/app';
 
 async function key(keys) {
   for (const each of keys.split(' ')) await press(each);
@@ -12,6 +12,9 @@ describe('feet-inches', () => {
     await press('Feet-inches');
     await key('5 ft 7 in 3 3/8 + 2 ft 9 in 3 3/4 =');
     expect(total()).toHaveTextContent(/8' 5 1\/8"/);
+    await key('8 ft − 1 1/16 9/16 × 1 1/2 =');
+    // 94 7/16" × 1.5 is 141 21/32".
+    expect(total()).toHaveTextContent(/11' 9 11\/16"/);
   });
 
   it('check 4: refuses to divide by zero, and carries on', async () => {
@@ -59,19 +62,37 @@ describe('house cost', () => {
   it('check 12: shows a sum of 95 in red and blocks saving', async () => {
     await launch();
     await press('House cost');
-    await fill({ 'Built-up area per floor': '100', Floors: '2', 'Standard rate': '900' });
+    await fill({ 'Area per floor': '100', Floors: '2', 'Standard rate': '900' });
     expect(total()).toHaveTextContent(/\$180,000\.00/);
     await fill({ Labour: '15' });
     expect(within(total()).getByText(/add up to 95%/)).toHaveStyle({ color: colors.error });
     expect(control('Save to project')).toBeDisabled();
   });
 
-  it('remembers a tier’s rate', async () => {
+  it('remembers a tier’s rate and its unit once they are saved', async () => {
     await launch('/calculator/houseCost');
-    await fill({ 'Standard rate': '900' });
-    await press('Start again');
+    await press('ft²');
+    await fill({ 'Area per floor': '1000', 'Standard rate': '90' });
+    await press('Save to project');
+    await fill({ 'Project name': 'Villa' });
+    await press('Create and save');
     await restart('/calculator/houseCost');
-    await fill({ 'Built-up area per floor': '10' });
-    expect(total()).toHaveTextContent(/\$9,000\.00/);
+    await fill({ 'Area per floor': '1500' });
+    expect(total()).toHaveTextContent(/\$135,000\.00/);
+  });
+});
+
+describe('fields', () => {
+  it('offer the cure of a doubt, and hold no more of a paste than shows that it is too long', async () => {
+    await launch('/calculator/earthwork');
+    await fill({ Length: '10', Width: '600', Depth: '1' });
+    expect(total()).toHaveTextContent(/Check width/);
+    await press('600 mm?');
+    expect(total()).toHaveTextContent(/Excavation6\.00 m³/);
+
+    await fill({ Length: '1'.repeat(1_000_000) });
+    expect(total()).toHaveTextContent(/Type at most 60 characters/);
+    await restart('/calculator/earthwork');
+    expect(field('Length').props.value).toHaveLength(61);
   });
 });

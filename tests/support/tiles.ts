@@ -31,7 +31,7 @@ export const TILES = {
   'Pad or strip footing': { typed: { Length: '2', Width: '1.5 m', Depth: '0.4 m' }, result: /1\.20 m³/ },
   Gutter: { typed: { Length: '25' }, result: /spacing\s*3$/ },
   Tube: { typed: { Length: '2', 'Outside diameter': '1000', Bore: '800' }, result: /0\.565 m³/ },
-  'House cost': { typed: { 'Built-up area per floor': '100', 'Standard rate': '900' }, result: /\$90,000\.00/ },
+  'House cost': { typed: { 'Area per floor': '100', 'Standard rate': '900' }, result: /\$90,000\.00/ },
 };
 
 export async function fillTile(app, title) {

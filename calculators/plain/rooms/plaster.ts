@@ -88,7 +88,7 @@ export const PLASTER: FormCalculator = {
         ...(reading.texts.given === 'area'
           ? [{ ...line('area', [0, 0], [length, 0]), label, bare: true }]
           : [line('length', [0, 0], [length, 0]), line('height', [0, height], [0, 0])]),
-        { ...line('thickness', [length, 0], recede([length, 0], coat)), bare: true },
+        line('thickness', recede([0, height], coat), [0, height]),
       ],
     };
   },

@@ -2,8 +2,8 @@ import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { catalogue, searchCalculators } from '@/calculators/catalogue';
-import { billTotals } from '@/functions/billing/money';
 import { roundTo } from '@/functions/measure/rounding';
+import { totalsOf } from '@/functions/quote/totals';
 import { expectFigures, IMPERIAL, run } from './running';
 
 const { PI, sqrt } = Math;
@@ -174,7 +174,7 @@ describe('house cost', () => {
         const typed = { ...house, area: `${sqft} sqft`, 'houseRate:standard:m2': cents / 100 };
         const { headline, lines } = run('houseCost', typed).outcome;
         const billed = lines.map(({ quantity, rate }) => ({ quantity: roundTo(quantity, 3), rate }));
-        expect(headline.value.toFixed(2)).toBe(billTotals(billed, 0).total);
+        expect(headline.value.toFixed(2)).toBe(totalsOf({ items: billed, taxPct: 0 }).total);
       }),
       { seed: 5, examples: [[1200, 2_000_000]] },
     ));
