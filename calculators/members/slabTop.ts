@@ -5,6 +5,7 @@ import { gather, thickest, WAYS } from '@/functions/members/bars';
 import { isStopped } from '@/functions/members/mat';
 import { crankEverySecond, distributionBars, topBars, topStrips, type Bays } from '@/functions/members/slab';
 import type { Ending, Panel, Way } from '@/functions/members/types';
+import { GRAIN, roundDownTo } from '@/functions/rebar/grain';
 import { fail, ok, type Result } from '@/types/result';
 import { bayFields } from './bays';
 import { countingText, layerOf, shareText, spacedOf, worded } from './drawn';
@@ -110,7 +111,9 @@ export function withCranks(
   );
   const lowest = across <= along ? 1 : 0;
   const d = whole.size.diameter;
-  const rise = sizes.thickness - 2 * values.cover - d - (way === lowest ? 0 : thickest(layerOf(drawn, BOTTOM[lowest])));
+  const gap = sizes.thickness - 2 * values.cover - d - (way === lowest ? 0 : thickest(layerOf(drawn, BOTTOM[lowest])));
+  // Rounded here, as a slope whose rise was rounded after it would reach further along the slab.
+  const rise = roundDownTo(gap, GRAIN[basis.unitSystem]);
   if (rise < 2 * d)
     return fail(`The slab is too thin to crank these bars: they would rise ${shortText(rise, basis)}.`, 'cranks');
   const crank = { rise, at: (bay: number) => values.crankAt || bay / 5, reach: values.innerReach / 100, ending };

@@ -32,6 +32,8 @@ export const SIZES_END = 50;
 function readSize(text: string, system: UnitSystem): Result<Callout> {
   const number = Number(/\d+/.exec(text)![0]);
   const [us, metric] = [findBarSize(`#${number}`), findBarSize(`${number} mm`)];
+  const japanese = /^d ?\d/.test(text) && findBarSize(`D${number}`);
+  if (japanese) return ok({ size: japanese });
   if (text.includes('us')) return us ? ok({ size: us }) : fail(`There is no #${number} bar`);
   const hashed = text.includes('#') && !text.includes('mm');
   const bareInFeet = system === 'imperial' && /^\d+( bars?)?$/.test(text);

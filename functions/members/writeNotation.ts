@@ -7,6 +7,7 @@ import type { UnitSystem } from '@/types/measure';
 import type { Callout } from './notation';
 
 export function writeSize({ id, number, system }: BarSize, jobSystem: UnitSystem): string {
+  if (id.startsWith('D')) return id;
   if (system === 'metric') return jobSystem === 'metric' ? String(number) : `${number}mm`;
   return jobSystem === 'metric' && findBarSize(`${number} mm`) ? `${id} US` : id;
 }
