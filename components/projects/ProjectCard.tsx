@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Icon, IconSquare, type IconName } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
-import { StatStrip } from '@/components/common/StatStrip';
 import { SwipeRow } from '@/components/common/SwipeRow';
 import { Text } from '@/components/common/Text';
 import { quantityFigures } from '@/components/quote/glanceFigures';
+import { WrappingStrip } from '@/components/quote/WrappingStrip';
 import { confirmDelete } from '@/components/saving/confirmDelete';
 import { formatMoney } from '@/functions/billing/money';
 import { useBasis } from '@/hooks/useBasis';
@@ -55,7 +55,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
                 {location ? <Fact icon="location-outline" text={location} /> : null}
               </View>
             ) : null}
-            {figures.length > 0 && <StatStrip stats={figures} />}
+            {figures.length > 0 && <WrappingStrip stats={figures} />}
             <PressCover label={name} hint={hint.join(', ')} onPress={press} />
           </View>
           <View className="absolute right-1 top-3.5">

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StatStrip } from '@/components/common/StatStrip';
 import { formatMoney, type Money } from '@/functions/billing/money';
 import { formatNumber } from '@/functions/measure/format';
 import { totalsOf } from '@/functions/quote/totals';
 import { useBasis } from '@/hooks/useBasis';
 import type { Project } from '@/types/project';
+import { WrappingStrip } from './WrappingStrip';
 
 /** Cost, price and margin. The last two are `unknown` while a field that they hang on has an error. */
 export function Margin({ project, unknown }: { project: Project; unknown?: boolean }): ReactElement {
@@ -14,7 +14,7 @@ export function Margin({ project, unknown }: { project: Project; unknown?: boole
   const share =
     Number(price) > 0 && `${formatNumber((100 * Number(margin)) / Number(price), decimalMark, 1)}% of price`;
   return (
-    <StatStrip
+    <WrappingStrip
       stats={[
         { label: 'Cost', text: money(cost) },
         { label: 'Price', text: unknown ? '–' : money(price), note: 'before tax' },

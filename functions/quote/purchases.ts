@@ -2,9 +2,9 @@ import { isLineOf } from '@/functions/billing/boq';
 import type { Billable } from '@/functions/billing/follow';
 import { goodsKey, goodsOfLine } from '@/functions/billing/goods';
 import { goodsOf, needOf } from '@/functions/billing/items';
-import { packOf, quantityIn, unitFor } from '@/functions/billing/pricing';
+import { packOf, QUANTITY_DECIMALS, quantityIn, unitFor } from '@/functions/billing/pricing';
 import { findBarSize } from '@/data/barSizes';
-import { roundTo, settle } from '@/functions/measure/rounding';
+import { roundTo, roundUp, settle } from '@/functions/measure/rounding';
 import type { Goods, GoodsKind } from '@/types/material';
 import type { Project } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
@@ -49,6 +49,10 @@ function needsOf({ items }: Project, calculations: readonly Billable[]): Need[] 
 const packKey = (line: MaterialLine): string =>
   unitFor(line).noun === undefined ? '' : `${unitFor(line).noun} ${packOf(line, line.unit)}`;
 
+/** No yard weighs to the gram. */
+const toOrder = ({ quantity, unit }: MaterialLine): number =>
+  (unit === 'kg' || unit === 'lb') && quantity >= 10 ? roundUp(quantity) : roundTo(quantity, QUANTITY_DECIMALS);
+
 /** The materials of a project, or of one of its sections, with like goods added together. No price is in them. */
 export function purchasesOf(project: Project, calculations: readonly Billable[], sectionId?: string): MaterialLine[] {
   const sectionOf = sectionFinder(project.sections);
@@ -69,8 +73,5 @@ export function purchasesOf(project: Project, calculations: readonly Billable[],
     .sort(
       (a, b) => BOUGHT.indexOf(a.goods.kind) - BOUGHT.indexOf(b.goods.kind) || thickness(a.goods) - thickness(b.goods),
     )
-    .map(({ line }) => ({ ...line, quantity: roundTo(line.quantity, decimalsToOrder(line.quantity)) }));
+    .map(({ line }) => ({ ...line, quantity: toOrder(line) }));
 }
-
-/** No yard weighs a tonne to the gram. */
-const decimalsToOrder = (quantity: number): number => (quantity >= 1000 ? 0 : quantity >= 1 ? 2 : 3);

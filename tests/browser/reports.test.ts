@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { launchChromium } from '../support/browser';
-import { readPdf, readSpreadsheet } from '../support/documents';
+import { readPdf, readSpreadsheet, withoutResults } from '../support/documents';
 import { everyReport } from '../support/everyReport';
 import { billOf, brandingOf, fileOf, pageOf } from '../support/reports';
 import { LOGO, times } from '../unit/storage/samples';
@@ -97,7 +97,7 @@ test('users’ text is the same text in the head, the units and the currency of 
 for (const format of ['xls', 'xlsx'] as const) {
   test(`users’ text is the same text in each .${format}, and figures are numbers`, async () => {
     const branding = brandingOf(ALL.join('\n'), { companyName: ALL[0] });
-    const read = ({ workbook }) => readSpreadsheet(fileOf(format, workbook(), branding));
+    const read = ({ workbook }) => readSpreadsheet(withoutResults(fileOf(format, workbook(), branding)));
 
     const lines = ALL.map((text) => ({ description: text, unit: text, quantity: 1.005, rate: 1 }));
     const { BOQ } = read(billOf(lines, { name: ALL.join(''), client: ALL[1], taxPct: 12.5 }, '=1&'));

@@ -4,6 +4,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { Browser, Page } from 'playwright-core';
 
 const OUTPUT = 'test-output';
@@ -51,6 +52,17 @@ export async function readPdf(browser: Browser, html: string, name: string) {
 export async function downloaded(page: Page, act: () => Promise<unknown>) {
   const [download] = await Promise.all([page.waitForEvent('download'), act()]);
   return { name: download.suggestedFilename(), content: readFileSync(await download.path()) };
+}
+
+/** A spreadsheet without the stored results of its formulas, so that whoever opens it has to work them out. */
+export function withoutResults({ name, content }: { name: string; content: string | Uint8Array }) {
+  const stripped = (xml: string) => xml.replace(/(<\/f>)<v>[^<]*<\/v>|(ss:Formula="[^"]*">)<Data.*?<\/Data>/g, '$1$2');
+  if (name.endsWith('.xls')) return { name, content: stripped(content.toString()) };
+  const parts = Object.entries(unzipSync(content as Uint8Array));
+  return {
+    name,
+    content: zipSync(Object.fromEntries(parts.map(([path, part]) => [path, strToU8(stripped(strFromU8(part)))]))),
+  };
 }
 
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };

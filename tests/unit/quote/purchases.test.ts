@@ -45,11 +45,11 @@ describe('what to buy', () => {
     // 100 ft³ is 2.832 m³, and 1,000 lb is 453.592 kg.
     expect(listOf(projectOf([]), [pads, roof])).toEqual([
       'Cement: 42 bags of 50 kg',
-      'Sand: 3.83 m³',
+      'Sand: 3.832 m³',
       'Ready-mix M25: 13 m³ (2 loads of 6 m³ and 1 of 1 m³)',
       'Ready-mix M20: 4 m³ (1 load of 4 m³)',
       'Rebar 8 mm: 40 kg',
-      'Rebar 16 mm: 553.59 kg',
+      'Rebar 16 mm: 554 kg',
     ]));
 
   it('never adds bags of different sizes', () =>
