@@ -7,7 +7,7 @@ import { sizeLine } from './sketching';
 import type { Drawn, WordedBars } from './types';
 
 /** The bars drawn across a whole side. More would hide the other sets. */
-const ACROSS = [13, 7];
+const ACROSS = [10, 6];
 
 /** Bounds the drawing of a member with very many voids or bays. */
 const MOST_LINES = 240;
@@ -46,9 +46,8 @@ export function drawPlan(
       );
     }),
   );
-  const holes = openings.map(({ id, sides: [along, across] }): Outline => ({
+  const holes = openings.map(({ sides: [along, across] }): Outline => ({
     ink: 'void',
-    key: `at:${id}`,
     points: rectangle(along[0], 0, lengthOf(along), 0).map(([x], corner) => at(x, across[corner < 2 ? 0 : 1])),
   }));
   const face = round ? arc([length / 2, length / 2], length / 2) : rectangle(0, 0, length, width);
@@ -57,6 +56,6 @@ export function drawPlan(
     dimensions: [
       ...(round ? [] : [sizeLine(drawn, sides[0], [0, 0], [length, 0], 'right')]),
       sizeLine(drawn, sides[1], [length, 0], [length, width], 'right'),
-    ],
+    ].map((size) => ({ ...size, bare: true })),
   };
 }

@@ -9,10 +9,10 @@ const half = true;
 export const usual = (mm: string, inches: string): MeasureField['initial'] => usually([mm, 'mm'], [inches, 'in']);
 
 export const cover = ({ basis }: FormContext, mm: string, inches: string): MeasureField =>
-  coverField(basis.unitSystem, { initial: usual(mm, inches), half, presetsWhileEditing: true });
+  coverField(basis.unitSystem, { initial: usual(mm, inches), half });
 
 export const edgeCover = ({ basis }: FormContext): MeasureField => ({
-  ...coverField(basis.unitSystem, { optional: true, placeholder: 'Same', half, presetsWhileEditing: true }),
+  ...coverField(basis.unitSystem, { optional: true, placeholder: 'Same', half }),
   key: 'edgeCover',
   label: 'Edge cover',
 });

@@ -74,7 +74,7 @@ export function withChips(field: SetField, text: string, editing: boolean, basis
   if (!editing) return field;
   const sizes = BAR_SIZES[basis.unitSystem].filter(({ number }) => USUAL_SIZES[basis.unitSystem].includes(number));
   const chips = sizes.map((size) => preset(size.id, withSize(text, size, field.notation, basis)));
-  return { ...field, presets: field.example ? [...chips, preset('None', '0')] : chips, presetsWhileEditing: true };
+  return { ...field, presets: field.example ? [...chips, preset('None', '0')] : chips };
 }
 
 /** A field for one set of bars. A main set has an `example` for each system. */

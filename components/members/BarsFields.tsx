@@ -44,12 +44,13 @@ export function BarsFields({
     setFocus(fields[0].key);
     if (start) onEnter(start);
   };
-  const shown = [
-    ...form.main,
-    ...added.flatMap((name) => form.extras.find((extra) => extra.name === name)?.fields ?? []),
-  ].map((field) =>
-    isSetField(field) ? withChips(field, reading.texts[field.key], field.key === active, basis) : field,
-  );
+  const withPresets = (field: Field): Field => {
+    const editing = field.key === active;
+    if (isSetField(field)) return withChips(field, reading.texts[field.key], editing, basis);
+    return editing ? field : { ...field, presets: undefined };
+  };
+  const extraFields = added.flatMap((name) => form.extras.find((extra) => extra.name === name)?.fields ?? []);
+  const shown = [...form.main, ...extraFields].map(withPresets);
   const offered = form.extras.filter(({ name }) => !added.includes(name));
   const shared = {
     bare: true,

@@ -18,11 +18,12 @@ import { BarsFields } from './BarsFields';
 import { BarsPicture } from './BarsPicture';
 import { FrameQuestion } from './FrameQuestion';
 import { MadeMarks } from './MadeMarks';
+import { useActiveField } from './useActiveField';
 
 type Props = JobProps & { memberId: string };
 
 function BarsEditor({ job, basis, update, open, close, memberId }: Props): ReactElement {
-  const [active, setActive] = useState<string>();
+  const [active, setActive] = useActiveField();
   const wide = useIsWide();
   const member = findMember(job, memberId)!;
   // A member has no bars until one is typed or the examples are taken, so a look at this page changes nothing.
@@ -63,7 +64,9 @@ function BarsEditor({ job, basis, update, open, close, memberId }: Props): React
         <Columns
           inputs={
             <>
-              {!wide && draw && <BarsPicture draw={draw} view="face" active={active} height={104} />}
+              {!wide && draw && (
+                <BarsPicture draw={draw} view="face" active={active} height={member.shape === 'beam' ? 104 : 124} />
+              )}
               <BarsFields
                 bars={bars}
                 entries={member.reinforcement}

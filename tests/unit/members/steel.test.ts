@@ -15,7 +15,7 @@ describe('bar weight', () => {
   it('is 208.6 lb for ten 20 ft bars of #5', () => {
     expect(shown(BAR_WEIGHT, { size: '#5', length: 20, count: 10 }, IMPERIAL)).toEqual([
       '208.6 lb',
-      '0.104 short ton',
+      '0.104 short tons',
       '20.9 lb',
       `200' 0"`,
       '1.043 lb/ft',
@@ -24,7 +24,7 @@ describe('bar weight', () => {
 
   it('bills a metric bar by weight: 100 × 12 m × 1.58', () => {
     const { outcome } = runForm(BAR_WEIGHT, { entries: typed({ size: '16 mm', length: 12, count: 100 }) }, FRESH_BASIS);
-    expect(figureText(outcome.figures[0])).toBe('1.896 tonne');
+    expect(figureText(outcome.figures[0])).toBe('1.896 tonnes');
     expect(outcome.lines).toMatchObject([{ size: '16 mm', unit: 'kg', quantity: expect.closeTo(1896) }]);
   });
 });
@@ -51,7 +51,7 @@ describe('lap, cover and spacing', () => {
       { count: 8 },
       'The bars do not fit: the clear gap is 2.4 mm and the minimum is 25.4 mm. There is room for 4 bars.',
     ],
-    [{ count: 9 }, 'the clear gap is -1.1 mm'],
+    [{ count: 9 }, 'they leave no gap'],
     [{ count: 2, width: 156.19 }, 'the clear gap is 25.3 mm and the minimum is 25.4 mm'],
     [{ count: 2, cover: 150 }, 'There is no room'],
     [{ count: 1 }, 'at least 2 bars'],
