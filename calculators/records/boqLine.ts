@@ -64,11 +64,12 @@ function lineFields(base: ItemFigures, shown: ItemFigures, help: string | undefi
       placeholder: 'Labour, pump hire',
       multiline: base.description.length > LIMITS.name,
     }),
-    { ...QUANTITY, initial: isNew ? '' : figureText(quantity, mark), suffix: unit || undefined },
+    { ...QUANTITY, initial: isNew ? '' : figureText(quantity, mark), half: true },
     text('unit', 'Unit', LIMITS.unit, {
       initial: base.unit,
       optional: true,
       literal: true,
+      half: true,
       presets: units.map((label) => ({ label, entry: { text: label } })),
       help,
     }),

@@ -4,6 +4,7 @@ import { hasRival, materialFor } from '@/functions/billing/learn';
 import { materialWithId } from '@/functions/billing/library';
 import { inEverySize } from '@/functions/billing/rates';
 import { canShare, canSpanSizes, isSamePrice, linesReached, usualReach, type Reach } from '@/functions/billing/reach';
+import { perUnit } from '@/functions/billing/units';
 import type { Material } from '@/types/material';
 import type { BoqItem, Project } from '@/types/project';
 
@@ -20,8 +21,8 @@ export interface PricedLine {
   reach: Reach;
   /** The ways in which its rate could reach, where there is a choice. */
   reaches: Reach[];
-  /** What the Library can learn from this price, and whether it will. */
-  lesson?: { text: string; chosen: boolean };
+  /** What the Library can learn from this price, and whether it will. Without `chosen`, why it cannot. */
+  lesson?: { text: string; chosen?: boolean };
   /** To be written to the Library. */
   material?: Material;
   /** That material becomes the first choice for its goods. */
@@ -50,8 +51,11 @@ export function priceLine(
   const reach = choices.reach && reaches.includes(choices.reach) ? choices.reach : usual;
   const line: PricedLine = { id, item, reach, reaches };
   const before = project.items.find((other) => other.id === id);
-  const [own, price] = [goodsOf(item), priceOf(item)];
-  if (!own || !price || !canShare(item) || (before && isSamePrice(price, priceOf(before)))) return line;
+  const [own, given] = [goodsOf(item), priceOf(item)];
+  const wasUnpriced = !before || isUnpriced(before);
+  if (!own || !canShare(item) || (!wasUnpriced && (!given || isSamePrice(given, priceOf(before))))) return line;
+  // The choice is shown before a rate is typed, so that no button moves under the thumb.
+  const price = given ?? { ...perUnit(item, item.unit), rate: 0 };
 
   const goods = reach === 'sizes' || reach === 'otherSizes' ? inEverySize(own) : own;
   const library = { materials, currency: project.currency };
@@ -67,14 +71,15 @@ export function priceLine(
     return lesson.chosen ? { ...line, lesson, material, isPreferred: true } : { ...line, lesson };
   }
   // A rate of 0 is for what this client supplies, and would give the goods away in the next job.
-  if (price.rate === 0 || price.material) return line;
+  if (given?.rate === 0) return { ...line, lesson: { text: 'A rate of 0 stays in this project' } };
+  if (price.material) return line;
   const material = materialFor(goods, price, library, newId, materialWithId(materials, before?.price?.material?.id));
   const replaces = materialWithId(materials, material.id)?.currency !== undefined;
   const lesson = {
     text: replaces ? `Change ${material.name} in the Library too` : `Save to the Library as ${material.name}`,
-    chosen: choices.toLibrary ?? (!replaces && reach !== 'line' && (!before || isUnpriced(before))),
+    chosen: choices.toLibrary ?? (!replaces && reach !== 'line' && wasUnpriced),
   };
-  if (!lesson.chosen) return { ...line, lesson };
+  if (!given || !lesson.chosen) return { ...line, lesson };
   const linked = { ...price, material: { id: material.id, name: material.name } };
   const isPreferred = hasRival(material, own, library);
   return { ...line, item: { ...item, price: linked, materialId: material.id }, lesson, material, isPreferred };

@@ -129,7 +129,6 @@ export function LineEditor({ project, calculations }: Pick<OpenProject, 'project
             onSubmit={save}
           />
           <RateNotes project={project} form={form} style={style} />
-          <QuantityNote form={form} style={style} />
         </Card>
         {(ties.length > 0 || item.measure) && (
           <Card flush>
@@ -147,6 +146,7 @@ export function LineEditor({ project, calculations }: Pick<OpenProject, 'project
         )}
         <LinePlace project={project} item={item} onChange={form.place} />
       </ScrollBody>
+      <QuantityNote form={form} style={style} />
       {form.converted && (
         <Prompt
           text={`Converted from ${workingText(form.base, style)}`}

@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
 import { goodsName } from '@/functions/billing/goods';
-import { goodsOf, isUnpriced, withPrice } from '@/functions/billing/items';
+import { goodsOf, isUnpriced, withPrice, type ItemFigures } from '@/functions/billing/items';
 import { formatMoney, lineAmount, sumOf } from '@/functions/billing/money';
 import { offersFor } from '@/functions/billing/offers';
 import { linesReached } from '@/functions/billing/reach';
@@ -20,8 +20,30 @@ import { useLineDraft } from '@/hooks/useLineDraft';
 import { saveLine } from '@/stores/billing';
 import { useMaterials } from '@/stores/materials';
 import type { BoqItem, Project } from '@/types/project';
+import type { MoneyStyle } from './labels';
 import { Offers } from './Offers';
 import { LibraryChoice, ReachChoice } from './RateChoices';
+
+interface OffersProps {
+  item: BoqItem;
+  style: MoneyStyle;
+  onChoose: (item: ItemFigures) => void;
+}
+
+/** Materials that say they are other goods are left to the line's editor. */
+function LikelyOffers({ item, style, onChoose }: OffersProps): ReactElement | null {
+  const all = useMaterials((store) => store.materials);
+  const wanted = goodsOf(item)?.kind ?? 'other';
+  const materials = all.filter(({ goods }) => wanted === 'other' || !goods || goods.kind === wanted);
+  const offers = offersFor(item, { materials, currency: style.currency });
+  if (offers.length === 0) return null;
+  return (
+    <>
+      <Text variant="eyebrow">Or from the Library</Text>
+      <Offers offers={offers} style={style} onChoose={(offer) => onChoose(offer.item)} />
+    </>
+  );
+}
 
 interface FormProps {
   project: Project;
@@ -33,8 +55,6 @@ interface FormProps {
 function PriceForm({ project, item, onSaved, onSkip }: FormProps): ReactElement {
   const { decimalMark, unitSystem } = useBasis();
   const { currency } = project;
-  const materials = useMaterials((store) => store.materials);
-  const offers = offersFor(item, { materials, currency });
   const units = unitsSoldIn(item, unitSystem);
   const form = useLineDraft(project, item.id, item);
   const [busy, run] = useBusy();
@@ -92,12 +112,7 @@ function PriceForm({ project, item, onSaved, onSkip }: FormProps): ReactElement 
         {onSkip && <Button grow label="Skip" onPress={onSkip} />}
         <Button grow kind="brand" label="Save rate" disabled={!ready} busy={busy} onPress={save} />
       </View>
-      {offers.length > 0 && (
-        <>
-          <Text variant="eyebrow">Or from the Library</Text>
-          <Offers offers={offers} style={{ currency, decimalMark }} onChoose={(offer) => form.replace(offer.item)} />
-        </>
-      )}
+      <LikelyOffers item={item} style={{ currency, decimalMark }} onChoose={form.replace} />
     </>
   );
 }

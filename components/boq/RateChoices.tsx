@@ -40,13 +40,20 @@ export function ReachChoice({ project, line, onChoose }: Props): ReactElement | 
 /** Whether the Library learns from this price. */
 export function LibraryChoice({ line: { lesson }, onChoose }: Omit<Props, 'project'>): ReactElement | null {
   if (!lesson) return null;
+  const { text, chosen } = lesson;
   return (
     <View className="min-h-12 flex-row items-center gap-2">
-      <Icon name={lesson.chosen ? 'checkbox' : 'square-outline'} color="deep" size={24} />
-      <Text variant="label" className="flex-1">
-        {lesson.text}
+      <Icon
+        name={chosen === undefined ? 'information-circle-outline' : chosen ? 'checkbox' : 'square-outline'}
+        color="deep"
+        size={24}
+      />
+      <Text variant="label" numberOfLines={2} className="flex-1">
+        {text}
       </Text>
-      <PressCover label={lesson.text} checked={lesson.chosen} onPress={() => onChoose({ toLibrary: !lesson.chosen })} />
+      {chosen !== undefined && (
+        <PressCover label={text} checked={chosen} onPress={() => onChoose({ toLibrary: !chosen })} />
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const tieText = ({ calculation, measure }: Omit<Tie, 'id'>): string =>
-  `${MEASURES[measure].label} of ${calculation.title}`;
+  `${calculation.title}: ${MEASURES[measure].label.toLowerCase()}`;
 
 /** Chooses the quantity that a line follows. */
 export function TieSheet({ item, ties, onChoose, onClose }: Props): ReactElement {

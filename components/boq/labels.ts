@@ -43,7 +43,9 @@ export function originText(item: ItemFigures): string | undefined {
   if (isUnpriced(item)) return undefined;
   const { price, source, ownPrice } = item;
   const isKept = ownPrice && goodsOf(item) !== undefined;
-  if (price?.material) return `Library: ${price.material.name}${isKept ? ', this line only' : ''}`;
+  const name = price?.material?.name;
+  if (name)
+    return `${name === item.description ? 'Library price' : `Library: ${name}`}${isKept ? ', this line only' : ''}`;
   if (source?.rate !== undefined && !ownPrice) return 'Rate from the calculator';
   return isKept ? 'Typed for this line only' : goodsOf(item) ? 'Typed for this project' : 'Typed rate';
 }

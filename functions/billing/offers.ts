@@ -1,4 +1,5 @@
 import type { Library, Material } from '@/types/material';
+import type { Price } from '@/types/project';
 import { goodsOf, withPrice, type ItemFigures } from './items';
 import { goodsOfMaterial, isFor, isPricedIn, materialPrice } from './library';
 
@@ -11,14 +12,18 @@ export interface Offer {
   fits: boolean;
 }
 
-/** A line that is the material, with the quantity that was typed so far. */
-function lineOfMaterial(line: ItemFigures, material: Material, currency: string): ItemFigures {
-  const price = isPricedIn(material, currency) ? materialPrice(material) : undefined;
-  const { name, unit, pack } = material;
+/** A line of no calculation becomes the material's goods. It keeps a description that the user wrote. */
+function asMaterial(line: ItemFigures, material: Material, isNamed: boolean): ItemFigures {
   const goods = goodsOfMaterial(material);
-  const typed = goods && { quantity: line.quantity, unit, pack };
-  const description = line.description || name;
-  return { ...line, description, goods, typed, unit, price, rate: price?.rate ?? 0, materialId: material.id };
+  const typed = line.typed ?? (goods && { quantity: line.quantity, unit: line.unit, pack: line.price?.pack });
+  return { ...line, goods, typed: goods && typed, description: isNamed ? line.description : material.name };
+}
+
+/** The line in the material's unit, with the quantity that was typed so far. */
+function inUnitOf(line: ItemFigures, material: Material, price: Price | undefined): ItemFigures {
+  const { unit, pack } = material;
+  const typed = line.goods && { quantity: line.quantity, unit, pack };
+  return { ...line, typed, unit, price, rate: price?.rate ?? 0, materialId: material.id };
 }
 
 /**
@@ -28,10 +33,11 @@ function lineOfMaterial(line: ItemFigures, material: Material, currency: string)
 export function offersFor(line: ItemFigures, { materials, currency }: Library): Offer[] {
   const wanted = goodsOf(line);
   const isBlank = !line.source && (line.quantity === 0 || line.unit === '');
+  const isNamed = line.description !== '' && !materials.some(({ name }) => name === line.description);
   const offers = materials.flatMap((material): Offer[] => {
-    const item = isBlank
-      ? lineOfMaterial(line, material, currency)
-      : isPricedIn(material, currency) && withPrice(line, materialPrice(material));
+    const price = isPricedIn(material, currency) ? materialPrice(material) : undefined;
+    const own = line.source ? line : asMaterial(line, material, isNamed);
+    const item = isBlank ? inUnitOf(own, material, price) : price && withPrice(own, price);
     return item ? [{ id: material.id, material, item, fits: wanted !== undefined && isFor(material, wanted) }] : [];
   });
   const rank = ({ fits, material }: Offer): number => (fits ? 0 : isPricedIn(material, currency) ? 1 : 2);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertTidy } from '@/tests/support/audit';
+import { FRESH_BASIS } from '@/calculators/basis';
+import { editJob } from '@/calculators/job/editJob';
 import { withApp } from '@/tests/support/browser';
 import { HOUSE } from '@/tests/support/pourJobs';
 import { member, membersOf, openPour, stateOf } from '@/tests/support/pours';
@@ -8,7 +10,15 @@ import { member, membersOf, openPour, stateOf } from '@/tests/support/pours';
 const BARS = { bottom: '3-16', top: '2-12', stirrups: '8@150' };
 
 async function billHouse(app, name, first) {
-  await openPour(app, 'slab', stateOf([...membersOf(HOUSE), member('beam', ['4', '0.23', '0.45'], { bars: BARS })]));
+  await openPour(
+    app,
+    'slab',
+    editJob(
+      stateOf([...membersOf(HOUSE), member('beam', ['4', '230', '450'], { bars: BARS })]),
+      FRESH_BASIS,
+      (job) => ({ ...job }),
+    ),
+  );
   await app.press('Add to BOQ');
   if (!first) await app.press('New project');
   await app.fill({ 'Project name': name });
@@ -34,8 +44,7 @@ test('a house asks once for each goods, and a second house asks for nothing', ()
     await assertTidy(app);
     const total = await app.total().innerText();
 
-    await app.page.evaluate(() => Object.keys(localStorage).forEach((key) => /:(project|calculation|index)/.test(key) && localStorage.removeItem(key)));
-    await billHouse(app, 'Second house', true);
+    await billHouse(app, 'Second house', false);
     assert.equal(await app.total().innerText(), total);
-    await app.see('Library: Cement');
+    await app.see('Library price');
   }));

@@ -45,6 +45,16 @@ describe('one rate for each goods', () => {
     expect(rates(project)).toEqual([9, 0, 9, 0, 7]);
   });
 
+  it('is not changed when a typed line of those goods becomes another material', () => {
+    const materials = [material('Cement', 'kg', 0.18), material('Sand', 'kg', 0.03)];
+    const [{ item }] = offersFor(BLANK_LINE, { materials, currency: '$' });
+    const first = save(add(EMPTY, [CEMENT], materials), 'extra', typeOver(item, { quantity: '50' }).item).project;
+    expect(rows(pick(first, 1, materials, 'Sand').project)).toEqual([
+      ['Cement', 600, 'kg', 0.18],
+      ['Sand', 50, 'kg', 0.03],
+    ]);
+  });
+
   it('covers every size of steel by weight, and one size by the bar', () => {
     const steel = add(EMPTY, [rebar('8 mm'), rebar('12 mm'), BARS]);
     const all = edit(steel, 0, { rate: '68' });
