@@ -180,7 +180,7 @@ describe('the BOQ', () => {
     await press('Add line');
     await fill({ Description: 'Pump hire', Quantity: '-1', Rate: '450' });
     await press('Save line');
-    expect(screen.getByText('Cannot be negative')).toBeOnTheScreen();
+    expect(screen.getByText('Quantity: Cannot be negative')).toBeOnTheScreen();
     await fill({ Quantity: '1' });
     await failing(() => press('Save line'));
     await press('Back');
