@@ -1,5 +1,9 @@
 import { emptyMember } from '@/calculators/job/freshJob';
 import { highestNumber } from '@/calculators/schedule/numbering';
+import { readMark } from '@/calculators/schedule/readMark';
+import { scheduleRules } from '@/calculators/schedule/rules';
+import { isOverStock } from '@/calculators/schedule/scheduledBar';
+import type { Basis } from '@/types/basis';
 import type { JobState, Member } from '@/types/job';
 import type { Mark } from '@/types/schedule';
 import type { OldSchedule } from './schemas';
@@ -52,4 +56,15 @@ export function jobOfSchedule({ marks, entries, system }: OldSchedule): JobState
     steel: entries,
     lastMark: highestNumber(members),
   };
+}
+
+/** A bar that was longer than stock had no laps until the user split it, so it stays whole and keeps its weight. */
+export function withoutLaps(job: JobState, basis: Basis): JobState {
+  const rules = scheduleRules(job, basis);
+  const whole = (mark: Mark): Mark => {
+    const { cut } = readMark(mark.entries, rules);
+    if (!cut || !isOverStock({ cutLength: cut.length }, rules)) return mark;
+    return { ...mark, entries: { ...mark.entries, overStock: { text: 'whole' } } };
+  };
+  return { ...job, members: job.members.map((member) => ({ ...member, marks: member.marks.map(whole) })) };
 }

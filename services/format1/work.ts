@@ -13,7 +13,7 @@ import type { Entries } from '@/types/measure';
 import type { Stored } from '@/types/stored';
 import type { MaterialLine, Takeoff } from '@/types/takeoff';
 import { jobOfPour } from './pour';
-import { jobOfSchedule, withOpenMark } from './schedule';
+import { jobOfSchedule, withOpenMark, withoutLaps } from './schedule';
 import type { Old, OldState } from './schemas';
 
 /** A choice that was not offered read as the default, and would now be an error. */
@@ -26,9 +26,11 @@ function withoutLostChoices(_id: string, fields: readonly Field[], entries: Entr
   return lost.length > 0 ? Object.fromEntries(Object.entries(entries).filter(([key]) => !lost.includes(key))) : entries;
 }
 
-function stateOf(old: OldState, { decimalMark }: Basis): CalculatorState {
-  if (old.kind === 'pour') return jobOfPour(old, decimalMark);
-  return old.kind === 'schedule' ? jobOfSchedule(old) : old;
+function stateOf(old: OldState, basis: Basis): CalculatorState {
+  if (old.kind === 'pour') return jobOfPour(old, basis.decimalMark);
+  if (old.kind !== 'schedule') return old;
+  const job = jobOfSchedule(old);
+  return tried(() => withoutLaps(job, basis)) ?? job;
 }
 
 /** Today's rules have never met this work. Should they throw, it opens all the same, without what they would add. */

@@ -8,6 +8,8 @@ export const SYSTEMS = ['android', 'ios', 'web'] as const;
 export class Disk {
   values = new Map<string, string>();
   files = new Map<string, string>();
+  /** What the phone is set to. */
+  locale: { decimalSeparator: string; regionCode?: string } = { decimalSeparator: '.' };
   /** Atomic steps taken so far. */
   steps = 0;
   /** `stop` kills the app before that step, `fail` refuses that step alone, and `full` refuses every write from it on. */
@@ -23,8 +25,8 @@ export class Disk {
   }
 
   copy() {
-    const { values, files, used } = this;
-    return Object.assign(new Disk(this.system), { values: new Map(values), files: new Map(files), used });
+    const { values, files, used, locale } = this;
+    return Object.assign(new Disk(this.system), { values: new Map(values), files: new Map(files), used, locale });
   }
 
   /** By the app's own key, without its prefix or padding. */

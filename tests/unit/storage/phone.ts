@@ -10,13 +10,19 @@ export function must(result) {
   return result.value;
 }
 
-const STORES = 'boot backup customCalcs drafts materials pending projects settings unreadable'.split(' ');
+const STORES = [
+  ...['boot', 'backup', 'customCalcs', 'drafts', 'duplicate', 'materials', 'pending'],
+  ...['projects', 'restore', 'settings', 'unreadable'],
+];
 
 // Modules without state are loaded once, to make a launch quick.
 const STATELESS = [
-  ...['zod/mini', 'zustand', 'date-fns/format', '@/functions/notes/sanitise', '@/functions/newId'],
+  ...['zod/mini', 'zustand', 'date-fns/format', 'country-to-currency', '@/functions/newId', '@/reports/heading'],
+  ...['billing/follow', 'projects/relink', 'measure/format'].map((name) => `@/functions/${name}`),
   ...['backup', 'project', 'stored'].map((name) => `@/types/${name}`),
-  ...['keys', 'limits', 'parts', 'projectIndex', 'repository'].map((name) => `@/services/storage/${name}`),
+  ...['keys', 'limits', 'parts', 'repository'].map((name) => `@/services/storage/${name}`),
+  ...['plan', 'planning', 'projectCopies', 'readRecords', 'write'].map((name) => `@/services/backup/${name}`),
+  '@/services/format1',
 ];
 for (const name of STATELESS) {
   const exports = jest.requireActual(name);
@@ -36,7 +42,8 @@ export function load(disk: Disk) {
     'react-native': { Platform: { OS: disk.system }, AppState: { addEventListener } },
     '@/services/logoFiles': { logoFiles },
     '@/services/share': { shareFile: async (file) => void outside.shared.push(file) },
-    '@/services/backup/pickFile': { pickFile: async () => outside.picked },
+    'expo-localization': { getLocales: () => [disk.locale] },
+    '@/services/pickFile': { pickFile: async () => outside.picked },
   };
   jest.resetModules();
   for (const [name, exports] of Object.entries(mocks)) jest.doMock(name, () => exports);
@@ -50,12 +57,12 @@ export async function launch(disk: Disk) {
   return app;
 }
 
-/** Everything that the screens can show, as JSON. */
+/** All the work that the screens can show, as JSON. */
 export async function contentsOf(app) {
   const { summaries } = app.useProjects.getState();
   const projects = [];
   for (const { id } of summaries) projects.push(must(await app.openProject(id)));
-  const { logoPath, ...settings } = app.useSettings.getState().settings;
+  const { logoPath, lastBackupAt, backedUp, ...settings } = app.useSettings.getState().settings;
   const contents = {
     settings,
     logo: await app.readLogo(logoPath),
@@ -74,13 +81,18 @@ export async function backupOf(app): Promise<string> {
   return app.outside.shared.at(-1).content;
 }
 
-/** Picks a file of this text. */
-export function choose(app, text: string) {
-  app.outside.picked = { bytes: text.length, text: async () => text, release: quiet };
-  return app.chooseBackup(quiet);
+export async function handoverOf(app, id: string, withPrices = true): Promise<string> {
+  must(await app.shareProject(id, withPrices));
+  return app.outside.shared.at(-1).content;
 }
 
-export async function restore(app, text: string) {
-  const offer = await choose(app, text);
+/** Picks a file of this text. */
+export function choose(app, text: string, scope?: string) {
+  app.outside.picked = { size: text.length, text: async () => text, release: quiet };
+  return app.chooseBackup(quiet, scope);
+}
+
+export async function restore(app, text: string, scope?: string) {
+  const offer = await choose(app, text, scope);
   return offer.ok ? app.restoreBackup(offer.value.backup, quiet) : offer;
 }

@@ -6,7 +6,7 @@ import { Repository } from '@/services/storage/repository';
 import { Disk, SYSTEMS } from './disk';
 import { memoryStore } from './memoryStore';
 import { load } from './phone';
-import { calculation, customCalc, formState, material, note, project, schedule, times } from './samples';
+import { calculation, customCalc, draft, material, note, project, schedule, times } from './samples';
 
 /** Each gives a way to open one and the same store again and again. */
 const STORES = [
@@ -30,7 +30,7 @@ const EVERY_KIND = [
   ['customCalc', ['c'], customCalc('c')],
   ['calculation', ['p', 'c'], schedule('p', 'c', 2)],
   ['note', ['p', 'n'], note('p', 'n')],
-  ['draft', ['slab'], { id: 'slab', state: formState() }],
+  ['draft', ['slab'], draft('slab')],
 ];
 
 describe.each(STORES)('the repository over %s', (_, make) => {
@@ -50,7 +50,7 @@ describe.each(STORES)('the repository over %s', (_, make) => {
       await open().put([
         { kind: 'project', data: project(id, 3) },
         { kind: 'calculation', data: schedule(id, `${id}c`, 2) },
-        { kind: 'draft', data: { id: `saved:${id}c`, state: formState() } },
+        { kind: 'draft', data: draft(`${id}c`) },
         { kind: 'note', data: note(id, 'n') },
       ]);
     }
@@ -59,7 +59,7 @@ describe.each(STORES)('the repository over %s', (_, make) => {
     expect(await after.getAll('project')).toEqual([project('p2', 3)]);
     expect(await after.getAll('calculation')).toEqual([schedule('p2', 'p2c', 2)]);
     expect(await after.getAll('note')).toEqual([note('p2', 'n')]);
-    expect((await after.getAll('draft')).map(({ id }) => id)).toEqual(['saved:p2c']);
+    expect((await after.getAll('draft')).map(({ id }) => id)).toEqual(['p2c']);
     expect((await after.listProjects()).map(({ name }) => name)).toEqual(['Site p2']);
   });
 
@@ -72,7 +72,7 @@ describe.each(STORES)('the repository over %s', (_, make) => {
       { kind: 'project', data: bad },
     ];
     await expect(open().put(both)).rejects.toThrow();
-    expect(await open().count()).toBe(0);
+    expect(await open().keys()).toEqual([]);
   });
 
   it('keeps emoji and spaces that fall on the edge of a part', async () => {

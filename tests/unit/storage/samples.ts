@@ -27,6 +27,7 @@ export const project = (id: string, lines = 0) => ({
   name: `Site ${id}`,
   createdAt: THEN,
   updatedAt: THEN,
+  currency: '$',
   taxPct: 18,
   items: times(lines, (index) => line(id, index)),
 });
@@ -47,19 +48,46 @@ export const calculation = (projectId: string, id: string, more = {}) => ({
   outputs: { area: { value: 12, unit: 'm²' } },
   state: formState(),
   basis: FRESH_BASIS,
+  defaults: [],
+  lines: [],
+  measures: {},
   createdAt: THEN,
   updatedAt: THEN,
   ...more,
 });
 
+export const draft = (id: string, state = formState(), more = {}) => ({
+  id,
+  calculatorKey: 'rectangle',
+  state,
+  basis: FRESH_BASIS,
+  defaults: [],
+  title: `Draft ${id}`,
+  onTile: false,
+  updatedAt: THEN,
+  ...more,
+});
+
+/** Types a draft, and pauses until it is written. */
+export const keep = (app, typed) =>
+  new Promise((done) => {
+    app.keepDraft(typed, { complete: (same) => same, onFailure: (error) => done({ ok: false, error }) });
+    void app.flushPending().then(() => done({ ok: true }));
+  });
+
 /** A schedule whose marks each have eight typed fields, all holding `text`. */
 export function schedule(projectId: string, id: string, marks: number, text = '1250') {
-  const keys = ['member', 'mark', 'size', 'code', 'A', 'B', 'members', 'each'];
+  const keys = ['note', 'mark', 'size', 'code', 'A', 'B', 'members', 'each'];
   const entries = () => Object.fromEntries(keys.map((key) => [key, { text, unit: 'mm' }]));
   const bar = { calculationId: id, mark: text, shapeCode: '21', diameterMm: 16, count: 4, bendDeduction: 64 };
+  const members = times(Math.ceil(marks / 10), (at) => ({
+    ...{ id: `member${at}`, entries: {}, voids: [], derived: {} },
+    marks: times(Math.min(10, marks - 10 * at), (index) => ({ id: `m${10 * at + index}`, entries: entries() })),
+  }));
   return calculation(projectId, id, {
     calculatorKey: 'schedule',
-    state: { kind: 'schedule', entries: {}, marks: times(marks, (index) => ({ id: `m${index}`, entries: entries() })) },
+    state: { kind: 'job', steelOnly: true, members, concrete: {}, steel: {}, lastMark: marks },
+    measures: { steelKg: marks * 11.25 },
     bars: times(marks, (index) => ({ ...bar, id: `m${index}`, segments: [300, 1250, 300], cutLength: 1786 })),
   });
 }
@@ -100,8 +128,7 @@ export async function fill(app) {
     await app.saveCalculation(schedule(id, `${id}-bars`, 3));
     await app.saveNote(note(id, `${id}-note`));
   }
-  app.keepDraft('rectangle', formState('7'));
-  app.keepDraft('saved:garage-area', formState('8'));
-  await app.flushPending();
+  await keep(app, draft('rectangle', formState('7'), { onTile: true }));
+  await keep(app, draft('garage-area', formState('8'), { projectId: 'garage' }));
   return app;
 }

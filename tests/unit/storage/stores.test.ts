@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { Disk } from './disk';
 import { contentsOf, launch, must } from './phone';
-import { adding, calculation, fill, formState, line, material, note, times } from './samples';
+import { adding, calculation, draft, fill, formState, line, material, note, times } from './samples';
 
 const filled = async () => fill(await launch(new Disk('ios')));
 const reopened = async (app, id) => must(await (await launch(app.disk)).openProject(id));
@@ -54,7 +54,8 @@ describe('projects', () => {
     const app = await filled();
     must(await app.deleteCalculation('garage', 'garage-area'));
     const { project, calculations } = await reopened(app, 'garage');
-    expect(project.items).toStrictEqual([line('garage', 0)]);
+    expect(project.items).toEqual([{ ...line('garage', 0), typed: { quantity: 0.125, unit: 'm³' } }]);
+    expect(app.findDraft('garage-area')).toBeUndefined();
     expect(calculations.map(({ id }) => id)).toEqual(['garage-bars']);
   });
 
@@ -107,26 +108,38 @@ describe('the library', () => {
 });
 
 describe('pending edits', () => {
+  const type = (app, text) => app.keepDraft(draft('slab', formState(text)), { complete: (same) => same });
+  const stored = async (app) => (await launch(app.disk)).findDraft('slab')?.state;
+
   it('are written once after a pause, or at once when the app goes to the background', async () => {
     jest.useFakeTimers();
     const app = await launch(new Disk('android'));
-    for (const text of ['1', '12', '125']) app.keepDraft('slab', formState(text));
+    app.disk.steps = 0;
+    for (const text of ['1', '12', '125']) type(app, text);
     await jest.advanceTimersByTimeAsync(1000);
     expect(app.disk.steps).toBe(1);
 
-    app.keepDraft('slab', formState('1250'));
+    type(app, '1250');
     app.outside.goToBackground();
     await jest.advanceTimersByTimeAsync(0);
-    expect(await (await launch(app.disk)).loadDraft('slab')).toEqual(formState('1250'));
+    expect(await stored(app)).toEqual(formState('1250'));
     jest.useRealTimers();
   });
 
   it('are seen by a read, and cancelled by a drop', async () => {
     const app = await launch(new Disk('android'));
-    app.keepDraft('slab', formState('5'));
-    expect(await app.loadDraft('slab')).toEqual(formState('5'));
-    app.keepDraft('slab', formState('6'));
+    type(app, '5');
+    expect(app.findDraft('slab').state).toEqual(formState('5'));
     await app.dropDraft('slab');
-    expect(await app.loadDraft('slab')).toBeUndefined();
+    await app.flushPending();
+    expect(await stored(app)).toBeUndefined();
+  });
+
+  it('to a calculation go with its project', async () => {
+    const app = await filled();
+    app.keepDraft(draft('house-area', formState('9'), { projectId: 'house' }), { complete: (same) => same });
+    must(await app.deleteProject('house'));
+    await app.flushPending();
+    expect([app.findDraft('house-area'), (await launch(app.disk)).findDraft('house-area')]).toEqual([undefined, undefined]);
   });
 });
