@@ -61,10 +61,12 @@ function explain(stored: BareItem, material?: Material): BoqItem {
   const computed = [source.quantity, roundTo(source.quantity, QUANTITY_DECIMALS)].map((each) =>
     quantityIn({ ...source, quantity: each }, { unit, density }),
   );
+  // A change of unit converted the quantity as it had been rounded.
+  const isComputed = computed.some((each) => each !== undefined && Math.abs(each - quantity) <= each / 1000);
   return {
     ...item,
     price,
-    typed: computed.includes(quantity) ? undefined : { quantity, unit, pack: packOf(source, unit) },
+    typed: isComputed ? undefined : { quantity, unit, pack: packOf(source, unit) },
     ownDescription: description !== source.description || undefined,
   };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { startFrom } from '@/functions/history/edits';
+import { countEdits, NO_EDITS, startFrom } from '@/functions/history/edits';
 import { sanitiseNote } from '@/functions/notes/sanitise';
 import { checked } from '@/services/storage/checks';
 import { withHistory } from '@/services/storage/envelope';
@@ -60,7 +60,8 @@ export async function readRecords(
     if (record.kind === 'settings') return [withLogo(record, file.logo)];
     if (record.kind === 'project' && (incomplete.has(record.data.id) || incomplete.has(undefined))) {
       // With its history it would replace a whole copy, and the missing part would count as deleted.
-      return [{ ...record, history: { ...record.history, ...startFrom(record) } }];
+      const edits = Math.max(1, countEdits(record.history ?? NO_EDITS));
+      return [{ ...record, history: { ...record.history, ...startFrom(record, edits) } }];
     }
     const isOrphan = record.kind !== 'draft' && 'projectId' in record.data && !projects.has(record.data.projectId);
     return isOrphan ? [] : [record];

@@ -5,7 +5,15 @@ import type { DecimalMark } from '@/types/measure';
 import { RECORD_KINDS, type RecordKind, type StoredRecord } from '@/types/stored';
 import { convertProject, type OldProject } from './project';
 import { checkedOld, type Old } from './schemas';
-import { basisThen, convertCustomCalc, convertMaterial, convertSettings, OLD_SETTINGS, withBuiltIns } from './settings';
+import {
+  basisThen,
+  convertCustomCalc,
+  convertMaterial,
+  convertSettings,
+  latestBasis,
+  settingsBehind,
+  withBuiltIns,
+} from './settings';
 import { convertDraft, editedBy, isTemplateDraft } from './work';
 
 const lineSchema = z.object({ kind: z.enum(RECORD_KINDS), data: z.unknown() });
@@ -27,8 +35,7 @@ export async function upgradeFile(
   const all = <Kind extends RecordKind>(kind: Kind): Old<Kind>[] =>
     old.filter((record) => record.kind === kind).map(({ data }) => data as Old<Kind>);
 
-  const latest = all('calculation').sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))[0]?.basis;
-  const [settings = { ...OLD_SETTINGS, currency: latest?.currency ?? OLD_SETTINGS.currency }] = all('settings');
+  const [settings = settingsBehind(all('calculation'))] = all('settings');
   const materials = all('material').map((material) => convertMaterial(material, settings));
   const library = { materials: withBuiltIns(materials.map(({ data }) => data)), currency: settings.currency };
 
@@ -49,7 +56,7 @@ export async function upgradeFile(
   }
 
   // A file does not say which decimal mark its drafts were typed with.
-  const basis = basisThen(settings, library.materials, latest?.decimalMark ?? phoneMark);
+  const basis = basisThen(settings, library.materials, latestBasis(all('calculation'))?.decimalMark ?? phoneMark);
   const drafts = all('draft')
     .filter((draft) => !isTemplateDraft(draft))
     .map((data) => convertDraft(data, saved.get(editedBy(data)), basis, createdAt) ?? { kind: 'draft', data });

@@ -46,7 +46,18 @@ function voidIn(member: Member, part: Part, concrete: Entries): Void {
   return { id: part.id, shape: other[0], entries: { ...entries, [other[1]]: entries.thickness } };
 }
 
-/** A void goes to the member above it. One of a pour that names no grade goes to the nearest member that names none. */
+/** In a pour that names no grade, a void has no way to say that it has none while its member has one. */
+const keepsGrade = (member: Member, part: Part, concrete: Entries): boolean =>
+  concrete.supply?.text !== 'readyMix' ||
+  has(concrete, 'grade') ||
+  has(part.entries, 'grade') ||
+  !has(member.entries, 'grade');
+
+/** A void now takes from the soffit only where its member has one. */
+const keepsSoffit = (member: Member, part: Part, concrete: Entries): boolean =>
+  concrete.formwork?.text !== 'yes' || !isPropped(part) || isPropped(member);
+
+/** A void goes to the member above it or, where that would move a figure, to the nearest one where it would not. */
 export function jobOfPour(pour: OldPour, mark: DecimalMark): JobState {
   const isReadyMix = pour.entries.supply?.text === 'readyMix';
   const graded = (entries: Entries): Entries => (isReadyMix ? withGrade(entries, mark) : entries);
@@ -63,8 +74,8 @@ export function jobOfPour(pour: OldPour, mark: DecimalMark): JobState {
 
   for (const [part, above] of voids) {
     const nearest = [...members.slice(0, above).reverse(), ...members.slice(above)];
-    const ungraded = isReadyMix && !has(part.entries, 'grade') && !has(concrete, 'grade');
-    const member = (ungraded && nearest.find(({ entries }) => !has(entries, 'grade'))) || nearest[0];
+    const able = nearest.filter((member) => keepsGrade(member, part, concrete));
+    const member = able.find((one) => keepsSoffit(one, part, concrete)) ?? able[0] ?? nearest[0];
     member.voids.push(voidIn(member, part, concrete));
   }
   return { kind: 'job', steelOnly: false, system: pour.system, members, concrete, steel: {}, lastMark: 0 };

@@ -11,7 +11,16 @@ import type { Stored } from '@/types/stored';
 import type { Old } from './schemas';
 
 /** What the app showed while no settings were stored, in every region. */
-export const OLD_SETTINGS: Old<'settings'> = { ...DEFAULT_SETTINGS, lastMaterials: {} };
+const OLD_SETTINGS: Old<'settings'> = { ...DEFAULT_SETTINGS, lastMaterials: {} };
+
+export const latestBasis = (calculations: Old<'calculation'>[]): Basis | undefined =>
+  [...calculations].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))[0]?.basis;
+
+/** For settings that cannot be read: the last calculation saved tells the currency. */
+export const settingsBehind = (calculations: Old<'calculation'>[]): Old<'settings'> => ({
+  ...OLD_SETTINGS,
+  currency: latestBasis(calculations)?.currency ?? OLD_SETTINGS.currency,
+});
 
 /** A setting that is not as installed was chosen once. */
 export function convertSettings(old: Old<'settings'>, backedUp?: Record<string, number>): Stored<'settings'> {

@@ -8,7 +8,14 @@ import type { RecordKind, StoredRecord } from '@/types/stored';
 import { OldStore, type Held } from './oldStore';
 import { convertProject } from './project';
 import type { Old } from './schemas';
-import { basisThen, convertCustomCalc, convertMaterial, convertSettings, OLD_SETTINGS, withBuiltIns } from './settings';
+import {
+  basisThen,
+  convertCustomCalc,
+  convertMaterial,
+  convertSettings,
+  settingsBehind,
+  withBuiltIns,
+} from './settings';
 import { convertDraft, editedBy, isTemplateDraft } from './work';
 
 const oldAmong = <Kind extends RecordKind>(all: Held<Kind>[]): Old<Kind>[] => all.flatMap(({ old }) => old ?? []);
@@ -27,12 +34,8 @@ function keysByProject(keys: string[]): Map<string | undefined, string[]> {
   return groups;
 }
 
-/** Gives the edits of each project that the last backup has. Without `settings`, a project's calculations tell its currency. */
-async function upgradeProjects(
-  store: OldStore,
-  library: Library,
-  settings?: Old<'settings'>,
-): Promise<Record<string, number>> {
+/** Gives the edits of each project that was in the backup made at `backupAt`. */
+async function upgradeProjects(store: OldStore, library: Library, backupAt = ''): Promise<Record<string, number>> {
   const [calculationKeys, noteKeys] = [keysByProject(store.keysOf('calculation')), keysByProject(store.keysOf('note'))];
   const backedUp: Record<string, number> = {};
   for (const key of store.keysOf('project')) {
@@ -41,14 +44,9 @@ async function upgradeProjects(
     const id = projectIdOf(key)!;
     const calculations = oldAmong(await store.readAll('calculation', calculationKeys.get(id) ?? []));
     const notes = oldAmong(await store.readAll('note', noteKeys.get(id) ?? []));
-    const currency = settings?.currency ?? calculations[0]?.basis.currency ?? library.currency;
-    const records = convertProject(
-      { project, calculations, notes },
-      { ...library, currency },
-      (project ?? current)?.items,
-    );
+    const records = convertProject({ project, calculations, notes }, library, (project ?? current)?.items);
     await store.replace(records);
-    if (project && project.updatedAt <= (settings?.lastBackupAt ?? '')) backedUp[id] = countEdits(records[0].history!);
+    if (project && project.updatedAt <= backupAt) backedUp[id] = countEdits(records[0].history!);
   }
   return backedUp;
 }
@@ -78,10 +76,10 @@ export async function upgradeStore(texts: TextStore, keys: string[], mark: Decim
   const { old, current } = await store.read('settings', 'settings');
   const stored = old ?? (current && { ...current, lastMaterials: {} });
   const neverStored = store.keysOf('settings').length === 0;
-  const settings = stored ?? OLD_SETTINGS;
+  const settings = stored ?? settingsBehind(neverStored ? [] : oldAmong(await store.readAll('calculation')));
 
   const library = await upgradeLibrary(store, settings);
-  const backedUp = await upgradeProjects(store, library, stored ?? (neverStored ? settings : undefined));
+  const backedUp = await upgradeProjects(store, library, settings.lastBackupAt);
   await upgradeDrafts(store, basisThen(settings, library.materials, mark));
   if (old || neverStored) await store.replace([convertSettings(settings, backedUp)]);
   return store.complete;

@@ -102,9 +102,12 @@ export class Repository {
 
     let { summaries } = this;
     if (records.some(({ kind }) => kind === 'project')) {
-      ({ summaries } = await readIndex(this.texts));
+      const index = await readIndex(this.texts);
+      summaries = index.format === undefined ? new Map(summaries) : index.summaries;
       await summarise(summaries, steps, (id) => this.getAll('calculation', id));
-      changes.push(indexChange(this.format, summaries));
+      // One that cannot be read just now must not come back stale. The next listing makes it again.
+      if (index.format === undefined) await this.texts.remove([INDEX]);
+      else changes.push(indexChange(this.format, summaries));
     }
     await this.texts.write(changes, onProgress);
     this.summaries = summaries;

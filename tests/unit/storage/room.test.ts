@@ -15,7 +15,12 @@ describe('room', () => {
     app.disk.reads = [];
     const restarted = await launch(app.disk);
     expect(restarted.useProjects.getState().summaries).toHaveLength(500);
-    expect(app.disk.reads.filter((key) => !/^part:.*:index$/.test(key))).toEqual(['commit', 'index', 'settings', 'index']);
+    expect(app.disk.reads.filter((key) => !/^part:.*:index$/.test(key))).toEqual([
+      'commit',
+      'index',
+      'settings',
+      'index',
+    ]);
     must(await restarted.changeProject('p499', adding(line('p499', 200))));
 
     const other = await launch(new Disk('ios'));

@@ -3,13 +3,16 @@ import { afterAll, beforeAll, describe, expect, it, jest } from '@jest/globals';
 import { isDeepStrictEqual } from 'node:util';
 import { MESSAGES } from '@/constants/messages';
 import { Disk } from './disk';
-import { backupOf, contentsOf, launch, must, restore } from './phone';
+import { backupOf, contentsOf as shownBy, handoverOf, launch, must, restore } from './phone';
+import { RELEASED } from './released';
 import {
   adding,
   calculation,
   customCalc,
+  draft,
   fill,
   formState,
+  keep,
   line,
   material,
   note,
@@ -20,13 +23,7 @@ import {
 
 const NOW = Date.parse('2026-04-01T08:00:00Z');
 const tried = { stop: 0, fail: 0, full: 0 };
-let newerBackup: string;
-
-const keepDraft = (app, state) =>
-  new Promise((done) => {
-    app.keepDraft('rectangle', state, (error) => done({ ok: false, error }));
-    void app.flushPending().then(() => done({ ok: true }));
-  });
+const files = { apart: '', later: '', shared: '' };
 
 const LONG_BOQ = times(1100, (index) => line('garage', index + 1));
 
@@ -48,10 +45,32 @@ const OPERATIONS = {
   'save a custom calculator': (app) => app.saveCustomCalc(customCalc('cube')),
   'delete a custom calculator': (app) => app.deleteCustomCalc('square'),
   'shorten the settings': (app) => app.updateSettings({ contactLines: '', footer: '' }),
-  'keep a draft': (app) => keepDraft(app, formState('9')),
+  'keep a draft': (app) => keep(app, draft('rectangle', formState('9'))),
   'drop a draft': (app) => app.dropDraft('rectangle'),
-  'restore a backup': (app) => restore(app, newerBackup),
+  'save into a new project': (app) =>
+    app.saveCalculation(calculation('shed', 'rectangle'), undefined, { name: 'Shed' }),
+  'rename a calculation': (app) => app.changeCalculation('garage', 'garage-area', (one) => ({ ...one, title: 'Yard' })),
+  'save a price list': (app) => app.saveMaterials([material('opc', 12), material('ppc')]),
+  'duplicate a project': (app) => app.duplicateProject('garage'),
+  'restore a backup that is kept twice': (app) => restore(app, files.apart),
+  'restore a later backup': (app) => restore(app, files.later),
+  'open a shared project': (app) => restore(app, files.shared, 'projects'),
+  'restore a backup of format 1': (app) => restore(app, RELEASED['1.0.0'].backup),
 };
+
+/** A duplicate's ids and a logo's file name are drawn at random, and are left out. */
+async function contentsOf(app) {
+  const { projects, summaries, drafts, ...rest } = await shownBy(app);
+  const sorted = (list) =>
+    list.map((one) => JSON.stringify(one).replace(/"(logo-)?[\w-]{16}(\.png)?"/g, '"id"')).sort();
+  const parts = projects.flatMap(({ project, calculations, notes }) => [project, ...calculations, ...notes]);
+  return [[rest], parts, summaries, drafts].map((list) => sorted(list.map(withSortedKeys)));
+}
+
+const withSortedKeys = (value) =>
+  JSON.parse(JSON.stringify(value), (_, each) =>
+    each?.constructor === Object ? Object.fromEntries(Object.entries(each).sort(([a], [b]) => (a < b ? -1 : 1))) : each,
+  );
 
 /** Keys of half-made writes, and of children whose project is gone. */
 function leftovers(disk: Disk) {
@@ -75,7 +94,8 @@ beforeAll(async () => {
   await other.createProject({ id: 'barn', name: 'Barn' });
   await other.saveNote(note('barn', 'barn-note'));
   await other.saveMaterial(material('ppc'));
-  newerBackup = await backupOf(other);
+  files.apart = await backupOf(other);
+  files.shared = await handoverOf(other, 'house', false);
   jest.setSystemTime(NOW);
 });
 
@@ -89,6 +109,11 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     // Past the 1,024 characters at which iOS moves a value between files.
     must(await app.updateSettings({ contactLines: 'c'.repeat(400), footer: 'f'.repeat(400) }));
     start = app.disk;
+    const later = await launch(start.copy());
+    must(await later.deleteCalculation('garage', 'garage-area'));
+    must(await later.deleteNote('garage', 'garage-note'));
+    must(await later.updateSettings({ logoPath: await later.storeLogo(OTHER_LOGO) }));
+    files.later = await backupOf(later);
   });
 
   async function run(operation, fault?) {

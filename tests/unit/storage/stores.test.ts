@@ -140,6 +140,9 @@ describe('pending edits', () => {
     app.keepDraft(draft('house-area', formState('9'), { projectId: 'house' }), { complete: (same) => same });
     must(await app.deleteProject('house'));
     await app.flushPending();
-    expect([app.findDraft('house-area'), (await launch(app.disk)).findDraft('house-area')]).toEqual([undefined, undefined]);
+    expect([app.findDraft('house-area'), (await launch(app.disk)).findDraft('house-area')]).toEqual([
+      undefined,
+      undefined,
+    ]);
   });
 });

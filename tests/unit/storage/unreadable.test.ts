@@ -25,10 +25,7 @@ const RECORDS = {
     (c) => ids(garage(c).calculations).includes('garage-bars'),
     (app) => app.saveCalculation(schedule('garage', 'garage-bars', 1)),
   ],
-  'draft:rectangle': [
-    (c) => ids(c.drafts).includes('rectangle'),
-    (app) => keep(app, draft('rectangle')),
-  ],
+  'draft:rectangle': [(c) => ids(c.drafts).includes('rectangle'), (app) => keep(app, draft('rectangle'))],
   'project:garage': [(c) => garage(c) !== undefined, (app, backup) => restore(app, backup)],
 };
 
@@ -89,18 +86,15 @@ describe('damage of other kinds', () => {
   const GHOST = JSON.stringify({ format: 2, projects: [{ ...project('ghost'), edits: 1 }] });
   const filled = async () => (await fill(await launch(new Disk('android')))).disk;
 
-  it.each(['not JSON', GHOST, '{"format":2,"projects":[]}'])(
-    'rebuilds an index that reads %s',
-    async (text) => {
-      const disk = await filled();
-      const before = await contentsOf(await launch(disk));
-      disk.plant('index', text);
-      expect(await contentsOf(await launch(disk))).toEqual(before);
-      disk.reads = [];
-      await launch(disk);
-      expect(disk.reads.filter((key) => key.includes('project:'))).toEqual([]);
-    },
-  );
+  it.each(['not JSON', GHOST, '{"format":2,"projects":[]}'])('rebuilds an index that reads %s', async (text) => {
+    const disk = await filled();
+    const before = await contentsOf(await launch(disk));
+    disk.plant('index', text);
+    expect(await contentsOf(await launch(disk))).toEqual(before);
+    disk.reads = [];
+    await launch(disk);
+    expect(disk.reads.filter((key) => key.includes('project:'))).toEqual([]);
+  });
 
   it('takes a long record with a part missing as damaged, and backs up the parts that are left', async () => {
     const app = await fill(await launch(new Disk('android')));
