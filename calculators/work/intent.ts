@@ -24,5 +24,6 @@ export function describeEffect(before: Project, after: Project, id: string, mark
   if (had.length + has.length === 0) return undefined;
   const [was, now] = [before, after].map((project) => formatMoney(totalsOf(project).total, project.currency, mark));
   const unpriced = has.filter(isUnpriced).length;
-  return `Total ${was === now ? `stays ${now}` : `${was} → ${now}`}${unpriced ? ` · ${unpriced} unpriced` : ''}`;
+  const change = was === now ? `stays ${now}` : `${was} → ${now}`;
+  return `Total ${before.items.length === 0 ? now : change}${unpriced ? ` · ${unpriced} unpriced` : ''}`;
 }

@@ -2,9 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { readFields } from '@/calculators/fields/read';
 import { billingFor, NO_PLAN, TITLE } from '@/calculators/work/record';
-import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
-import { Row } from '@/components/common/Row';
 import { Segments } from '@/components/common/Segments';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
@@ -28,25 +26,20 @@ const projectName = ({ projectId }: Calculation): string | undefined =>
 const hasLines = ({ id, projectId }: Calculation): boolean =>
   useProjects.getState().open[projectId]?.project.items.some(({ calculationId }) => calculationId === id);
 
-function UpdateRow({
-  saving,
-  saved,
-  onPress,
-}: {
+interface UpdateProps {
   saving: Saving;
   saved: Calculation;
+  busy: boolean;
   onPress: () => void;
-}): ReactElement {
+}
+
+function Update({ saving, saved, busy, onPress }: UpdateProps): ReactElement {
   const effect = useSavePreview(saving, 'saved');
   return (
-    <Card flush>
-      <Row
-        icon="sync"
-        title={`Update in ${projectName(saved)}`}
-        subtitle={effect ?? `Replaces ${saved.summary}`}
-        onPress={onPress}
-      />
-    </Card>
+    <>
+      <Notice tone="info" text={effect ?? `Replaces ${saved.summary}`} />
+      <Button kind="brand" label={`Update in ${projectName(saved)}`} busy={busy} onPress={onPress} />
+    </>
   );
 }
 
@@ -106,7 +99,7 @@ export function SaveSheet({ asked, handle, onClose }: Props): ReactElement {
       <FieldList bare fields={FIELDS} reading={reading} onChange={(_, { text }) => setTyped(text)} />
       {saved && !asNew ? (
         <>
-          <UpdateRow saving={saving} saved={saved} onPress={() => store({ to: 'saved' })} />
+          <Update saving={saving} saved={saved} busy={busy} onPress={() => store({ to: 'saved' })} />
           <Button kind="plain" icon="copy-outline" label="Save as a new calculation" onPress={() => setAsNew(true)} />
         </>
       ) : (
