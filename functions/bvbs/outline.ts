@@ -28,7 +28,10 @@ function bentOutline({ shape }: BarSpec, { path, gauge: { d } }: Cut): Stretch[]
   return legs.flatMap((length, at): Stretch[] => {
     const arcs = [bends[at - 1], bends[at]].filter((bend) => bend?.wide);
     // A leg stops where an arc starts, which in a loop of odd width is at half a millimetre.
-    const straight = mm(arcs.reduce((left, arc) => left - setback(arc, d), length), arcs.length ? 1 : 0);
+    const straight = mm(
+      arcs.reduce((left, arc) => left - setback(arc, d), length),
+      arcs.length ? 1 : 0,
+    );
     const bend = bends[at];
     if (!bend?.wide) return [{ length: straight, turn: roundTo(bend?.turn ?? 0, 2) }];
     return [

@@ -45,7 +45,10 @@ function shapesOf(body: readonly Stretch[], d: number, mayBeLink: boolean): Shap
       const loop = Math.abs(one.angle) === 180;
       lead = setback({ turn: one.angle, radius }, d);
       legs[legs.length - 1] += lead;
-      corners[corners.length - 1] = { degrees: one.angle, ...(loop ? { width: roundTo(2 * (radius + d), 4) } : { radius }) };
+      corners[corners.length - 1] = {
+        degrees: one.angle,
+        ...(loop ? { width: roundTo(2 * (radius + d), 4) } : { radius }),
+      };
     }
   }
   const sizes = legs.map((leg) => roundTo(leg, 4));
@@ -98,11 +101,16 @@ const plainness = ({ shape, hooks, allowances }: BarSpec): number =>
  * The bar that a record describes, if the app can draw it. An L and a bar with a hook can have one outline and two
  * cut lengths; the record's weight tells them apart where it follows the cut length, as ours does.
  */
-export function recogniseBar(record: BvbsRecord, size: BarSize, rules: { method: Method; step: number }): BarSpec | undefined {
+export function recogniseBar(
+  record: BvbsRecord,
+  size: BarSize,
+  rules: { method: Method; step: number },
+): BarSpec | undefined {
   const { outline, kg } = record;
   if (!outline) return undefined;
   // BS 8666 has no length for a US bar, whose shape is known all the same.
-  const cutting = rules.method === 'bs8666' && size.system !== 'metric' ? { ...rules, method: 'exact' as const } : rules;
+  const cutting =
+    rules.method === 'bs8666' && size.system !== 'metric' ? { ...rules, method: 'exact' as const } : rules;
   const found: { spec: BarSpec; off: number }[] = [];
   for (const spec of candidates(record, size, cutting.method)) {
     const made = cutBar(spec, cutting, String);

@@ -74,7 +74,8 @@ function readOutline(fields: readonly string[]): Stretch[] | undefined {
     const [size, first = 0, second = 0] = values.slice(at, at + 3);
     const last = outline.at(-1);
     if (keys[at] === 'r') outline.push({ radius: size, angle: first, turn: second });
-    else if (last && 'length' in last && last.turn === 0) Object.assign(last, { length: last.length + size, turn: first });
+    else if (last && 'length' in last && last.turn === 0)
+      Object.assign(last, { length: last.length + size, turn: first });
     else outline.push({ length: size, turn: first });
   }
   return outline;
@@ -88,10 +89,28 @@ export function readRecord(line: string): Result<BvbsRecord> {
   const [, summed, checksum] = /^(.*@C)(\d+)@$/.exec(line) ?? [];
   if (!summed) return fail('It has no checksum, so it may be cut short');
   if (checksumOf(summed) !== Number(checksum)) return fail('Its checksum is wrong, so it may be damaged');
-  const blocks = new Map(line.slice(5, -1).split(/@(?=[A-Z])/).map((block) => [block[0], block.slice(1).split('@')]));
+  const blocks = new Map(
+    line
+      .slice(5, -1)
+      .split(/@(?=[A-Z])/)
+      .map((block) => [block[0], block.slice(1).split('@')]),
+  );
   const header = Object.fromEntries(blocks.get('H')!.map((field) => [field[0], field.slice(1)]));
   const { j = '', r = '', i = '', p = '', g = '' } = header;
   const [length, count, kg, diameter, mandrel] = [...'lneds'].map((key) => numberOf(header[key]));
   const outline = kind === 'BF2D' ? readOutline(blocks.get('G') ?? []) : undefined;
-  return ok({ kind, project: j, drawing: r, revision: i, mark: p, length, count, kg, diameter, grade: g, mandrel, outline });
+  return ok({
+    kind,
+    project: j,
+    drawing: r,
+    revision: i,
+    mark: p,
+    length,
+    count,
+    kg,
+    diameter,
+    grade: g,
+    mandrel,
+    outline,
+  });
 }

@@ -74,7 +74,9 @@ function headersIn({ rows }: Source, rules: Rules): Header[] {
 
 function tablesIn(source: Source, rules: Rules): (FoundTable & { score: number })[] {
   const headers = headersIn(source, rules);
-  const layouts = headers.map(({ labels }) => labels.map((label) => `${roleOf(label, rules)} ${unitInLabel(label)}`).join());
+  const layouts = headers.map(({ labels }) =>
+    labels.map((label) => `${roleOf(label, rules)} ${unitInLabel(label)}`).join(),
+  );
   return [...new Set(layouts)].map((layout) => {
     const first = headers[layouts.indexOf(layout)];
     const rows: FoundTable['rows'] = [];

@@ -46,7 +46,11 @@ export function matchColumns<Role extends string>(
     if (!role) continue;
     roles[column] = role;
     const alike = claims.filter((other) => other.rank === rank && fits(role, samples[other.column]));
-    if (meanings.length === 1 && alike.length > 1) rivals.set(role, alike.map((other) => other.column));
+    if (meanings.length === 1 && alike.length > 1)
+      rivals.set(
+        role,
+        alike.map((other) => other.column),
+      );
   }
   // A plain header keeps its role whatever its cells hold, so that each bad cell is reported.
   for (const { column, rank } of claims) {
