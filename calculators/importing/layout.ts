@@ -34,6 +34,8 @@ export interface Layout<Role extends string> {
   /** Records an assumption and gives its value: the user's answer, else the guess. Without either, it is asked. */
   assume: <T extends string>(assumption: Omit<Assumption, 'value'> & { guess?: T }) => T | undefined;
   leaveOut: (row: TableRow<Role>, reason: string) => void;
+  /** Why no row could be read as this. */
+  explainNone: (what: string) => string;
   /** Completes a preview. An unanswered question comes before any other problem. */
   finish: <Value>(
     rest: Pick<Preview<Value>, 'found' | 'stats' | 'notices' | 'action' | 'problem' | 'value'>,
@@ -129,6 +131,13 @@ export function layOut<Role extends string>(
         remark,
         words: () => ({ title: `Row ${at + 1}`, detail: whole.filter(String).join(' · ').slice(0, 160) }),
       }),
+    explainNone(what) {
+      const body = new Set(rows.flatMap(({ at, place }) => (place === 'body' ? at : [])));
+      if (body.size === 0) return 'The table has no rows under its header.';
+      const inBody = leftOut.filter(({ at }) => body.has(at));
+      const { at, remark } = inBody[inBody.length >> 1];
+      return `No row can be read as ${what}. Row ${at + 1}: ${remark!.replace(/\.$/, '')}. Check the columns.`;
+    },
     finish(rest) {
       const problem = assumptions.find(({ value }) => value === undefined)?.question ?? rest.problem;
       return {

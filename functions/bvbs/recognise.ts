@@ -2,12 +2,11 @@
 import type { BarSize } from '@/data/barSizes';
 import { findShape, FREE_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
 import { roundTo } from '@/functions/measure/rounding';
-import { gaugeOf, radians, setback } from '@/functions/rebar/bending';
+import { exactAllowance, gaugeOf, radians, setback } from '@/functions/rebar/bending';
 import { cutBar } from '@/functions/rebar/cutLength';
 import { matchShape, type Corner } from '@/functions/rebar/matchShape';
 import { linkHookKey } from '@/functions/rebar/path';
-import type { BarSpec, Method } from '@/functions/rebar/types';
-import { allowanceFor } from './hookTails';
+import type { BarSpec, Gauge, Method } from '@/functions/rebar/types';
 import { isSameOutline, outlineOf, type Stretch } from './outline';
 import type { BvbsRecord } from './records';
 
@@ -64,6 +63,13 @@ function shapesOf(body: readonly Stretch[], d: number, mayBeLink: boolean): Shap
   ];
 }
 
+/** The site rule's allowance, in diameters, that leaves a hook this tail. */
+function allowanceFor(turn: number, tail: number, { d, r }: Gauge): number {
+  const allowance = exactAllowance({ turn, tail, radius: r, wide: false }, d);
+  const whole = roundTo(allowance / d, 0);
+  return Math.abs(whole * d - allowance) <= 0.6 * MM ? whole : roundTo(allowance / d, 2);
+}
+
 function* candidates({ outline = [], mandrel }: BvbsRecord, size: BarSize, method: Method): Generator<BarSpec> {
   const tips = [outline[0], outline.at(-1)!].map((tip) => ('length' in tip ? tip.length * MM : 0));
   const turns = [outline[0].turn, outline.at(-2)?.turn ?? 0].map(Math.abs);
@@ -84,7 +90,7 @@ function* candidates({ outline = [], mandrel }: BvbsRecord, size: BarSize, metho
         if (method !== 'site' || !(key ? !spec.sizes[key] : hooked)) continue;
         const gauge = gaugeOf(spec, method);
         const [start, end] = turns.map((turn, at) =>
-          key || hooks[at] ? allowanceFor(turn, tips[at] - gauge.r - gauge.d, gauge, 0.6 * MM) : 0,
+          key || hooks[at] ? allowanceFor(turn, tips[at] - gauge.r - gauge.d, gauge) : 0,
         );
         ownHooks.push({ ...spec, allowances: [start, end] });
       }

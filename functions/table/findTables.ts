@@ -1,4 +1,4 @@
-import { isNumeric, labelKey, unitInLabel } from './cells';
+import { isNothing, isNumeric, labelKey, unitInLabel } from './cells';
 import type { FoundTable, Source, SourceCell, Vocabulary } from './types';
 
 type Rules = Vocabulary<string>['rules'];
@@ -28,10 +28,10 @@ function scoreOf(row: readonly SourceCell[], rules: Rules): number {
 
 /** A further row of a header: units, letters or the rest of its words. */
 function continues(row: readonly SourceCell[] = [], rules: Rules): boolean {
-  const filled = row.filter((cell) => cell !== '');
+  const filled = row.filter((cell) => !isNothing(cell));
   if (filled.length === 0 || filled.some((cell) => isNumeric(cell) || /\d\d/.test(String(cell)))) return false;
   const isUnit = (cell: SourceCell): boolean =>
-    /^(mm|cm|m|in|ft|kg|lb|nos?|pcs|units?|mbrs|each|)$/.test(labelKey(cell)) ||
+    /^(mm|cm|m|in|ft|kg|lb|nos?|pcs|units?|mbrs|each|total|)$/.test(labelKey(cell)) ||
     (filled.length > 1 && !!unitInLabel(String(cell)));
   if (filled.length === 1) return isUnit(filled[0]) && /[a-z]/i.test(String(filled[0]));
   return filled.filter((cell) => isUnit(cell) || roleOf(cell, rules)).length * 2 > filled.length;
@@ -44,18 +44,23 @@ interface Header {
   labels: string[];
 }
 
+/** A word that spans several columns stands in the first. A leg's letter says enough without it, and Total too little. */
+function labelAt(band: Source['rows'], column: number): string {
+  const words = band.map((row) => String(row[column] ?? '')).filter((word) => !isNothing(word));
+  const letterAt = words.findIndex((word) => /^[a-ln-r](\/r)?( |$)/.test(labelKey(word)));
+  if (letterAt > 0) return words.slice(letterAt).join(' ');
+  const spanning = !band[0][column] && /^(total|each)\b/i.test(words[0]) && band[0].slice(0, column).findLast(Boolean);
+  return [spanning || [], words].flat().join(' ');
+}
+
 function headerAround(rows: Source['rows'], main: number, free: number, rules: Rules): Header {
   let [from, to] = [main, main];
   const isTop = (row: SourceCell[]): boolean => row.length > 1 && continues(row, rules);
   while (from > Math.max(free, main - HEADER_REACH) && isTop(rows[from - 1])) from--;
   while (to < main + HEADER_REACH && continues(rows[to + 1], rules)) to++;
   const band = rows.slice(from, to + 1);
-  const labels = Array.from({ length: Math.max(...band.map((row) => row.length)) }, (_, column) => {
-    const words = band.map((row) => String(row[column] ?? '')).filter(Boolean);
-    // A word that spans several columns stands in the first, whose own label may say all there is to say.
-    const tails = words.map((__, skip) => words.slice(skip).join(' '));
-    return tails.find((label) => /^[a-z](\/r)?( |$)/.test(labelKey(label))) ?? words.join(' ');
-  });
+  const width = Math.max(...band.map((row) => row.length));
+  const labels = Array.from({ length: width }, (_, column) => labelAt(band, column));
   return { from, to, labels, score: scoreOf(labels, rules) };
 }
 

@@ -2,7 +2,7 @@ import { read, type CellObject, type WorkBook } from '@e965/xlsx';
 import { strFromU8, unzipSync } from 'fflate';
 import { LIMITS } from '@/constants/limits';
 import { fail, ok, type Result } from '@/types/result';
-import { tidy } from './cells';
+import { isNothing, tidy } from './cells';
 import { REFUSALS } from './refusals';
 import type { Source, SourceCell } from './types';
 
@@ -52,7 +52,7 @@ function sourcesOf({ SheetNames, Sheets, bookType }: WorkBook): Source[] {
       const row: SourceCell[] = [];
       const width = Math.min(cells.length, LIMITS.importColumns);
       for (let at = 0; at < width; at++) row.push(cells[at] ? cellOf(cells[at]!, separated) : '');
-      while (row.at(-1) === '') row.pop();
+      while (row.length && isNothing(row.at(-1)!)) row.pop();
       return row;
     }),
   }));

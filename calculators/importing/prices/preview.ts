@@ -44,12 +44,11 @@ function priceRow(
   };
 }
 
-function findNothing({ labelOf, rows }: Layout<PriceRole>): string {
-  if (!rows.some(({ place }) => place === 'body')) return 'The table has no rows under its header.';
+function findNothing({ labelOf, rows, explainNone }: Layout<PriceRole>): string {
   const missing = (['name', 'price'] as const).find((role) => labelOf(role) === undefined);
-  return missing
+  return missing && rows.some(({ place }) => place === 'body')
     ? `No column holds the ${missing}. Choose it among the columns.`
-    : 'No row can be read as a price. Check the columns, and the rows left out.';
+    : explainNone('a price');
 }
 
 function* preview(

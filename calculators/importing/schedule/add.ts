@@ -1,5 +1,4 @@
 import { appendMembers, removeMembers, type NamedMarks } from '@/calculators/schedule/appendMembers';
-import { numberMarks } from '@/calculators/schedule/numbering';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 import type { Entries } from '@/types/measure';
@@ -14,7 +13,6 @@ export interface ScheduleImport {
 
 export interface Imported {
   job: JobState;
-  memberIds: string[];
   /** Takes it all back from the job as that then is. What has been changed since stays. */
   undo: (job: JobState) => JobState;
 }
@@ -24,8 +22,7 @@ export function addImport(before: JobState, basis: Basis, { members, settings }:
   const set = Object.keys(settings).length ? { ...before, steel: { ...before.steel, ...settings } } : before;
   const added = appendMembers(set, basis, members);
   if (!added.ok) return added;
-  const { memberIds } = added.value;
-  const after = numberMarks(added.value.job, basis);
+  const { job: after, memberIds } = added.value;
   const undo = (job: JobState): JobState => {
     const steel = { ...job.steel };
     for (const key in settings) {
@@ -36,5 +33,5 @@ export function addImport(before: JobState, basis: Basis, { members, settings }:
     const lastMark = job.lastMark === after.lastMark ? before.lastMark : job.lastMark;
     return { ...removeMembers(job, memberIds), steel, lastMark };
   };
-  return ok({ job: after, memberIds, undo });
+  return ok({ job: after, undo });
 }

@@ -130,6 +130,14 @@ export const SCHEDULE_TABLE: TableKind<string> = {
       const column = samples.findIndex((cells, at) => !roles[at] && fits(role, cells) && test(cells));
       if (column >= 0 && !roles.includes(role)) roles[column] = role;
     };
+    // Legs run on from A. Without that, D, N and L are a diameter, a number and a length.
+    const legs = FREE_LEGS.findIndex((letter) => !roles.includes(letter));
+    roles.forEach((role = '', at) => {
+      if (!LETTERS.includes(role) || legs < 0 || FREE_LEGS.slice(0, legs).includes(role)) return;
+      const meant = { D: 'size', N: 'count', L: 'length' }[role];
+      if (meant && !roles.includes(meant) && fits(meant, samples[at])) roles[at] = meant;
+      else if (legs === 0) roles[at] = undefined;
+    });
     const headed = table.labels.length > 0;
     // H16 is a size under any header, but R10 may be a mark: sizes repeat.
     find('size', (cells) => !cells.some(isWhole) && (!headed || new Set(cells).size < cells.length));

@@ -32,6 +32,8 @@ export function countsOf({ cells }: TableRow<string>, mark: DecimalMark, inherit
     return ok(total % members ? { members: 1, each: total } : { members, each: total / members });
   }
   const members = read.members ?? (total && total % each === 0 ? total / each : (inherited ?? 1));
+  if (!read.members && members !== (inherited ?? 1) && inherited)
+    return ok({ members, each, remark: `Its total of ${total} bars is taken as ${members} members of ${each}` });
   const differs = total !== undefined && total !== members * each;
   const remark = differs
     ? `The file’s total is ${total} bars, but ${members} × ${each} is ${members * each}`

@@ -1,4 +1,5 @@
 import { OUTSIDE, saysTotal, type Layout, type TableRow } from '@/calculators/importing/layout';
+import { numberIn, numberText } from '@/calculators/schedule/numbering';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { LIMITS } from '@/constants/limits';
 import type { Steps } from '@/functions/steps';
@@ -20,6 +21,7 @@ export interface FileMember {
 }
 
 const COUNT = /^(\d{1,4}) ?(nos?|off|x|×)\.?$/i;
+const MEMBER = /\b(beam|column|slab|footing|foundation|wall|stair|lintel|pile|raft)s?\b/i;
 const NOTE = /^(notes?\b|n\.?b\b|all (dim|len|bar)|[†*`#])/i;
 
 const isTotal = (row: Row): boolean => (row.cells.size === undefined || !isSize(row.cells.size)) && saysTotal(row);
@@ -55,19 +57,27 @@ const memberAt = (first: Row, name: string): FileMember => ({
 export const barRows = (rows: readonly Row[]): Row[] =>
   rows.filter((row) => row.place === 'body' && !row.barred && !headingOf(row) && !isTotal(row));
 
-/** Reads each row, under the member that its own cell, the cell above or a heading names. `fillDown` is off where a blank means no member. */
+/**
+ * Reads each row, under the member that its own cell, the cell above or a heading names. `fillDown` is off where a
+ * blank means no member. A row with no mark takes a number past the file's and the job's `lastNumber`.
+ */
 export function* readMembers(
   layout: Layout<string>,
   bars: readonly Row[],
   units: FileUnits,
   rules: ScheduleRules,
-  fillDown: boolean,
+  { fillDown, lastNumber }: { fillDown: boolean; lastNumber: number },
 ): Steps<FileMember[]> {
   const { rows, leaveOut } = layout;
   const members: FileMember[] = [];
   const byName = new Map<string, FileMember>();
   const isBar = new Set(bars);
   const named = layout.labelOf('member') !== undefined;
+  const hasHeadings = rows.some(
+    (row, at) => row.place === 'body' && !isBar.has(row) && isBar.has(rows[at + 1]) && headingOf(row),
+  );
+  const highest = (most: number, { cells }: Row): number => Math.max(most, numberIn(String(cells.mark ?? '')));
+  let spare = bars.some(({ cells }) => cells.mark === undefined) ? bars.reduce(highest, lastNumber) + 1 : 0;
   let member: FileMember = { name: '', marks: [] };
   const dropHeading = (): void => {
     const { heading, first, marks } = member;
@@ -82,8 +92,10 @@ export function* readMembers(
   for (const [at, row] of rows.entries()) {
     if (!isBar.has(row)) {
       const total = isTotal(row);
-      // Of the rows over a header, only the last can name a member.
-      const mayHead = row.place === 'body' || (!named && rows[at + 1]?.place === 'body');
+      // The last row over a header is the file's title, unless it names a member as later headings do.
+      const mayHead =
+        row.place === 'body' ||
+        (!named && rows[at + 1]?.place === 'body' && (hasHeadings || MEMBER.test(row.whole.join(' '))));
       const heading = mayHead && !row.barred && !total ? headingOf(row) : undefined;
       if (heading) begin({ ...memberAt(row, heading.name), count: heading.count, heading: true });
       else leaveOut(row, row.barred ?? (row.place === 'body' ? 'It is a total' : OUTSIDE[row.place]));
@@ -94,8 +106,9 @@ export function* readMembers(
       if (!byName.has(name)) byName.set(name, memberAt(row, name));
       begin(byName.get(name)!);
     }
-    const read = readRow(row, units, rules, member.count);
+    const read = readRow(row, units, rules, numberText(spare), member.count);
     if (read.ok) {
+      if (row.cells.mark === undefined) spare++;
       if (member.marks.length === 0) members.push(member);
       member.count ??= read.value.members;
       member.marks.push({ ...read.value, row });

@@ -4,6 +4,7 @@ import type { Corrections, Importer, Preview, PreviewRow } from '@/calculators/i
 import { barTitle, markTitle } from '@/calculators/schedule/describe';
 import { checkRoom } from '@/calculators/schedule/editMarks';
 import type { ListedMark } from '@/calculators/schedule/listMark';
+import { lastNumber } from '@/calculators/schedule/numbering';
 import { readSchedule, totalStated, totalSteel } from '@/calculators/schedule/readSchedule';
 import type { MemberSteel } from '@/calculators/schedule/readSteel';
 import { scheduleRules } from '@/calculators/schedule/rules';
@@ -69,7 +70,7 @@ function foundRows(
 
 function findMissingColumn({ labelOf, rows }: Layout<string>): string | undefined {
   const lacks = (...roles: string[]): boolean => roles.every((role) => labelOf(role) === undefined);
-  if (!rows.some(({ place }) => place === 'body')) return 'The table has no rows under its header.';
+  if (!rows.some(({ place }) => place === 'body')) return undefined;
   if (lacks('each', 'total')) return 'No column holds the number of bars. Choose it among the columns.';
   return lacks('length', 'stated', 'totalLength', 'A')
     ? 'No column holds the length. Choose it among the columns.'
@@ -95,11 +96,13 @@ function* preview(
   const facts = factsAbove(layout.table);
   const { settings, notices } = assumeSettings(layout, facts, job, basis, bars, units);
   const rules = scheduleRules({ ...job, steel: { ...job.steel, ...settings } }, basis);
-  const members = yield* readMembers(layout, bars, units, rules, !facts.has('method'));
+  const members = yield* readMembers(layout, bars, units, rules, {
+    fillDown: !facts.has('method'),
+    lastNumber: lastNumber(job),
+  });
   const marks = members.flatMap((member) => member.marks);
   if (marks.length === 0) {
-    const problem =
-      findMissingColumn(layout) ?? 'No row can be read as a bar. Check the columns, and the rows left out.';
+    const problem = findMissingColumn(layout) ?? layout.explainNone('a bar');
     return layout.finish({ ...nothing, problem });
   }
 

@@ -14,7 +14,7 @@ import type { Entries, Entry } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import { shapeIn } from './columns';
 import { countsOf } from './counts';
-import { ownNote, withShape } from './shape';
+import { isKeptWhole, ownNote, withShape } from './shape';
 import type { FileUnits } from './units';
 
 export interface RowMark {
@@ -64,12 +64,13 @@ const problemIn = (entries: Entries, rules: ScheduleRules): string | undefined =
 
 /**
  * One row as a mark, or the reason that it is none. A shape that cannot be bent as given falls back to the row's
- * cut length. `memberCount` is its member's, where that is known already.
+ * cut length. `spareName` serves if it has no mark. `memberCount` is its member's, where that is known already.
  */
 export function readRow(
   row: TableRow<string>,
   units: FileUnits,
   rules: ScheduleRules,
+  spareName: string,
   memberCount?: number,
 ): Result<RowMark> {
   const { cells } = row;
@@ -88,13 +89,13 @@ export function readRow(
     given && (units.forAll ? entryFor(metres!, units.unitOf(units.lengthRole), rules.basis.decimalMark) : given.entry);
   const stated = units.statesApart ? lengthOf('stated')?.entry : length;
 
-  const entries: Entries = { size: { text: size.id }, each: { text: String(each) } };
-  if (cells.mark !== undefined) entries.mark = { text: String(cells.mark).slice(0, MARK_LENGTH) };
+  const name = cells.mark === undefined ? spareName : String(cells.mark).slice(0, MARK_LENGTH).trim();
+  const entries: Entries = { mark: { text: name }, size: { text: size.id }, each: { text: String(each) } };
   if (memberCount && members !== memberCount) entries.members = { text: String(members) };
   if (stated) entries.stated = stated;
   const note = cells.note === undefined ? '' : ownNote(cells).slice(0, LIMITS.description);
   if (note) entries.note = { text: note };
-  if (cells.overStock && /whole/i.test(String(cells.overStock))) entries.overStock = { text: 'whole' };
+  if (isKeptWhole(cells)) entries.overStock = { text: 'whole' };
   const [span, spacing] = cells.span ? [lengthOf('span'), lengthOf('spacing')] : [];
   if (span && spacing && barsInSpan(span.metres, spacing.metres) === each)
     Object.assign(entries, { countBy: { text: 'spacing' }, span: span.entry, spacing: spacing.entry });

@@ -43,7 +43,7 @@ function closestMethod(job: JobState, basis: Basis, rows: readonly TableRow<stri
   const misses = (method: Method): number => {
     const rules = scheduleRules({ ...job, steel: { ...job.steel, method: { text: method } } }, basis);
     return rows.slice(0, SAMPLE_ROWS).filter((row) => {
-      const read = readRow(row, units, rules);
+      const read = readRow(row, units, rules, '1');
       return (
         !read.ok || read.value.remarks.length || listOwnMark({ id: '', entries: read.value.entries }, rules, 1).differs
       );

@@ -5,11 +5,9 @@ import { readMark } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { FREE_SHAPE } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
-import { allowanceFor } from '@/functions/bvbs/hookTails';
 import { typedText } from '@/functions/measure/format';
-import { parseLength } from '@/functions/measure/parseLength';
-import { GRAIN } from '@/functions/rebar/grain';
-import { numberIn, ungrouped } from '@/functions/table/cells';
+import { roundDown } from '@/functions/measure/rounding';
+import { numberIn } from '@/functions/table/cells';
 import type { DecimalMark, Entries, Entry } from '@/types/measure';
 import { HOOK_LABELS } from './columns';
 
@@ -17,10 +15,13 @@ type Cells = TableRow<string>['cells'];
 
 /** Sentences that release 1.1.0 wrote in a mark's notes: its hooks, code 99's turns, and flags that are made again. */
 const WRITTEN = {
-  hook: /^(Hooks|Start hook|End hook) (\d+)°, (?:tail (.+)|[CE] .+)$/,
+  hook: /^(Hooks|Start hook|End hook) (\d+)°, (?:(tail)|[CE])\s.+$/,
   turns: /^Turns ((?:[\d.,]+° (?:left|right)(?:, )?)+)$/,
-  flag: /: hard to bend$|^Longer than the .+ stock$/,
+  flag: /: hard to bend$/,
+  overStock: /^Longer than the .+ stock$/,
 };
+
+const ENDS = ['Start', 'End'];
 
 const sentencesOf = (note: Cells[string]): string[] => (note === undefined ? [] : String(note).split('. '));
 
@@ -28,6 +29,10 @@ export const ownNote = ({ note }: Cells): string =>
   sentencesOf(note)
     .filter((sentence) => !Object.values(WRITTEN).some((words) => words.test(sentence)))
     .join('. ');
+
+/** Whether a bar that is longer than stock is to have no laps. */
+export const isKeptWhole = ({ overStock, note }: Cells): boolean =>
+  overStock ? /whole/i.test(String(overStock)) : sentencesOf(note).some((sentence) => WRITTEN.overStock.test(sentence));
 
 /** Left is positive. */
 function turnsOf({ bends, note }: Cells): number[] {
@@ -45,25 +50,23 @@ function freeEntries(turns: readonly number[], mark: DecimalMark): Entries {
   return entries;
 }
 
-/** Adds the hooks that a row's notes describe. A tail that is not the standard one came from an allowance of its own. */
+/** Adds the hooks that a row's notes describe. Their allowance was not written, but the stated length holds it. */
 function withWrittenHooks(entries: Entries, shape: ShapeCode, cells: Cells, rules: ScheduleRules): Entries {
   const hooks = sentencesOf(cells.note).flatMap((sentence) => {
     const [, which, turn, tail] = WRITTEN.hook.exec(sentence) ?? [];
-    const ends = which === 'Hooks' ? ['Start', 'End'] : [which?.split(' ')[0]];
-    return tail ? ends.map((end) => ({ end, turn, tail })) : [];
+    return tail ? (which === 'Hooks' ? ENDS : [which.split(' ')[0]]).map((end) => ({ end, turn })) : [];
   });
   if (hooks.length === 0) return entries;
   const hooked = { ...entries };
   if (!shape.link) for (const { end, turn } of hooks) hooked[`hook${end}`] = { text: turn };
-  const { cut } = readMark(hooked, rules);
+  const { cut, reading } = readMark(hooked, rules);
+  const extra = cut && reading.values.stated ? (reading.values.stated - cut.length) / hooks.length / cut.gauge.d : 0;
+  if (!cut || rules.method !== 'site' || Math.abs(extra) < 0.05) return hooked;
   const allowed = { ...hooked };
-  for (const { end, turn, tail } of cut && rules.method === 'site' ? hooks : []) {
-    const read = parseLength(ungrouped(tail, '.'), 'mm', '.');
-    const within = 0.6 * GRAIN[tail.includes('"') ? 'imperial' : 'metric'];
-    const standard = cut!.path.hooks[end === 'Start' ? 0 : 1]?.tail ?? 0;
-    if (!read.ok || Math.abs(read.value - standard) <= within) continue;
-    const allowance = allowanceFor(Number(turn), read.value, cut!.gauge, within);
-    allowed[shape.link ? 'allowance' : `allowance${end}`] = { text: typedText(allowance, rules.basis.decimalMark) };
+  for (const { end } of hooks) {
+    const allowance = cut.allowances[ENDS.indexOf(end)] / cut.gauge.d + extra;
+    const text = typedText(roundDown(allowance * 100) / 100, rules.basis.decimalMark);
+    allowed[shape.link ? 'allowance' : `allowance${end}`] = { text };
   }
   return allowed;
 }
