@@ -15,6 +15,8 @@ type Shaped = Pick<BarSpec, 'shape' | 'sizes'>;
 const LINKS = SHAPE_CODES.filter(({ link, form }) => link && form === 'bent');
 const HOOK_TURNS = [90, 135, 180];
 const MM = 0.001;
+/** In diameters. Anything longer is a leg. */
+const LONGEST_ALLOWANCE = 40;
 const NONE = [0, 0] as const;
 
 const metres = (mm: number): number => roundTo(mm * MM, 4);
@@ -50,7 +52,7 @@ function shapesOf(body: readonly Stretch[], d: number, mayBeLink: boolean): Shap
       };
     }
   }
-  const sizes = legs.map((leg) => roundTo(leg, 4));
+  const sizes = legs.map((leg) => roundTo(leg / MM, 1) * MM);
   const among = (shapes?: typeof LINKS): Shaped => matchShape(sizes, corners.slice(0, -1), MM, shapes);
   const link = mayBeLink && legs.length > 3 ? among(LINKS) : undefined;
   const hookKey = link && linkHookKey(link.shape);
@@ -92,7 +94,7 @@ function* candidates({ outline = [], mandrel }: BvbsRecord, size: BarSize, metho
         const [start, end] = turns.map((turn, at) =>
           key || hooks[at] ? allowanceFor(turn, tips[at] - gauge.r - gauge.d, gauge) : 0,
         );
-        ownHooks.push({ ...spec, allowances: [start, end] });
+        if (Math.max(start, end) <= LONGEST_ALLOWANCE) ownHooks.push({ ...spec, allowances: [start, end] });
       }
     }
   }

@@ -29,6 +29,13 @@ function unpackedSize(bytes: Uint8Array): number {
   return size;
 }
 
+/** The library takes whatever it does not know for text, a photograph too. */
+function isBinary(bytes: Uint8Array): boolean {
+  const start = bytes.subarray(0, 2000);
+  const isUtf16 = start[0] === 0xff && start[1] === 0xfe;
+  return !isUtf16 && start.filter((byte) => byte < 9).length > 2 + start.length / 100;
+}
+
 /** The library reads text that has no byte order mark as Latin-1, which loses nothing: a UTF-8 character is a run of these. */
 const UTF8_RUN = /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3}/g;
 
@@ -67,6 +74,7 @@ export function readSources(bytes: Uint8Array): Result<Source[]> {
   } catch (error) {
     return fail(/password|encrypt/i.test(String(error)) ? REFUSALS.locked : REFUSALS.notATable);
   }
+  if (sources[0]?.separated && isBinary(bytes)) return fail(REFUSALS.notATable);
   const filled = sources.filter(({ rows }) => rows.some((row) => row.length));
   if (filled.some(({ rows }) => rows.slice(LIMITS.importRows).some((row) => row.length))) return fail(REFUSALS.rows);
   return filled.length ? ok(filled) : fail(REFUSALS.empty);

@@ -1,10 +1,12 @@
 // A schedule that has no steel yet takes the settings of its first file.
 import { readFields } from '@/calculators/fields/read';
 import type { Layout, TableRow } from '@/calculators/importing/layout';
-import { listOwnMark } from '@/calculators/schedule/listMark';
+import { readMark } from '@/calculators/schedule/readMark';
 import { hasSteel } from '@/calculators/schedule/readSteel';
 import { scheduleRules } from '@/calculators/schedule/rules';
 import { METHOD_NAMES, settingFields } from '@/calculators/schedule/settingFields';
+import { NO_SHAPE } from '@/data/shapeCodes';
+import { GRAIN } from '@/functions/rebar/grain';
 import type { Method } from '@/functions/rebar/types';
 import { labelKey } from '@/functions/table/cells';
 import type { Basis } from '@/types/basis';
@@ -37,20 +39,20 @@ function statedSettings(facts: ReadonlyMap<string, string>, basis: Basis): Entri
   return Object.fromEntries(Object.entries(entries).filter(([key]) => read[key] && !read[key].error));
 }
 
-/** The method by which the fewest of the file's lengths differ from ours. The present one wins a tie. */
+/** BS 8666 where most of the file's lengths are exactly its, and more of them than are the present method's. */
 function closestMethod(job: JobState, basis: Basis, rows: readonly TableRow<string>[], units: FileUnits): Method {
   const present = scheduleRules(job, basis).method;
-  const misses = (method: Method): number => {
+  const sample = rows.filter(({ cells }) => cells.A).slice(0, SAMPLE_ROWS);
+  const agreeing = (method: Method): number => {
     const rules = scheduleRules({ ...job, steel: { ...job.steel, method: { text: method } } }, basis);
-    return rows.slice(0, SAMPLE_ROWS).filter((row) => {
+    return sample.filter((row) => {
       const read = readRow(row, units, rules, '1');
-      return (
-        !read.ok || read.value.remarks.length || listOwnMark({ id: '', entries: read.value.entries }, rules, 1).differs
-      );
+      if (!read.ok || read.value.entries.code.text === NO_SHAPE.code) return false;
+      return Math.abs(readMark(read.value.entries, rules).cut!.length - (read.value.length ?? 0)) < GRAIN.metric;
     }).length;
   };
-  const now = misses(present);
-  return now > 0 && present !== 'bs8666' && misses('bs8666') < now ? 'bs8666' : present;
+  const byBs = agreeing('bs8666');
+  return byBs * 2 > sample.length && byBs > agreeing(present) ? 'bs8666' : present;
 }
 
 export function assumeSettings(
