@@ -13,9 +13,9 @@ function lockedWorkbook() {
   return new Uint8Array(CFB.write(file, { type: 'array' }));
 }
 
-/** The archive's directory declares 60 MB. */
+/** 60 KB, which its directory says will unpack to 60 MB. */
 function swollenWorkbook() {
-  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': bytesOf('<worksheet/>') }));
+  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(60_000) }, { level: 0 }));
   zip.writeUInt32LE(60e6, zip.indexOf('PK\x01\x02') + 24);
   return zip;
 }
