@@ -19,8 +19,6 @@ interface FieldBase {
   remember?: boolean;
   /** Chips under the field that fill it in. */
   presets?: Preset[];
-  /** The chips show only while the field has the focus. */
-  presetsWhileEditing?: boolean;
   help?: string;
   placeholder?: string;
   /** The title of the card that holds the field. Neighbours with the same section share a card. */

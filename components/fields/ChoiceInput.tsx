@@ -16,12 +16,12 @@ interface Props {
 const CHOOSERS = { chips: Chips, segments: Segments, list: ListPicker };
 
 export const ChoiceInput = memo(function ChoiceInput({ control, onChange }: Props): ReactElement {
-  const { key, label, options, entry } = control;
+  const { key, label, options, text: chosen } = control;
   const Chooser = CHOOSERS[control.control ?? 'chips'];
   return (
     <View className="flex-1 gap-1">
       <Text variant="label">{label}</Text>
-      <Chooser label={label} options={options} value={entry.text} onChange={(text) => onChange(key, { text })} />
+      <Chooser label={label} options={options} value={chosen} onChange={(text) => onChange(key, { text })} />
     </View>
   );
 }, isEqual);

@@ -5,8 +5,9 @@ import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
-import { arrangeControls, type ControlSection } from './controls';
-import { FieldRow, type FieldActions } from './FieldRow';
+import { arrangeControls, type ControlSection, type FieldActions } from './controls';
+import { FocusedText } from './FieldBox';
+import { FieldRow } from './FieldRow';
 
 interface Props {
   /** The fields to show: all of the reading's, or some. */
@@ -25,22 +26,47 @@ interface Props {
   bare?: boolean;
 }
 
+interface SectionsProps extends Pick<Props, 'bare'> {
+  sections: ControlSection[];
+  actions: FieldActions;
+}
+
 const Section = memo(function Section({
   title,
   rows,
   bare,
   actions,
-}: ControlSection & { bare?: boolean; actions: FieldActions }): ReactElement {
+}: ControlSection & Omit<SectionsProps, 'sections'>): ReactElement {
   const drawn = rows.map((controls) => <FieldRow key={controls[0].key} controls={controls} actions={actions} />);
   return bare ? <>{drawn}</> : <Card title={title}>{drawn}</Card>;
+}, isEqual);
+
+const Sections = memo(function Sections({ sections, bare, actions }: SectionsProps): ReactElement {
+  return (
+    <View className="gap-3">
+      {sections.map((section, at) => (
+        <Section key={at} {...section} bare={bare} actions={actions} />
+      ))}
+    </View>
+  );
 }, isEqual);
 
 /** The controls for a list of fields. Only a field that changed is drawn again, so no prop needs to be stable. */
 export function FieldList(props: Props): ReactElement {
   const { fields, reading, autoFocus, showMissing, bare } = props;
   const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const [focused, setFocused] = useState<string>();
+  // A field that is taken away while it has the focus is never blurred.
+  if (focused && !fields.some(({ key }) => key === focused)) setFocused(undefined);
+
   const onChange = useStableCallback(props.onChange);
-  const onActive = useStableCallback((key?: string) => props.onActive?.(key));
+  const onUnit = useStableCallback((key: string, unit: string) =>
+    onChange(key, { text: reading.fields[key].entry.text, unit }),
+  );
+  const onActive = useStableCallback((key: string, active: boolean) => {
+    setFocused((now) => (active ? key : now === key ? undefined : now));
+    props.onActive?.(active ? key : undefined);
+  });
   const onNext = useStableCallback((key: string) => {
     const typedKeys = fields.filter(({ kind }) => kind !== 'choice').map((field) => field.key);
     const following = inputs.get(typedKeys[typedKeys.indexOf(key) + 1]);
@@ -50,16 +76,16 @@ export function FieldList(props: Props): ReactElement {
   });
   const [actions] = useState<FieldActions>({
     onChange,
+    onUnit,
     onActive,
     onNext,
     onInput: (key, input) => void inputs.set(key, input),
   });
 
+  const sections = arrangeControls(fields, reading, { focused, autoFocus, showMissing });
   return (
-    <View className="gap-3">
-      {arrangeControls(fields, reading, { autoFocus, showMissing }).map((section, at) => (
-        <Section key={at} {...section} bare={bare} actions={actions} />
-      ))}
-    </View>
+    <FocusedText value={(focused && reading.fields[focused]?.entry.text) ?? ''}>
+      <Sections sections={sections} bare={bare} actions={actions} />
+    </FocusedText>
   );
 }

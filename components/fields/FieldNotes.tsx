@@ -15,7 +15,6 @@ interface Props {
   echo?: string;
   /** It shares its row, so each message names it. */
   half: boolean;
-  focused: boolean;
   onChange: (key: string, entry: Entry) => void;
 }
 
@@ -40,10 +39,10 @@ const Presets = memo(function Presets({ fieldKey, label, presets, chosen, onChan
 }, isEqual);
 
 /** What stands under a field: a long echo, its error, its doubt with the cure or its help, and its presets. */
-export const FieldNotes = memo(function FieldNotes({ control, echo, half, focused, onChange }: Props): ReactElement {
-  const { key, label, entry, cure, presets } = control;
-  const error = useSettled(control.error, entry.text, focused);
-  const doubt = useSettled(control.doubt, entry.text, focused);
+export const FieldNotes = memo(function FieldNotes({ control, echo, half, onChange }: Props): ReactElement {
+  const { key, label, text, focused, cure, presets, preset } = control;
+  const error = useSettled(control.error, text, focused);
+  const doubt = useSettled(control.doubt, text, focused);
   const message = error ?? doubt ?? control.help;
   return (
     <>
@@ -67,14 +66,8 @@ export const FieldNotes = memo(function FieldNotes({ control, echo, half, focuse
           ) : null}
         </View>
       ) : null}
-      {presets?.length && (focused || !control.presetsWhileEditing) ? (
-        <Presets
-          fieldKey={key}
-          label={label}
-          presets={presets}
-          chosen={presets.findIndex((one) => one.entry.text === entry.text.trim() && one.entry.unit === entry.unit)}
-          onChange={onChange}
-        />
+      {presets?.length ? (
+        <Presets fieldKey={key} label={label} presets={presets} chosen={preset} onChange={onChange} />
       ) : null}
     </>
   );

@@ -1,19 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
-import { View, type TextInput } from 'react-native';
-import type { Entry } from '@/types/measure';
+import { View } from 'react-native';
 import { ChoiceInput } from './ChoiceInput';
-import type { Control } from './controls';
+import type { Control, FieldActions } from './controls';
 import { FieldNotes } from './FieldNotes';
 import { TypedInput } from './TypedInput';
-
-export interface FieldActions {
-  onChange: (key: string, entry: Entry) => void;
-  onActive: (key: string | undefined) => void;
-  onNext: (key: string) => void;
-  /** Handed each input, for the Next key of the field before. */
-  onInput: (key: string, input: TextInput | null) => void;
-}
 
 /** An echo stands beside its label while both fit on one line, so that the box never moves under the thumb. */
 const echoFits = ({ label, understood = '' }: Control, half: boolean): boolean =>
@@ -27,16 +18,6 @@ export const FieldRow = memo(function FieldRow({
   controls: Control[];
   actions: FieldActions;
 }): ReactElement {
-  const [focused, setFocused] = useState<string>();
-  const [inRow] = useState<FieldActions>({
-    ...actions,
-    onActive: (key) => {
-      setFocused(key);
-      actions.onActive(key);
-    },
-  });
-  // A field that is taken away while it has the focus is never blurred.
-  if (focused && !controls.some(({ key }) => key === focused)) setFocused(undefined);
   const half = controls.length > 1;
   return (
     <View className="gap-1">
@@ -50,8 +31,7 @@ export const FieldRow = memo(function FieldRow({
               control={control}
               echo={echoFits(control, half) ? control.understood : undefined}
               half={half}
-              focused={focused === control.key}
-              actions={inRow}
+              actions={actions}
             />
           ),
         )}
@@ -62,7 +42,6 @@ export const FieldRow = memo(function FieldRow({
           control={control}
           echo={echoFits(control, half) ? undefined : control.understood}
           half={half}
-          focused={focused === control.key}
           onChange={actions.onChange}
         />
       ))}

@@ -1,8 +1,17 @@
 // Descriptions make new fields at each key. These controls are plain data, so that equal ones need not be drawn again.
+import type { TextInput } from 'react-native';
 import { capOf } from '@/calculators/fields/read';
 import type { ChoiceField, Field, FieldReading, Reading } from '@/calculators/fields/types';
+import type { Entry } from '@/types/measure';
 
-type ControlBase = FieldReading & Pick<Field, 'key' | 'label' | 'help' | 'presets' | 'presetsWhileEditing'>;
+interface ControlBase extends Omit<FieldReading, 'entry'>, Pick<Field, 'key' | 'label' | 'help' | 'presets'> {
+  /** Empty for the field that is being typed in, whose box takes it from FocusedText. */
+  text: string;
+  unit?: string;
+  focused: boolean;
+  /** The place among the presets of the one that is entered, or -1. */
+  preset: number;
+}
 
 export interface ChoiceControl extends ControlBase, Pick<ChoiceField, 'options' | 'control'> {
   kind: 'choice';
@@ -22,6 +31,17 @@ export interface TypedControl extends ControlBase {
 }
 
 export type Control = ChoiceControl | TypedControl;
+
+/** What a control can ask of its list. The object never changes. */
+export interface FieldActions {
+  onChange: (key: string, entry: Entry) => void;
+  /** Keeps the digits. */
+  onUnit: (key: string, unit: string) => void;
+  onActive: (key: string, active: boolean) => void;
+  onNext: (key: string) => void;
+  /** Handed each input, for the Next key of the field before. */
+  onInput: (key: string, input: TextInput | null) => void;
+}
 
 export interface ControlSection {
   title?: string;
@@ -50,30 +70,32 @@ function keyboardOf(field: Exclude<Field, ChoiceField>, unit?: string): Pick<Typ
 }
 
 interface Options {
+  /** The key of the field that has the focus. */
+  focused?: string;
   autoFocus?: string;
   showMissing?: boolean;
 }
 
-function controlOf(field: Field, read: FieldReading, last: boolean, { autoFocus, showMissing }: Options): Control {
-  const { key, label, help, presets, presetsWhileEditing, placeholder } = field;
-  if (field.kind === 'choice')
-    return { ...read, kind: 'choice', key, label, help, options: field.options, control: field.control };
-  const missing = showMissing && !field.optional && !read.entry.text.trim();
+function controlOf(field: Field, { entry, ...read }: FieldReading, last: boolean, options: Options): Control {
+  const { key, label, help, presets, placeholder } = field;
+  const { text, unit } = entry;
+  const focused = key === options.focused;
+  const preset = presets?.findIndex((one) => one.entry.text === text.trim() && one.entry.unit === unit) ?? -1;
+  const base = { ...read, key, label, help, text, unit, focused, presets, preset };
+  if (field.kind === 'choice') return { ...base, kind: 'choice', options: field.options, control: field.control };
+  const missing = options.showMissing && !field.optional && !text.trim();
   return {
-    ...read,
-    ...keyboardOf(field, read.entry.unit),
+    ...base,
+    ...keyboardOf(field, unit),
     kind: 'typed',
-    key,
-    label,
-    help,
-    presets,
-    presetsWhileEditing,
+    // A message waits for the text to stop changing, so it has to see each key.
+    text: focused && !read.error && !read.doubt ? '' : text,
     placeholder,
     last,
     error: missing ? 'Required' : read.error,
     cap: capOf(field),
     suffix: field.kind === 'number' ? field.suffix : undefined,
-    autoFocus: key === autoFocus,
+    autoFocus: key === options.autoFocus,
   };
 }
 

@@ -6,7 +6,7 @@ import { phoneDecimalMark } from '@/services/locale';
 import type { TypedControl } from './controls';
 
 /** Some Android number pads offer only a point, whatever the region. */
-const lacksComma = ({ keyboard }: TypedControl): boolean =>
+const lacksComma = (keyboard: TypedControl['keyboard']): boolean =>
   keyboard === 'decimal' && Platform.OS !== 'ios' && phoneDecimalMark() === ',';
 
 /**
@@ -16,10 +16,10 @@ const lacksComma = ({ keyboard }: TypedControl): boolean =>
 export function useExtraKeys(
   input: RefObject<TextInput | null>,
   control: TypedControl,
-  focused: boolean,
+  text: string,
   onText: (text: string) => void,
 ): Required<Pick<TextInputProps, 'onChangeText' | 'onSelectionChange'>> {
-  const { text } = control.entry;
+  const { focused, keyboard } = control;
   const caret = useRef<number>(undefined);
   /** The text that the keyboard last gave, and where a key of the bar wants the caret. */
   const keyed = useRef<{ text: string; caret?: number }>({ text });
@@ -38,8 +38,11 @@ export function useExtraKeys(
     else input.current?.setSelection(at, at);
   }, [input, text, focused]);
 
-  const offered = focused ? [...control.keys, ...(lacksComma(control) ? [','] : [])].join('\n') : '';
-  useEffect(() => (offered ? offerKeys({ keys: offered.split('\n'), insert }) : undefined), [offered, insert]);
+  const ownKeys = control.keys.join('\n');
+  useEffect(() => {
+    const keys = focused ? [...ownKeys.split('\n').filter(Boolean), ...(lacksComma(keyboard) ? [','] : [])] : [];
+    return keys.length > 0 ? offerKeys({ keys, insert }) : undefined;
+  }, [focused, keyboard, ownKeys, insert]);
   return {
     onChangeText: (typed) => {
       keyed.current = { text: typed };

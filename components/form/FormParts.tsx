@@ -90,6 +90,7 @@ export function FormFields(): ReactElement {
 
 export function FormResults(): ReactNode {
   const { work, run } = useOpenForm();
+  const { saved } = work;
   const { outcome, figures } = useAfterTyping(run);
   if (!outcome) return figures && <Results figures={figures} />;
   // Lines that bring their own rates are the result itself.
@@ -97,7 +98,7 @@ export function FormResults(): ReactNode {
   return (
     <>
       <Results {...outcome} />
-      {toPrice && <LiveCost lines={toPrice} saved={work.saved} />}
+      {toPrice && <LiveCost lines={toPrice} saved={saved} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { memo, useRef, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { ScrollView, View } from 'react-native';
 import { lineText } from '@/calculators/plain/tape';
 import { Text } from '@/components/common/Text';
@@ -6,9 +7,14 @@ import { formatAmount } from '@/functions/tape/amount';
 import type { TapeLine } from '@/functions/tape/readTape';
 import type { DecimalMark } from '@/types/measure';
 
-const Line = memo(function Line({ text, running }: { text: string; running?: string }): ReactElement {
+interface LineText {
+  text: string;
+  running?: string;
+}
+
+const Line = memo(function Line({ text, running }: LineText): ReactElement {
   return (
-    <View className="flex-row items-baseline justify-between gap-3 py-0.5">
+    <View className="flex-row items-baseline justify-between gap-3 px-3 py-0.5">
       <Text variant="figure" className="shrink">
         {text}
       </Text>
@@ -17,30 +23,43 @@ const Line = memo(function Line({ text, running }: { text: string; running?: str
   );
 });
 
-/** What has been keyed, with the running result beside each step. The last line stays in sight. */
-export function TapeLines({ lines, mark }: { lines: TapeLine[]; mark: DecimalMark }): ReactElement {
+const EarlierLines = memo(function EarlierLines({ lines }: { lines: LineText[] }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const showLast = (): void => scroller.current?.scrollToEnd({ animated: false });
   return (
-    <View className="mx-3 my-1 flex-1 rounded-lg border border-line bg-card">
-      <ScrollView
-        ref={scroller}
-        role="group"
-        aria-label="Tape"
-        tabIndex={0}
-        onLayout={showLast}
-        onContentSizeChange={showLast}
-        contentContainerClassName="grow justify-end px-3 py-1"
-      >
-        {lines.length === 0 && <Text variant="caption">For 3/16 and the other sixteenths, tap 1/16 first.</Text>}
-        {lines.map((line, at) => (
-          <Line
-            key={at}
-            text={lineText(line, mark)}
-            running={line.sign && line.running && formatAmount(line.running, mark)}
-          />
-        ))}
-      </ScrollView>
+    <ScrollView
+      ref={scroller}
+      role="group"
+      aria-label="Tape"
+      tabIndex={0}
+      onLayout={showLast}
+      onContentSizeChange={showLast}
+      contentContainerClassName="grow justify-end pt-1"
+    >
+      {lines.map((line, at) => (
+        <Line key={at} {...line} />
+      ))}
+    </ScrollView>
+  );
+}, isEqual);
+
+/** What has been keyed, with the running result beside each step. The last line stands still under those that scroll. */
+export function TapeLines({ lines, mark }: { lines: TapeLine[]; mark: DecimalMark }): ReactElement {
+  const texts = lines.map((line) => ({
+    text: lineText(line, mark),
+    running: line.sign && line.running && formatAmount(line.running, mark),
+  }));
+  const last = texts.at(-1);
+  return (
+    <View className="mx-3 my-1 flex-1 overflow-hidden rounded-lg border border-line bg-card pb-1">
+      <EarlierLines lines={texts.slice(0, -1)} />
+      {last ? (
+        <Line {...last} />
+      ) : (
+        <Text variant="caption" className="px-3 pb-1">
+          For 3/16 and the other sixteenths, tap 1/16 first.
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,0 +1,73 @@
+import { createContext, use, useEffect, useRef, type ReactElement } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { TextBox } from '@/components/common/TextBox';
+import type { FieldActions, TypedControl } from './controls';
+import { useExtraKeys } from './useExtraKeys';
+
+/** Carries the text of the focused field straight to its box, so that a key draws nothing on the way. */
+export const FocusedText = createContext('');
+
+const LITERAL = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+const NUMBER_PAD = { ...LITERAL, selectTextOnFocus: Platform.OS !== 'web' };
+
+const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
+  numeric: { ...NUMBER_PAD, inputMode: 'numeric' },
+  decimal: { ...NUMBER_PAD, inputMode: 'decimal' },
+  literal: LITERAL,
+  line: {},
+  paragraph: {
+    multiline: true,
+    submitBehavior: 'newline',
+    returnKeyType: 'default',
+    style: { minHeight: 96, textAlignVertical: 'top' },
+  },
+};
+
+/** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
+function focusInBrowser(input: HTMLInputElement): void {
+  // By the next frame, the key bar has taken its room.
+  requestAnimationFrame(() => input.scrollIntoView({ block: 'nearest' }));
+  if (input.inputMode) input.select();
+}
+
+interface Props {
+  control: TypedControl;
+  /** The error that is on show. */
+  error?: string;
+  actions: FieldActions;
+}
+
+export function FieldBox({ control, error, actions }: Props): ReactElement {
+  const { key, label, unit, keyboard, cap } = control;
+  const { onChange, onActive, onNext, onInput } = actions;
+  const text = control.focused ? use(FocusedText) : control.text;
+  const input = useRef<TextInput>(null);
+  const typing = useExtraKeys(input, control, text, (typed) => onChange(key, { text: typed.slice(0, cap), unit }));
+  useEffect(() => {
+    onInput(key, input.current);
+    return () => onInput(key, null);
+  }, [key, onInput]);
+
+  return (
+    <TextBox
+      ref={input}
+      aria-label={label}
+      aria-invalid={error !== undefined}
+      accessibilityHint={error}
+      value={text}
+      placeholder={control.placeholder}
+      autoFocus={control.autoFocus}
+      returnKeyType={control.last ? 'done' : 'next'}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      {...KEYBOARDS[keyboard]}
+      {...typing}
+      onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}
+      onFocus={({ target }) => {
+        if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement);
+        onActive(key, true);
+      }}
+      onBlur={() => onActive(key, false)}
+    />
+  );
+}
