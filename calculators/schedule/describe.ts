@@ -100,13 +100,9 @@ export function radiusText({ cut: { path, gauge } }: ScheduledBar, display: Disp
   return bends ? unbroken(`r ${showBare(gauge.r, display)}`) : undefined;
 }
 
-/** "252 × 1,320 mm", and in how many pieces where it is lapped. */
-export function countText({ whole, bars }: ListedMark, display: Display): string {
-  if (!whole) return '';
-  const pieces = bars.reduce((sum, { each }) => sum + each, 0) / whole.each;
-  const text = `${formatNumber(whole.count, display.decimalMark)} × ${showLength(whole.cutLength, display)}`;
-  return pieces > 1 ? `${text} in ${pieces} pieces` : text;
-}
+/** "252 × 1,320 mm", before any lap. */
+export const countText = ({ whole }: ListedMark, display: Display): string =>
+  whole ? `${formatNumber(whole.count, display.decimalMark)} × ${showLength(whole.cutLength, display)}` : '';
 
 export const wastageText = ({ wastagePct, basis }: ScheduleRules): string =>
   `${formatNumber(wastagePct, basis.decimalMark)}% wastage`;

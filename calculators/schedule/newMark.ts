@@ -7,7 +7,8 @@ import type { Mark } from '@/types/schedule';
 import { findOwnMark, keepNumbers, removeMark, type MarkPlace } from './editMarks';
 import { isHookKey, MARK_LENGTH, markFields } from './markFields';
 import { chosenShape, isLetter, shapeFields } from './markShape';
-import { lastNumber, numberText, splitName } from './numbering';
+import { splitName } from './markNames';
+import { lastNumber, numberText } from './numbering';
 import { markKey, namesOf, readSchedule } from './readSchedule';
 import { scheduleRules } from './rules';
 

@@ -5,17 +5,9 @@ import type { Basis } from '@/types/basis';
 import type { JobState, Member } from '@/types/job';
 import type { Entries } from '@/types/measure';
 import { cachedBy } from './cachedBy';
+import { numberIn } from './markNames';
 import { derivedMarksOf } from './readSteel';
 import { scheduleRules, type ScheduleRules } from './rules';
-
-/** A name as its series and its number: B07 is B and 07. */
-export function splitName(name = ''): { series: string; digits: string } {
-  const [, series = '', digits = ''] = /^(|.*\D)(\d{1,6})$/.exec(name.trim()) ?? [];
-  return { series, digits };
-}
-
-/** The number that a name uses up. 07a uses up 07. */
-export const numberIn = (name = ''): number => Number(splitName(name.trim().replace(/[a-z]$/i, '')).digits);
 
 /** The highest number in the name of any of these members' marks. */
 export function highestNumber(members: readonly Pick<Member, 'derived' | 'marks'>[]): number {

@@ -7,6 +7,7 @@ import type { Member } from '@/types/job';
 import type { Entries } from '@/types/measure';
 import { cachedBy } from './cachedBy';
 import { listDerivedMark, listingRules, listOwnMark, type ListedMark } from './listMark';
+import { numberIn } from './markNames';
 import type { ScheduleRules } from './rules';
 import { sumBySize, type SizeSubtotal } from './subtotals';
 
@@ -14,7 +15,7 @@ import { sumBySize, type SizeSubtotal } from './subtotals';
 export interface MemberSteel extends WithProblem {
   id: string;
   name: string;
-  /** The derived ones, then its own. */
+  /** The derived ones by number, then its own. */
   marks: ListedMark[];
   bySize: SizeSubtotal[];
   kg: number;
@@ -33,8 +34,9 @@ export const derivedMarksOf = (sized: SizedMember, rules: ScheduleRules): Derive
 export const readSteel = cachedBy((sized: SizedMember, rules: ScheduleRules): MemberSteel => {
   const { member, name, count } = sized;
   const bars = isReinforced(member) ? reinforce(sized, rules) : undefined;
+  const derived = (bars?.marks ?? []).map((mark) => listDerivedMark(mark, member.derived[mark.key], rules, count));
   const marks = [
-    ...(bars?.marks ?? []).map((mark) => listDerivedMark(mark, member.derived[mark.key], rules, count)),
+    ...derived.sort((a, b) => numberIn(a.name) - numberIn(b.name)),
     ...member.marks.map((mark) => listOwnMark(mark, rules, count)),
   ];
   const bySize = sumBySize(marks.flatMap((mark) => mark.bars));

@@ -2,23 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { markTitle, memberTitle } from '@/calculators/schedule/describe';
 import { moveMark } from '@/calculators/schedule/editMarks';
-import type { OpenMark } from '@/calculators/schedule/openMark';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
-import type { JobProps } from '@/components/job/pages';
-import type { MarkEditing } from './useMarkEditing';
-
-interface Props extends Pick<JobProps, 'update'> {
-  shown: OpenMark;
-  editing: MarkEditing;
-  onClose: () => void;
-}
+import { useMarkOnPage } from './markOnPage';
 
 /** A derived mark has its place from its member, so it can only be copied. */
-export function MarkActions({ shown: { mark, sized }, editing, update, onClose }: Props): ReactElement {
+export function MarkActions({ onClose }: { onClose: () => void }): ReactElement {
+  const { props, shown, editing } = useMarkOnPage();
+  const { mark, sized } = shown;
   const { marks } = sized.member;
   const at = marks.findIndex(({ id }) => id === mark.id);
-  const move = (by: 1 | -1): void => update((now) => moveMark(now, editing.place, by));
+  const move = (by: 1 | -1): void => props.update((now) => moveMark(now, editing.place, by));
   const where = at < 0 ? sized.name : `${at + 1} of ${marks.length} typed in ${memberTitle(sized.name)}`;
   return (
     <Sheet title={markTitle(mark.name)} subtitle={where} onClose={onClose}>

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { changeMark, keepMarkEdit, resetMark } from '@/calculators/schedule/editMarks';
 import { MOVED } from '@/calculators/schedule/listMark';
-import type { OpenMark } from '@/calculators/schedule/openMark';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { toast } from '@/components/common/toast';
-import type { JobProps } from '@/components/job/pages';
+import { useMarkOnPage } from './markOnPage';
 
 /** Where a derived mark comes from, and whether the user's edit stands over it. */
-export function MarkOrigin({ shown, basis, update, open }: JobProps & { shown: OpenMark }): ReactElement | null {
+export function MarkOrigin(): ReactElement | null {
+  const { props, shown } = useMarkOnPage();
+  const { basis, update, open } = props;
   const { mark, sized } = shown;
   if (!mark.derived) return null;
   const { rule, edited, moved } = mark.derived;

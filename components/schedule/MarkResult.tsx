@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { barTitle, fullSketch, letteredSketch } from '@/calculators/schedule/describe';
 import { MOVED } from '@/calculators/schedule/listMark';
-import type { OpenMark } from '@/calculators/schedule/openMark';
 import { showLength, showWeight } from '@/calculators/schedule/show';
 import { sumAll } from '@/calculators/schedule/subtotals';
 import { workingOf } from '@/calculators/schedule/working';
@@ -15,15 +14,9 @@ import { StatList } from '@/components/common/StatStrip';
 import { counted } from '@/functions/measure/format';
 import type { BarSpec } from '@/functions/rebar/types';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { useMarkOnPage } from './markOnPage';
 
-interface Props {
-  shown: OpenMark;
-  /** The key of the field being edited. */
-  active?: string;
-}
-
-function PinnedSketch({ spec: live, active }: { spec: BarSpec; active?: string }): ReactElement {
-  const spec = useAfterTyping(live);
+function PinnedSketch({ spec, active }: { spec: BarSpec; active?: string }): ReactElement {
   return (
     <View
       role="img"
@@ -37,10 +30,13 @@ function PinnedSketch({ spec: live, active }: { spec: BarSpec; active?: string }
 }
 
 /** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
-export function PinnedMark({ shown: { mark, rules }, active }: Props): ReactElement {
+export function PinnedMark(): ReactElement {
+  const { shown, active } = useMarkOnPage();
+  const { mark, rules } = shown;
   const { basis } = rules;
   const { read, whole, bars, problem, isError } = mark;
-  const sketched = !useIsWide() && read.spec.shape.form !== 'bare';
+  const spec = useAfterTyping(read.spec);
+  const sketched = !useIsWide() && spec.shape.form !== 'bare';
   const count = whole && whole.members > 1 ? `${counted(whole.count, 'bar', basis.decimalMark)}, ` : '';
   return (
     <View className="flex-row gap-2">
@@ -55,24 +51,31 @@ export function PinnedMark({ shown: { mark, rules }, active }: Props): ReactElem
           isError={isError}
         />
       </View>
-      {sketched && <PinnedSketch spec={read.spec} active={active} />}
+      {sketched && <PinnedSketch spec={spec} active={active} />}
     </View>
   );
 }
 
-export function MarkFlags({ shown }: Props): ReactElement | null {
+export function MarkFlags(): ReactElement | null {
+  const { shown } = useMarkOnPage();
   const text = useAfterTyping(shown.mark.flags.filter((flag) => flag !== MOVED).join('\n'));
   return text ? <Notice tone="warning" text={text} /> : null;
 }
 
-function Working({ shown, active }: Props): ReactElement {
+function Working(): ReactElement {
+  const { shown, active } = useMarkOnPage();
   const { mark, rules } = useAfterTyping(shown);
   const { spec } = mark.read;
-  const height = useIsWide() ? 260 : 150;
+  const tall = useIsWide() ? 260 : 150;
   return (
     <>
       {spec.shape.form !== 'bare' && (
-        <Diagram drawing={fullSketch(spec, rules.basis)} label="Sketch with sizes" active={active} height={height} />
+        <Diagram
+          drawing={fullSketch(spec, rules.basis)}
+          label="Sketch with sizes"
+          active={active}
+          height={spec.shape.legs.length === 1 ? 80 : tall}
+        />
       )}
       <StatList stats={workingOf(mark, rules)} />
     </>
@@ -80,11 +83,11 @@ function Working({ shown, active }: Props): ReactElement {
 }
 
 /** Unless it is `open`, it is worked out only when it is asked for. */
-export function MarkWorking({ open, ...props }: Props & { open: boolean }): ReactElement {
+export function MarkWorking({ open }: { open: boolean }): ReactElement {
   const Frame = open ? Card : Disclosure;
   return (
     <Frame title="Working">
-      <Working {...props} />
+      <Working />
     </Frame>
   );
 }

@@ -38,7 +38,7 @@ export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, on
   const what = read.reading.texts.note || barName(read.spec);
   const counts = whole && `${whole.size.id} · ${countText(mark, display)}`;
   const weight = whole && showWeight(sumAll(bars).kg, display);
-  const edited = derived?.edited ? 'Edited' : undefined;
+  const tags = [derived?.edited && 'Edited', bars[0]?.piece && 'Lapped'].filter(Boolean).join(', ');
   const flag = read.doubts[0]?.text ?? flags[0];
   return (
     <View testID="mark" className="min-h-[51px] flex-row items-center gap-2 border-b border-line bg-card px-3 py-1">
@@ -51,9 +51,9 @@ export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, on
           <Text variant="label" numberOfLines={1} className="flex-1">
             {what}
           </Text>
-          {edited && (
+          {tags !== '' && (
             <Text variant="chip" color="deep">
-              {edited}
+              {tags}
             </Text>
           )}
         </View>
@@ -74,7 +74,7 @@ export const MarkRow = memo(function MarkRow({ mark, memberId, display, wide, on
       </View>
       <PressCover
         label={markTitle(name)}
-        hint={[what, edited, problem, counts, weight, flag].filter(Boolean).join(', ')}
+        hint={[what, tags, problem, counts, weight, flag].filter(Boolean).join(', ')}
         onPress={() => onOpen(memberId, id)}
       />
     </View>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Pressable } from '@/components/common/Pressable';
-import { barTitle, shapeTitle } from '@/calculators/schedule/describe';
+import { shapeTitle } from '@/calculators/schedule/describe';
 import { Sketch } from '@/components/common/Diagram';
 import { Icon } from '@/components/common/Icon';
 import { PressCover } from '@/components/common/PressCover';
@@ -11,7 +11,6 @@ import { Text } from '@/components/common/Text';
 import { COMMON_SHAPES, NO_SHAPE, OTHER_SHAPES } from '@/data/shapeCodes';
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { sketchShape } from '@/functions/rebar/sketch';
-import type { BarSpec } from '@/functions/rebar/types';
 
 interface Props {
   shape: ShapeCode;
@@ -55,8 +54,8 @@ function ShapeGrid({
   );
 }
 
-/** The chosen shape, which opens the grid of all of them. It names the bar's hooks, whose own fields are out of sight. */
-export function ShapePicker({ shape, spec, onChange }: Props & { spec: BarSpec }): ReactElement {
+/** The chosen shape, which opens the grid of all of them. `title` names the bar's hooks, whose own fields are out of sight. */
+export function ShapePicker({ shape, title, onChange }: Props & { title: string }): ReactElement {
   const [open, setOpen] = useState(false);
   const choose = (code: string): void => {
     setOpen(false);
@@ -68,10 +67,10 @@ export function ShapePicker({ shape, spec, onChange }: Props & { spec: BarSpec }
         <Sketch drawing={sketchShape(shape)} width={56} height={40} weight={0.7} />
         <View className="flex-1 py-1">
           <Text variant="caption">Shape</Text>
-          <Text variant="cardTitle">{barTitle(spec)}</Text>
+          <Text variant="cardTitle">{title}</Text>
         </View>
         <Icon name="chevron-down" />
-        <PressCover label="Shape" hint={barTitle(spec)} onPress={() => setOpen(true)} />
+        <PressCover label="Shape" hint={title} onPress={() => setOpen(true)} />
       </View>
       {open && (
         <Sheet title="Shape" subtitle="With its BS 8666:2020 code" onClose={() => setOpen(false)}>

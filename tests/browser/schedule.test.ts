@@ -144,7 +144,7 @@ test('a schedule of 13 marks is entered, saved, reopened, edited and exported', 
     await app.see(weight(NET_KG + kgOf(MARKS[12])));
     await app.press('Add to BOQ');
     await app.press('Net weight');
-    await app.press('Update it and add its lines');
+    await app.press('Update in Garage');
     await app.press('Open');
     for (const size of [8, 10, 12, 16]) await app.see(`Rebar ${size} mm`);
   }));

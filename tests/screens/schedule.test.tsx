@@ -117,7 +117,7 @@ describe('the bar schedule', () => {
     await press('BS 8666:2020');
     await fill({ Wastage: '10' });
     await press('Done');
-    expect(screen.getByText('12 mm · 1 × 20,025 mm in 2 pieces')).toBeOnTheScreen();
+    expect(screen.getByTestId('mark')).toHaveTextContent(/Lapped.*1 × 20,025 mm/);
     await press('More');
     await press('Totals');
     expect(screen.getByText('With 10% wastage')).toBeOnTheScreen();
@@ -134,6 +134,7 @@ describe('the bar schedule', () => {
     await press('Steel');
     await press('Mark 01');
     expect(total()).toHaveTextContent(/3,960 mm/);
+    await press('Edit by hand');
     await fill({ A: '4200' });
     await press('Done');
     expect(screen.getByText('Edited')).toBeOnTheScreen();

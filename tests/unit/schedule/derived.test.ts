@@ -53,6 +53,15 @@ describe('derived marks', () => {
     expect(names(edited(JOB, set('0'), addChairs, set('12@200')))).toEqual(['01', '02', '05', '03', '04']);
   });
 
+  it('stand in the order of their numbers, whichever set came first', () => {
+    const job = stateOf([slab()]);
+    const set = (lengthwise) => (now) => enterBars(now, job.members[0].id, typed({ lengthwise }));
+    expect(barsIn(edited(job, set('0'), set('10@150')))).toEqual([
+      ['01', 28, 2960],
+      ['02', 21, 3960],
+    ]);
+  });
+
   it('of a copy take new numbers, and never those of a removed member', () => {
     const less = edited(JOB, (job) => removeMember(job, second));
     const copied = edited(less, addChairs, (job) => duplicateMember(job, first).value);
