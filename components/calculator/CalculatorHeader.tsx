@@ -52,7 +52,9 @@ export function CalculatorHeader({ title, handle, system, onSystem, children }: 
         title={saved?.title ?? title}
         subtitle={saved && (edited ? 'Changes not saved' : `Saved in ${project}`)}
       >
-        {onTile && (edited || saved) && <IconButton icon="add" label="Start new" onPress={() => startNew(handle)} />}
+        {onTile && (edited || saved) && (
+          <IconButton icon="document-outline" label="Start new" onPress={() => startNew(handle)} />
+        )}
         {!onTile && edited && (
           <IconButton icon="arrow-undo" label="Discard changes" onPress={() => void discardChanges(handle)} />
         )}

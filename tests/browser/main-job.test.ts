@@ -26,8 +26,8 @@ test('a slab is sized, saved, priced and sent as a branded bill', () =>
     await press('Create and save');
     await see('Saved to Garage');
     await press('Add to BOQ');
-    await see('3 lines · $114.00 · 2 unpriced');
-    await press('Garage');
+    await see('Total $114.00 · 2 unpriced');
+    await press('Update in Garage');
     await see('Added to the BOQ of Garage');
     await press('Open');
 
@@ -35,8 +35,8 @@ test('a slab is sized, saved, priced and sent as a branded bill', () =>
     await fill({ Rate: '40' });
     await press('Save rate');
     await page.getByRole('dialog', { name: 'Gravel' }).waitFor();
-    await fill({ Rate: '25' });
     await press('tonne');
+    await fill({ Rate: '25' });
     await press('Save rate');
     await press('Add line');
     await fill({ Description: 'Labour', Quantity: '2', Unit: 'day', Rate: '150' });
@@ -51,7 +51,7 @@ test('a slab is sized, saved, priced and sent as a branded bill', () =>
     await page.reload();
     await see('$546.75');
     await press('Calculations');
-    assert.equal(await page.getByRole('button', { name: /^Slab/ }).count(), 1);
+    assert.equal(await page.getByRole('button', { name: /^Slab.* m$/ }).count(), 1);
     await press('BOQ');
     await press('Export');
 

@@ -65,11 +65,14 @@ test('each project screen is tidy with long names and large amounts', () =>
     await press('Close');
     await press('Calculations');
     await look('calculations');
+    await press(/ actions$/);
+    await look('calculation-actions');
+    await press('Close');
     await press('Slab 40 m × 30 m × 0.15 m');
     await fill({ Length: '20' });
     await press('Save to project');
     await look('update');
-    await press('Update it and its 3 BOQ lines');
+    await press(`Update in ${NAME}`);
     await press('Open');
     await see(/^13\.985 brass/);
     await press('Back');

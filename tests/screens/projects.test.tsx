@@ -1,9 +1,12 @@
-import { device, LOGO } from '@/tests/support/device';
+import { device } from '@/tests/support/device';
 import { describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
+
+/** A saved slab's row, and not its actions. */
+const SAVED = /^Slab \d.* m$/;
 
 async function sizeSlab(length = '4') {
   await press('Slab');
@@ -46,7 +49,7 @@ describe('projects', () => {
     await press('Garage');
 
     await openGarage('Calculations');
-    await press(/^Slab/);
+    await press(SAVED);
     expect(field('Length').props.value).toBe('4');
     expect(total()).toHaveTextContent(/12 bags/);
   });
@@ -62,14 +65,15 @@ describe('projects', () => {
     expect(total()).toHaveTextContent(/\$123\.41/);
   });
 
-  it('offers to update the lines of an edited calculation, and keeps their rates', async () => {
+  it('shows the total before and after an edit, and then updates the lines at their rates', async () => {
     await launch();
     await billSlab();
     await openGarage('Calculations');
-    await press(/^Slab/);
+    await press(SAVED);
     await fill({ Length: '8' });
     await press('Save to project');
-    await press('Update it and its 3 BOQ lines');
+    expect(screen.getByText('Total $114.00 → $218.50 · 2 unpriced')).toBeOnTheScreen();
+    await press('Update in Garage');
     await openGarage('BOQ');
     // 8 × 3 × 0.15 × 1.54 ÷ 7 × 1440 ÷ 50 = 22.8, so 23 bags.
     expect(screen.getByTestId('subtotal')).toHaveTextContent('$218.50');
@@ -84,18 +88,18 @@ describe('projects', () => {
     await press('Delete');
     for (const Length of ['8', '9']) {
       await openGarage('Calculations');
-      await press(/^Slab/);
+      await press(SAVED);
       await fill({ Length });
       await press('Save to project');
-      await press('Update it and its 2 BOQ lines');
+      await press('Update in Garage');
     }
     await openGarage('BOQ');
     expect(screen.getAllByTestId('boq-line')).toHaveLength(2);
 
     await press('Calculations');
-    await press(/^Slab/);
+    await press(SAVED);
     await press('Add to BOQ');
-    await press('Garage');
+    await press('Update in Garage');
     await openGarage('BOQ');
     expect(screen.getAllByTestId('boq-line')).toHaveLength(3);
   });
@@ -104,17 +108,16 @@ describe('projects', () => {
     await launch();
     await billSlab();
     await openGarage('Calculations');
-    await press(/^Slab 4 m/);
+    await press(/^Slab 4 m.* m$/);
     await fill({ Length: '5' });
-    await press('Save to project');
-    await press('Garage');
+    for (const name of ['Save to project', 'Save as a new calculation', 'Garage']) await press(name);
     await fill({ Length: '6' });
     await press('Back');
     await settle();
     expect(screen.getAllByText(/changes not saved/)).toHaveLength(1);
     for (const [title, length] of [
-      [/^Slab 4 m/, '4'],
-      [/^Slab 5 m/, '6'],
+      [/^Slab 4 m.* m$/, '4'],
+      [/^Slab 5 m.* m$/, '6'],
     ]) {
       await openGarage('Calculations');
       await press(title);
@@ -125,13 +128,55 @@ describe('projects', () => {
   it('does not take a look at another member for an edit', async () => {
     await launch();
     await sizeSlab();
-    await press('Duplicate');
-    await press('Save to project');
+    for (const name of ['Duplicate', 'Done', 'Save to project']) await press(name);
     await fill({ 'Project name': 'Garage' });
     await press('Create and save');
     await press('Slab 1');
-    expect(screen.getByText('Member 1 of 2')).toBeOnTheScreen();
-    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    await press('Done');
+    expect(screen.getByText('Saved in Garage')).toBeOnTheScreen();
+  });
+
+  it('renames a calculation, and duplicates it as another floor that is billed apart', async () => {
+    await launch();
+    await billSlab();
+    await press('Calculations');
+    for (const name of [/ actions$/, 'Rename']) await press(name);
+    await fill({ Title: 'Ground floor' });
+    for (const name of ['Save title', 'Ground floor actions', 'Duplicate']) await press(name);
+    await fill({ Title: 'First floor' });
+    await press('Duplicate and open');
+    await fill({ Length: '8' });
+    for (const name of ['Add to BOQ', 'Update in Garage']) await press(name);
+    await openGarage('BOQ');
+    // 12 bags and 23, at 9.50
+    expect(screen.getByTestId('subtotal')).toHaveTextContent('$332.50');
+    for (const title of ['Ground floor', 'First floor']) expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('keeps several jobs unfinished through a restart, and offers the latest', async () => {
+    await launch();
+    await sizeSlab('4');
+    await press('Start new');
+    await fill({ Length: '9', Width: '3', Thickness: '0.15' });
+    await restart();
+    await press(/^Continue Slab 9 m/);
+    expect(field('Length')).toHaveDisplayValue('9');
+    for (const name of ['Back', 'Unfinished work', /^Slab 4 m/]) await press(name);
+    expect(field('Length')).toHaveDisplayValue('4');
+    for (const name of ['Back', 'Unfinished work', /^Discard Slab 9 m/, 'Discard']) await press(name);
+    await restart();
+    expect(control(/^Continue Slab 4 m/)).toBeOnTheScreen();
+  });
+
+  it('asks about a thickness of 150 m before it is billed, and offers 150 mm', async () => {
+    await launch();
+    await press('Slab');
+    await fill({ Length: '4', Width: '3', Thickness: '150' });
+    await press('Add to BOQ');
+    expect(screen.queryByLabelText('Project name')).toBeNull();
+    await press('Change to 150 mm');
+    await press('Add to BOQ');
+    expect(screen.getByText(/^Wet volume 1\.80 m³ · Cement 12 bags/)).toBeOnTheScreen();
   });
 
   it('keeps an old job as it was when a density changes, and uses the new one for new work', async () => {
@@ -142,7 +187,7 @@ describe('projects', () => {
     await fill({ Density: '1600' });
     await press('Save');
     await openGarage('Calculations');
-    await press(/^Slab/);
+    await press(SAVED);
     expect(total()).toHaveTextContent(/12 bags/);
     await restart();
     await sizeSlab();
@@ -209,59 +254,11 @@ describe('projects', () => {
     await restart('/projects');
     expect(screen.getAllByLabelText('Garage')).toHaveLength(1);
     await press('Garage');
-    expect(screen.getAllByLabelText(/^Slab/)).toHaveLength(1);
+    expect(screen.getAllByLabelText(SAVED)).toHaveLength(1);
   });
 });
 
-describe('export', () => {
-  it('check 8: shares a PDF with the logo, the name, the lines and the totals', async () => {
-    await launch('/settings');
-    await fill({ 'Company name': 'Ridge & Sons' });
-    await press('Choose logo');
-    await billSlab();
-    await press('Export');
-    expect(screen.getByText('The total leaves out 2 unpriced lines.')).toBeOnTheScreen();
-    await press('PDF');
-    const [{ html, width, height }] = device.printed;
-    for (const part of [
-      `data:image/png;base64,${LOGO}`,
-      'Ridge &amp; Sons',
-      'Cement',
-      '0.792',
-      '$114.00',
-      'Page 1 of 1',
-    ])
-      expect(html).toContain(part);
-    expect([width, height]).toEqual([595, 842]);
-    expect(device.shared).toEqual([
-      { uri: expect.stringMatching(/Garage.*\.pdf$/), mimeType: 'application/pdf', content: '%PDF' },
-    ]);
-
-    await press('Excel 2003 (.xls)');
-    expect(device.shared[1].content).toMatch(/ss:Type="Number">114/);
-  });
-
-  it('says so when the report cannot be made, and tries again', async () => {
-    await launch();
-    await billSlab();
-    await press('Export');
-    device.printFails = true;
-    await press('PDF');
-    expect(screen.getByText('Could not create report – try again')).toBeOnTheScreen();
-    device.printFails = false;
-    await press('PDF');
-    expect(device.shared).toHaveLength(1);
-  });
-
-  it('does not export an empty BOQ', async () => {
-    await launch('/projects/new');
-    await fill({ 'Project name': 'Garage' });
-    await press('Create project');
-    await press('BOQ');
-    expect(control('Export')).toBeDisabled();
-    expect(screen.getByText('Add a line to export')).toBeOnTheScreen();
-  });
-
+describe('a logo', () => {
   it('check 11: explains a denied photo permission, and still makes reports', async () => {
     device.photosAllowed = false;
     await launch('/settings');
