@@ -1,28 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { changeOption } from '@/calculators/concrete/changeOption';
 import { mixOf } from '@/calculators/concrete/mixFields';
-import { ORDER_FIELDS, type PourOptions } from '@/calculators/concrete/options';
+import { ORDER_FIELDS, readOptions, type PourOptions } from '@/calculators/concrete/options';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
 import { FieldList } from '@/components/fields/FieldList';
-import type { JobProps } from '@/components/job/pages';
+import { useJob } from '@/components/job/useJob';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { SavedMixesSheet } from './SavedMixesSheet';
 
-interface Props extends Pick<JobProps, 'update'> {
+function Options({
+  options,
+  onChange,
+}: {
   options: PourOptions;
-}
-
-/** What holds for the whole pour. It is not drawn again while a member is typed. */
-export function PourOptionsCard({ options, update }: Props): ReactElement {
+  onChange: (key: string, entry: Entry) => void;
+}): ReactElement {
   const { reading, supply, basis } = options;
   const mark = basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
   const [managing, setManaging] = useState(false);
   const fine = supply.fineFields.map(({ key, label }) => ({ label, ...reading.fields[key] }));
-  const onChange = (key: string, entry: Entry): void => update((now) => changeOption(now, basis, key, entry));
   const mixable = 'mix' in reading.fields;
   return (
     <>
@@ -65,4 +65,11 @@ export function PourOptionsCard({ options, update }: Props): ReactElement {
       )}
     </>
   );
+}
+
+/** What holds for the whole pour. Its fields are not drawn again while a member is typed. */
+export function PourOptionsCard(): ReactElement {
+  const { job, basis: own, update } = useJob();
+  const options = readOptions(job, own);
+  return <Options options={options} onChange={(key, entry) => update((now) => changeOption(now, own, key, entry))} />;
 }

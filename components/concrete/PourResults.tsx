@@ -12,6 +12,7 @@ import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
 import type { JobProps } from '@/components/job/pages';
+import { useJob } from '@/components/job/useJob';
 import { UNITS } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
@@ -98,8 +99,8 @@ function Results({ pour, heading, saved, update, open }: JobProps & { pour: Solv
 }
 
 /** They follow once typing has paused. A tap ends the wait, so what is shared is never behind. */
-export function PourResults(live: JobProps): ReactElement | null {
-  const props = useAfterTyping(live);
+export function PourResults(): ReactElement | null {
+  const props = useAfterTyping(useJob());
   const pour = runPour(props.job, props.basis);
   return isSolved(pour) ? <Results {...props} pour={pour} /> : null;
 }

@@ -10,9 +10,10 @@ import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { statOf } from '@/components/calculator/Results';
 import { formatMoney } from '@/functions/billing/money';
 import { useLiveCost } from '@/hooks/useLiveCost';
-import type { JobPage, JobProps } from './pages';
+import type { JobPage } from './pages';
+import { useJob } from './useJob';
 
-interface Props extends JobProps {
+interface Props {
   compact?: boolean;
   /** The id of the member whose fields are in sight. */
   onShow?: string;
@@ -32,7 +33,8 @@ function pageOfProblem({ memberId, markId, inSteel }: JobProblem, onShow?: strin
 }
 
 /** The answer at a glance, or what stands in its way and in which member. */
-export function JobBanner({ job, basis, open, saved, compact, onShow }: Props): ReactElement {
+export function JobBanner({ compact, onShow }: Props): ReactElement {
+  const { job, basis, open, saved } = useJob();
   const { pour, steel, problem } = readJob(job, basis);
   const solved = pour && isSolved(pour) ? pour : undefined;
   const cost = useLiveCost(solved && !steel ? solved.total.lines : [], saved);

@@ -6,6 +6,7 @@ import { editJob } from '@/calculators/job/editJob';
 import { findMember } from '@/calculators/job/editMembers';
 import { readJob } from '@/calculators/job/readJob';
 import { SCHEDULE } from '@/calculators/schedule/tile';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import { useProjects } from '@/stores/projects';
 import type { JobState } from '@/types/job';
@@ -13,6 +14,7 @@ import { Covered } from './Covered';
 import { JobViews } from './JobViews';
 import { withPage, type JobPage, type JobProps } from './pages';
 import { TopPage } from './TopPage';
+import { JobContext } from './useJob';
 
 const hasItsMember = (page: JobPage, job: JobState): boolean =>
   !('memberId' in page) || !page.memberId || findMember(job, page.memberId) !== undefined;
@@ -27,7 +29,9 @@ export function JobScreen({ work }: { work: Work<JobState> }): ReactElement {
   // A toast's Undo or Discard can take a member from under its page.
   if (top && !hasItsMember(top, job)) setPages(pages.slice(0, -1));
 
-  const update: JobProps['update'] = (change) => updateWork((now) => editJob(now, basis, change));
+  const update = useStableCallback((change: (now: JobState) => JobState) =>
+    updateWork((now) => editJob(now, basis, change)),
+  );
   const open = (page: JobPage): void => {
     Keyboard.dismiss();
     setPages((now) => withPage(now, page));
@@ -43,11 +47,15 @@ export function JobScreen({ work }: { work: Work<JobState> }): ReactElement {
   return (
     <View className="flex-1">
       <Covered covered={top !== undefined}>
-        <JobViews {...props} handle={handle} />
+        <JobContext value={props}>
+          <JobViews handle={handle} />
+        </JobContext>
       </Covered>
       {top && hasItsMember(top, job) && (
         <View className="absolute bottom-0 left-0 right-0 top-0">
-          <TopPage key={JSON.stringify(top)} page={top} {...props} />
+          <JobContext value={props}>
+            <TopPage key={JSON.stringify(top)} page={top} />
+          </JobContext>
         </View>
       )}
     </View>

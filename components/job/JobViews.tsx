@@ -14,18 +14,21 @@ import type { WorkHandle } from '@/hooks/useWork';
 import { JobBanner } from './JobBanner';
 import { LoneMember } from './LoneMember';
 import { MemberList } from './MemberList';
-import type { JobProps } from './pages';
+import { useJob } from './useJob';
 import { ViewTabs } from './ViewTabs';
 
-const VIEWS = { Members: MemberList, Concrete: ConcreteView, Steel: SteelView, Cutting: CuttingView };
+const Steel = (): ReactElement => <SteelView {...useJob()} />;
+const Cutting = (): ReactElement => <CuttingView {...useJob()} />;
+
+const VIEWS = { Members: MemberList, Concrete: ConcreteView, Steel, Cutting };
 type ViewName = keyof typeof VIEWS;
 
 const WITH_CONCRETE: readonly ViewName[] = ['Members', 'Concrete', 'Steel', 'Cutting'];
 const STEEL_ONLY: readonly ViewName[] = ['Steel', 'Members', 'Cutting'];
 
 /** One member without steel is a single form. The views come with the second member or the first bar. */
-export function JobViews({ handle, ...props }: JobProps & { handle: WorkHandle }): ReactElement {
-  const { job, basis, update } = props;
+export function JobViews({ handle }: { handle: WorkHandle }): ReactElement {
+  const { job, basis, update } = useJob();
   const { steel, problem } = readJob(job, basis);
   const names = job.steelOnly ? STEEL_ONLY : WITH_CONCRETE;
   const [chosen, setChosen] = useState(names[0]);
@@ -49,12 +52,12 @@ export function JobViews({ handle, ...props }: JobProps & { handle: WorkHandle }
       }
       pinned={
         (chosen === 'Members' || chosen === 'Concrete') && (
-          <JobBanner {...props} compact={tabbed} onShow={chosen === 'Members' ? lone?.id : undefined} />
+          <JobBanner compact={tabbed} onShow={chosen === 'Members' ? lone?.id : undefined} />
         )
       }
       footer={<SaveFooter handle={handle} ready={!problem} />}
     >
-      <Body {...props} />
+      <Body />
     </Screen>
   );
 }

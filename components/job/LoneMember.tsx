@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { runPour } from '@/calculators/concrete/runPour';
-import { sizeMembers } from '@/calculators/job/sizeMembers';
 import { hasSteel } from '@/calculators/schedule/readSteel';
 import { Button } from '@/components/common/Button';
 import { Columns, ScrollBody, useIsWide } from '@/components/common/Screen';
@@ -10,34 +8,43 @@ import { MemberActions } from './MemberActions';
 import { MemberDiagram } from './MemberDiagram';
 import { MemberEditor } from './MemberEditor';
 import type { JobProps } from './pages';
+import { useJob } from './useJob';
 
-/** A job's only member, typed in place. Until it has steel, the mix and the results follow it. */
-export function LoneMember(props: JobProps): ReactElement {
-  const { job, basis, update, open } = props;
-  const [sized] = sizeMembers(job, basis);
+interface Props extends Pick<JobProps, 'update' | 'open'> {
+  memberId: string;
+  whole: boolean;
+}
+
+function LoneForm({ memberId, whole, update, open }: Props): ReactElement {
   const [active, setActive] = useState<string>();
   const wide = useIsWide();
-  const whole = !hasSteel(sized.member);
-  const diagram = <MemberDiagram sized={sized} mark={basis.decimalMark} active={active} />;
+  const diagram = <MemberDiagram memberId={memberId} active={active} />;
   return (
     <ScrollBody>
       <Columns
         inputs={
           <>
-            <MemberEditor {...props} sized={sized} diagram={!wide && diagram} onActive={setActive} />
-            <MemberActions memberId={sized.member.id} update={update} open={open}>
+            <MemberEditor memberId={memberId} diagram={!wide && diagram} onActive={setActive} />
+            <MemberActions memberId={memberId} update={update} open={open}>
               <Button grow icon="add" label="Add member" onPress={() => open({ kind: 'newMember' })} />
             </MemberActions>
-            {whole && <PourOptionsCard options={runPour(job, basis).options} update={update} />}
+            {whole && <PourOptionsCard />}
           </>
         }
         results={
           <>
             {wide && diagram}
-            {whole && <PourResults {...props} />}
+            {whole && <PourResults />}
           </>
         }
       />
     </ScrollBody>
   );
+}
+
+/** A job's only member, typed in place. Until it has steel, the mix and the results follow it. */
+export function LoneMember(): ReactElement {
+  const { job, update, open } = useJob();
+  const [member] = job.members;
+  return <LoneForm memberId={member.id} whole={!hasSteel(member)} update={update} open={open} />;
 }

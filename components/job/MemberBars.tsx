@@ -1,23 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeSteel } from '@/calculators/job/describeMember';
-import type { MemberReading } from '@/calculators/job/sizeMembers';
 import { canReinforce } from '@/calculators/members/reinforce';
 import { scheduleRules } from '@/calculators/schedule/rules';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
-import type { JobProps } from './pages';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { useJob, useMember } from './useJob';
 
-interface Props extends JobProps {
-  sized: MemberReading;
+interface Props {
+  memberId: string;
   /** Stands beside the button that adds bars. */
   children: ReactNode;
 }
 
 /** A member's steel in a line, and the way to it. */
-export function MemberBars({ job, basis, open, sized, children }: Props): ReactElement {
-  const { id: memberId, shape, reinforcement } = sized.member;
+export function MemberBars({ memberId, children }: Props): ReactElement {
+  const { job, basis, open } = useJob();
+  const sized = useAfterTyping(useMember(memberId));
+  const { shape, reinforcement } = sized.member;
   const takesBars = canReinforce(shape);
   const steel = takesBars && reinforcement ? describeSteel(sized, scheduleRules(job, basis)) : undefined;
   const openBars = (): void => open({ kind: 'bars', memberId });

@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
-import type { MemberReading } from '@/calculators/job/sizeMembers';
 import { Diagram } from '@/components/common/Diagram';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
-import type { DecimalMark } from '@/types/measure';
+import { useJob, useMember } from './useJob';
 
 /** On a short screen the drawing gives way to the fields, as far as its labels allow. */
 const heightFor = (screenHeight: number, sizes: number): number =>
   Math.min(240, Math.max(sizes > 3 ? 168 : 104, Math.round((screenHeight - 400) * 0.34)));
 
 interface Props {
-  sized: MemberReading;
-  mark: DecimalMark;
+  memberId: string;
   /** The key of the field being edited. */
   active?: string;
 }
 
-export function MemberDiagram({ sized, mark, active }: Props): ReactElement | null {
+export function MemberDiagram({ memberId, active }: Props): ReactElement | null {
   const { height } = useWindowDimensions();
-  const { member, form } = useAfterTyping(sized);
+  const { member, form } = useAfterTyping(useMember(memberId));
+  const mark = useJob().basis.decimalMark;
   if (!member.shape) return null;
   const { title, fields, draw } = MEMBER_SHAPES[member.shape];
   return (

@@ -4,7 +4,6 @@ import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { addVoid, setMemberEntry, setShape } from '@/calculators/job/editMembers';
 import { describeMisfits } from '@/calculators/job/memberDoubts';
 import { readJob } from '@/calculators/job/readJob';
-import type { MemberReading } from '@/calculators/job/sizeMembers';
 import { withSlabChoice } from '@/calculators/job/slabChoice';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -18,13 +17,13 @@ import { SHAPE_KEYS } from '@/types/pour';
 import { attempt } from './attempt';
 import { MemberBars } from './MemberBars';
 import { OwnSupports } from './OwnSupports';
-import type { JobProps } from './pages';
+import { useJob, useMember } from './useJob';
 import { VoidCard } from './VoidCard';
 
 const SHAPE_OPTIONS = SHAPE_KEYS.map((value) => ({ value, label: MEMBER_SHAPES[value].title }));
 
-interface Props extends JobProps {
-  sized: MemberReading;
+interface Props {
+  memberId: string;
   /** Stands between the shape picker and the fields. */
   diagram: ReactNode;
   /** Starts the typing where the first size is still empty. */
@@ -33,10 +32,11 @@ interface Props extends JobProps {
 }
 
 /** All that a member owns: its sizes, its mix, its bars, its voids and what lies under it. */
-export function MemberEditor({ sized, diagram, prompts, onActive, ...props }: Props): ReactElement {
-  const { job, basis, update } = props;
+export function MemberEditor({ memberId: id, diagram, prompts, onActive }: Props): ReactElement {
+  const { job, basis, update } = useJob();
+  const sized = useMember(id);
   const { member } = sized;
-  const { id, shape } = member;
+  const { shape } = member;
   const { pour } = readJob(job, basis);
   const cast = pour && shape ? readMember(sized, pour.options) : undefined;
   const form = withSlabChoice(sized, job, basis);
@@ -68,7 +68,7 @@ export function MemberEditor({ sized, diagram, prompts, onActive, ...props }: Pr
         {shape === 'beam' && <OwnSupports member={member} onChange={change} />}
         {cast && <CastingFields form={cast.casting} graded={graded} mark={basis.decimalMark} onChange={change} />}
       </Card>
-      <MemberBars {...props} sized={sized}>
+      <MemberBars memberId={id}>
         {shape && (
           <Button
             grow

@@ -7,12 +7,13 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Hairline } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
 import { MemberRow } from './MemberRow';
-import type { JobProps } from './pages';
+import { useJob } from './useJob';
 
 const LIST = { ...BODY, gap: 0, padding: 0, paddingBottom: 0 };
 const ADD_ROW = { ...BODY, flexGrow: 0, padding: 0, paddingHorizontal: 12, paddingBottom: 0 };
 
-export function MemberList({ job, basis, open }: JobProps): ReactElement {
+export function MemberList(): ReactElement {
+  const { job, basis, open } = useJob();
   const { pour, problem } = readJob(job, basis);
   const add = (): void => open({ kind: 'newMember' });
   if (job.members.length === 0)

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { sizeMembers } from '@/calculators/job/sizeMembers';
 import { switchJob } from '@/calculators/job/switchJob';
 import { SystemSwitch } from '@/components/calculator/SystemSwitch';
 import { Button } from '@/components/common/Button';
@@ -9,28 +8,28 @@ import { JobBanner } from './JobBanner';
 import { MemberActions, PlaceActions } from './MemberActions';
 import { MemberDiagram } from './MemberDiagram';
 import { MemberEditor } from './MemberEditor';
-import type { JobProps } from './pages';
+import { useJob, useMember } from './useJob';
 
 /** One member of several. What is typed counts at once, so Done and Back do the same. */
-export function MemberPage({ memberId, ...props }: JobProps & { memberId: string }): ReactElement {
-  const { job, basis, update, open, close } = props;
+export function MemberPage({ memberId }: { memberId: string }): ReactElement {
+  const { job, basis, update, open, close } = useJob();
   const at = job.members.findIndex(({ id }) => id === memberId);
-  const sized = sizeMembers(job, basis)[at];
+  const { name } = useMember(memberId);
   const { length } = job.members;
   const [active, setActive] = useState<string>();
   const wide = useIsWide();
-  const diagram = <MemberDiagram sized={sized} mark={basis.decimalMark} active={active} />;
+  const diagram = <MemberDiagram memberId={memberId} active={active} />;
   return (
     <Screen
       header={
-        <StackHeader title={sized.name || 'Member'} subtitle={`Member ${at + 1} of ${length}`} onBack={close}>
+        <StackHeader title={name || 'Member'} subtitle={`Member ${at + 1} of ${length}`} onBack={close}>
           <SystemSwitch
             system={basis.unitSystem}
             onSystem={(system) => update((now) => switchJob(now, basis, system))}
           />
         </StackHeader>
       }
-      pinned={<JobBanner {...props} compact onShow={memberId} />}
+      pinned={<JobBanner compact onShow={memberId} />}
       footer={
         <>
           <Button grow icon="add" label="Add member" onPress={() => open({ kind: 'newMember' })} />
@@ -42,7 +41,7 @@ export function MemberPage({ memberId, ...props }: JobProps & { memberId: string
         <Columns
           inputs={
             <>
-              <MemberEditor {...props} sized={sized} diagram={!wide && diagram} onActive={setActive} prompts />
+              <MemberEditor memberId={memberId} diagram={!wide && diagram} onActive={setActive} prompts />
               <MemberActions memberId={memberId} update={update} open={open} />
               <PlaceActions memberId={memberId} first={at === 0} last={at === length - 1} update={update} />
             </>

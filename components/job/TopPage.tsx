@@ -6,15 +6,17 @@ import { MarkPage } from '@/components/schedule/MarkPage';
 import { SteelSettingsPage } from '@/components/schedule/SteelSettingsPage';
 import { MemberPage } from './MemberPage';
 import { NewMemberPage } from './NewMemberPage';
-import type { JobPage, JobProps } from './pages';
+import type { JobPage } from './pages';
+import { useJob } from './useJob';
 
 /** Only the top page is drawn, so its header alone answers Back. */
-export function TopPage({ page, ...props }: JobProps & { page: JobPage }): ReactElement {
+export function TopPage({ page }: { page: JobPage }): ReactElement {
+  const props = useJob();
   switch (page.kind) {
     case 'newMember':
       return <NewMemberPage {...props} />;
     case 'member':
-      return <MemberPage {...props} memberId={page.memberId} />;
+      return <MemberPage memberId={page.memberId} />;
     case 'bars':
       return <BarsPage {...props} memberId={page.memberId} />;
     case 'mark':

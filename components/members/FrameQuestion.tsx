@@ -48,7 +48,7 @@ export function FrameQuestion({
       }
     >
       <ScrollBody>
-        <MemberDiagram sized={sized} mark={basis.decimalMark} />
+        <MemberDiagram memberId={memberId} />
         <Card title={title}>
           <Text>{why}</Text>
           <FrameFields job={job} basis={basis} update={update} memberId={memberId} />

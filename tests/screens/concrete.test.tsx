@@ -1,8 +1,7 @@
 import { expect, it } from '@jest/globals';
-import { act } from '@testing-library/react-native';
 import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
 import { saveMaterials } from '@/stores/materials';
-import { control, field, fill, launch, press, restart, screen, total } from '@/tests/support/app';
+import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
 
 async function typeSlab() {
   await launch();
@@ -10,9 +9,10 @@ async function typeSlab() {
   await fill({ Length: '4', Width: '3', Thickness: '0.15' });
 }
 
-function priceGoods(prices) {
+async function priceGoods(prices) {
   const priced = BUILT_IN_MATERIALS.filter(({ id }) => prices[id]);
-  return act(() => saveMaterials(priced.map((one) => ({ ...one, unitPrice: prices[one.id], currency: 'USD' }))));
+  void saveMaterials(priced.map((one) => ({ ...one, unitPrice: prices[one.id], currency: 'USD' })));
+  await settle();
 }
 
 const expectShown = (...texts) => texts.forEach((text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
