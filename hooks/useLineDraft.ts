@@ -35,7 +35,12 @@ export function useLineDraft(project: Project, id: string, initial: ItemFigures)
     base: draft.base,
     line: priceLine(project, id, form.item, choices ?? {}, materials, materialId),
     edited: isRetyped || draft.base !== first.base || choices !== undefined,
-    change: (key, { text }) => setDraft((now) => ({ ...now, typed: { ...now.typed, [key]: { text } } })),
+    change: (key, { text }) =>
+      setDraft(({ base, typed, keepsFigures }) => ({
+        base,
+        typed: { ...typed, [key]: { text } },
+        keepsFigures: keepsFigures && !(key === 'unit' && text === base.unit),
+      })),
     choose: (chosen) => setChoices({ ...choices, ...chosen }),
     replace: (item, chosen) => {
       setDraft(redraft(draft, form.item, item));

@@ -19,6 +19,8 @@ export interface PriceUnit {
 export interface StatedSize {
   /** As it was written: "25 kg". */
   text: string;
+  /** Where it starts in the whole text. */
+  at: number;
   holds: Contents;
 }
 
@@ -26,11 +28,13 @@ const SIZE = /(^|[^\w#.,])(\d+(?:[.,]\d+)?)[ -]?((?:(?:sq|cu|us|imp|short|metric
 
 /** The first size of a pack or bar in a text, such as the 25 kg of "Cement 25kg". Millimetres and inches are gauges. */
 export function statedSize(text: string): StatedSize | undefined {
-  for (const [match, before, digits, spelling] of text.matchAll(SIZE)) {
+  for (const found of text.matchAll(SIZE)) {
+    const [match, before, digits, spelling] = found;
     const id = spelling === '#' ? 'lb' : sureUnit(spelling);
     const amount = parseNumber(digits, '.');
     if (!id || id === 'mm' || id === 'cm' || id === 'in' || !amount.ok || amount.value === 0) continue;
-    return { text: match.slice(before.length), holds: { [UNITS[id].dimension]: amount.value * UNITS[id].factor } };
+    const holds = { [UNITS[id].dimension]: amount.value * UNITS[id].factor };
+    return { text: match.slice(before.length), at: found.index + before.length, holds };
   }
   return undefined;
 }

@@ -28,9 +28,9 @@ function readAs({ kind, noun, words, grade, pack }: GoodsWords, name: string): U
   if (graded) [goods.grade, rest] = [graded, rest.replace(graded, ' ')];
   const stated = pack && statedSize(rest);
   const packed = stated && stated.holds[pack.holds] ? stated.text : undefined;
-  if (pack && packed) {
-    const [before, ...after] = rest.split(packed);
-    rest = `${before.replace(/(\bx|×) ?$/i, '')} ${after.join(packed)}`.replace(pack.words, ' ');
+  if (stated && packed) {
+    const [before, after] = [rest.slice(0, stated.at), rest.slice(stated.at + packed.length)];
+    rest = `${before.replace(/(\bx|×) ?$/i, '')} ${after}`.replace(pack.words, ' ');
   }
   const size = rest
     .replace(noun, ' ')

@@ -142,6 +142,22 @@ describe('the BOQ', () => {
     expect(screen.getByText('Calculated: 23 bags')).toBeOnTheScreen();
   });
 
+  it('marks a line that disagrees with its calculation, and updates it with one tap', async () => {
+    await start('/calculator/slab', 0, [material('Cement bag', 'nos', 9.5)]);
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    const billed = await repository.get('project', 'garage');
+    const [cement, ...others] = billed.items;
+    expect(cement).toMatchObject({ quantity: 12, rate: 9.5 });
+    const old = { ...cement, quantity: 10, source: { ...cement.source, quantity: 10 } };
+    await repository.put([{ kind: 'project', data: { ...billed, items: [old, ...others] } }]);
+    await restart(BOQ);
+    expect(screen.getByText(/^Out of date with .*: total \+\$19\.00$/)).toBeOnTheScreen();
+    await press('Update');
+    expect(total()).toHaveTextContent(/\$114\.00/);
+    expect(screen.queryByText(/Out of date/)).toBeNull();
+  });
+
   it('prices a line from a chosen material, and uses that material next time', async () => {
     await start('/calculator/slab', 0, [material('River sand', 'cft', 2), material('Pit sand', 'cum', 30)]);
     await sendSlab('Add to BOQ');

@@ -17,6 +17,7 @@ const NAMES = [
   ['Concrete mix 80 lb', 'bag', { kind: 'premix' }, '80 lb'],
   ['TMT Fe500D 8-12 mm', 'kg', { kind: 'steel', grade: 'Fe500D', size: '8-12 mm' }, undefined],
   ['#4 rebar 20 ft', 'each', { kind: 'steel', size: '#4' }, '20 ft'],
+  ['TMT Fe500D 12 mm 12 m', 'bar', { kind: 'steel', grade: 'Fe500D', size: '12 mm' }, '12 m'],
   ['Mesh A142', 'sheet', { kind: 'mesh', grade: 'A142' }, undefined],
 ] as const;
 
