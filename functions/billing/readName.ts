@@ -4,7 +4,7 @@ import type { Goods, GoodsKind, Material } from '@/types/material';
 import type { UnitSystem } from '@/types/measure';
 import { readUnit, statedSize } from './priceUnit';
 import { barSizesIn, sidesIn } from './sizes';
-import { spellUnit } from './unitNames';
+import { countAlike, spellUnit } from './unitNames';
 
 type Understood = Pick<Material, 'goods' | 'pack'>;
 
@@ -51,7 +51,8 @@ export function readName(name: string, unit: string): Understood {
   const readings = GOODS_WORDS.flatMap((words) => readAs(words, text) ?? []);
   if (readings.length < 2) return readings[0] ?? {};
   // Bagged and trucked concrete go by each other's names. Their units tell them apart.
-  const kind = readUnit(unit).holds.volume ? 'readyMix' : 'premix';
+  const { noun, holds } = readUnit(unit);
+  const kind = holds.volume ? 'readyMix' : holds.mass || countAlike(noun ?? '', 'bag') ? 'premix' : 'other';
   return readings.find(({ goods }) => goods?.kind === kind) ?? {};
 }
 

@@ -40,6 +40,9 @@ describe('what a material says it is', () => {
       { seed: 15 },
     ));
 
+  it('is nothing for concrete by the square foot or the day', () =>
+    expect(['sqft', 'day'].map((unit) => material('Concrete', unit, 1).goods)).toEqual([undefined, undefined]));
+
   it('follows a new name, unless it was chosen', () => {
     expect(retype(material('Cement', 'bag', 9), { name: 'Cement haulage' }).material.goods).toBeUndefined();
     const chosen = retype(undefined, { name: 'Birla Gold', unit: 'bag', kind: 'cement' }).material;
