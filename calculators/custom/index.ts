@@ -54,11 +54,12 @@ export const customCalculator = ({ id, name, variables, formulas }: CustomCalc):
   compute: ({ values }, { decimalMark }) => {
     const known = new Map(variables.map((variable) => [variable.name, values[fieldKey(variable.name)]]));
     let error: string | undefined;
-    const results = formulas.map(({ label, expr, unit }): Figure => {
+    const results = formulas.map(({ label, expr, unit }, at): Figure => {
       const key = `result:${label}`;
       const result = evaluateFormula(expr, known, decimalMark);
       if (result.ok) return decimalFigure(key, label, result.value, unit, decimalMark);
-      error ??= formulas.length > 1 ? `${label}: ${result.error}` : result.error;
+      // The first formula's label is on the banner already.
+      error ??= at > 0 ? `${label}: ${result.error}` : result.error;
       return { key, label, value: NaN, unit: '', text: result.error };
     });
     if (error) return { ...fail(error), figures: formulas.length > 1 ? results : undefined };

@@ -23,6 +23,9 @@ const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
   },
 };
 
+/** Half a row has just room for 24' 6 1/2". */
+const BESIDE_UNIT = { paddingRight: 0 };
+
 /** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
 function focusInBrowser(input: HTMLInputElement): void {
   // By the next frame, the key bar has taken its room.
@@ -60,6 +63,7 @@ export function FieldBox({ control, error, actions }: Props): ReactElement {
       returnKeyType={control.last ? 'done' : 'next'}
       submitBehavior="submit"
       blurOnSubmit={false}
+      style={control.units ? BESIDE_UNIT : undefined}
       {...KEYBOARDS[keyboard]}
       {...typing}
       onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}

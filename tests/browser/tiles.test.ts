@@ -68,3 +68,16 @@ test('a length in feet is typed with the extra keys, and the next key moves on',
     assert.match(await app.total().textContent(), /3\.03 yd³/);
     await app.shot('feet-and-inches');
   }));
+
+test('a hidden shape follows the switch of units, and a product is typed with the key bar', () =>
+  withApp(async (app) => {
+    const { keyboard } = app.page;
+    await fillTile(app, 'Shapes');
+    for (const name of ['Circle', 'Metric', 'Rectangle']) await app.press(name);
+    await app.field('Length').click();
+    await keyboard.type('2');
+    await app.press('×');
+    await keyboard.type('6\n10');
+    assert.match(await app.total().textContent(), /120\.00 ft²/);
+    await assertTidy(app);
+  }));

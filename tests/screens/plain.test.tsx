@@ -1,4 +1,8 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
+import { fireEvent } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { Platform, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { colors } from '@/constants/theme';
 import { control, field, fill, launch, press, restart, screen, total, within } from '@/tests/support/app';
 
@@ -94,5 +98,24 @@ describe('fields', () => {
     expect(total()).toHaveTextContent(/Type at most 60 characters/);
     await restart('/calculator/earthwork');
     expect(field('Length').props.value).toHaveLength(61);
+  });
+
+  it('put the keys that a number pad lacks on the key bar, and keep their meaning in another region', async () => {
+    jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: true, height: 300 }));
+    Object.assign(TextInput.prototype, { setSelection: jest.fn() });
+    await launch('/calculator/converter');
+    await press('Weight');
+    await fill({ Value: '1,250' });
+    // 1,250 ÷ 0.45359237
+    expect(total()).toHaveTextContent(/2,755\.78 lb/);
+
+    jest.mocked(getLocales).mockReturnValue([{ decimalSeparator: ',' }]);
+    await restart('/calculator/converter');
+    expect(total()).toHaveTextContent(/2,755\.78 lb/);
+    fireEvent(field('Value'), 'focus', {});
+    await key('+ × /');
+    expect(field('Value').props.value).toBe('1,250+×/');
+    expect(screen.queryByLabelText(',') !== null).toBe(Platform.OS === 'android');
+    jest.mocked(getLocales).mockReturnValue([{ decimalSeparator: '.' }]);
   });
 });

@@ -7,7 +7,7 @@ export const TILES = {
   Stair: { typed: { Steps: '10', Rise: '180', Tread: '240', Width: '1 m', Waist: '150' }, result: /0\.666 m³/ },
   'Circular slab': { typed: { Diameter: '2', Thickness: '0.1 m' }, result: /0\.314 m³/ },
   'Bar weight': { typed: { Length: '10' }, result: /8\.88 kg/ },
-  'Lap, cover, spacing': { typed: { 'Lap multiplier': '50' }, result: /600 mm/ },
+  'Lap, cover, spacing': { typed: { 'Member width': '300', Cover: '40', 'Number of bars': '3' }, result: /92 mm/ },
   'Bar schedule': {
     keys: ['Add mark'],
     typed: { A: '2000', 'Bars in each': '10' },

@@ -111,7 +111,7 @@ describe('a custom calculator', () => {
 
   it('shows its other results while one is undefined', () => {
     const { problem, figures, outcome } = at('9', '4');
-    expect([problem, outcome]).toEqual(['Share: Result undefined', undefined]);
+    expect([problem, outcome]).toEqual(['Result undefined', undefined]);
     expect(figures.map(figureText)).toEqual(['Result undefined', '5 m']);
   });
 
