@@ -34,7 +34,7 @@ export const memberTitle = (name: string): string => name || 'No member';
 export const markTitle = (name: string): string => `Mark ${name}`.trim();
 
 /** A letter's size, or undefined until it is typed. A bare cut length is no leg. */
-export function letterText({ shape, sizes }: BarSpec, letter: string, display: Display): string | undefined {
+function letterText({ shape, sizes }: BarSpec, letter: string, display: Display): string | undefined {
   if (!sizes[letter] || shape.form === 'bare') return undefined;
   return isTurnCount(shape, letter)
     ? counted(sizes[letter], 'turn', display.decimalMark)
