@@ -12,7 +12,7 @@ import { oneOf, usualLength, when } from './fields';
 import { checkEndZones, endZoneOf } from './links';
 import type { Drawn, FormContext, WordedBars } from './types';
 
-export const DOWN_TO_MAT: Field = shortLength('below', 'Down to the mat', { likely: [0.05, 5], half: true });
+const DOWN_TO_MAT: Field = shortLength('below', 'Down to the mat', { likely: [0.05, 5], half: true });
 
 export const FOOT: Field = { ...usualLength('foot', 'Bent foot', '300', '12'), optional: true, placeholder: 'None' };
 

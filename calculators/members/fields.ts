@@ -6,7 +6,7 @@ import type { FormContext } from './types';
 const half = true;
 
 /** A default in millimetres or in inches, whichever is in use. */
-export const usual = (mm: string, inches: string): MeasureField['initial'] => usually([mm, 'mm'], [inches, 'in']);
+const usual = (mm: string, inches: string): MeasureField['initial'] => usually([mm, 'mm'], [inches, 'in']);
 
 export const cover = ({ basis }: FormContext, mm: string, inches: string): MeasureField =>
   coverField(basis.unitSystem, { initial: usual(mm, inches), half });

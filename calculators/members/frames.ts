@@ -26,7 +26,7 @@ export const holdsDiamond = (faces: Faces): boolean => faces.every((count) => co
 export const holdsInnerTie = (faces: Faces): boolean => Math.max(...faces) >= 4;
 
 /** A cross tie over the width holds a bar in each of the faces along the depth, and the other way about. */
-export const holdsCrossTies = ([across, down]: Faces, { values }: Drawn): boolean =>
+const holdsCrossTies = ([across, down]: Faces, { values }: Drawn): boolean =>
   down - 2 >= (values.crossTies ?? 0) && across - 2 >= (values.deepTies ?? 0);
 
 /** How a rectangular column's bars stand on its faces. Undefined where it has none. */

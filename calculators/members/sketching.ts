@@ -8,7 +8,7 @@ import type { DimensionLine, Point } from '@/types/drawing';
 import type { Drawn } from './types';
 
 /** More bars than this in a section would only paint a solid line. */
-export const MOST_BARS = 40;
+const MOST_BARS = 40;
 
 /** A bar's diameter as it is drawn in a section of this size: true, unless it would vanish or fill the section. */
 export const drawnDiameter = (diameter: number, section: number): number =>

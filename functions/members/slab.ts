@@ -25,7 +25,7 @@ export function fitBays(lengths: readonly number[], side: number): number[] | un
   return lengths.map((length, at) => (at === 0 || at === lengths.length - 1 ? length + short / 2 : length));
 }
 
-export function bayRuns(side: number, bays: Bays): Run[] {
+function bayRuns(side: number, bays: Bays): Run[] {
   const lengths = typeof bays === 'number' ? Array<number>(bays).fill(side / bays) : bays;
   return lengths.map((length, at) => {
     const from = sum(lengths.slice(0, at));

@@ -39,6 +39,3 @@ export function closedLink(width: number, height: number, inset: number, key: st
   const points: Point[] = [[x + tail * 1.4, y - tail], [x + tail * 0.4, y], [x, y], bottomLeft, bottomRight, topRight];
   return { ink: 'thinBar', key, points: [...points, [x, y], [x, y - tail * 0.4], [x + tail, y - tail * 1.4]] };
 }
-
-export const moved = (outlines: Outline[], right: number): Outline[] =>
-  outlines.map((outline) => ({ ...outline, points: outline.points.map(([x, y]): Point => [x + right, y]) }));
