@@ -24,7 +24,7 @@ export function* spreadsheetOf(
   const { write, mimeType } = SPREADSHEETS[format];
   const [branding, date] = stationeryOf(workbook, current, today);
   const writing: Pausing<OutgoingFile['content']> = write(workbook, branding, date);
-  const rows = workbook.sheets.reduce((sum, sheet) => sum + sheet.rows.length, 1);
+  const rows = workbook.worksheets.reduce((sum, one) => sum + one.rows.length, 1);
   return {
     name: fileNameOf(workbook, date, format),
     mimeType,

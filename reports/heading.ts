@@ -35,16 +35,16 @@ const UNUSABLE = /[\s<>:"/\\|?*#%[\]{}^`;\0-\x1f\x7f-\x9f\u200b\u200e\u200f\u202
 /** Characters of four bytes leave room for the title and the date in a name's 255 bytes. */
 const [SUBJECT_LENGTH, EDITION_LENGTH, SUBJECT_BESIDE_EDITION] = [48, 22, 30];
 
-const usable = (text: string, length: number): string =>
+const usable = (text: string, start: number, end?: number): string =>
   Array.from(text.replace(UNUSABLE, ' ').replace(/^[. ]+/, ''))
     .filter((letter) => !/^[\ud800-\udfff]$/.test(letter))
-    .slice(0, length)
+    .slice(start, end)
     .join('')
     .trim();
 
 /** "Garage - Bill of quantities 2027-01-06.pdf", in any script. */
 export function fileNameOf({ subject, title, edition = '' }: Heading, date: Date, extension: string): string {
-  const lead = usable(subject, edition ? SUBJECT_BESIDE_EDITION : SUBJECT_LENGTH);
-  const words = [lead && `${lead} -`, title.replace(UNUSABLE, ' '), usable(edition, EDITION_LENGTH), dayOf(date)];
+  const lead = usable(subject, 0, edition ? SUBJECT_BESIDE_EDITION : SUBJECT_LENGTH);
+  const words = [lead && `${lead} -`, title.replace(UNUSABLE, ' '), usable(edition, -EDITION_LENGTH), dayOf(date)];
   return `${words.filter(Boolean).join(' ')}.${extension}`;
 }

@@ -1,9 +1,9 @@
 import { GOODS, MEASURES } from '@/data/goods';
 import type { Material } from '@/types/material';
 import { right } from './columns';
-import type { SheetCell, Workbook } from './types';
+import type { WorksheetCell, Workbook } from './types';
 
-const COLUMNS: [label: string, cell: (material: Material) => SheetCell | undefined, figure?: true][] = [
+const COLUMNS: [label: string, cell: (material: Material) => WorksheetCell | undefined, figure?: true][] = [
   ['Name', ({ name }) => name],
   ['Unit', ({ unit }) => unit],
   ['Price', ({ currency, unitPrice }) => (currency === undefined ? '' : unitPrice), true],
@@ -24,7 +24,7 @@ export const libraryWorkbook = (materials: readonly Material[]): Workbook => ({
   subject: '',
   facts: [],
   bare: true,
-  sheets: [
+  worksheets: [
     {
       name: 'Library',
       columns: COLUMNS.map(([label, , figure]) => (figure ? right(label) : { label })),

@@ -10,17 +10,17 @@ import { fromBase } from '@/functions/measure/convert';
 import { roundTo, settle } from '@/functions/measure/rounding';
 import { linkHookKey } from '@/functions/rebar/path';
 import type { BarSpec } from '@/functions/rebar/types';
-import type { KeyFact, SheetCell } from './types';
+import type { NumberCell, WorksheetCell } from './types';
 
 export interface BarColumn {
   label: string;
   align?: 'right';
-  cell: (printed: PrintedBar) => SheetCell;
+  cell: (printed: PrintedBar) => WorksheetCell;
   /** Says whether a bar has anything for it. A column that no bar uses is left out. */
   usedBy?: (printed: PrintedBar) => unknown;
 }
 
-export const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): KeyFact => ({
+export const figure = (base: number, unit: UnitId, formula?: string, decimals = 2): NumberCell => ({
   value: settle(fromBase(base, unit)),
   decimals,
   formula,
@@ -33,7 +33,7 @@ const number = (label: string, cell: BarColumn['cell']): BarColumn => ({ label, 
 const sometimes = <T extends string | number>(
   label: string,
   valueOf: (printed: PrintedBar) => T | undefined | false,
-  cellOf: (value: T) => SheetCell = (value) => value,
+  cellOf: (value: T) => WorksheetCell = (value) => value,
 ): BarColumn => ({
   label,
   align: label.endsWith(')') ? 'right' : undefined,

@@ -2,5 +2,5 @@
 export { bundleTagsReport } from './bundleTags';
 export { cuttingSections } from './cutting';
 export { CUT_AND_BENT, cutAndBentReport, scheduleReport } from './schedule';
-export { scheduleWorkbook } from './scheduleSheets';
+export { scheduleWorkbook } from './scheduleWorkbook';
 export { cutAndBentText, stockOrderText } from './steelOrders';

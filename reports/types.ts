@@ -19,7 +19,7 @@ export interface Heading {
   /** What it is for: the name of a project or a pour. It leads the file's name. */
   subject: string;
   facts: Fact[];
-  /** What tells this copy from another of the same day, for the file's name: "Q-12 rev B". */
+  /** What tells this copy from another, in the file's name and over each later page: "Q-12 rev B". */
   edition?: string;
   /** It goes out with no letterhead. */
   bare?: boolean;
@@ -110,7 +110,7 @@ export interface Report extends Heading {
 }
 
 /** A number, or its plain digits where a number would lose some. */
-export interface KeyFact {
+export interface NumberCell {
   /** Empty where a formula gives a blank. */
   value: number | string;
   /** Shown grouped, with this many decimals. */
@@ -119,23 +119,23 @@ export interface KeyFact {
   formula?: string;
 }
 
-export type SheetCell = string | number | KeyFact;
+export type WorksheetCell = string | number | NumberCell;
 
-export type SheetRow = SheetCell[] | HeadingRow | { sums: SheetCell[] };
+export type WorksheetRow = WorksheetCell[] | HeadingRow | { sums: WorksheetCell[] };
 
 export interface Worksheet {
   /** The tab's name, which is never the user's text. */
   name: string;
   columns: Pick<Column, 'label' | 'align'>[];
-  rows: readonly Lazy<SheetRow>[];
+  rows: readonly Lazy<WorksheetRow>[];
   /** Bold rows straight under the others. */
-  totals?: SheetCell[][];
+  totals?: WorksheetCell[][];
   /** Paragraphs under the table. */
   notes?: Omit<Paragraphs, 'kind'>[];
 }
 
 export interface Workbook extends Heading {
-  sheets: Worksheet[];
+  worksheets: Worksheet[];
 }
 
 export interface OutgoingFile {

@@ -8,7 +8,7 @@ import type { JobProps } from '@/components/job/pages';
 import { confirmDoubts } from '@/components/saving/confirmDoubts';
 import { useExport } from '@/hooks/useExport';
 import { pourOrderText } from '@/reports/pourOrder';
-import { pourSheet } from '@/reports/pourSheet';
+import { pourReport } from '@/reports/pourReport';
 
 /** Two buttons for a row: the pour sheet as a PDF, and the order as text. Both ask about a doubt first. */
 export function SharePour({
@@ -17,7 +17,7 @@ export function SharePour({
   update,
 }: Pick<JobProps, 'heading' | 'update'> & { pour: SolvedPour }): ReactElement {
   const before = (): Promise<boolean> => confirmDoubts(pour.total.doubts, update);
-  const { busy, share } = useExport({ before, report: () => pourSheet(pour, heading.title) });
+  const { busy, share } = useExport({ before, report: () => pourReport(pour, heading.title) });
   const print = (): void => void share('pdf').then((sent) => sent && accepted(sent));
   return (
     <>

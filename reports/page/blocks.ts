@@ -64,6 +64,13 @@ function textStrip(text: string, width: number): Strip {
   return { ...paragraph(text, 'body', width), cut };
 }
 
+/** No page gets the first or the last of several lines alone. */
+const textStrips = (lines: string[], width: number): Strip[] =>
+  lines.map((line, at) => ({
+    ...textStrip(line, width),
+    staysWithNext: at < lines.length - 1 && (at === 0 || at === lines.length - 2),
+  }));
+
 function signatureStrip({ parties }: Signatures, width: number): Strip {
   const each = width / parties.length - 3 * SPACE.gap;
   const places = parties.map((party) =>
@@ -105,7 +112,7 @@ export function* flowOf(block: Block, width: number, room: number): Pausing<Flow
     case 'stats':
       return flow(panels(block.stats, 'figure', width, 4));
     case 'text':
-      return flow(block.lines.map((line) => textStrip(line, width)));
+      return flow(textStrips(block.lines, width));
     case 'signatures':
       return flow([signatureStrip(block, width)]);
   }

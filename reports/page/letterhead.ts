@@ -35,11 +35,11 @@ export function firstHead(heading: Heading, branding: Branding, date: Date, widt
 }
 
 /** The line that opens each later page. */
-export function runningHead({ title, subject }: Heading, { companyName }: Branding, width: number): Box {
+export function runningHead({ title, subject, edition }: Heading, { companyName }: Branding, width: number): Box {
   const half = (width - SPACE.gap) / 2;
   const sides = [
     paragraph(companyName.trim() || title, 'strong', half),
-    paragraph([companyName.trim() && title, subject].filter(Boolean).join(' · '), 'body', half),
+    paragraph([companyName.trim() && title, edition, subject].filter(Boolean).join(' · '), 'body', half),
   ];
   return {
     html: markup`<header class="running split"><div>${sides[0].html}</div><div class="right">${sides[1].html}</div></header>`,

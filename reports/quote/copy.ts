@@ -14,7 +14,7 @@ export function headingOf({ quote, revision, previous }: Copy): Heading {
   return {
     title,
     subject: name,
-    edition: [revision ? `rev ${revision.letter}` : draft && 'draft', number].filter(Boolean).join(' '),
+    edition: [number, revision ? `rev ${revision.letter}` : draft && 'draft'].filter(Boolean).join(' '),
     facts: [
       { label: 'Client', value: client },
       { label: 'Location', value: location },

@@ -2,7 +2,7 @@ import { differenceOf, type Money } from '@/functions/billing/money';
 import { exemptSum, sumsOf } from '@/functions/quote/quote';
 import { right } from '@/reports/columns';
 import { linesOf } from '@/reports/heading';
-import type { KeyFact, SheetCell, SheetRow, Workbook, Worksheet } from '@/reports/types';
+import type { NumberCell, WorksheetCell, WorksheetRow, Workbook, Worksheet } from '@/reports/types';
 import type { Copy, Quote } from '@/types/quote';
 import { billRows, changesOf, headingOf, SIGNATORIES, unpricedNote, type BillRow } from './copy';
 
@@ -16,12 +16,12 @@ const COLUMNS = [
 ];
 const EXEMPT = 'Exempt';
 
-const money = (value: Money, formula?: string): KeyFact => ({ value, decimals: 2, formula });
+const money = (value: Money, formula?: string): NumberCell => ({ value, decimals: 2, formula });
 
 /** SUBTOTAL passes over the sums of sections, which are SUBTOTALs themselves. */
 const sumOver = (rows: number, nested: boolean): string => `${nested ? 'SUBTOTAL(9,' : 'SUM('}R[-${rows}]C:R[-1]C)`;
 
-function rowOf(row: BillRow): SheetRow {
+function rowOf(row: BillRow): WorksheetRow {
   if ('heading' in row) return row;
   if ('sum' in row) return { sums: ['', row.label, '', '', '', money(row.sum, sumOver(row.rows, true))] };
   const { description, quantity, unit, rate, amount = '', exempt } = row.line;
@@ -33,10 +33,10 @@ function rowOf(row: BillRow): SheetRow {
 }
 
 /** The rows under the lines, each a formula on those above it. Percentages stand in the Qty column. */
-function totalRows(quote: Quote, lineRows: number): SheetCell[][] {
+function totalRows(quote: Quote, lineRows: number): WorksheetCell[][] {
   const { markup, discount, tax, detail } = quote;
-  const rows: SheetCell[][] = [];
-  const add = (label: string, amount: KeyFact, pct?: number): number =>
+  const rows: WorksheetCell[][] = [];
+  const add = (label: string, amount: NumberCell, pct?: number): number =>
     rows.push(['', label, pct ?? '', pct === undefined ? '' : '%', '', amount]) - 1;
   const cell = (row: number): string => `R[${row - rows.length}]C`;
 
@@ -108,6 +108,6 @@ export function quoteWorkbook(copy: Copy): Workbook {
   return {
     ...heading,
     facts: [...heading.facts, { label: 'Currency', value: copy.quote.currency }],
-    sheets: [billWorksheet(copy.quote), ...changeWorksheets(copy)],
+    worksheets: [billWorksheet(copy.quote), ...changeWorksheets(copy)],
   };
 }

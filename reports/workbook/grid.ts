@@ -2,8 +2,8 @@ import { colors } from '@/constants/theme';
 import { mapPausing, type Pausing } from '@/functions/steps';
 import { factsOf, linesOf } from '@/reports/heading';
 import { made } from '@/reports/lazy';
-import type { Branding, KeyFact, SheetCell, Workbook } from '@/reports/types';
-import { heightFor, lengthOf, widthFor } from './sizes';
+import type { Branding, NumberCell, WorksheetCell, Workbook } from '@/reports/types';
+import { heightFor, lengthOf, LINE_HEIGHT, widthFor } from './sizes';
 
 /** How a cell looks. Both file formats write their styles from this. */
 export interface Style {
@@ -12,11 +12,13 @@ export interface Style {
   ink: string;
   ground?: string;
   right: boolean;
+  /** Its text takes more than one line. */
+  wraps?: boolean;
   format: string;
 }
 
 export interface GridCell {
-  content: string | KeyFact;
+  content: string | NumberCell;
   /** An index into the workbook's styles. */
   style: number;
 }
@@ -50,18 +52,23 @@ type Look = keyof typeof LOOKS;
 /** In characters: room for a letterhead over a narrow table. */
 const LEAST_TABLE = 64;
 
-function fitted(row: GridRow, widths: number[], styles: Style[]): GridRow {
-  const heights = row.cells.map(({ content, style }, at) => {
-    if (typeof content !== 'string') return 0;
+/** Gives a row the height of its tallest cell, and each cell that wraps the style that says so. */
+function fitted(row: GridRow, widths: number[], styles: Style[], wrapping: (style: number) => number): GridRow {
+  let height = 0;
+  const cells = row.cells.map((cell, at) => {
+    const { content, style } = cell;
+    if (typeof content !== 'string') return cell;
     const runsOn = row.merged && at === row.cells.length - 1;
     const scale = styles[style].size / LOOKS.body.size;
     const width = runsOn ? widths.slice(at).reduce((sum, one) => sum + one, 0) : widths[at];
-    return Math.round((heightFor(content, width / scale) ?? 0) * scale);
+    const wrapped = heightFor(content, width / scale);
+    if (wrapped || scale > 1) height = Math.max(height, Math.round((wrapped ?? LINE_HEIGHT) * scale));
+    return wrapped ? { content, style: wrapping(style) } : cell;
   });
-  return { ...row, height: Math.max(0, ...heights) || undefined };
+  return { ...row, cells, height: height || undefined };
 }
 
-/** Places each sheet's letterhead, table, notes and footer in cells. */
+/** Places each worksheet's letterhead, table, notes and footer in cells. */
 export function* gridsOf(
   workbook: Workbook,
   branding: Branding,
@@ -69,7 +76,7 @@ export function* gridsOf(
 ): Pausing<{ grids: Grid[]; styles: Style[] }> {
   const styles: Style[] = [];
   const known = new Map<string, number>();
-  function cell(value: SheetCell, look: Look, right = false): GridCell {
+  function cell(value: WorksheetCell, look: Look, right = false): GridCell {
     const content = typeof value === 'number' ? { value } : value;
     const decimals = typeof content === 'string' ? undefined : content.decimals;
     const key = `${look} ${right} ${decimals}`;
@@ -78,6 +85,12 @@ export function* gridsOf(
       known.set(key, styles.push({ ...LOOKS[look], right, format }) - 1);
     }
     return { content, style: known.get(key)! };
+  }
+
+  function wrapping(style: number): number {
+    const key = `${style} wraps`;
+    if (!known.has(key)) known.set(key, styles.push({ ...styles[style], wraps: true }) - 1);
+    return known.get(key)!;
   }
 
   const gap: GridRow = { cells: [] };
@@ -95,9 +108,9 @@ export function* gridsOf(
   ];
 
   const grids: Grid[] = [];
-  for (const { name, columns, rows, totals = [], notes = [] } of workbook.sheets) {
+  for (const { name, columns, rows, totals = [], notes = [] } of workbook.worksheets) {
     const longest = columns.map((_, at) => Math.max(6, ...(at ? [] : facts.map(({ label }) => label.length))));
-    const inColumns = (row: SheetCell[], look: Look): GridRow => ({
+    const inColumns = (row: WorksheetCell[], look: Look): GridRow => ({
       cells: columns.map(({ align }, at) => {
         longest[at] = Math.max(longest[at], lengthOf(row[at]));
         return cell(row[at] ?? '', look, align === 'right');
@@ -124,7 +137,7 @@ export function* gridsOf(
     ];
     const widths = longest.map(widthFor);
     widths[widths.indexOf(Math.max(...widths))] += Math.max(0, LEAST_TABLE - widths.reduce((sum, one) => sum + one));
-    grids.push({ name, widths, rows: yield* mapPausing(all, (row) => fitted(row, widths, styles)) });
+    grids.push({ name, widths, rows: yield* mapPausing(all, (row) => fitted(row, widths, styles, wrapping)) });
   }
   return { grids, styles };
 }

@@ -1,12 +1,13 @@
-import type { SheetCell } from '@/reports/types';
+import type { WorksheetCell } from '@/reports/types';
 
 /** In characters. A column of long descriptions widens beyond the usual, since a row's height has a limit. */
 const [USUAL_WIDEST, WIDEST] = [50, 110];
 const MOST_LINES = 22;
 /** In points. */
-const [LINE_HEIGHT, TALLEST] = [15, 409];
+export const LINE_HEIGHT = 15;
+const TALLEST = 409;
 
-export function lengthOf(cell: SheetCell = ''): number {
+export function lengthOf(cell: WorksheetCell = ''): number {
   if (typeof cell !== 'object') return String(cell).length;
   if (cell.decimals === undefined) return String(cell.value).length;
   return Math.ceil(Number(cell.value).toFixed(0).length * 1.4) + cell.decimals + 1;

@@ -6,9 +6,12 @@ import { gridsOf, type Grid, type GridCell, type GridRow, type Style } from './g
 
 const POINTS_PER_CHARACTER = 5.6;
 
-/** LibreOffice gives a style with no fill the first fill in the file, so each has its own. */
-const styleXml = ({ size, bold, ink, ground, right, format }: Style, id: number): Html =>
-  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${right ? 'Right' : 'Left'}" ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
+/**
+ * LibreOffice gives a style with no fill the first fill in the file, so each has its own. It also ignores WrapText,
+ * but wraps text that is justified.
+ */
+const styleXml = ({ size, bold, ink, ground, right, wraps, format }: Style, id: number): Html =>
+  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${right ? 'Right' : wraps ? 'Justify' : 'Left'}"${right && markup` ss:Indent="1"`} ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
 
 function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
   const look = markup`ss:StyleID="s${style}"${mergeAcross > 0 && markup` ss:MergeAcross="${mergeAcross}"`}`;
@@ -22,22 +25,23 @@ function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
 const rowXml = ({ cells, merged, height }: GridRow, columns: number): Html =>
   markup`<Row${height && markup` ss:AutoFitHeight="0" ss:Height="${height}"`}>${cells.map((cell, at) => cellXml(cell, merged && at === cells.length - 1 ? columns - cells.length : 0))}</Row>\n`;
 
+/** Columns carry their index, or LibreOffice counts on from those of the worksheet before. */
 function* worksheetXml({ name, widths, rows }: Grid): Pausing<Html> {
   const data = yield* mapPausing(rows, (row) => rowXml(row, widths.length));
   return markup`<Worksheet ss:Name="${name}"><Table>
-${widths.map((width) => markup`<Column ss:Width="${Math.round(width * POINTS_PER_CHARACTER)}"/>`)}
+${widths.map((width, at) => markup`<Column ss:Index="${at + 1}" ss:Width="${Math.round(width * POINTS_PER_CHARACTER)}"/>`)}
 ${data}</Table><WorksheetOptions xmlns="urn:schemas-microsoft-com:office:excel"><FitToPage/><Print><FitHeight>0</FitHeight></Print></WorksheetOptions></Worksheet>`;
 }
 
 /** The workbook as SpreadsheetML 2003, for a file named .xls. */
 export function* xlsOf(workbook: Workbook, branding: Branding, date: Date): Pausing<string> {
   const { grids, styles } = yield* gridsOf(workbook, branding, date);
-  const sheets: Html[] = [];
-  for (const grid of grids) sheets.push(yield* worksheetXml(grid));
+  const worksheets: Html[] = [];
+  for (const grid of grids) worksheets.push(yield* worksheetXml(grid));
   return String(markup`<?xml version="1.0" encoding="UTF-8"?>
 <?mso-application progid="Excel.Sheet"?>
 <Workbook xmlns="urn:schemas-microsoft-com:office:spreadsheet" xmlns:ss="urn:schemas-microsoft-com:office:spreadsheet">
 <Styles>${styles.map(styleXml)}</Styles>
-${sheets}
+${worksheets}
 </Workbook>`);
 }

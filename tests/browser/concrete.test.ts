@@ -31,7 +31,7 @@ async function typeJob(app, job) {
 
 const totalShows = (app, text) => app.total().filter({ hasText: text }).waitFor();
 
-async function pourSheet(app, name) {
+async function pourReport(app, name) {
   const html = await printedPage(app.page, () => app.press('Pour sheet'));
   const pdf = await readPdf(app.page.context().browser(), html, name);
   assert.deepEqual(pdf.overflows, []);
@@ -81,7 +81,7 @@ test('the garage, in feet and inches, ends in an order for 13 yd³', () =>
         /Date: .*Ready-mix concrete 4000 psi: 13 yd³ \(1 load of 10 yd³ and 1 of 3 yd³\)/s,
       );
 
-      const { text } = await pourSheet(app, 'pour-garage');
+      const { text } = await pourReport(app, 'pour-garage');
       assertHolds(text, [`24' 6" × 22' 0" × 4"`, '24.5 × 22 × 0.33333 = 179.667 ft³', '11.691 yd³ × (1 + 10%)']);
       assert.doesNotMatch(text, /dry/i);
     },
@@ -96,7 +96,7 @@ test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
     await typeJob(app, HOUSE);
     await totalShows(app, /84\.899 m³.*634 bags/);
 
-    const { text, pages } = await pourSheet(app, 'pour-house');
+    const { text, pages } = await pourReport(app, 'pour-house');
     assertHolds(text, [...HOUSE.map(([name]) => name), '634 bags', '134.666 m³', 'M7.5 (1:4:8)', 'Working']);
     assert.match(pages.at(-1), new RegExp(`Page ${pages.length} of ${pages.length}`));
 
@@ -153,7 +153,7 @@ test('a full pour with long names and large sizes stays tidy, and refuses a 501s
     await app.press('Show the working');
     await app.see('Volumes, sizes in m');
     await assertTidy(app);
-    assertHolds((await pourSheet(app, 'pour-full')).text, ['<east> wing', 'Formwork area']);
+    assertHolds((await pourReport(app, 'pour-full')).text, ['<east> wing', 'Formwork area']);
   }));
 
 test('the browser’s Back closes one page at a time, and then leaves the job', () =>

@@ -19,10 +19,13 @@ for (const format of ['xls', 'xlsx'] as const) {
     const [filled] = billOf([
       { quantity: 2, rate: 10 },
       { quantity: 3, rate: 0 },
-    ]).workbook().sheets;
+    ]).workbook().worksheets;
     const rows = [filled.rows[0], filled.rows[1]().with(4, 7.5)];
-    const sheets = [...workbooks.map(({ sheets: [bill] }, at) => ({ ...bill, name: `Q${at}` })), { ...filled, rows }];
-    const read = readSpreadsheet(withoutResults(fileOf(format, { ...workbooks[0], subject: 'Sample', sheets })));
+    const worksheets = [
+      ...workbooks.map(({ worksheets: [bill] }, at) => ({ ...bill, name: `Q${at}` })),
+      { ...filled, rows },
+    ];
+    const read = readSpreadsheet(withoutResults(fileOf(format, { ...workbooks[0], subject: 'Sample', worksheets })));
 
     projects.forEach((project, at) => {
       const { subtotal, tax, total } = expectedCents(project);

@@ -2,7 +2,7 @@
 import { FRESH_BASIS } from '@/calculators/basis';
 import { planCutting } from '@/calculators/cutting/plan';
 import { steelPrint } from '@/calculators/schedule/print';
-import { pourSheet } from '@/reports/pourSheet';
+import { pourReport } from '@/reports/pourReport';
 import { cuttingSections, scheduleReport, scheduleWorkbook } from '@/reports/steel';
 import { scheduleOf } from '../unit/schedule/typing';
 import { times } from '../unit/storage/samples';
@@ -27,7 +27,7 @@ export function everyReport(rows: number, textAt: (row: number) => string) {
   const order = planCutting(job, FRESH_BASIS).value;
   return {
     bill: billOf(lines, { name: text, client: text, location: text }),
-    pour: { report: () => pourSheet(solved, text) },
+    pour: { report: () => pourReport(solved, text) },
     schedule: {
       report: () => scheduleReport(print, cuttingSections(order, FRESH_BASIS)),
       workbook: () => scheduleWorkbook(print),

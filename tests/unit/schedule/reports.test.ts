@@ -131,7 +131,7 @@ describe('an order', () => {
 });
 
 describe('the spreadsheet', () => {
-  const sheetOf = (...given) => rowsOf(steel.scheduleWorkbook(printOf(...given)).sheets[0]);
+  const sheetOf = (...given) => rowsOf(steel.scheduleWorkbook(printOf(...given)).worksheets[0]);
 
   it('is in inches, feet and pounds, with formulas that give its values', () =>
     expect(sheetOf([{ size: '#5', A: '20 ft', each: 5, members: 2 }], {}, IMPERIAL)[0]).toMatchObject({

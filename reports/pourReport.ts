@@ -114,7 +114,7 @@ const workingTable = (pour: SolvedPour): Table => ({
 });
 
 /** For the site and the checking engineer, so it carries no prices. */
-export function pourSheet(pour: SolvedPour, subject: string): Report {
+export function pourReport(pour: SolvedPour, subject: string): Report {
   const { total, options } = pour;
   const blocks: Block[] = [
     { kind: 'stats', title: 'Quantities', stats: statsOf([total.headline, ...total.stats]) },

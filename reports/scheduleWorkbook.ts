@@ -7,16 +7,16 @@ import { plusPercent } from '@/functions/measure/arithmetic';
 import { right } from './columns';
 import { scheduleHeading } from './schedule';
 import { barColumns, figure } from './scheduleColumns';
-import type { KeyFact, SheetCell, Workbook, Worksheet } from './types';
+import type { NumberCell, WorksheetCell, Workbook, Worksheet } from './types';
 
 const sumAbove = (rows: number): string => `SUM(R[-${rows}]C:R[-1]C)`;
 
-function barSheet(print: SteelPrint): Worksheet {
+function barWorksheet(print: SteelPrint): Worksheet {
   const { rules, totals } = print;
   const { weight } = SCHEDULE_UNITS[rules.basis.unitSystem];
   const bars = printedBars(print);
   const columns = barColumns(rules).filter(({ usedBy }) => !usedBy || bars.some(usedBy));
-  const total = columns.map(({ label }, at): SheetCell => {
+  const total = columns.map(({ label }, at): WorksheetCell => {
     if (label === `Weight (${weight})`) return figure(totals.netKg, weight, sumAbove(bars.length));
     return at ? '' : 'Net weight';
   });
@@ -28,10 +28,10 @@ function barSheet(print: SteelPrint): Worksheet {
   };
 }
 
-function summarySheet(by: string, subtotals: [string, Subtotal][], { rules, totals }: SteelPrint): Worksheet {
+function summaryWorksheet(by: string, subtotals: [string, Subtotal][], { rules, totals }: SteelPrint): Worksheet {
   const { run, weight, tonnage } = SCHEDULE_UNITS[rules.basis.unitSystem];
   const { wastagePct } = rules;
-  const figures = ({ count, totalLength, kg }: Subtotal, formula?: string): KeyFact[] => [
+  const figures = ({ count, totalLength, kg }: Subtotal, formula?: string): NumberCell[] => [
     { value: count, formula },
     figure(totalLength, run, formula),
     figure(kg, weight, formula),
@@ -61,10 +61,10 @@ export function scheduleWorkbook(print: SteelPrint, title?: string): Workbook {
   return {
     ...heading,
     facts: [...heading.facts, { label: 'Stock length', value: rules.stockText }],
-    sheets: [
-      barSheet(print),
-      { ...summarySheet('Size', bySize, print), notes: [{ lines: besides.flatMap((line) => line || []) }] },
-      summarySheet('Member', byMember, print),
+    worksheets: [
+      barWorksheet(print),
+      { ...summaryWorksheet('Size', bySize, print), notes: [{ lines: besides.flatMap((line) => line || []) }] },
+      summaryWorksheet('Member', byMember, print),
     ],
   };
 }
