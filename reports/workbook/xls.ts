@@ -11,7 +11,7 @@ const POINTS_PER_CHARACTER = 5.6;
  * but wraps text that is justified.
  */
 const styleXml = ({ size, bold, ink, ground, right, wraps, format }: Style, id: number): Html =>
-  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${right ? 'Right' : wraps ? 'Justify' : 'Left'}"${right && markup` ss:Indent="1"`} ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
+  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${wraps ? 'Justify' : right ? 'Right' : 'Left'}" ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
 
 function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
   const look = markup`ss:StyleID="s${style}"${mergeAcross > 0 && markup` ss:MergeAcross="${mergeAcross}"`}`;

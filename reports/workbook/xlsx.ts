@@ -59,7 +59,7 @@ function stylesXml(styles: Style[]): Html {
   const grounds = [...new Set(styles.flatMap(({ ground }) => ground ?? []))];
   const cellFormats = styles.map(({ format, ground, right }, at) => {
     const formatId = formats.includes(format) ? FIRST_FORMAT + formats.indexOf(format) : 0;
-    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" indent="${Number(right)}" vertical="top" wrapText="1"/></xf>`;
+    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" vertical="top" wrapText="1"/></xf>`;
   });
   return markup`<styleSheet xmlns="${MAIN}">
 ${formats.length > 0 && markup`<numFmts count="${formats.length}">${formats.map((format, at) => markup`<numFmt numFmtId="${FIRST_FORMAT + at}" formatCode="${format}"/>`)}</numFmts>`}

@@ -136,6 +136,16 @@ describe('the BOQ’s spreadsheets', () => {
     ]);
   });
 
+  it('gives LibreOffice a fill in each style, and a long description that wraps in a tall row', () => {
+    const { content } = fileOf('xls', billOf([{ description: 'Cut and bend. '.repeat(20) }]).workbook());
+    expect(content.match(/<Interior /g)).toHaveLength(content.match(/<Style /g).length);
+    const [, height, style] = /ss:Height="(\d+)">.*ss:StyleID="(\w+)"><Data ss:Type="String">Cut and/.exec(content);
+    // 280 characters, at 50 to a line of 15 points.
+    expect(Number(height)).toBe(90);
+    expect(content).toContain(`<Style ss:ID="${style}"><Alignment ss:Horizontal="Justify"`);
+    expect(content).toContain('<Column ss:Index="1"');
+  });
+
   it('stores each formula of the .xlsx with its value', () => {
     const sheet = strFromU8(unzipSync(write('xlsx').content)['xl/worksheets/sheet1.xml']);
     const formulas = [...sheet.matchAll(/<c r="(\w+)"[^>]*><f>([^<]*)<\/f><v>([^<]*)/g)];
