@@ -20,5 +20,13 @@ export function ShareOrder({ text, before, ...button }: Props): ReactElement {
     const sent = await share('text');
     if (sent && accepted(sent) === 'copied') toast.done('Order copied');
   }
-  return <Button {...button} icon="share-outline" label="Share order" busy={busy !== undefined} onPress={send} />;
+  return (
+    <Button
+      {...button}
+      icon="share-outline"
+      label="Share order"
+      busy={busy !== undefined}
+      onPress={() => void send()}
+    />
+  );
 }

@@ -115,7 +115,7 @@ test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
     await app.fill({ Count: '32' });
     await app.press('Done');
     await app.press('Save to project');
-    await app.press('Update it and its 3 BOQ lines');
+    await app.press('Update in House');
     await app.press('Open');
     await lines.filter({ hasText: /Cement651 bag/ }).waitFor();
     assert.equal(await lines.count(), 3);

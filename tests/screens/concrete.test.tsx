@@ -11,7 +11,7 @@ async function typeSlab() {
 
 async function priceGoods(prices) {
   const priced = BUILT_IN_MATERIALS.filter(({ id }) => prices[id]);
-  void saveMaterials(priced.map((one) => ({ ...one, unitPrice: prices[one.id], currency: 'USD' })));
+  void saveMaterials(priced.map((one) => ({ ...one, unitPrice: prices[one.id], currency: '$' })));
   await settle();
 }
 
