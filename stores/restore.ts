@@ -3,6 +3,7 @@ import { logosIn, swapLogos } from '@/services/backup/logos';
 import { planRestore } from '@/services/backup/plan';
 import { ofKind } from '@/services/backup/planning';
 import { readBackup } from '@/services/backup/read';
+import { phoneDecimalMark } from '@/services/locale';
 import { removeLogo, storeLogo } from '@/services/logo';
 import { chooseText } from '@/services/readFile';
 import { repository } from '@/services/storage';
@@ -41,7 +42,7 @@ export async function chooseBackup(
   progress(0);
   await flushPending();
   return inTurn(async () => {
-    const read = await readBackup(file.value.content, stage(progress, 0, 0.7));
+    const read = await readBackup(file.value.content, phoneDecimalMark(), stage(progress, 0, 0.7));
     if (!read.ok) throw new Refusal(refusal(read).error);
     const projectsOnly = scope === 'projects' || read.value.handover !== undefined;
     const backup = projectsOnly ? { ...read.value, records: read.value.records.filter(inProject) } : read.value;

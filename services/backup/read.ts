@@ -1,7 +1,7 @@
 import { parseJson } from '@/functions/parseJson';
-import { phoneDecimalMark } from '@/services/locale';
 import type { OnProgress } from '@/services/storage/textStore';
 import { BACKUP_FORMAT, backupFileSchema, backupHeadSchema, type Backup } from '@/types/backup';
+import type { DecimalMark } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import { FORMAT_VERSION } from '@/types/stored';
 import { readRecords } from './readRecords';
@@ -33,7 +33,11 @@ function whyNotJson(text: string): string {
 }
 
 /** Checks a file that may be anything. A refusal names the cause. */
-export async function readBackup(content: string, onProgress: OnProgress): Promise<Result<Backup>> {
+export async function readBackup(
+  content: string,
+  phoneMark: DecimalMark,
+  onProgress: OnProgress,
+): Promise<Result<Backup>> {
   // Trimming also drops a byte order mark.
   const text = content.trim();
   const json = parseJson(text);
@@ -53,7 +57,7 @@ export async function readBackup(content: string, onProgress: OnProgress): Promi
       onProgress(which * total + done, 2 * total);
   if (head.version < FORMAT_VERSION) {
     const { upgradeFile } = await import('@/services/format1');
-    file.records = await upgradeFile(file.records, createdAt, phoneDecimalMark(), half(0));
+    file.records = await upgradeFile(file.records, createdAt, phoneMark, half(0));
   }
   return ok({
     createdAt,

@@ -1,5 +1,6 @@
 // Starts the real stores and services afresh on a stand-in disk, as a launch of the app would.
 import { expect, jest } from '@jest/globals';
+import { readFileSync } from 'node:fs';
 import type { Disk } from './disk';
 
 export const quiet = () => undefined;
@@ -16,14 +17,12 @@ const STORES = [
 ];
 
 // Modules without state are loaded once, to make a launch quick.
-const STATELESS = [
-  ...['zod/mini', 'zustand', 'date-fns/format', 'country-to-currency', '@/functions/newId', '@/reports/heading'],
-  ...['billing/follow', 'projects/relink', 'measure/format'].map((name) => `@/functions/${name}`),
-  ...['backup', 'project', 'stored'].map((name) => `@/types/${name}`),
+const PURE = /(?<=from ')@\/(functions|data|types|constants|reports|services\/backup)\/[^']+/g;
+const STATELESS = new Set([
+  ...['zod/mini', 'zustand', 'date-fns/format', 'country-to-currency', '@/services/format1'],
   ...['keys', 'limits', 'parts', 'repository'].map((name) => `@/services/storage/${name}`),
-  ...['plan', 'planning', 'projectCopies', 'readRecords', 'write'].map((name) => `@/services/backup/${name}`),
-  '@/services/format1',
-];
+  ...STORES.flatMap((name) => readFileSync(`stores/${name}.ts`, 'utf8').match(PURE) ?? []),
+]);
 for (const name of STATELESS) {
   const exports = jest.requireActual(name);
   jest.doMock(name, () => exports);
