@@ -112,8 +112,8 @@ async function run(seed: number) {
       must(await edits[random(edits.length)]());
       const after = await contentsOf(app);
       // A word with a second copy on the phone was overwritten too, in one of the two.
-      const times = (contents, word) => JSON.stringify(contents).split(word).length;
-      for (const word of wordsIn(before)) if (times(after, word) < times(before, word)) overwritten.add(word);
+      const [was, now] = [before, after].map((contents) => JSON.stringify(contents));
+      for (const word of wordsIn(before)) if (now.split(word).length < was.split(word).length) overwritten.add(word);
       counts.edits++;
       continue;
     }
@@ -138,9 +138,8 @@ async function run(seed: number) {
 
     // A project that the sheet does not name as replaced is exactly as it was.
     const replaced = plan.outcomes.filter(({ kind, fate }) => kind === 'project' && fate === 'replaced');
-    const changed = before.projects.filter(
-      (one) => !after.projects.some((now) => JSON.stringify(now) === JSON.stringify(one)),
-    );
+    const standing = new Set(after.projects.map((one) => JSON.stringify(one)));
+    const changed = before.projects.filter((one) => !standing.has(JSON.stringify(one)));
     expect(changed.length).toBeLessThanOrEqual(replaced.length);
   }
 }
