@@ -13,21 +13,30 @@ export const capOf = (field: Field): number => LIMITS.typedText + (field.kind ==
 const storedEntry = ({ key }: Field, entries: Entries): Entry | undefined =>
   Object.hasOwn(entries, key) ? entries[key] : undefined;
 
-/** The user's entry, or the field's default, with its unit filled in. For a choice it is always an option. */
-export function entryOf(field: Field, entries: Entries, basis: Basis): Entry {
-  const candidates = [storedEntry(field, entries), field.remember ? basis.remembered[field.key] : undefined];
-  const initial = (): Entry | undefined =>
-    typeof field.initial === 'string' ? { text: field.initial } : field.initial?.(basis);
+const initialOf = ({ initial }: Field, basis: Basis): Entry | undefined =>
+  typeof initial === 'string' ? { text: initial } : initial?.(basis);
+
+function offered({ options }: ChoiceField, entry: Entry | undefined): Entry | undefined {
+  if (entry) for (let at = 0; at < options.length; at++) if (options[at].value === entry.text) return entry;
+  return undefined;
+}
+
+function entryOver(field: Field, stored: Entry | undefined, basis: Basis): Entry {
+  const remembered = field.remember ? basis.remembered[field.key] : undefined;
   if (field.kind === 'choice') {
-    const offered = (entry?: Entry): boolean => field.options.some(({ value }) => value === entry?.text);
-    return [...candidates, initial()].find(offered) ?? { text: field.options[0].value };
+    const chosen = offered(field, stored) ?? offered(field, remembered) ?? offered(field, initialOf(field, basis));
+    return chosen ?? { text: field.options[0].value };
   }
-  const entry = candidates.find(Boolean) ?? initial() ?? { text: '' };
+  const entry = stored ?? remembered ?? initialOf(field, basis) ?? { text: '' };
   if (field.kind !== 'measure') return entry;
   // An empty field has no size to keep, so it takes the unit system that is now in use.
   const units = field.units[basis.unitSystem];
   return isUnitId(entry.unit) && (entry.text || units.includes(entry.unit)) ? entry : { ...entry, unit: units[0] };
 }
+
+/** The user's entry, or the field's default, with its unit filled in. For a choice it is always an option. */
+export const entryOf = (field: Field, entries: Entries, basis: Basis): Entry =>
+  entryOver(field, storedEntry(field, entries), basis);
 
 function readChoice(field: ChoiceField, entry: Entry, stored: Entry | undefined): FieldReading {
   if (!stored || stored.text === entry.text || field.elsewhere?.includes(stored.text)) return { entry };
@@ -49,25 +58,29 @@ function readText(field: TextField, entry: Entry, mark: DecimalMark): FieldReadi
 export function readFields(fields: readonly Field[], entries: Entries, basis: Basis): Reading {
   const reading: Reading = { fields: {}, values: {}, texts: {}, missing: [], valid: true };
   for (const field of fields) {
-    const entry = entryOf(field, entries, basis);
-    const text = entry.text.trim();
+    const { key } = field;
+    const stored = storedEntry(field, entries);
+    const entry = entryOver(field, stored, basis);
     let read: FieldReading;
     if (field.kind === 'choice') {
-      reading.texts[field.key] = entry.text;
-      read = readChoice(field, entry, storedEntry(field, entries));
-    } else if (field.kind === 'text') {
-      reading.texts[field.key] = text;
-      read = readText(field, entry, basis.decimalMark);
+      reading.texts[key] = entry.text;
+      read = readChoice(field, entry, stored);
     } else {
-      const [numeric, value] = readNumeric(field, entry, basis);
-      read = numeric;
-      if (value !== undefined) reading.values[field.key] = value;
+      const text = entry.text.trim();
+      if (field.kind === 'text') {
+        reading.texts[key] = text;
+        read = readText(field, entry, basis.decimalMark);
+      } else {
+        const numeric = readNumeric(field, entry, basis);
+        read = numeric[0];
+        if (numeric[1] !== undefined) reading.values[key] = numeric[1];
+      }
+      if (!text && !field.optional) reading.missing.push(field.label);
     }
-    reading.fields[field.key] = read;
-    const missing = !text && !field.optional && field.kind !== 'choice';
-    if (missing) reading.missing.push(field.label);
-    if (missing || read.error) reading.valid = false;
+    reading.fields[key] = read;
+    if (read.error) reading.valid = false;
   }
+  if (reading.missing.length) reading.valid = false;
   return reading;
 }
 
@@ -76,9 +89,9 @@ const inSentence = (label: string): string =>
 
 /** The doubt of each field whose entry is legal but unlikely. */
 export function findDoubts(fields: readonly Field[], reading: Reading): Doubt<Entries>[] {
-  return fields.flatMap(({ key, label }) => {
+  const doubted = fields.filter(({ key }) => reading.fields[key].doubt);
+  return doubted.map(({ key, label }) => {
     const { doubt, cure } = reading.fields[key];
-    if (!doubt) return [];
     return {
       caution: `Check ${inSentence(label)}`,
       text: `${label}: ${doubt}`,

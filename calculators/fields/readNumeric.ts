@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { UNITS, type UnitId } from '@/data/units';
-import { fromBase } from '@/functions/measure/convert';
+import { fromBase, toBase } from '@/functions/measure/convert';
 import { formatMeasure, formatNumber } from '@/functions/measure/format';
 import { parseMeasure, parseSum } from '@/functions/measure/parseSum';
 import { settle } from '@/functions/measure/rounding';
@@ -14,13 +14,16 @@ function offeredUnits({ units }: MeasureField, unit: UnitId, system: UnitSystem)
   return units[system].includes(unit) ? units[system] : [unit, ...units[system]];
 }
 
+/** Most entries are whole numbers, which need no parser. A schedule has thousands. */
+const WHOLE = /^\d{1,9}$/;
+
 function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, mark: DecimalMark): Result<number> {
-  const parsed = parseMeasure(text, unit, mark);
+  const parsed = WHOLE.test(text) ? ok(toBase(Number(text), unit)) : parseMeasure(text, unit, mark);
   if (!parsed.ok) return parsed;
   const value = exact ?? parsed.value;
   if (value < 0 || (value === 0 && !field.optional)) return fail('Must be greater than 0');
   const { max = LIMITS.dimensionM } = field;
-  if (settle(value) <= max) return ok(value);
+  if (value <= max || settle(value) <= max) return ok(value);
   const base = { length: 'm', area: 'm²', volume: 'm³', mass: 'kg' }[UNITS[unit].dimension];
   return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
 }
@@ -32,7 +35,8 @@ function parseAs({ suffix, unit }: NumberField, text: string, mark: DecimalMark)
 }
 
 function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
-  const parsed = field.kind === 'number' ? parseAs(field, text, mark) : parseSum(text, mark);
+  const parse = (): Result<number> => (field.kind === 'number' ? parseAs(field, text, mark) : parseSum(text, mark));
+  const parsed = WHOLE.test(text) ? ok(Number(text)) : parse();
   if (!parsed.ok) return parsed;
   const { value } = parsed;
   if (field.kind === 'count') {
@@ -47,7 +51,9 @@ function readNumber(field: CountField | NumberField, text: string, mark: Decimal
   return value > max ? fail(`Must be at most ${formatNumber(max, mark, 6)}`) : parsed;
 }
 
-const isLikely = (value: number, [least, most]: Likely): boolean => settle(value) >= least && settle(value) <= most;
+const isWithin = (value: number, range: Likely): boolean => value >= range[0] && value <= range[1];
+
+const isLikely = (value: number, likely: Likely): boolean => isWithin(value, likely) || isWithin(settle(value), likely);
 
 /** The same digits in the unit that brings them nearest to the middle of the likely range. Centimetres come last. */
 function findCure(field: MeasureField, likely: Likely, read: FieldReading, mark: DecimalMark): Preset | undefined {

@@ -10,6 +10,8 @@ export interface TableKind<Role extends string> extends Vocabulary<Role> {
   labels: Record<Role, string>;
   /** Roles that a row's editor always offers, and whose rival columns are asked about. */
   essential: readonly Role[];
+  /** Roles that few files but the app's own have. They are offered only where a column has one. */
+  rare: readonly Role[];
   /** Gives further roles by the cells alone. */
   refine: (roles: (Role | undefined)[], samples: readonly SourceCell[][], table: FoundTable) => void;
 }
@@ -74,7 +76,12 @@ export function layOut<Role extends string>(
   const assume: Layout<Role>['assume'] = ({ guess, question, why, ...rest }) => {
     const answer = rest.options.find(({ value }) => value === corrections.answers[rest.key])?.value as typeof guess;
     const value = answer ?? guess;
-    assumptions.push({ ...rest, value, ...(value === undefined ? { question } : value === guess && { why }) });
+    assumptions.push({
+      ...rest,
+      value,
+      inferred: !guess || !!why,
+      ...(value === undefined ? { question } : value === guess && { why }),
+    });
     return value;
   };
 
@@ -147,7 +154,9 @@ export function layOut<Role extends string>(
         assumptions,
         leftOut: leftOut.sort((a, b) => a.at - b.at),
         tables: tables.map((one, at) => ({ value: String(at), label: tableName(one) })),
-        roles: Object.entries<string>(kind.labels).map(([value, label]) => ({ value, label })),
+        roles: Object.entries<string>(kind.labels)
+          .filter(([role]) => !kind.rare.includes(role as Role) || roles.includes(role as Role))
+          .map(([value, label]) => ({ value, label })),
         columns: samples.flatMap((cells, at) =>
           labels[at] || cells.length
             ? { at, label: columnName(labels, at), sample: cells.slice(0, 3).join(' · '), role: roles[at] ?? '' }

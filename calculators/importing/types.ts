@@ -29,6 +29,8 @@ export interface Assumption {
   options: readonly Option[];
   value?: string;
   question?: string;
+  /** The file does not state it, so it is shown open. */
+  inferred?: boolean;
   /** Why this value was taken. */
   why?: string;
 }

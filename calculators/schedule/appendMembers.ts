@@ -33,7 +33,7 @@ export function appendMembers(
   const taken = takenNames(job, basis);
   const tries = new Map<string, number>();
 
-  const markOf = (entries: Entries): Mark => {
+  const markOf = (entries: Entries, memberCount: number): Mark => {
     const id = newId();
     const given = entries.mark?.text.trim();
     if (!given) return { id, entries: withoutName(entries) };
@@ -43,7 +43,7 @@ export function appendMembers(
       if (taken.has(markKey(text))) continue;
       // Entries that have been read already are not read again while they are the same object.
       const mark = { id, entries: text === entries.mark.text ? entries : { ...entries, mark: { text } } };
-      const names = namesOf(listOwnMark(mark, rules, 1));
+      const names = namesOf(listOwnMark(mark, rules, memberCount));
       if (names.some((name) => taken.has(name))) continue;
       for (const name of names) taken.add(name);
       tries.set(given, copy);
@@ -53,7 +53,7 @@ export function appendMembers(
   const added = groups.map(({ name, count, marks }): Member => {
     const member = shapelessMember(name);
     const entries = count ? { ...member.entries, count: { text: String(count) } } : member.entries;
-    return { ...member, entries, marks: marks.map(markOf) };
+    return { ...member, entries, marks: marks.map((one) => markOf(one, count || 1)) };
   });
   return ok({
     job: keepNumbers({ ...job, members: [...job.members, ...added] }),

@@ -37,7 +37,9 @@ const STATED_TOLERANCE: Record<UnitSystem, number> = { metric: toBase(25, 'mm'),
 
 export const MOVED = 'Its member has changed since this mark was edited';
 
-function lapsOf(whole: ScheduledBar, rules: ScheduleRules): Pick<ListedMark, 'bars' | 'flags' | 'unlapped'> {
+type Laps = Pick<ListedMark, 'bars' | 'flags' | 'unlapped'>;
+
+function lapsOf(whole: ScheduledBar, rules: ScheduleRules): Laps {
   if (!isOverStock(whole, rules)) return { bars: [whole], flags: whole.flags };
   if (whole.keptWhole)
     return { bars: [whole], flags: [`Longer than the ${rules.stockText} stock, and kept whole`, ...whole.flags] };
@@ -55,7 +57,7 @@ function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: numb
   const { reading, cut, isError } = read;
   const { stated } = reading.values;
   const whole = barOf(read, memberCount);
-  const laps = whole ? lapsOf(whole, rules) : { bars: [], flags: read.flags };
+  const laps: Laps = whole ? lapsOf(whole, rules) : { bars: [], flags: read.flags };
   const over = cut && stated ? stated - cut.length : 0;
   const differs = isUnder(STATED_TOLERANCE[rules.basis.unitSystem], Math.abs(over));
   const statedFlag = (): string =>
@@ -66,7 +68,8 @@ function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: numb
     entries,
     read,
     whole,
-    ...laps,
+    bars: laps.bars,
+    unlapped: laps.unlapped,
     flags: differs ? [statedFlag(), ...laps.flags] : laps.flags,
     differs,
     problem: whole ? undefined : (read.problem ?? 'Its member has no count'),

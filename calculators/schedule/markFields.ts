@@ -44,6 +44,8 @@ const BENT_AS = choice(
   { control: 'segments' },
 );
 
+const UNHOOKED = [...HOOK_ENDS.map(({ hook }) => hook), BENT_AS];
+
 const LINK_ALLOWANCE = allowanceField('allowance', 'Hook allowance');
 
 export const isHookKey = (key: string): boolean => /^(hook|allowance|bentAs)/.test(key);
@@ -52,6 +54,7 @@ function hookFields(shape: ShapeCode, entries: Entries, bySiteRule: boolean): Fi
   const linkHook = linkHookKey(shape);
   if (linkHook) return bySiteRule && !entries[linkHook]?.text.trim() ? [LINK_ALLOWANCE] : [];
   if (!takesHooks(shape)) return [];
+  if (!entries.hookStart && !entries.hookEnd) return UNHOOKED;
   const hooked = HOOK_ENDS.filter(({ hook }) => bySiteRule && Number(entries[hook.key]?.text));
   return [...HOOK_ENDS.map(({ hook }) => hook), ...hooked.map(({ allowance }) => allowance), BENT_AS];
 }
@@ -72,8 +75,10 @@ const BY_SPACING = [
 ];
 
 /** While it is empty the mark follows its member's count. A typed one cannot be 0. */
-const membersField = (entries: Entries): Field =>
-  count('members', 'Members', { optional: !entries.members?.text.trim(), half });
+const MEMBERS = {
+  empty: count('members', 'Members', { optional: true, half }),
+  typed: count('members', 'Members', { optional: false, half }),
+};
 
 const MARK = text('mark', 'Mark', MARK_LENGTH, { literal: true, half });
 const STATED = shortLength('stated', 'Stated length', { optional: true, half });
@@ -109,7 +114,7 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
     size: SIZE[basis.unitSystem],
     legs: shapeFields(shape, entries),
     count: entries.countBy?.text === 'spacing' ? BY_SPACING : BY_NUMBER,
-    members: membersField(entries),
+    members: entries.members?.text.trim() ? MEMBERS.typed : MEMBERS.empty,
     countBy: COUNT_BY,
     hooks: hookFields(shape, entries, method === 'site'),
     mark: MARK,
@@ -117,4 +122,4 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
   };
 }
 
-export const listOf = (groups: MarkFields): Field[] => Object.values(groups).flat();
+export const listOf = (groups: MarkFields): Field[] => ([] as Field[]).concat(...Object.values(groups));

@@ -5,6 +5,7 @@ import { findShape, FREE_SHAPE, NO_SHAPE, SHAPE_CODES } from '@/data/shapeCodes'
 import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { linkHookKey } from '@/functions/rebar/path';
 import type { Entries } from '@/types/measure';
+import { cachedBy } from './cachedBy';
 
 /** The legs that code 99 can have. */
 export const FREE_LEGS = [...'ABCDEFGHIJKLMNOP'];
@@ -64,9 +65,14 @@ function freeFields(entries: Entries): Field[] {
   return [LEG_COUNT, ...legs];
 }
 
+const letterFields = cachedBy(
+  (shape: ShapeCode): Field[] => Object.keys(shape.sample).map((letter) => letterField(shape, letter)),
+  () => [],
+);
+
 /** The fields that size a shape. */
 export const shapeFields = (shape: ShapeCode, entries: Entries): Field[] =>
-  shape === FREE_SHAPE ? freeFields(entries) : Object.keys(shape.sample).map((letter) => letterField(shape, letter));
+  shape === FREE_SHAPE ? freeFields(entries) : letterFields(shape);
 
 /** The shape that a mark has. Code 99 takes its path from what is typed. */
 export function shapeOf({ texts, values }: Reading): ShapeCode {

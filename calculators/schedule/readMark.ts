@@ -35,6 +35,8 @@ export const readingRules = ({ basis, method, step }: MarkRules): unknown[] => [
   step,
 ];
 
+const NO_PROBLEM: WithProblem = { isError: false };
+
 function specOf(reading: Reading): BarSpec {
   const { texts, values } = reading;
   const shape = shapeOf(reading);
@@ -57,16 +59,18 @@ export const readMark = cachedBy((entries: Entries, rules: MarkRules): MarkReadi
   const fields = listOf(groups);
   const reading = readFields(fields, entries, rules.basis);
   const spec = specOf(reading);
-  const read = { groups, reading, spec, flags: [], doubts: findDoubts(fields, reading) };
+  const doubts = findDoubts(fields, reading);
   const isRead = ({ kind, key }: Field): boolean =>
     kind === 'choice' ? !reading.fields[key].error : reading.values[key] !== undefined;
 
-  const sized = [groups.code, groups.size, ...groups.legs, ...groups.hooks].every(isRead);
+  const sized = reading.valid || [groups.code, groups.size, ...groups.legs, ...groups.hooks].every(isRead);
   const cutting = sized ? cutBar(spec, rules, (metres) => showFine(metres, rules.basis)) : undefined;
-  if (cutting && !cutting.ok) return { ...read, ...refuse(reading, cutting) };
+  if (cutting && !cutting.ok) return { groups, reading, spec, doubts, flags: [], ...refuse(reading, cutting) };
   if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter))
     refuse(reading, { field: 'spacing', error: 'Less than the bar’s own diameter' });
-  return { ...read, ...cutting?.value, ...findProblem(fields, reading) };
+  const { cut, flags = [] } = cutting?.value ?? {};
+  const { problem, isError } = reading.valid ? NO_PROBLEM : findProblem(fields, reading);
+  return { groups, reading, spec, doubts, cut, flags, problem, isError };
 }, readingRules);
 
 /** The whole bar of a mark that has no problem. `memberCount` serves unless the mark has a count of members of its own. */

@@ -37,7 +37,8 @@ export function weighBar(bar: CountedBar): ScheduledBar {
   const { size } = bar.spec;
   const count = bar.members * bar.each;
   const totalLength = count * bar.cut.length;
-  return { ...bar, size, count, cutLength: bar.cut.length, totalLength, kg: totalLength * size.kgPerM };
+  // Fields that follow a spread are slow to add without a JIT.
+  return Object.assign({}, bar, { size, count, cutLength: bar.cut.length, totalLength, kg: totalLength * size.kgPerM });
 }
 
 export const isOverStock = ({ cutLength }: Pick<ScheduledBar, 'cutLength'>, { stock }: { stock: number }): boolean =>

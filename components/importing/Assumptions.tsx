@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Assumption } from '@/calculators/importing/types';
-import { Card } from '@/components/common/Card';
+import { Card, Disclosure } from '@/components/common/Card';
 import { Chips } from '@/components/common/Chips';
 import { Text } from '@/components/common/Text';
 
@@ -10,19 +10,28 @@ interface Props {
   onAnswer: (key: string, value: string) => void;
 }
 
-/** What was taken from the file, each to be changed in a tap. */
-export function Assumptions({ assumptions, onAnswer }: Props): ReactElement | null {
+/** What was inferred stands open, to be changed in a tap. What the file states is summed up in a line. */
+export function Assumptions({ assumptions, onAnswer }: Props): ReactElement {
   const choices = assumptions.filter(({ options }) => options.length > 1);
-  if (choices.length === 0) return null;
+  const [inferred, stated] = [true, false].map((open) => choices.filter((one) => !!one.inferred === open));
+  const choiceOf = ({ key, label, options, value, why }: Assumption): ReactElement => (
+    <View key={key} className="gap-1">
+      <Text variant="label">{label}</Text>
+      <Chips label={label} options={options} value={value} onChange={(chosen) => onAnswer(key, chosen)} />
+      {why ? <Text variant="caption">{why}</Text> : null}
+    </View>
+  );
+  const summary = stated.map(
+    ({ label, options, value }) => `${label}: ${options.find((one) => one.value === value)?.label}`,
+  );
   return (
-    <Card>
-      {choices.map(({ key, label, options, value, why }) => (
-        <View key={key} className="gap-1">
-          <Text variant="label">{label}</Text>
-          <Chips label={label} options={options} value={value} onChange={(chosen) => onAnswer(key, chosen)} />
-          {why ? <Text variant="caption">{why}</Text> : null}
-        </View>
-      ))}
-    </Card>
+    <>
+      {inferred.length > 0 && <Card>{inferred.map(choiceOf)}</Card>}
+      {stated.length > 0 && (
+        <Disclosure title="Units and figures" summary={summary.join(' · ')}>
+          {stated.map(choiceOf)}
+        </Disclosure>
+      )}
+    </>
   );
 }

@@ -33,7 +33,7 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
   const list = lists.find(({ value }) => value === chosen) ?? lists.at(0);
   const asked = assumptions.find(({ question }) => question);
   const choice: Assumption[] =
-    tables.length > 1 ? [{ key: TABLE, label: 'Table', options: tables, value: String(table) }] : [];
+    tables.length > 1 ? [{ key: TABLE, label: 'Table', options: tables, value: String(table), inferred: true }] : [];
   const onAnswer = (key: string, value: string): void =>
     onCorrect(key === TABLE ? chooseTable(Number(value)) : answer(key, value));
 

@@ -4,14 +4,22 @@ import type { BarSpec, Cut, Gauge, Sizes } from './types';
 
 type Formula = NonNullable<Cut['formula']>;
 
+const TERMS = new Map<string, { factor: number; letter: string }[]>();
+
 /** The value of a sum of terms such as `2A + 0.57B − d`. */
-function evaluate(formula: string, values: Sizes): number {
-  let total = 0;
-  for (const term of formula.replace(/− /g, '+ -').split(' + ')) {
-    const factor = term.slice(0, -1);
-    total += (factor === '' ? 1 : factor === '-' ? -1 : Number(factor)) * values[term.slice(-1)];
+function evaluate(formula: string, sizes: Sizes, gauge: Sizes): number {
+  if (!TERMS.has(formula)) {
+    const terms = formula.replace(/− /g, '+ -').split(' + ');
+    const factorOf = (text: string): number => (text === '' ? 1 : text === '-' ? -1 : Number(text));
+    TERMS.set(
+      formula,
+      terms.map((term) => ({ factor: factorOf(term.slice(0, -1)), letter: term.slice(-1) })),
+    );
   }
-  return total;
+  return TERMS.get(formula)!.reduce(
+    (total, { factor, letter }) => total + factor * (gauge[letter] ?? sizes[letter]),
+    0,
+  );
 }
 
 /** The centreline of an arc, a ring or a helix. */
@@ -39,5 +47,5 @@ export function bsFormula(spec: BarSpec, gauge: Gauge): Formula | undefined {
   if (shape.form === 'helix') return B > A / 5 ? curveFormula(spec, gauge) : { text, length: C * Math.PI * (A - d) };
   if (shape.code === '51' && !C)
     return { text: '2A + 2B + max(16d, 160)', length: 2 * (A + B) + Math.max(16 * d, 0.16) };
-  return text ? { text, length: evaluate(text, { ...sizes, d, r, q: size.hookWidth ?? 3 * d + 2 * r }) } : undefined;
+  return text ? { text, length: evaluate(text, sizes, { d, r, q: size.hookWidth ?? 3 * d + 2 * r }) } : undefined;
 }

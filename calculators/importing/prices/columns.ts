@@ -34,6 +34,7 @@ function fits(role: PriceRole, cells: readonly SourceCell[]): boolean {
 export const PRICE_TABLE: TableKind<PriceRole> = {
   labels: LABELS,
   essential: ['name', 'unit', 'price'],
+  rare: ['goods', 'follows', 'result'],
   rules: [
     [/^((item|product|material|hsn) )?(code|sku|id)( no)?$|^(item|part|article) (no|nr|number)$/, 'code'],
     [/^(?!.*\b(tax|gst|vat|discount|total|list$))(.* )?(rate|price|preis|einzelpreis|prix|precio)\b/, 'price'],

@@ -123,6 +123,18 @@ const mean = (cells: readonly SourceCell[]): number =>
 export const SCHEDULE_TABLE: TableKind<string> = {
   labels: LABELS,
   essential: ['mark', 'size', 'length'],
+  rare: [
+    ...FREE_LEGS.slice(6),
+    'bends',
+    'helixTurns',
+    'allowanceStart',
+    'allowanceEnd',
+    'allowance',
+    'bentAs',
+    'overStock',
+    'span',
+    'spacing',
+  ],
   rules: RULES,
   fits,
   refine(roles, samples, table) {

@@ -17,14 +17,14 @@ export interface FileMember {
   first?: Row;
   /** That row is a heading, and no bar. */
   heading?: boolean;
-  marks: (RowMark & { row: Row })[];
+  marks: RowMark[];
 }
 
 const COUNT = /^(\d{1,4}) ?(nos?|off|x|×)\.?$/i;
 const MEMBER = /\b(beam|column|slab|footing|foundation|wall|stair|lintel|pile|raft)s?\b/i;
 const NOTE = /^(notes?\b|n\.?b\b|all (dim|len|bar)|[†*`#])/i;
 
-const isTotal = (row: Row): boolean => (row.cells.size === undefined || !isSize(row.cells.size)) && saysTotal(row);
+const isTotal = (row: Row): boolean => saysTotal(row) && (row.cells.size === undefined || !isSize(row.cells.size));
 
 /** A row of one phrase, with perhaps a count of members beside it. */
 function headingOf({ whole, cells, corrected }: Row): Pick<FileMember, 'name' | 'count'> | undefined {
@@ -111,7 +111,7 @@ export function* readMembers(
       if (row.cells.mark === undefined) spare++;
       if (member.marks.length === 0) members.push(member);
       member.count ??= read.value.members;
-      member.marks.push({ ...read.value, row });
+      member.marks.push(read.value);
     } else leaveOut(row, row.whole.filter(String).length === 1 ? 'A note or a stray cell' : read.error);
     yield at / rows.length;
   }

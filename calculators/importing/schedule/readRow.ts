@@ -18,6 +18,7 @@ import { isKeptWhole, ownNote, withShape } from './shape';
 import type { FileUnits } from './units';
 
 export interface RowMark {
+  row: TableRow<string>;
   entries: Entries;
   members: number;
   each: number;
@@ -114,6 +115,7 @@ export function readRow(
     const problem = shaped ? problemIn(shaped, rules) : 'Its turns are not given';
     if (shaped && !problem)
       return ok({
+        row,
         entries: shaped,
         members,
         each,
@@ -128,9 +130,9 @@ export function readRow(
         : `${quoted(cells.code)} is not a shape code of BS 8666:2020`;
 
   if (!length) return fail([unreadable ?? 'It has no length', unbent].filter(Boolean).join('. '));
-  const bare = { ...entries, code: { text: NO_SHAPE.code }, A: length };
+  const bare = { code: { text: NO_SHAPE.code }, A: length, ...entries };
   const problem = problemIn(bare, rules);
   if (problem) return fail(problem);
   if (unbent) remarks.push(`${unbent.replace(/\.$/, '')}. Only its cut length is taken`);
-  return ok({ entries: bare, members, each, length: metres, remarks });
+  return ok({ row, entries: bare, members, each, length: metres, remarks });
 }

@@ -76,7 +76,7 @@ export function assumeSettings(
   const guess = written ?? (job.steel.method || table.source.bvbs ? present : closestMethod(job, basis, rows, units));
   const method = assume<Method>({
     key: 'method',
-    label: 'Check cut lengths by',
+    label: 'Method',
     options: METHODS.map((value) => ({ value, label: METHOD_NAMES[value] })),
     guess,
     why:

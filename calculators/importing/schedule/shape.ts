@@ -85,7 +85,7 @@ export function withShape(
     const value = numberIn(cell, fileMark);
     return { text: value === undefined ? String(cell) : typedText(value, decimalMark) };
   };
-  const shaped: Entries = { ...entries, code: { text: shape.code } };
+  const shaped: Entries = { code: { text: shape.code }, ...entries };
   let letters = Object.keys(shape.sample);
   if (shape === FREE_SHAPE) {
     const turns = turnsOf(cells);

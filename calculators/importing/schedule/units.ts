@@ -132,7 +132,7 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
     lengthRoles.length === 1 &&
     assume({
       key: 'lengthOf',
-      label: 'Each length is of',
+      label: 'Length of',
       options: [
         { value: 'one', label: 'One bar' },
         { value: 'all', label: 'All the row’s bars' },
@@ -151,7 +151,7 @@ export function assumeUnits(layout: Layout<string>, rows: readonly Row[]): FileU
   ): UnitId =>
     assume<UnitId>({
       key,
-      label: `${label} in`,
+      label,
       options: UNIT_OPTIONS,
       guess,
       why: said ? undefined : 'The header states no unit, so this is taken from the figures.',
