@@ -1,5 +1,6 @@
 import { OUTSIDE, saysTotal, type Layout, type TableRow } from '@/calculators/importing/layout';
-import { numberIn, numberText } from '@/calculators/schedule/numbering';
+import { numberIn } from '@/calculators/schedule/markNames';
+import { numberText } from '@/calculators/schedule/numbering';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { LIMITS } from '@/constants/limits';
 import type { Steps } from '@/functions/steps';
