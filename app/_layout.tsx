@@ -1,5 +1,8 @@
 import '@/global.css';
 import { Crashed } from '@/components/shell/Crashed';
+import { watchBrowserBack } from '@/hooks/useBrowserBack';
+
+watchBrowserBack();
 
 export { AppRoot as default } from '@/components/shell/AppRoot';
 

@@ -56,7 +56,7 @@ export function describeMember(
   ];
   const grade = parts[0]?.grade?.name;
   return {
-    title: [name || 'No member', count > 1 && `× ${formatNumber(count, mark)}`, grade && `· ${grade}`]
+    title: [count > 1 && `${formatNumber(count, mark)} ×`, name || 'No member', grade && `· ${grade}`]
       .filter(Boolean)
       .join(' '),
     sizes: sizes.filter(Boolean).join(', '),

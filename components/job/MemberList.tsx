@@ -6,15 +6,17 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Hairline } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
+import { useToastsAbove } from '@/components/common/toast';
 import { MemberRow } from './MemberRow';
 import { useJob } from './useJob';
 
 const LIST = { ...BODY, gap: 0, padding: 0, paddingBottom: 0 };
-const ADD_ROW = { ...BODY, flexGrow: 0, padding: 0, paddingHorizontal: 12, paddingBottom: 0 };
+const ADD_ROW_HEIGHT = 48;
 
 export function MemberList(): ReactElement {
   const { job, basis, open } = useJob();
   const { pour, problem } = readJob(job, basis);
+  useToastsAbove(ADD_ROW_HEIGHT);
   const add = (): void => open({ kind: 'newMember' });
   if (job.members.length === 0)
     return (
@@ -42,7 +44,7 @@ export function MemberList(): ReactElement {
         initialNumToRender={12}
         windowSize={7}
       />
-      <View style={ADD_ROW}>
+      <View className="border-t border-line bg-card px-3">
         <Button kind="plain" icon="add" label="Add member" onPress={add} />
       </View>
     </>

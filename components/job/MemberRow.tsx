@@ -45,7 +45,7 @@ export function MemberRow({ sized, options, steelSettings, basis, problem, open 
       </View>
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="label" color="heading" numberOfLines={2} className="flex-1">
+          <Text variant="label" color="heading" numberOfLines={1} className="flex-1">
             {told.title}
           </Text>
           <Text variant="figure" className="max-w-[60%] text-right">

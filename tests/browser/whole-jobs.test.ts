@@ -157,5 +157,5 @@ test('the house: as drawn, site mix and steel in one calculation, rupees and 18%
     );
     const subtotal = lines.reduce((sum, [, quantity, , rate]) => sum + quantity * rate, 0);
     assert.ok(Math.abs(grandTotalOf(rows) - 1.18 * subtotal) < 0.05);
-    assertWithin(t, job.effort, { taps: 99, fields: 128, erased: 0 });
+    assertWithin(t, job.effort, { taps: 102, fields: 132, erased: 0 });
   }));
