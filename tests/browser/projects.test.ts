@@ -54,7 +54,6 @@ test('each project screen is tidy with long names and large amounts', () =>
     });
     await press('m²');
     await look('line');
-    await press('Keep numbers');
     await press('Save line');
     await fill({ 'Tax %': '18' });
     // 79.2 m³ is 27.969 brass: (27.969 × 6,500 + 24,500 × 1,450) × 1.18

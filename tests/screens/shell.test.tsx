@@ -22,21 +22,23 @@ describe('the shared calculator screen', () => {
   it('keeps the digits when a unit is tapped, and the size when the system is switched', async () => {
     await launch('/calculator/barWeight');
     await fill({ Length: '3048' });
-    await press('mm');
+    for (const unit of ['m', 'cm']) await press(`Length unit: ${unit}`);
+    expect(control('Length unit: mm')).toBeOnTheScreen();
     expect(field('Length').props.value).toBe('3048');
     await press('Metric');
     expect(field('Length').props.value).toBe('10');
-    expect(control('ft')).toBeChecked();
+    expect(control('Length unit: ft')).toBeOnTheScreen();
   });
 
-  it('has unfinished work after a restart, and clears it with a way back', async () => {
+  it('has unfinished work after a restart, and sets it aside for new work', async () => {
     await launch('/calculator/barWeight');
     await fill({ Length: '7' });
     await restart('/calculator/barWeight');
     expect(field('Length').props.value).toBe('7');
-    await press('Start again');
+    await press('Start new');
     expect(field('Length').props.value).toBe('');
-    await press('Undo');
+    await restart();
+    await press(/^Continue/);
     expect(field('Length').props.value).toBe('7');
   });
 });
