@@ -14,7 +14,7 @@ const WORDS = {
 
 export function ImportPage({ job, basis, update, close }: JobProps): ReactElement {
   function add(file: ScheduleImport): void {
-    const added = accepted(addImport(job, basis, file));
+    const added = accepted(addImport(file, job, basis));
     if (!added) return;
     update(() => added.job);
     close();

@@ -50,8 +50,8 @@ function cellOf({ t, v, w }: CellObject, separated: boolean): SourceCell {
   return tidy(separated ? text.replace(UTF8_RUN, asUtf8) : text);
 }
 
-function sourcesOf({ SheetNames, Sheets, bookType }: WorkBook): Source[] {
-  const separated = !bookType;
+function sourcesOf({ SheetNames, Sheets, bookType, Workbook }: WorkBook): Source[] {
+  const separated = !bookType && !Workbook;
   return SheetNames.map((name) => ({
     name: separated ? '' : tidy(name),
     separated,

@@ -27,7 +27,7 @@ export const importJobs: Handlers = {
     const job = { ...freshJob(SCHEDULE.key), steel: entriesOf({ method }) };
     const accepted = accept(scheduleImporter(job, FRESH_BASIS), file);
     if (!accepted.ok) return accepted;
-    const added = addImport(job, FRESH_BASIS, accepted.value.value);
+    const added = addImport(accepted.value.value, job, FRESH_BASIS);
     if (!added.ok) return added;
     const { members, totals } = readSchedule(added.value.job, FRESH_BASIS);
     const marks = members.flatMap((member) => member.marks);

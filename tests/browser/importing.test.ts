@@ -17,11 +17,7 @@ async function pick(app, content, tap = app.press) {
 
 const KG_PER_M = { H10: 0.617, H12: 0.888, H16: 1.58 };
 
-const weightOf = (rows) =>
-  rows
-    .slice(4)
-    .reduce((kg, row) => kg + (row[5] * row[6] * KG_PER_M[row[2]]) / 1000, 0)
-    .toLocaleString('en-US', { maximumFractionDigits: 1 });
+const weightOf = (rows) => rows.slice(4).reduce((kg, row) => kg + (row[5] * row[6] * KG_PER_M[row[2]]) / 1000, 0);
 
 test('40 marks go from a file to a checked tonnage in five taps, and one more takes them back', () =>
   withApp(async (app) => {
@@ -39,8 +35,8 @@ test('40 marks go from a file to a checked tonnage in five taps, and one more ta
     assert.ok((await scripts()) > loaded, 'The spreadsheet library waits for the first file');
     await assertTidy(app);
     await tap('Add 40 marks');
-    await app.see(`${ours} kg`);
-    await app.see(`${weightOf(rows)} kg`);
+    await app.see(`${ours.toLocaleString('en-US', { maximumFractionDigits: 1 })} kg`);
+    await app.see(`As stated: ${(weightOf(rows) / 1000).toFixed(3)} tonnes`);
     // One more picks the file in the system's own list.
     assert.equal(effort.taps + 1, 5);
 

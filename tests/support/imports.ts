@@ -32,7 +32,7 @@ function previewOf(importer, file, changes) {
 export function importSchedule(file, { job = freshJob('schedule'), basis = FRESH_BASIS, changes = [] } = {}) {
   const preview = previewOf(scheduleImporter(job, basis), file, changes);
   if (!preview.value) return preview;
-  const added = addImport(job, basis, preview.value).value;
+  const added = addImport(preview.value, job, basis).value;
   const schedule = readSchedule(added.job, basis);
   return { ...preview, ...added, schedule, marks: schedule.members.flatMap(({ marks }) => marks) };
 }

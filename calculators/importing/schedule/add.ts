@@ -1,4 +1,5 @@
 import { appendMembers, removeMembers, type NamedMarks } from '@/calculators/schedule/appendMembers';
+import { cachedBy } from '@/calculators/schedule/cachedBy';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 import type { Entries } from '@/types/measure';
@@ -17,8 +18,7 @@ export interface Imported {
   undo: (job: JobState) => JobState;
 }
 
-/** The preview and the button both add with this. */
-export function addImport(before: JobState, basis: Basis, { members, settings }: ScheduleImport): Result<Imported> {
+function add({ members, settings }: ScheduleImport, before: JobState, basis: Basis): Result<Imported> {
   const set = Object.keys(settings).length ? { ...before, steel: { ...before.steel, ...settings } } : before;
   const added = appendMembers(set, basis, members);
   if (!added.ok) return added;
@@ -35,3 +35,6 @@ export function addImport(before: JobState, basis: Basis, { members, settings }:
   };
   return ok({ job: after, undo });
 }
+
+/** The preview and the button both add with this, so the button finds its work done. */
+export const addImport = cachedBy(add, (job, basis) => [job, basis]);

@@ -110,7 +110,7 @@ function* preview(
     settings,
     members: members.map(({ name, count, marks: own }) => ({ name, count, marks: own.map(({ entries }) => entries) })),
   };
-  const added = addImport(job, basis, value);
+  const added = addImport(value, job, basis);
   if (!added.ok)
     return layout.finish({ ...nothing, problem: `The table has ${counted(marks.length, 'mark')}. ${added.error}` });
   yield 1;
