@@ -19,12 +19,17 @@ interface Props {
   onShow?: string;
 }
 
+/** A longer name would wrap, and take a row from the list. */
+const LONGEST_NAME = 16;
+
+const shorten = (name: string): string => (name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1)}…` : name);
+
 function findCaution({ members, total }: SolvedPour, onShow?: string): string | undefined {
   if (total.doubts.length === 0) return undefined;
   const doubted = members.filter(({ doubts }) => doubts.length > 0);
   const shown = doubted.find(({ sized }) => sized.member.id === onShow);
   if (shown) return shown.doubts[0].caution;
-  return doubted.length > 0 ? `Check ${doubted[0].sized.name}` : total.doubts[0].caution;
+  return doubted.length > 0 ? `Check ${shorten(doubted[0].sized.name)}` : total.doubts[0].caution;
 }
 
 function pageOfProblem({ memberId, markId, inSteel }: JobProblem, onShow?: string): JobPage | undefined {
@@ -65,7 +70,7 @@ export function JobBanner({ compact, onShow }: Props): ReactElement {
     page?.kind === 'member' && sizeMembers(job, basis).find(({ member }) => member.id === page.memberId)?.name;
   return (
     <ResultBanner
-      label={name || (pour?.options.supply.resultLabel ?? 'Net steel')}
+      label={name ? shorten(name) : (pour?.options.supply.resultLabel ?? 'Net steel')}
       problem={problem.problem + (page ? '. Tap to go there.' : '')}
       isError={problem.isError}
       onProblem={page && (() => open(page))}

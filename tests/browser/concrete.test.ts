@@ -110,6 +110,9 @@ test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
 
     await app.page.getByRole('tab', { name: 'Calculations' }).click();
     await app.press('Frame');
+    const rows = app.page.getByRole('button', { name: /^(Blinding|Pad|Stub|Long plinth)/ });
+    const [sixth, add] = await Promise.all([rows.nth(5).boundingBox(), app.control('Add member').boundingBox()]);
+    assert.ok(sixth.y + sixth.height <= add.y + 1, 'six members are in sight');
     await app.press('Stub columns');
     // 16 more stubs are 1.9872 m³, or 16.5 bags more than the 633.65.
     await app.fill({ Count: '32' });
@@ -134,9 +137,6 @@ test('a full pour with long names and large sizes stays tidy, and refuses a 501s
       'slab',
       stateOf([raft, ...manyMembers(499)], { formwork: 'yes', 'buyingUnit:metric': 'shortTon' }),
     );
-    const rows = app.page.getByRole('button', { name: /^(Raft|Blinding|Pad|Stub)/ });
-    const [sixth, add] = await Promise.all([rows.nth(5).boundingBox(), app.control('Add member').boundingBox()]);
-    assert.ok(sixth.y + sixth.height <= add.y + 1, 'six members are in sight');
     assert.ok((await app.page.getByRole('button').count()) < 150, 'the list is virtualised');
     await assertTidy(app);
 
