@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Prompt } from '@/components/boq/Prompt';
 import type { OpenProject } from '@/stores/projects';
 import { useDrift } from './useDrift';
@@ -9,7 +9,8 @@ interface Props extends Pick<OpenProject, 'project' | 'calculations'> {
 
 /** Says so when the bill is no longer what the client holds. */
 export function DriftPrompt({ project, calculations, onShow }: Props): ReactElement | null {
-  const { last, drift } = useDrift(project, calculations);
+  // Comparing a long bill must not hold up the line that was just saved.
+  const { last, drift } = useDrift(useDeferredValue(project), calculations);
   if (!last || !drift) return null;
   return <Prompt text={`Since revision ${last.letter}: ${drift.summary}`} action="Compare" onPress={onShow} />;
 }

@@ -1,8 +1,8 @@
-import { strToU8, zipSync } from 'fflate';
 import { mapPausing, type Pausing } from '@/functions/steps';
 import { markup, type Html } from '@/reports/html';
 import type { Branding, Workbook } from '@/reports/types';
 import { gridsOf, type Grid, type GridCell, type Style } from './grid';
+import { zipOf } from './zip';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
@@ -10,9 +10,6 @@ const RELATIONSHIPS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PART_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 /** Lower numbers belong to the formats that are built in. */
 const FIRST_FORMAT = 164;
-
-/** One time on every part, so that the same workbook is the same bytes. */
-const ZIP_TIME = new Date(2000, 0, 1);
 
 const columnName = (at: number): string =>
   (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
@@ -105,10 +102,6 @@ export function* xlsxOf(workbook: Workbook, branding: Branding, date: Date): Pau
     'xl/_rels/workbook.xml.rels': relationshipsXml(parts),
     ...Object.fromEntries(parts.map(({ path, xml }) => [`xl/${path}`, xml])),
   };
-  const bytes = Object.entries(files).map(([path, xml]) => [
-    path,
-    strToU8(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`),
-  ]);
-  yield;
-  return zipSync(Object.fromEntries(bytes), { level: 1, mtime: ZIP_TIME });
+  const declaration = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+  return yield* zipOf(Object.entries(files).map(([path, xml]) => [path, declaration + xml]));
 }
