@@ -17,9 +17,12 @@ export function stationeryOf({ issued, forClient }: Heading, current: Branding, 
   return [forClient ? branding : { ...branding, footer: '' }, issued ? dateOfDay(issued.day) : today];
 }
 
+/** A pasted name can hold line breaks, which no head of a page has room for. */
+export const oneLine = (text: string): string => linesOf(text).join(' ');
+
 /** The facts that have a value, then the date. */
 export const factsOf = ({ facts }: Heading, date: Date): Required<Fact>[] => [
-  ...facts.flatMap(({ label, value }) => (value?.trim() ? [{ label, value }] : [])),
+  ...facts.flatMap(({ label, value }) => (value?.trim() ? [{ label, value: oneLine(value) }] : [])),
   { label: 'Date', value: dateText(date) },
 ];
 

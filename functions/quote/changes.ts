@@ -55,6 +55,9 @@ function statementsOf(quote: Quote, detail: ClientCopy['detail']): Statements {
   return all;
 }
 
+/** The start of a description is enough to know a line by. */
+const brief = (text: string): string => text.replace(/^([^]{120})[^]{4,}/u, '$1…');
+
 function compare(before: Statements, now: Statements): Change[] {
   // Removed lines stand after the others, and before the tax.
   const keys = [...new Set([...now.keys(), ...before.keys()])];
@@ -68,7 +71,13 @@ function compare(before: Statements, now: Statements): Change[] {
       const { label, place } = fresh ?? old!;
       const difference = differenceOf(fresh?.amount ?? NOTHING, old?.amount ?? NOTHING);
       return [
-        { label, place, before: renamed ? `${old.label}: ${old.text}` : old?.text, now: fresh?.text, difference },
+        {
+          label: brief(label),
+          place,
+          before: renamed ? `${brief(old.label)}: ${old.text}` : old?.text,
+          now: fresh?.text,
+          difference,
+        },
       ];
     });
 }

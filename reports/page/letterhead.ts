@@ -1,4 +1,4 @@
-import { factsOf, linesOf } from '@/reports/heading';
+import { factsOf, linesOf, oneLine } from '@/reports/heading';
 import { markup, type Html } from '@/reports/html';
 import type { Branding, Heading } from '@/reports/types';
 import { panels } from './blocks';
@@ -20,8 +20,8 @@ export function firstHead(heading: Heading, branding: Branding, date: Date, widt
   const { logo, companyName, contactLines } = branding;
   const plateRoom = logo ? SPACE.logoWidth + 2 * SPACE.plate + SPACE.gap : 0;
   const half = (width - 2 * SPACE.banner - plateRoom - SPACE.gap) / 2;
-  const sender = stacked([paragraph(companyName.trim(), 'figure', half), smallPrint(contactLines, half)]);
-  const title = stacked([paragraph(heading.title, 'title', half), paragraph(heading.subject, 'body', half)]);
+  const sender = stacked([paragraph(oneLine(companyName), 'figure', half), smallPrint(contactLines, half)]);
+  const title = stacked([paragraph(heading.title, 'title', half), paragraph(oneLine(heading.subject), 'body', half)]);
   const plate = logo && markup`<figure class="plate"><img class="logo" src="${logo}" alt="Logo"></figure>`;
   const words = sender.height
     ? markup`<div>${sender.html}</div><div class="right">${title.html}</div>`
@@ -38,8 +38,8 @@ export function firstHead(heading: Heading, branding: Branding, date: Date, widt
 export function runningHead({ title, subject, edition }: Heading, { companyName }: Branding, width: number): Box {
   const half = (width - SPACE.gap) / 2;
   const sides = [
-    paragraph(companyName.trim() || title, 'strong', half),
-    paragraph([companyName.trim() && title, edition, subject].filter(Boolean).join(' · '), 'body', half),
+    paragraph(oneLine(companyName) || title, 'strong', half),
+    paragraph(oneLine([oneLine(companyName) && title, edition, subject].filter(Boolean).join(' · ')), 'body', half),
   ];
   return {
     html: markup`<header class="running split"><div>${sides[0].html}</div><div class="right">${sides[1].html}</div></header>`,

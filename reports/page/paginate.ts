@@ -74,7 +74,7 @@ export function* paginate(flows: Flow[], firstRoom: number, laterRoom: number): 
     const open = page.at(-1)?.flow;
     const needed = heightAfter(open, chain);
     const parts = needed > left ? cutChain(open, chain, left) : undefined;
-    const fitsNowhere = page.length === 0 && needed > laterRoom && !parts;
+    const fitsNowhere = page.length === 0 && needed > laterRoom && !cutChain(open, chain, laterRoom);
     if (needed <= left || fitsNowhere) {
       page.push(...chain);
       left -= needed;
