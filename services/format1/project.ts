@@ -45,6 +45,12 @@ function billOf(old: OldProject, first: Old<'project'>, calculations: Calculatio
   return { ...project, billed };
 }
 
+/** "Pad A and 23 more" is no heading for a client. Where a project has several, such titles are what tells them apart. */
+const takesNewTitle = ({ ownTitle, state }: Old<'calculation'>, all: Old<'calculation'>[]): boolean =>
+  !ownTitle &&
+  (state.kind === 'schedule' || (state.kind === 'pour' && state.members.length > 1)) &&
+  all.filter((other) => other.state.kind === state.kind).length === 1;
+
 const inIdOrder = <T extends { id: string }>(all: T[]): T[] => [...all].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** No quantity, rate or total moves. The project takes the currency that Settings showed it in. */
@@ -53,6 +59,7 @@ export function convertProject(old: OldProject, library: Library, items = old.pr
     convertCalculation(
       one,
       items.filter(({ calculationId }) => calculationId === one.id),
+      takesNewTitle(one, old.calculations),
     ),
   );
   const records = [

@@ -71,7 +71,11 @@ function orderOf({ state, basis }: Inputs, billed: MaterialLine[]): SteelOrder |
 }
 
 /** Its stored figures stay. Its lines and measures, which were not stored, are worked out. `items` are its lines in the BOQ. */
-export function convertCalculation(old: Old<'calculation'>, items: Old<'project'>['items']): Calculation {
+export function convertCalculation(
+  old: Old<'calculation'>,
+  items: Old<'project'>['items'],
+  retitle: boolean,
+): Calculation {
   const { billedKeys: _keys, ...kept } = old;
   const work = workOf(old.calculatorKey, old.state, old.basis);
   const billed = items.flatMap(({ source }) => source ?? []);
@@ -79,7 +83,8 @@ export function convertCalculation(old: Old<'calculation'>, items: Old<'project'
   const billingKey = old.state.kind === 'schedule' ? (items[0]?.billingKey ?? inBars) : undefined;
   const now = resultOf(work, () => (billingKey === 'stock' ? orderOf(work, billed) : undefined));
   const lines = (now && billingFor(now, billingKey)?.lines) ?? billed;
-  return { ...kept, ...work, billingKey, lines, measures: now?.measures ?? {} };
+  const title = (retitle && now?.title.slice(0, LIMITS.description)) || old.title;
+  return { ...kept, ...work, title, billingKey, lines, measures: now?.measures ?? {} };
 }
 
 /** The sizes last typed into the reinforcement templates, which no longer exist. It was no calculation. */

@@ -65,6 +65,7 @@ describe.each(Object.entries(WAYS))('the %s of release 1.0.0', (_, open) => {
 
   it('recomputes each calculation from what was typed', async () => {
     const saved = savedIn(await contentsOf(await open(RELEASED['1.0.0'])));
+    expect(saved.bars.title).toBe('Reinforcement');
     const output = (id, key) => recompute(saved[id]).outputs[key].value;
     expect(output('slab', 'bags')).toBe(12);
     expect(output('slab', 'dry')).toBeCloseTo(4 * 3 * 0.15 * 1.54, 9);
