@@ -15,6 +15,9 @@ import { useSettings } from '@/stores/settings';
 export function BackupReminder(): ReactElement | null {
   const summaries = useProjects((store) => store.summaries);
   const backedUp = useSettings(({ settings }) => settings.backedUp);
+  const lack = useSettings(({ settings }) =>
+    settings.lastBackupAt ? 'work newer than your last backup' : 'no backup from this phone',
+  );
   const [busy, run] = useBusy();
   const { length } = needingBackup(summaries, backedUp);
   if (length === 0) return null;
@@ -22,7 +25,7 @@ export function BackupReminder(): ReactElement | null {
     <View className="flex-row items-center gap-2 rounded-md bg-well pl-3">
       <Icon name="shield-outline" size={18} />
       <Text variant="caption" className="flex-1 py-1">
-        {`${counted(length, 'project')} ${length === 1 ? 'has' : 'have'} work that is in no backup`}
+        {`${counted(length, 'project')} ${length === 1 ? 'has' : 'have'} ${lack}`}
       </Text>
       <Button
         kind="plain"

@@ -18,9 +18,9 @@ export const SETTING_NAMES: Record<ChoiceKey, string> = {
 
 const FATES: Record<Outcome['fate'], string> = {
   twice: 'Changed on both sides: kept twice',
-  replaced: 'Replaced by the file’s later copy',
+  replaced: 'Changed only in the file: replaced',
   added: 'Added',
-  kept: 'Later on this phone: stays as it is',
+  kept: 'Changed only on this phone: stays',
 };
 
 const MOST_NAMED = 8;
@@ -28,7 +28,7 @@ const MOST_NAMED = 8;
 function lineFor(kind: Outcome['kind'], outcomes: Outcome[]): string {
   if (kind === 'settings') {
     const names = [...new Set(outcomes.map(({ name }) => SETTING_NAMES[name as ChoiceKey]))].join(', ');
-    return `Settings: ${names}${outcomes[0].fate === 'twice' ? '. The file’s wait in Settings for you to choose.' : ''}`;
+    return `Settings: ${names}${outcomes[0].fate === 'twice' ? '. You choose between the two afterwards.' : ''}`;
   }
   const names = outcomes
     .slice(0, MOST_NAMED)

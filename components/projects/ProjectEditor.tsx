@@ -13,6 +13,9 @@ import { useBasis } from '@/hooks/useBasis';
 import { changeProject, createProject } from '@/stores/projects';
 import type { Project } from '@/types/project';
 
+/** A new project takes the currency in Settings. */
+const NEW_FIELDS = PROJECT_FIELDS.filter(({ key }) => key !== 'currency');
+
 /** A project's name, client, location and currency. With no project, it makes one. */
 export function ProjectEditor({ project }: { project?: Project }): ReactElement {
   const basis = useBasis();
@@ -44,7 +47,7 @@ export function ProjectEditor({ project }: { project?: Project }): ReactElement 
     >
       <ScrollBody>
         <FieldList
-          fields={PROJECT_FIELDS}
+          fields={project ? PROJECT_FIELDS : NEW_FIELDS}
           reading={reading}
           autoFocus={project ? undefined : 'name'}
           showMissing={tried}

@@ -17,6 +17,9 @@ function Offered({ alternative }: { alternative: Alternative }): ReactElement {
   const { key, value } = alternative;
   const { decimalMark } = useBasis();
   const logo = useLogoAt(key === 'logoPath' ? String(value) : undefined);
+  const own = useSettings(({ settings }) => settings[key]);
+  const shown = (one?: string | number): string | undefined =>
+    typeof one === 'number' ? formatNumber(one, decimalMark) + UNITS[key] : one;
   const settle = (taken: boolean): void => void settleAlternative(alternative, taken).then(accepted);
   return (
     <View role="group" aria-label={SETTING_NAMES[key]} className="gap-2 border-t border-line pt-3">
@@ -32,7 +35,10 @@ function Offered({ alternative }: { alternative: Alternative }): ReactElement {
           style={{ width: '100%', height: 72 }}
         />
       ) : (
-        <Text>{typeof value === 'number' ? formatNumber(value, decimalMark) + UNITS[key] : value}</Text>
+        <>
+          <Text>{shown(value)}</Text>
+          <Text variant="caption">{`Yours: ${shown(own) || 'empty'}`}</Text>
+        </>
       )}
       <View className="flex-row gap-3">
         <Button grow kind="plain" label="Keep mine" onPress={() => settle(false)} />
@@ -48,7 +54,7 @@ export function Alternatives(): ReactElement | null {
   if (!alternatives?.length) return null;
   return (
     <Card title="From your backup">
-      <Text variant="caption">These were changed on both sides. This phone’s are in use until you choose.</Text>
+      <Text variant="caption">These were changed on both sides. Yours stay in use until you choose.</Text>
       {alternatives.map((alternative) => (
         <Offered key={`${alternative.key} ${alternative.value}`} alternative={alternative} />
       ))}

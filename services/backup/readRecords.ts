@@ -29,10 +29,14 @@ function withLogo({ data, history }: Stored<'settings'>, logo: unknown): Stored<
     { ...data, logoPath: logo ? String(logo) : undefined },
     (url) => logoSchema.safeParse(url).data,
   );
-  // A logo that was damaged on the way is not one that the user removed.
-  const { logoPath: _edits, ...others } = history?.fields ?? {};
-  const lost = Boolean(logo) && !settings.logoPath;
-  return { kind: 'settings', data: settings, history: history && lost ? { ...history, fields: others } : history };
+  const { logoPath: edits, ...others } = history?.fields ?? {};
+  // A logo that has no history was chosen all the same, and one that was damaged on the way was not removed.
+  const own = settings.logoPath ? (edits ?? startFrom(settings.logoPath)) : !logo && edits;
+  return {
+    kind: 'settings',
+    data: settings,
+    history: { ...NO_EDITS, fields: { ...others, ...(own && { logoPath: own }) } },
+  };
 }
 
 /** The records of a file that can be restored, and a count of the rest. */

@@ -3,6 +3,7 @@ import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { describeOutcomes } from '@/components/backup/outcomes';
 import { Disk } from './disk';
 import { backupOf, choose, contentsOf, launch, must, restore } from './phone';
+import { RELEASED } from './released';
 import {
   adding,
   calculation,
@@ -208,6 +209,16 @@ describe('settings', () => {
     must(await next.settleAlternative(other, true));
     expect(await contentsOf(next)).toMatchObject({ logo: LOGO, settings: { currency: '€', alternatives: [] } });
     expect(next.disk.files.size).toBe(1);
+  });
+
+  it('gain the logo of a backup of format 1, or have it offered beside their own', async () => {
+    const [bare, branded] = [await empty(), await empty()];
+    await bare.createProject({ name: 'Shed' });
+    await branded.updateSettings({ logoPath: await branded.storeLogo(OTHER_LOGO) });
+    for (const app of [bare, branded]) must(await restore(app, RELEASED['1.0.0'].backup));
+    const { logo, settings } = await contentsOf(branded);
+    const offered = await branded.readLogo(settings.alternatives[0].value);
+    expect([(await contentsOf(bare)).logo, logo, offered]).toEqual([LOGO, OTHER_LOGO, LOGO]);
   });
 
   it('keep their logo when the file’s was damaged on the way', async () => {
