@@ -64,5 +64,7 @@ export function describeCorrection(saved: Calculation): string | undefined {
     const was = saved.outputs[key]?.value ?? value;
     return Math.abs(was - value) > SAME_FIGURE * Math.abs(was);
   });
-  return moved ? `As saved: ${saved.summary}. By today’s rules: ${now.value.summary}.` : undefined;
+  return moved && now.value.summary !== saved.summary
+    ? `As saved: ${saved.summary}. By today’s rules: ${now.value.summary}.`
+    : undefined;
 }
