@@ -28,15 +28,17 @@ function readMeasure(field: MeasureField, { text, exact }: Entry, unit: UnitId, 
   return fail(`Must be at most ${formatNumber(max, mark)} ${base}`);
 }
 
-function parseAs({ suffix, unit }: NumberField, text: string, mark: DecimalMark): Result<number> {
+function parseAs(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
+  if (WHOLE.test(text)) return ok(Number(text));
+  if (field.kind === 'count') return parseSum(text, mark);
+  const { suffix, unit } = field;
   if (!unit) return parseSum(suffix === '%' ? text.replace(/%\s*$/, '') : text, mark);
   const base = parseMeasure(text, unit, mark);
   return base.ok ? ok(settle(fromBase(base.value, unit))) : base;
 }
 
 function readNumber(field: CountField | NumberField, text: string, mark: DecimalMark): Result<number> {
-  const parse = (): Result<number> => (field.kind === 'number' ? parseAs(field, text, mark) : parseSum(text, mark));
-  const parsed = WHOLE.test(text) ? ok(Number(text)) : parse();
+  const parsed = parseAs(field, text, mark);
   if (!parsed.ok) return parsed;
   const { value } = parsed;
   if (field.kind === 'count') {
@@ -73,6 +75,13 @@ function findCure(field: MeasureField, likely: Likely, read: FieldReading, mark:
 /** Digits with at most the phone's own decimal mark need no echo. */
 const isPlain = (text: string, mark: DecimalMark): boolean => (mark === '.' ? /^\d*\.?\d*$/ : /^\d*,?\d*$/).test(text);
 
+function shown(field: MeasureField | CountField | NumberField, value: number, unit: UnitId, mark: DecimalMark): string {
+  if (field.kind === 'measure') return formatMeasure(value, unit, mark);
+  const figure = formatNumber(value, mark, 6);
+  if (field.kind === 'count') return figure;
+  return field.unit ? `${figure} ${UNITS[field.unit].symbol}` : figure + (field.suffix === '%' ? '%' : '');
+}
+
 /** A measure, count or number as its field shows it, and its value where it can be read. */
 export function readNumeric(
   field: MeasureField | CountField | NumberField,
@@ -86,16 +95,14 @@ export function readNumeric(
   const read = field.kind === 'measure' ? readMeasure(field, entry, unit, mark) : readNumber(field, entry.text, mark);
   if (!read.ok) return [{ entry, units, error: read.error }];
   const { value } = read;
-  const shown = (): string => {
-    if (field.kind === 'measure') return formatMeasure(value, unit, mark);
-    const figure = formatNumber(value, mark, 6);
-    if (field.kind === 'count') return figure;
-    return field.unit ? `${figure} ${UNITS[field.unit].symbol}` : figure + (field.suffix === '%' ? '%' : '');
+  const reading: FieldReading = {
+    entry,
+    units,
+    understood: isPlain(text, mark) ? undefined : shown(field, value, unit, mark),
   };
-  const reading: FieldReading = { entry, units, understood: isPlain(text, mark) ? undefined : shown() };
   const { likely } = field;
   if (!likely || value === 0 || isLikely(value, likely)) return [reading, value];
-  const doubt = `${shown()} is unusually ${value < likely[0] ? 'small' : 'large'}.`;
+  const doubt = `${shown(field, value, unit, mark)} is unusually ${value < likely[0] ? 'small' : 'large'}.`;
   if (field.kind !== 'measure') return [{ ...reading, doubt }, value];
   return [{ ...reading, doubt: `${doubt} Check the unit.`, cure: findCure(field, likely, reading, mark) }, value];
 }

@@ -52,6 +52,9 @@ function lapsOf(whole: ScheduledBar, rules: ScheduleRules): Laps {
   return { bars: lapped.value, flags: [...new Set(flags)] };
 }
 
+const statedFlag = (stated: number, over: number, { basis }: ScheduleRules): string =>
+  `Stated as ${showLength(stated, basis)}: ${showLength(Math.abs(over), basis)} ${over > 0 ? 'longer' : 'shorter'}`;
+
 function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: number | undefined): ListedMark {
   const read = readMark(entries, rules);
   const { reading, cut, isError } = read;
@@ -60,8 +63,6 @@ function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: numb
   const laps: Laps = whole ? lapsOf(whole, rules) : { bars: [], flags: read.flags };
   const over = cut && stated ? stated - cut.length : 0;
   const differs = isUnder(STATED_TOLERANCE[rules.basis.unitSystem], Math.abs(over));
-  const statedFlag = (): string =>
-    `Stated as ${showLength(stated, rules.basis)}: ${showLength(Math.abs(over), rules.basis)} ${over > 0 ? 'longer' : 'shorter'}`;
   return {
     id,
     name: reading.texts.mark,
@@ -70,7 +71,7 @@ function listMark({ id, entries }: Mark, rules: ScheduleRules, memberCount: numb
     whole,
     bars: laps.bars,
     unlapped: laps.unlapped,
-    flags: differs ? [statedFlag(), ...laps.flags] : laps.flags,
+    flags: differs ? [statedFlag(stated, over, rules), ...laps.flags] : laps.flags,
     differs,
     problem: whole ? undefined : (read.problem ?? 'Its member has no count'),
     isError,

@@ -1,5 +1,5 @@
 import { findDoubts, findProblem, readFields, refuse } from '@/calculators/fields/read';
-import type { Field, Reading, WithProblem } from '@/calculators/fields/types';
+import type { Reading, WithProblem } from '@/calculators/fields/types';
 import { barsInSpan } from '@/functions/rebar/barCount';
 import { isUnder } from '@/functions/rebar/checks';
 import { cutBar } from '@/functions/rebar/cutLength';
@@ -53,6 +53,11 @@ function specOf(reading: Reading): BarSpec {
   };
 }
 
+const isSized = ({ code, size, legs, hooks }: MarkFields, { fields, values }: Reading): boolean =>
+  [code, size, ...legs, ...hooks].every(({ kind, key }) =>
+    kind === 'choice' ? !fields[key].error : values[key] !== undefined,
+  );
+
 /** Reads what was typed for one mark and, as far as that allows, cuts its bar. */
 export const readMark = cachedBy((entries: Entries, rules: MarkRules): MarkReading => {
   const groups = markFields(entries, rules);
@@ -60,10 +65,7 @@ export const readMark = cachedBy((entries: Entries, rules: MarkRules): MarkReadi
   const reading = readFields(fields, entries, rules.basis);
   const spec = specOf(reading);
   const doubts = findDoubts(fields, reading);
-  const isRead = ({ kind, key }: Field): boolean =>
-    kind === 'choice' ? !reading.fields[key].error : reading.values[key] !== undefined;
-
-  const sized = reading.valid || [groups.code, groups.size, ...groups.legs, ...groups.hooks].every(isRead);
+  const sized = reading.valid || isSized(groups, reading);
   const cutting = sized ? cutBar(spec, rules, (metres) => showFine(metres, rules.basis)) : undefined;
   if (cutting && !cutting.ok) return { groups, reading, spec, doubts, flags: [], ...refuse(reading, cutting) };
   if (reading.values.spacing !== undefined && isUnder(reading.values.spacing, spec.size.diameter))

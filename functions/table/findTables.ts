@@ -66,12 +66,16 @@ function headerAround(rows: Source['rows'], main: number, free: number, rules: R
 
 function headersIn({ rows }: Source, rules: Rules): Header[] {
   const headers: Header[] = [];
+  let wordsOnly = false;
   for (let at = 0; at < rows.length; at++) {
+    // Once a header of words alone is found, no row with a number in it is another.
+    if (wordsOnly && rows[at].some(isNumeric)) continue;
     const score = scoreOf(rows[at], rules);
     // Of two rows that could be the header, the fuller is; and within a table, two stray words are none.
     if (score < Math.max(2, Math.min(3, headers[0]?.score ?? 0))) continue;
     const header = headerAround(rows, at, (headers.at(-1)?.to ?? -1) + 1, rules);
     headers.push({ ...header, score: Math.max(score, header.score) });
+    wordsOnly = !rows[at].some(isNumeric);
     at = header.to;
   }
   return headers;

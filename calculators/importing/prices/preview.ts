@@ -1,6 +1,6 @@
 import { layOut, type Layout } from '@/calculators/importing/layout';
 import { checkSize, openTable } from '@/calculators/importing/open';
-import type { Corrections, Importer, Preview, PreviewRow } from '@/calculators/importing/types';
+import type { Corrections, Importer, Preview, PreviewRow, RowWords } from '@/calculators/importing/types';
 import { LIMITS } from '@/constants/limits';
 import { goodsName } from '@/functions/billing/goods';
 import { formatRate } from '@/functions/billing/money';
@@ -9,10 +9,21 @@ import type { Steps } from '@/functions/steps';
 import type { Source } from '@/functions/table/types';
 import type { Basis } from '@/types/basis';
 import type { Material } from '@/types/material';
+import type { DecimalMark } from '@/types/measure';
 import { PRICE_TABLE, type PriceRole } from './columns';
 import { isUnchanged, matchMaterials, materialOf } from './merge';
 import { namePrices, unitKey } from './names';
 import { readPrices } from './readPrices';
+
+const rateOf = ({ unitPrice, currency }: Material, mark: DecimalMark): string =>
+  currency === undefined ? 'No price' : formatRate({ quantity: 1, rate: unitPrice }, currency, mark);
+
+function wordsOf(material: Material, old: Material | undefined, mark: DecimalMark): RowWords {
+  const was =
+    old && (isUnchanged(material, old) ? 'No change' : `Was ${old.currency ? rateOf(old, mark) : 'unpriced'}`);
+  const facts = [`Per ${material.unit}`, material.goods && `Goods: ${goodsName(material.goods)}`, was ?? 'New'];
+  return { title: material.name, detail: facts.filter(Boolean).join(' · '), value: rateOf(material, mark) };
+}
 
 function priceRow(
   at: number,
@@ -21,27 +32,11 @@ function priceRow(
   renamed: boolean,
   { decimalMark }: Basis,
 ): PreviewRow {
-  const rateOf = ({ unitPrice, currency }: Material): string =>
-    currency === undefined ? 'No price' : formatRate({ quantity: 1, rate: unitPrice }, currency, decimalMark);
   const moved =
     old?.currency !== undefined && (unitKey(old.unit) !== unitKey(material.unit) || old.currency !== material.currency);
-  const change = (): string =>
-    !old ? 'New' : isUnchanged(material, old) ? 'No change' : `Was ${old.currency ? rateOf(old) : 'unpriced'}`;
-  return {
-    at,
-    remark: moved
-      ? `It replaces ${rateOf(old)} per ${old.unit}`
-      : renamed
-        ? 'Its name is too long or is shared, so it is changed'
-        : undefined,
-    words: () => ({
-      title: material.name,
-      detail: [`Per ${material.unit}`, material.goods && `Prices ${goodsName(material.goods)}`, change()]
-        .filter(Boolean)
-        .join(' · '),
-      value: rateOf(material),
-    }),
-  };
+  const renaming = renamed ? 'Its name is too long or is shared, so it is changed' : undefined;
+  const remark = moved ? `It replaces ${rateOf(old, decimalMark)} per ${old.unit}` : renaming;
+  return { at, remark, words: () => wordsOf(material, old, decimalMark) };
 }
 
 function findNothing({ labelOf, rows, explainNone }: Layout<PriceRole>): string {

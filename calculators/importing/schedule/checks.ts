@@ -6,7 +6,7 @@ import { findBarSize } from '@/data/barSizes';
 import { toBase } from '@/functions/measure/convert';
 import { labelKey, numberIn } from '@/functions/table/cells';
 import type { FileMember } from './members';
-import { lengthIn } from './readRow';
+import { lengthIn } from './lengths';
 import type { FileUnits } from './units';
 
 type Marks = FileMember['marks'];
@@ -20,7 +20,7 @@ export function checkRowTotals(marks: Marks, units: FileUnits, rules: ScheduleRu
     [1, 0.1].find((one) => figures.every((figure) => Math.abs(figure / one - Math.round(figure / one)) < 1e-6)) ?? 0.01;
   const rounding = toBase(step / 2, units.unitOf('totalLength'));
   return totalled.filter(({ row, members, each, length, remarks }) => {
-    const theirs = lengthIn(row, 'totalLength', units, rules)?.metres;
+    const theirs = lengthIn(row.cells, 'totalLength', units, rules)?.metres;
     const ours = members * each * length!;
     if (!theirs || Math.abs(theirs - ours) <= rounding + ours / 1000) return false;
     return remarks.push(

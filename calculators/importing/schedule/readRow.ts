@@ -5,15 +5,13 @@ import { readMark } from '@/calculators/schedule/readMark';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { LIMITS } from '@/constants/limits';
 import { NO_SHAPE, SHAPE_CODES } from '@/data/shapeCodes';
-import { toBase } from '@/functions/measure/convert';
-import { typedText } from '@/functions/measure/format';
-import { parseLength } from '@/functions/measure/parseLength';
 import { barsInSpan } from '@/functions/rebar/barCount';
-import { numberIn, quoted, ungrouped } from '@/functions/table/cells';
-import type { Entries, Entry } from '@/types/measure';
+import { quoted } from '@/functions/table/cells';
+import type { Entries } from '@/types/measure';
 import { fail, ok, type Result } from '@/types/result';
 import { shapeIn } from './columns';
 import { countsOf } from './counts';
+import { lengthIn } from './lengths';
 import { isKeptWhole, ownNote, withShape } from './shape';
 import type { FileUnits } from './units';
 
@@ -27,39 +25,7 @@ export interface RowMark {
   remarks: string[];
 }
 
-interface Length {
-  metres: number;
-  entry: Entry;
-}
-
 const [STRAIGHT] = SHAPE_CODES;
-
-/** Undefined for an empty cell or a 0, and null for one that is no length. */
-export function lengthIn(
-  { cells }: TableRow<string>,
-  role: string,
-  units: FileUnits,
-  rules: ScheduleRules,
-): Length | undefined | null {
-  const cell = cells[role];
-  if (cell === undefined) return undefined;
-  const unit = units.unitOf(role);
-  const { decimalMark } = rules.basis;
-  const number = numberIn(cell, units.mark);
-  if (number !== undefined) {
-    if (number <= 0) return number === 0 ? undefined : null;
-    const text = Number.isInteger(number) ? String(number) : typedText(number, decimalMark);
-    return { metres: toBase(number, unit), entry: { text, unit } };
-  }
-  const text = ungrouped(String(cell), units.mark);
-  const read = parseLength(text, unit, units.mark);
-  if (!read.ok) return null;
-  // Feet, inches and fractions stay as the file wrote them.
-  return {
-    metres: read.value,
-    entry: /^[\d\s'"/-]+$/.test(text) ? { text, unit } : entryFor(read.value, unit, decimalMark),
-  };
-}
 
 const problemIn = (entries: Entries, rules: ScheduleRules): string | undefined => readMark(entries, rules).problem;
 
@@ -81,14 +47,13 @@ export function readRow(
   if (!counts.ok) return counts;
   const { members, each, remark } = counts.value;
   const remarks = remark ? [remark] : [];
-  const lengthOf = (role: string): Length | undefined | null => lengthIn(row, role, units, rules);
 
-  const given = lengthOf(units.lengthRole);
+  const given = lengthIn(cells, units.lengthRole, units, rules);
   const unreadable = given === null ? `${quoted(cells[units.lengthRole]!)} is not a length` : undefined;
   const metres = given && units.forAll ? given.metres / (members * each) : given?.metres;
   const length =
     given && (units.forAll ? entryFor(metres!, units.unitOf(units.lengthRole), rules.basis.decimalMark) : given.entry);
-  const stated = units.statesApart ? lengthOf('stated')?.entry : length;
+  const stated = units.statesApart ? lengthIn(cells, 'stated', units, rules)?.entry : length;
 
   const name = cells.mark === undefined ? spareName : String(cells.mark).slice(0, MARK_LENGTH).trim();
   const entries: Entries = { mark: { text: name }, size: { text: size.id }, each: { text: String(each) } };
@@ -97,7 +62,9 @@ export function readRow(
   const note = cells.note === undefined ? '' : ownNote(cells).slice(0, LIMITS.description);
   if (note) entries.note = { text: note };
   if (isKeptWhole(cells)) entries.overStock = { text: 'whole' };
-  const [span, spacing] = cells.span ? [lengthOf('span'), lengthOf('spacing')] : [];
+  const [span, spacing] = cells.span
+    ? [lengthIn(cells, 'span', units, rules), lengthIn(cells, 'spacing', units, rules)]
+    : [];
   if (span && spacing && barsInSpan(span.metres, spacing.metres) === each)
     Object.assign(entries, { countBy: { text: 'spacing' }, span: span.entry, spacing: spacing.entry });
 
@@ -105,13 +72,9 @@ export function readRow(
   const hasLegs = units.letters.some((letter) => cells[letter]);
   let unbent: string | undefined;
   if (shape && shape !== NO_SHAPE && (hasLegs || shape === STRAIGHT)) {
-    const legOf = (role: string): Entry | undefined => {
-      const leg = lengthOf(role);
-      return leg === null
-        ? { text: String(cells[role]) }
-        : (leg?.entry ?? (shape === STRAIGHT && length ? length : undefined));
-    };
-    const shaped = withShape(entries, shape, cells, legOf, rules, units.mark);
+    // A straight bar's one leg is its length.
+    if (shape === STRAIGHT && length) entries.A = length;
+    const shaped = withShape(entries, shape, cells, units, rules);
     const problem = shaped ? problemIn(shaped, rules) : 'Its turns are not given';
     if (shaped && !problem)
       return ok({

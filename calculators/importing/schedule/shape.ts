@@ -8,8 +8,11 @@ import type { ShapeCode } from '@/data/shapeCodes/notation';
 import { typedText } from '@/functions/measure/format';
 import { roundDown } from '@/functions/measure/rounding';
 import { numberIn } from '@/functions/table/cells';
+import type { SourceCell } from '@/functions/table/types';
 import type { DecimalMark, Entries, Entry } from '@/types/measure';
 import { HOOK_LABELS } from './columns';
+import { lengthIn } from './lengths';
+import type { FileUnits } from './units';
 
 type Cells = TableRow<string>['cells'];
 
@@ -71,20 +74,26 @@ function withWrittenHooks(entries: Entries, shape: ShapeCode, cells: Cells, rule
   return allowed;
 }
 
+function numberEntry(cell: SourceCell, fileMark: DecimalMark, mark: DecimalMark): Entry {
+  const value = numberIn(cell, fileMark);
+  return { text: value === undefined ? String(cell) : typedText(value, mark) };
+}
+
+/** A cell that is no length is kept as it is, for the mark's own field to refuse. */
+function legIn(cells: Cells, role: string, units: FileUnits, rules: ScheduleRules): Entry | undefined {
+  const leg = lengthIn(cells, role, units, rules);
+  return leg === null ? { text: String(cells[role]) } : leg?.entry;
+}
+
 /** `entries` with the code, legs, turns and hooks of a row. Undefined for code 99 without its turns. */
 export function withShape(
   entries: Entries,
   shape: ShapeCode,
   cells: Cells,
-  legOf: (role: string) => Entry | undefined,
+  units: FileUnits,
   rules: ScheduleRules,
-  fileMark: DecimalMark,
 ): Entries | undefined {
   const { decimalMark } = rules.basis;
-  const figure = (cell: string | number): Entry => {
-    const value = numberIn(cell, fileMark);
-    return { text: value === undefined ? String(cell) : typedText(value, decimalMark) };
-  };
   const shaped: Entries = { code: { text: shape.code }, ...entries };
   let letters = Object.keys(shape.sample);
   if (shape === FREE_SHAPE) {
@@ -95,12 +104,12 @@ export function withShape(
   }
   for (const letter of letters) {
     // The standard form has one column for E, or F, and R.
-    const leg = letter === 'R' ? (legOf('R') ?? legOf('F') ?? legOf('E')) : legOf(letter);
+    const leg = legIn(cells, letter === 'R' ? (['R', 'F'].find((one) => cells[one]) ?? 'E') : letter, units, rules);
     if (leg) shaped[letter] = leg;
   }
   const turnCount = shape.form === 'helix' ? (cells.helixTurns ?? cells.C) : undefined;
-  if (turnCount !== undefined) shaped.C = figure(turnCount);
-  for (const key in HOOK_LABELS) if (cells[key]) shaped[key] = figure(cells[key]);
+  if (turnCount !== undefined) shaped.C = numberEntry(turnCount, units.mark, decimalMark);
+  for (const key in HOOK_LABELS) if (cells[key]) shaped[key] = numberEntry(cells[key], units.mark, decimalMark);
   if (cells.bentAs && /^(tie|link)/i.test(String(cells.bentAs))) shaped.bentAs = { text: 'link' };
   return cells.note ? withWrittenHooks(shaped, shape, cells, rules) : shaped;
 }
