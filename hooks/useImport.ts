@@ -36,6 +36,10 @@ export interface Importing<Value> {
 /** The library reads a file in one go, so the screen is given time to say so first. */
 const PAINT_MS = 50;
 
+/** The byte order mark says UTF-8. Rows from a spreadsheet are split at their tabs, however many commas they hold. */
+const fileOfText = (text: string): Uint8Array =>
+  new TextEncoder().encode(`\ufeff${text.includes('\t') ? 'sep=\t\n' : ''}${text}`);
+
 async function open<Value>(
   choose: ChooseImporter<Value>,
   name: string,
@@ -88,9 +92,7 @@ export function useImport<Value>(choose: ChooseImporter<Value>): Importing<Value
           file.ok ? open(choose, file.value.name, file.value.content, onProgress) : file,
         );
     },
-    // A byte order mark says that the text is UTF-8, and that it is text whatever its first letters are.
-    readText: (text) =>
-      run((onProgress) => open(choose, 'Pasted rows', new TextEncoder().encode(`\ufeff${text}`), onProgress)),
+    readText: (text) => run((onProgress) => open(choose, 'Pasted rows', fileOfText(text), onProgress)),
     async correct(change) {
       if (!opened) return;
       const corrections = change(latest.current.corrections);

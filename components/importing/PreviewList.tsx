@@ -20,6 +20,7 @@ interface Props {
 }
 
 const TABLE = 'table';
+const ONE_TABLE = 'Only this table is added. For another, import the file again.';
 
 export function PreviewList({ preview, table, onCorrect }: Props): ReactElement {
   const { found, leftOut, assumptions, tables, stats, notices, problem } = preview;
@@ -33,7 +34,9 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
   const list = lists.find(({ value }) => value === chosen) ?? lists.at(0);
   const asked = assumptions.find(({ question }) => question);
   const choice: Assumption[] =
-    tables.length > 1 ? [{ key: TABLE, label: 'Table', options: tables, value: String(table), inferred: true }] : [];
+    tables.length > 1
+      ? [{ key: TABLE, label: 'Table', options: tables, value: String(table), inferred: true, why: ONE_TABLE }]
+      : [];
   const onAnswer = (key: string, value: string): void =>
     onCorrect(key === TABLE ? chooseTable(Number(value)) : answer(key, value));
 
@@ -42,7 +45,8 @@ export function PreviewList({ preview, table, onCorrect }: Props): ReactElement 
       {asked ? (
         <Notice tone="warning" text={asked.question!}>
           <Chips
-            {...asked}
+            label={asked.label}
+            options={asked.options}
             wrap={asked.options.length < 8}
             value={undefined}
             onChange={(value) => onAnswer(asked.key, value)}

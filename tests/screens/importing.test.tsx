@@ -18,7 +18,10 @@ it('asks about pasted rows, lets one be put right, adds them and sends them on a
   await press('Import schedule');
   await pick('', 11e6);
   screen.getByText(/the limit is 10 MB/);
-  await fill({ 'Pasted rows': 'Mark\tSize\tQty\tLength\nA1\tH16\t10\t440\nA2\tH61\t5\t325' });
+  await fill({
+    'Pasted rows':
+      'Mark\tSize\tQty\tLength\tNote\nA1\tH16\t10\t440\tGrids 1, 2, 3, 4, 5, 6, 7, 8, 9, A, B, C, D\nA2\tH61\t5\t325',
+  });
   await press('Read the rows');
   await settle();
   screen.getByText(/No unit is stated for lengths such as “440”/);
