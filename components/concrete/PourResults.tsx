@@ -16,6 +16,7 @@ import { useJob } from '@/components/job/useJob';
 import { UNITS } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { SharePour } from './SharePour';
 
 /** The longest number that a third of a small phone's width holds. */
@@ -71,7 +72,12 @@ function AtTheMixer({ pour }: { pour: SolvedPour }): ReactElement | null {
   );
 }
 
-function Results({ pour, heading, saved, update, open }: JobProps & { pour: SolvedPour }): ReactElement {
+interface Props extends Pick<JobProps, 'saved' | 'open'> {
+  pour: SolvedPour;
+  readLatest: () => JobProps;
+}
+
+function Results({ pour, saved, open, readLatest }: Props): ReactElement {
   const { headline, stats, details, layers, advice = [] } = pour.total;
   const { volume } = writerFor(pour.options.basis).units;
   const placed = { quantity: fromBase(pour.total.wetM3, volume), unit: `${UNITS[volume].symbol} placed` };
@@ -88,7 +94,7 @@ function Results({ pour, heading, saved, update, open }: JobProps & { pour: Solv
         ))}
         <Button icon="calculator-outline" label="Show the working" onPress={() => open({ kind: 'working' })} />
         <View className="flex-row gap-3">
-          <SharePour pour={pour} heading={heading} update={update} />
+          <SharePour readLatest={readLatest} />
         </View>
       </Card>
       <ByMix pour={pour} />
@@ -98,9 +104,11 @@ function Results({ pour, heading, saved, update, open }: JobProps & { pour: Solv
   );
 }
 
-/** They follow once typing has paused. A tap ends the wait, so what is shared is never behind. */
+/** They follow once typing has paused. */
 export function PourResults(): ReactElement | null {
-  const props = useAfterTyping(useJob());
-  const pour = runPour(props.job, props.basis);
-  return isSolved(pour) ? <Results {...props} pour={pour} /> : null;
+  const live = useJob();
+  const readLatest = useStableCallback(() => live);
+  const { job, basis, saved, open } = useAfterTyping(live);
+  const pour = runPour(job, basis);
+  return isSolved(pour) ? <Results pour={pour} saved={saved} open={open} readLatest={readLatest} /> : null;
 }

@@ -31,7 +31,8 @@ const stepOf = ({ item: { label, formula, sum, result } }: { item: Step }): Reac
 );
 
 /** Each step with the user's own numbers. It is worked out only while it is on show. */
-export function WorkingPage({ job, basis, heading, update, close }: JobProps): ReactElement {
+export function WorkingPage(props: JobProps): ReactElement {
+  const { job, basis, heading, close } = props;
   const pour = runPour(job, basis);
   // An Undo can take the total away while its working is on show.
   const solved = isSolved(pour) ? pour : undefined;
@@ -40,7 +41,7 @@ export function WorkingPage({ job, basis, heading, update, close }: JobProps): R
     <Screen
       header={<StackHeader title="The working" subtitle={heading.title} onBack={close} />}
       pinned={pour.problem && <Notice tone="info" text={pour.problem.problem} />}
-      footer={solved && <SharePour pour={solved} heading={heading} update={update} />}
+      footer={solved && <SharePour readLatest={() => props} />}
     >
       <SectionList
         tabIndex={0}
