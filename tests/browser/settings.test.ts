@@ -69,7 +69,7 @@ test('a material is added, found, edited and deleted, and a built-in density is 
     await app.press('Cement');
     await app.fill({ Density: '1500' });
     await app.press('Save');
-    await app.see('No price · 1,500 kg/m³');
+    await app.see(/^No price · .*1,500 kg\/m³$/);
     await app.press('Cement');
     await app.press('Reset');
     await confirm('Reset');

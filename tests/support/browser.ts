@@ -124,7 +124,9 @@ export async function withApp(job, { folder = process.env.DIST ?? 'dist', ...opt
         return route.abort();
       },
     );
-    await context.addInitScript(`addEventListener('click', (event) => (window.lastClick = event), true)`);
+    await context.addInitScript(
+      `addEventListener('click', (event) => event.isTrusted && (window.lastClick = event), true)`,
+    );
     const page = await context.newPage();
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     page.on('pageerror', (error) => faults.push(String(error)));
