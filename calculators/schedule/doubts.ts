@@ -1,10 +1,14 @@
 import { readStock, SAW_CUT } from '@/calculators/cutting/stock';
 import { findDoubts } from '@/calculators/fields/read';
+import { findSizeDoubts } from '@/calculators/job/memberDoubts';
+import { sizeMembers } from '@/calculators/job/sizeMembers';
+import type { Basis } from '@/types/basis';
 import { liftDoubt, type Doubt } from '@/types/doubt';
 import type { JobState } from '@/types/job';
 import { cachedBy } from './cachedBy';
 import { changeMark, inMember } from './editMarks';
 import { MOVED, type ListedMark } from './listMark';
+import { readSchedule } from './readSchedule';
 import type { MemberSteel } from './readSteel';
 import { changeSettings, type ScheduleRules } from './rules';
 
@@ -46,3 +50,12 @@ export const findSteelDoubts = (
     liftDoubt(doubt, changeSettings),
   ),
 ];
+
+/** All that casts doubt on a schedule, or on some of its members: their sizes too, which their bars come from. */
+export function findScheduleDoubts(job: JobState, basis: Basis, memberIds?: readonly string[]): Doubt<JobState>[] {
+  const { members, rules } = readSchedule(job, basis);
+  const chosen = members.filter(({ id }) => memberIds?.includes(id) ?? true);
+  const ids = new Set(chosen.map(({ id }) => id));
+  const sizes = sizeMembers(job, basis).filter(({ member }) => ids.has(member.id));
+  return [...sizes.flatMap(findSizeDoubts), ...findSteelDoubts(job, chosen, rules)];
+}

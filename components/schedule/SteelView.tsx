@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { findSteelDoubts } from '@/calculators/schedule/doubts';
+import { findScheduleDoubts } from '@/calculators/schedule/doubts';
 import { readSchedule, totalStated } from '@/calculators/schedule/readSchedule';
 import { listRows } from '@/calculators/schedule/rows';
 import { showTonnage, showWeight } from '@/calculators/schedule/show';
@@ -49,7 +49,7 @@ export function SteelView(props: JobProps): ReactElement {
             label="Net"
             text={totals && showWeight(totals.netKg, basis)}
             note={totals && showTonnage(totals.netKg, basis)}
-            caution={totals && findSteelDoubts(job, members, rules)[0]?.caution}
+            caution={totals && findScheduleDoubts(job, props.basis)[0]?.caution}
             problem={problem}
             isError={isError}
             onProblem={() => open(problemPage(schedule))}

@@ -4,6 +4,7 @@ import { editJob } from '@/calculators/job/editJob';
 import { duplicateMember, insertMember, removeMember, setMemberEntry } from '@/calculators/job/editMembers';
 import { switchJob } from '@/calculators/job/switchJob';
 import { enterBars } from '@/calculators/members/edit';
+import { findScheduleDoubts } from '@/calculators/schedule/doubts';
 import { addMark, changeMark, keepMarkEdit, resetMark } from '@/calculators/schedule/editMarks';
 import { MOVED } from '@/calculators/schedule/listMark';
 import { withShape } from '@/calculators/schedule/newMark';
@@ -18,7 +19,7 @@ const edited = (job, ...changes) => changes.reduce((now, change) => editJob(now,
 
 /** 4 × 3 m with 20 mm of cover: 21 bars of 3,960 and 28 of 2,960. */
 const slab = () =>
-  member('slab', ['4', '3', '150'], { bars: { lengthwise: '10@150', crosswise: '10@150', cover: '20' } });
+  member('slab', ['4', '3', '150 mm'], { bars: { lengthwise: '10@150', crosswise: '10@150', cover: '20' } });
 
 const JOB = edited(stateOf([slab(), slab()]), (job) => job);
 const [first, second] = JOB.members.map(({ id }) => id);
@@ -75,6 +76,12 @@ describe('derived marks', () => {
       ['01a', 12_000],
       ['01b', 1960 + 400],
     ]);
+  });
+
+  it('are doubted with the sizes of a member that is sent', () => {
+    const thick = edited(JOB, resize('thickness', '150 m'));
+    const cautions = (memberIds?) => findScheduleDoubts(thick, BASIS, memberIds).map(({ caution }) => caution);
+    expect([cautions(), cautions([second])]).toEqual([['Check thickness'], []]);
   });
 
   it('of 500 members are read again only for the member that a key changed', () => {
