@@ -18,7 +18,7 @@ export function TopPage({ page }: { page: JobPage }): ReactElement {
     case 'member':
       return <MemberPage memberId={page.memberId} />;
     case 'bars':
-      return <BarsPage {...props} memberId={page.memberId} />;
+      return <BarsPage memberId={page.memberId} />;
     case 'mark':
       return <MarkPage {...props} memberId={page.memberId} markId={page.markId} />;
     case 'steelSettings':

@@ -1,68 +1,80 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Field } from '@/calculators/fields/types';
+import { enterBars } from '@/calculators/members/edit';
 import { isInUse } from '@/calculators/members/forms';
-import type { Reinforcement } from '@/calculators/members/reinforce';
 import { isSetField, withChips } from '@/calculators/members/setField';
 import type { Extra } from '@/calculators/members/types';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { FieldList } from '@/components/fields/FieldList';
-import type { Basis } from '@/types/basis';
-import type { Entries } from '@/types/measure';
+import { useJob } from '@/components/job/useJob';
+import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useBars } from './useBars';
 
 interface Props {
-  bars: Reinforcement;
-  entries?: Entries;
-  basis: Basis;
+  memberId: string;
   active?: string;
-  onEnter: (entries: Entries) => void;
   onActive: (key: string | undefined) => void;
 }
 
-/** The main sets, the extra ones that were asked for, and the rules behind their marks. */
-export function BarsFields({
-  bars: { form, reading, examples },
-  entries,
-  basis,
+/** The main sets and the extras named in `added`, or without those the rules. */
+function Fields({
+  memberId,
   active,
-  onEnter,
   onActive,
-}: Props): ReactElement {
-  const needsLook = ({ key }: Field): boolean => Boolean(reading.fields[key].error ?? reading.fields[key].doubt);
-  // An extra stays on the page once it is there, though its fields are emptied.
-  const [added, setAdded] = useState<string[]>([]);
-  const [focus, setFocus] = useState<string>();
-  const due = form.extras.filter(
-    (extra) => !added.includes(extra.name) && (isInUse(extra, entries) || extra.fields.some(needsLook)),
-  );
-  if (due.length > 0) setAdded([...added, ...due.map(({ name }) => name)]);
-
-  const add = ({ name, fields, start }: Extra): void => {
-    setAdded([...added, name]);
-    setFocus(fields[0].key);
-    if (start) onEnter(start);
-  };
+  added,
+  focus,
+}: Props & { added?: string[]; focus?: string }): ReactElement {
+  const { update } = useJob();
+  const { bars, basis } = useBars(memberId);
+  const { form, reading } = bars;
+  const extraFields = added?.flatMap((name) => form.extras.find((extra) => extra.name === name)?.fields ?? []);
   const withPresets = (field: Field): Field => {
     const editing = field.key === active;
     if (isSetField(field)) return withChips(field, reading.texts[field.key], editing, basis);
     return editing ? field : { ...field, presets: undefined };
   };
-  const extraFields = added.flatMap((name) => form.extras.find((extra) => extra.name === name)?.fields ?? []);
-  const shown = [...form.main, ...extraFields].map(withPresets);
-  const offered = form.extras.filter(({ name }) => !added.includes(name));
-  const shared = {
-    bare: true,
-    reading,
-    onActive,
-    onChange: (key: string, entry: Entries[string]) => onEnter({ [key]: entry }),
-  };
+  return (
+    <FieldList
+      bare
+      fields={extraFields ? [...form.main, ...extraFields].map(withPresets) : form.rules}
+      reading={reading}
+      autoFocus={focus}
+      onActive={onActive}
+      onChange={(key, entry) => update((now) => enterBars(now, memberId, { [key]: entry }))}
+    />
+  );
+}
+
+/** The main sets, the extra ones that were asked for, and the rules behind their marks. */
+export function BarsFields({ memberId, active, onActive }: Props): ReactElement {
+  const { update } = useJob();
+  const { bars, sized } = useBars(memberId);
+  const { form, reading } = bars;
+  const needsLook = ({ key }: Field): boolean => Boolean(reading.fields[key].error ?? reading.fields[key].doubt);
+  const isDue = (extra: Extra): boolean => isInUse(extra, sized.member.reinforcement) || extra.fields.some(needsLook);
+  // An extra stays on the page once it is there, though its fields are emptied.
+  const [added, setAdded] = useState<string[]>([]);
+  const [focus, setFocus] = useState<string>();
+  const due = form.extras.filter((extra) => !added.includes(extra.name) && isDue(extra));
+  if (due.length > 0) setAdded([...added, ...due.map(({ name }) => name)]);
+
+  const add = useStableCallback(({ name, fields, start }: Extra) => {
+    setAdded([...added, name]);
+    setFocus(fields[0].key);
+    if (start) update((now) => enterBars(now, memberId, start));
+  });
+  const offered = useAfterTyping(form.extras.filter(({ name }) => !added.includes(name)));
+  const hasExamples = bars.examples !== undefined;
+  const ruleNeedsLook = form.rules.some(needsLook);
   return (
     <>
       <Card>
-        <FieldList {...shared} fields={shown} autoFocus={focus} />
-        {examples && (
+        <Fields memberId={memberId} active={active} onActive={onActive} added={added} focus={focus} />
+        {hasExamples && (
           <Text variant="caption" color="warning">
             Bars after “e.g.” are only examples. Type your drawing’s own, or 0 for none.
           </Text>
@@ -75,8 +87,8 @@ export function BarsFields({
           ))}
         </View>
       )}
-      <Disclosure title="Rules" summary="Customary ends, lengths and laps" forceOpen={form.rules.some(needsLook)}>
-        <FieldList {...shared} fields={form.rules} />
+      <Disclosure title="Rules" summary="Customary ends, lengths and laps" forceOpen={ruleNeedsLook}>
+        <Fields memberId={memberId} onActive={onActive} />
       </Disclosure>
     </>
   );

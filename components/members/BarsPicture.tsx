@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import type { Pictures } from '@/calculators/members/types';
 import { Diagram } from '@/components/common/Diagram';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
+import { useBars } from './useBars';
 
 const LABELS = { section: 'Section with its bars', face: 'Layout of its bars' };
 
 interface Props {
-  draw: () => Pictures;
+  memberId: string;
   view: keyof Pictures;
   /** The key of the set being edited. */
   active?: string;
@@ -14,7 +15,7 @@ interface Props {
 }
 
 /** It is not even worked out until typing pauses. */
-export function BarsPicture({ draw, view, active, height }: Props): ReactElement {
-  const held = useAfterTyping(draw);
-  return <Diagram drawing={held()[view]} label={LABELS[view]} active={active} height={height} />;
+export function BarsPicture({ memberId, view, active, height }: Props): ReactElement | undefined {
+  const draw = useAfterTyping(useBars(memberId).bars.draw);
+  return draw && <Diagram drawing={draw()[view]} label={LABELS[view]} active={active} height={height} />;
 }

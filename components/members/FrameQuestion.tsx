@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { sizeMembers } from '@/calculators/job/sizeMembers';
 import { standsAlone } from '@/calculators/job/slabChoice';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -8,7 +7,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { Text } from '@/components/common/Text';
 import { FrameFields } from '@/components/job/FrameFields';
 import { MemberDiagram } from '@/components/job/MemberDiagram';
-import type { JobProps } from '@/components/job/pages';
+import { useJob, useMember } from '@/components/job/useJob';
 
 const WORDS = {
   beam: {
@@ -24,15 +23,9 @@ const WORDS = {
 };
 
 /** Asked before the bars of a beam or a column that has no supports and no slab, as they would come out too short. */
-export function FrameQuestion({
-  job,
-  basis,
-  update,
-  close,
-  memberId,
-  onAnswered,
-}: JobProps & { memberId: string; onAnswered: () => void }): ReactElement {
-  const sized = sizeMembers(job, basis).find(({ member }) => member.id === memberId)!;
+export function FrameQuestion({ memberId, onAnswered }: { memberId: string; onAnswered: () => void }): ReactElement {
+  const { job, basis, update, close } = useJob();
+  const sized = useMember(memberId);
   const { title, why, alone } = WORDS[sized.member.shape === 'beam' ? 'beam' : 'column'];
   const unanswered = standsAlone(sized.member);
   return (
