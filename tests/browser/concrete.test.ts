@@ -31,8 +31,10 @@ async function typeJob(app, job) {
 
 const totalShows = (app, text) => app.total().filter({ hasText: text }).waitFor();
 
-async function pourReport(app, name) {
-  const html = await printedPage(app.page, () => app.press('Pour sheet'));
+async function pourReport(app, name, answers = []) {
+  const html = await printedPage(app.page, async () => {
+    for (const control of ['Pour sheet', ...answers]) await app.press(control);
+  });
   const pdf = await readPdf(app.page.context().browser(), html, name);
   assert.deepEqual(pdf.overflows, []);
   return pdf;
@@ -153,7 +155,7 @@ test('a full pour with long names and large sizes stays tidy, and refuses a 501s
     await app.press('Show the working');
     await app.see('Volumes, sizes in m');
     await assertTidy(app);
-    assertHolds((await pourReport(app, 'pour-full')).text, ['<east> wing', 'Formwork area']);
+    assertHolds((await pourReport(app, 'pour-full', ['Keep as typed'])).text, ['<east> wing', 'Formwork area']);
   }));
 
 test('the browser’s Back closes one page at a time, and then leaves the job', () =>

@@ -46,7 +46,7 @@ const truckField = (basis: Basis): MeasureField => supplierField('trucks', 'Truc
 const gradeField = (label: string, placeholder: string): TextField =>
   text('grade', label, LIMITS.typedText, { placeholder, optional: true });
 
-export const GRADE: TextField = gradeField('Grade', 'Such as M25 or 4000 psi');
+const GRADE: TextField = gradeField('Grade', 'Such as M25 or 4000 psi');
 
 interface Terms {
   /** The supplier's own unit, which the order is written in. */
