@@ -127,7 +127,7 @@ describe('the bar schedule', () => {
 
   it('edits a derived mark, flags it when its slab changes, and resets it', async () => {
     await launch('/calculator/slab');
-    await fill({ Length: '4', Width: '3', Thickness: '150' });
+    await fill({ Length: '4', Width: '3', Thickness: '150 mm' });
     await press('Add bars');
     await fill({ Lengthwise: '10@150', Crosswise: '10@150' });
     await press('Done');
