@@ -5,7 +5,7 @@ import type { Calculation } from '@/types/calculation';
 import type { WholeProject } from '@/types/stored';
 
 /** One that is worked out from a rate, as House cost is. Without the rate nothing would be left of it. */
-export const isCosting = ({ lines, outputs, basis }: Calculation): boolean =>
+const isCosting = ({ lines, outputs, basis }: Calculation): boolean =>
   lines.some(({ rate }) => rate !== undefined) ||
   (basis.currency !== '' && Object.values(outputs).some(({ unit }) => unit === basis.currency));
 

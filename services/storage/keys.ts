@@ -13,7 +13,7 @@ const unescaped = (id: string): string =>
 
 export const keyOf = (kind: RecordKind, path: Path): string => [kind, ...path.map(escaped)].join(':');
 
-export function pathOf({ kind, data }: StoredRecord): Path {
+function pathOf({ kind, data }: StoredRecord): Path {
   if (kind === 'settings') return [];
   return kind === 'calculation' || kind === 'note' ? [data.projectId, data.id] : [data.id];
 }

@@ -27,7 +27,18 @@ function settingsHistory(settings: Settings, before: Stored<'settings'> | undefi
   return { ...NO_EDITS, fields };
 }
 
-function historyAfter(step: Step, { kind, data }: StoredRecord, steps: Step[], writer: string): History | undefined {
+interface Write {
+  steps: Step[];
+  /** The history of each draft that it removes or replaces, by id. */
+  drafts: Map<string, History | undefined>;
+}
+
+function historyAfter(
+  step: Step,
+  { kind, data }: StoredRecord,
+  { steps, drafts }: Write,
+  writer: string,
+): History | undefined {
   const history = step.before?.history ?? NO_EDITS;
   switch (kind) {
     case 'settings':
@@ -38,8 +49,8 @@ function historyAfter(step: Step, { kind, data }: StoredRecord, steps: Step[], w
     }
     case 'calculation': {
       // It notes the drafts that were saved into it, so that an old backup does not bring them back.
-      const draft = steps.find(({ before }) => before?.kind === 'draft' && before.data.id === data.id)?.before;
-      return draft?.history ? join(history, draft.history) : step.before?.history;
+      const draft = drafts.get(data.id);
+      return draft ? join(history, draft) : step.before?.history;
     }
     case 'note':
       return undefined;
@@ -55,12 +66,18 @@ export class Stamper {
 
   /** A record that brings its own history, as from a file, keeps it. */
   stamp(steps: Step[]): Step[] {
+    const drafts = new Map(
+      steps.flatMap(({ before }) => (before?.kind === 'draft' ? [[before.data.id, before.history]] : [])),
+    );
     return steps.map((step) => {
       const { key, before, after } = step;
       if (!before || after?.history) this.writers.delete(key);
       if (!after || after.history) return step;
       if (!this.writers.has(key)) this.writers.set(key, newWriter());
-      return { ...step, after: { ...after, history: historyAfter(step, after, steps, this.writers.get(key)!) } };
+      return {
+        ...step,
+        after: { ...after, history: historyAfter(step, after, { steps, drafts }, this.writers.get(key)!) },
+      };
     });
   }
 }
