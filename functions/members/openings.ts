@@ -75,14 +75,14 @@ export const wayOutside = ({ sides }: Opening, panel: Panel): 0 | 1 | undefined 
   WAYS.find((way) => isUnder(sides[way][0], 0) || isUnder(panel.sides[way], sides[way][1]));
 
 /** Part of a band. `from` and `to` are the openings that it stops at. */
-export interface Piece {
+export interface BandPart {
   band: Band;
   from?: string;
   to?: string;
 }
 
 /** What is left of a band once each bar that meets an opening has stopped at that opening's cover. */
-export function stopAtOpenings(band: Band, { openings, edge }: Panel): Piece[] {
+export function stopAtOpenings(band: Band, { openings, edge }: Panel): BandPart[] {
   const { way, along, across, count } = band;
   const pitch = count > 1 ? lengthOf(across) / (count - 1) : 1;
   const met = openings
@@ -105,13 +105,13 @@ export function stopAtOpenings(band: Band, { openings, edge }: Panel): Piece[] {
       count: after - first,
       across: [across[0] + first * pitch, across[0] + (after - 1) * pitch] as Run,
     };
-    const pieces: Piece[] = [];
+    const parts: BandPart[] = [];
     let start: { at: number; id?: string } = { at: along[0] };
     for (const opening of met.filter((one) => one.first <= first && one.after >= after)) {
-      pieces.push({ band: { ...bars, along: [start.at, opening.from] }, from: start.id, to: opening.id });
+      parts.push({ band: { ...bars, along: [start.at, opening.from] }, from: start.id, to: opening.id });
       if (opening.to > start.at) start = { at: opening.to, id: opening.id };
     }
-    pieces.push({ band: { ...bars, along: [start.at, along[1]] }, from: start.id });
-    return pieces.filter((piece) => lengthOf(piece.band.along) > 0);
+    parts.push({ band: { ...bars, along: [start.at, along[1]] }, from: start.id });
+    return parts.filter((piece) => lengthOf(piece.band.along) > 0);
   });
 }
