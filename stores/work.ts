@@ -25,7 +25,7 @@ export interface Opening {
 }
 
 /** What new work starts from. */
-export const currentBasis = (): Basis =>
+const currentBasis = (): Basis =>
   basisOf(useSettings.getState().settings, densitiesOf(useMaterials.getState().materials), phoneDecimalMark());
 
 /** Among the projects that are open, as the project of any work on screen is. */

@@ -15,9 +15,9 @@ const savedIn = ({ works }: Notebook) => works.filter(({ saved }) => saved);
 
 async function start(book: Notebook, pick) {
   const key = pick([...SHAPES, ...SHAPES, 'wall', 'barWeight']);
-  const basis = structuredClone(book.user.app.currentBasis());
-  const typed = choose(CHOICES[key], pick, basis);
   const id = book.newId();
+  const basis = structuredClone(book.user.read(book.user.tile(key, id)).basis);
+  const typed = choose(CHOICES[key], pick, basis);
   const job = { members: [planMember('first', key, typed)], concrete: {}, steel: {}, numbers: {} };
   book.works.unshift({ id, key, basis, draft: SHAPES.includes(key) ? job : { typed } });
   book.user.type(book.user.tile(key, id), typed);
