@@ -5,6 +5,7 @@ import { findPrintedChanges, type Change } from '@/functions/quote/changes';
 import { TYPED } from '@/functions/quote/outline';
 import { amountOf, linesIn } from '@/functions/quote/quote';
 import type { Copy, Quote, QuoteLine } from '@/types/quote';
+import { oneLine } from '@/reports/heading';
 import type { Heading, HeadingRow } from '@/reports/types';
 
 export function headingOf({ quote, revision, previous }: Copy): Heading {
@@ -38,15 +39,15 @@ export function billRows({ sections }: Quote): BillRow[] {
   let number = 0;
   for (const section of sections) {
     const { name, groups } = section;
-    if (name !== undefined) rows.push({ heading: name });
+    if (name !== undefined) rows.push({ heading: oneLine(name) });
     const first = rows.length;
     const titled = groups.filter(({ title }) => title !== undefined && title !== TYPED).length > 1;
     for (const { title, lines } of groups) {
-      if (titled && title !== undefined) rows.push({ heading: title, minor: name !== undefined });
+      if (titled && title !== undefined) rows.push({ heading: oneLine(title), minor: name !== undefined });
       for (const line of lines) rows.push({ number: ++number, line });
     }
     if (name !== undefined)
-      rows.push({ label: `${name} total`, sum: amountOf(linesIn([section])), rows: rows.length - first });
+      rows.push({ label: `${oneLine(name)} total`, sum: amountOf(linesIn([section])), rows: rows.length - first });
   }
   return rows;
 }

@@ -8,7 +8,7 @@ import {
 } from '@/functions/billing/money';
 import { exemptText, sumsOf, sumsUnder } from '@/functions/quote/quote';
 import { right } from '@/reports/columns';
-import { linesOf } from '@/reports/heading';
+import { linesOf, oneLine } from '@/reports/heading';
 import type { Block, Column, Report, Row, Table, Totals } from '@/reports/types';
 import type { Copy, Quote } from '@/types/quote';
 import { billRows, changesOf, headingOf, SIGNATORIES, unpricedNote, type BillRow } from './copy';
@@ -70,7 +70,7 @@ function changesTable(copy: Copy): Table | undefined {
     columns: [{ label: 'Item', grow: 1 }, { label: 'Was' }, { label: 'Now' }, right('Difference')],
     rows: [
       ...listed.changes.map(({ label, place, difference, ...texts }) => [
-        { text: label, note: place },
+        { text: oneLine(label), note: place && oneLine(place) },
         texts.before ?? 'Not included',
         texts.now ?? 'Removed',
         signed(difference),
