@@ -9,7 +9,7 @@ test('every tile gives a result, saves it, and reopens with the same result', ()
   withApp(async (app) => {
     assert.deepEqual(
       Object.keys(TILES),
-      catalogue().map(({ title }) => title),
+      catalogue().flatMap(({ title, searchOnly }) => (searchOnly ? [] : title)),
     );
     await assertTidy(app);
     const results = {};
