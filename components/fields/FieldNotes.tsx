@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
-import type { Preset } from '@/calculators/fields/types';
 import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { KEEP_FOCUS } from '@/components/common/KeyBar';
 import { Text } from '@/components/common/Text';
 import { useSettled } from '@/hooks/useSettled';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
 import type { Control } from './controls';
 
@@ -18,22 +18,19 @@ interface Props {
   onChange: (key: string, entry: Entry) => void;
 }
 
-interface PresetsProps extends Pick<Props, 'onChange'> {
-  fieldKey: string;
+interface PresetsProps {
   label: string;
-  presets: Preset[];
+  labels: string[];
   chosen: number;
+  onChoose: (at: string) => void;
 }
 
-const Presets = memo(function Presets({ fieldKey, label, presets, chosen, onChange }: PresetsProps): ReactElement {
+/** It is given only the labels, since a preset's entry may follow each key. */
+const Presets = memo(function Presets({ label, labels, chosen, onChoose }: PresetsProps): ReactElement {
+  const options = labels.map((one, at) => ({ value: String(at), label: one }));
   return (
     <View {...KEEP_FOCUS} className="mt-1 w-full">
-      <Chips
-        label={`${label} presets`}
-        options={presets.map((preset, at) => ({ value: String(at), label: preset.label }))}
-        value={String(chosen)}
-        onChange={(at) => onChange(fieldKey, presets[Number(at)].entry)}
-      />
+      <Chips label={`${label} presets`} options={options} value={String(chosen)} onChange={onChoose} />
     </View>
   );
 }, isEqual);
@@ -43,6 +40,7 @@ export const FieldNotes = memo(function FieldNotes({ control, echo, half, onChan
   const { key, label, text, focused, cure, presets, preset } = control;
   const error = useSettled(control.error, text, focused);
   const doubt = useSettled(control.doubt, text, focused);
+  const choose = useStableCallback((at: string) => onChange(key, presets![Number(at)].entry));
   const message = error ?? doubt ?? control.help;
   return (
     <>
@@ -67,7 +65,7 @@ export const FieldNotes = memo(function FieldNotes({ control, echo, half, onChan
         </View>
       ) : null}
       {presets?.length ? (
-        <Presets fieldKey={key} label={label} presets={presets} chosen={preset} onChange={onChange} />
+        <Presets label={label} labels={presets.map((one) => one.label)} chosen={preset} onChoose={choose} />
       ) : null}
     </>
   );
