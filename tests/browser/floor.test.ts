@@ -1,4 +1,4 @@
-// One floor of a house, typed as its drawing gives it, with no mark typed by hand.
+// One floor of a house, typed as its drawing gives it, with no mark typed by hand. It is the manual's worked job.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertTidy } from '../support/audit';
@@ -48,7 +48,32 @@ async function readMarks(app) {
   return Schedule.filter(([, mark]) => /^\d\d[a-z]?$/.test(mark)).map((row) => row.slice(0, 3).join(' '));
 }
 
-test('a floor reaches its schedule in 30 taps and 65 fields, and follows two changed fields', (t) =>
+async function pressAll(app, ...names) {
+  for (const name of names) await app.press(name);
+}
+
+async function quoteFloor(app) {
+  const { page, fill } = app;
+  await pressAll(app, 'Concrete', 'M20', 'Add to BOQ');
+  await fill({ Title: 'First floor', 'Project name': 'Mill Lane house' });
+  await pressAll(app, 'Create and add', 'Open', 'Price them');
+  for (const [name, Rate] of Object.entries({ Cement: '9.50', Sand: '42', Gravel: '38', Rebar: '0.95' })) {
+    await page.getByRole('dialog', { name }).waitFor();
+    await fill({ Rate });
+    await app.press('Save rate');
+  }
+  await app.press('Add line');
+  await fill({ Description: 'Bending and fixing' });
+  await pressAll(app, 'Follow a quantity', 'First floor: steel weight');
+  await fill({ Rate: '120' });
+  await pressAll(app, 'Save line', 'Markup');
+  await fill({ Markup: '15', Tax: '8' });
+  await pressAll(app, 'Done', 'Export');
+  await fill({ 'Company name': 'Ridge Concrete' });
+  await pressAll(app, 'Client’s copy', 'Quotation', 'Done', 'Issue as revision A');
+}
+
+test('a floor reaches its schedule in 30 taps and 65 fields, and its marks and quote follow two changed fields', (t) =>
   withApp(async (app) => {
     const { page } = app;
     const totalShows = (text) => app.total().filter({ hasText: text }).waitFor();
@@ -68,11 +93,27 @@ test('a floor reaches its schedule in 30 taps and 65 fields, and follows two cha
     const marks = await readMarks(app);
     assert.ok(marks.length >= 20, `${marks.length} marks`);
 
-    for (const control of ['Close', 'Members', 'Slab 1']) await app.press(control);
+    await app.press('Close');
+    await quoteFloor(app);
+    // 158 × 10.93 + 8.196 × 48.30 + 16.392 × 43.70 + 2,181 × 1.09 + 2.181 × 138 = 5,517.41, and 8% of tax.
+    await page.getByRole('dialog', { name: 'Revision A' }).getByText('$5,958.80').waitFor();
+
+    await pressAll(app, 'Close', 'Calculations', 'First floor', 'Slab 1');
     await app.fill({ Thickness: '0.15' });
-    for (const control of ['Done', 'Columns']) await app.press(control);
+    await pressAll(app, 'Done', 'Columns');
     await app.fill({ Count: '14' });
     await totalShows(/22\.051 m³.*2,283\.7 kg/);
-    for (const control of ['Done', 'Steel', 'Share']) await app.press(control);
+    await pressAll(app, 'Done', 'Steel', 'Share');
     assert.deepEqual(await readMarks(app), marks);
+    await pressAll(app, 'Close', 'Save to project');
+    await app.see(/^Total \$5,958\.80 → /);
+    await pressAll(app, 'Update in Mill Lane house', 'Back', 'BOQ', 'Export', 'Issue as revision B');
+    await page.getByRole('dialog', { name: 'Revision B' }).waitFor();
+    const quote = await readPdf(
+      page.context().browser(),
+      await printedPage(page, () => app.press('PDF')),
+      'floor-quote',
+    );
+    // 178 × 10.93 + 9.262 × 48.30 + 18.523 × 43.70 + 2,284 × 1.09 + 2.284 × 138 = 6,007.10, and 8% of tax.
+    assert.match(quote.text, /Grand total \$6,487\.67.*Changes from revision A.*158 bags at \$10\.93 178 bags/s);
   }));

@@ -38,9 +38,20 @@ describe('with the keyboard up', () => {
     expect(screen.UNSAFE_queryByType(FullWindowOverlay)).toBeNull();
   });
 
+  it('puts it away when a mark is opened from a search, so that the hidden box takes no keys', async () => {
+    await launch('/calculator/schedule');
+    await press('Add mark');
+    await fill({ A: '2000', 'Bars in each': '1' });
+    for (const name of ['Done', 'More', 'Find a mark']) await press(name);
+    await fill({ 'Find a mark or member': '01' });
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await press('Mark 01');
+    expect(dismiss).toHaveBeenCalled();
+  });
+
   it('puts it away for a question', async () => {
     await launch();
-    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
     act(() => void confirm({ title: 'Discard changes?', text: '', action: 'Discard' }));
     expect(dismiss).toHaveBeenCalled();
     await press('Cancel');
