@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { WorkingPage } from '@/components/concrete/WorkingPage';
-import { ImportPage } from '@/components/importing/ImportPage';
-import { BarsPage } from '@/components/members/BarsPage';
-import { MarkPage } from '@/components/schedule/MarkPage';
-import { SteelSettingsPage } from '@/components/schedule/SteelSettingsPage';
+import { BarsPage, ImportPage, MarkPage, SteelSettingsPage } from '@/components/deferred';
 import { MemberPage } from './MemberPage';
 import { NewMemberPage } from './NewMemberPage';
 import type { JobPage } from './pages';

@@ -1,1 +1,1 @@
-export { MaterialEditor as default } from '@/components/library/MaterialEditor';
+export { MaterialEditor as default } from '@/components/deferred';

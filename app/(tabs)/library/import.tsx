@@ -1,1 +1,1 @@
-export { LibraryImport as default } from '@/components/importing/LibraryImport';
+export { LibraryImport as default } from '@/components/deferred';

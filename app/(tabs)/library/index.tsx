@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '@/components/library/LibraryScreen';
+export { LibraryScreen as default } from '@/components/deferred';

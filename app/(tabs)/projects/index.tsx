@@ -1,1 +1,1 @@
-export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';
+export { ProjectsScreen as default } from '@/components/deferred';

@@ -1,1 +1,1 @@
-export { ProjectEditor as default } from '@/components/projects/ProjectEditor';
+export { ProjectEditor as default } from '@/components/deferred';

@@ -1,1 +1,1 @@
-export { CustomEditor as default } from '@/components/custom/CustomEditor';
+export { CustomEditor as default } from '@/components/deferred';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ProjectEditor } from '@/components/projects/ProjectEditor';
+import { ProjectEditor } from '@/components/deferred';
 import { ProjectRoute } from '@/components/projects/ProjectRoute';
 
 export default function EditProjectPage(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ProjectScreen } from '@/components/projects/ProjectScreen';
+import { ProjectScreen } from '@/components/deferred';
 import { ProjectRoute } from '@/components/projects/ProjectRoute';
 
 export default function ProjectPage(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LineEditor } from '@/components/boq/LineEditor';
+import { LineEditor } from '@/components/deferred';
 import { ProjectRoute } from '@/components/projects/ProjectRoute';
 
 export default function LinePage(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NoteScreen } from '@/components/notes/NoteScreen';
+import { NoteScreen } from '@/components/deferred';
 import { ProjectRoute } from '@/components/projects/ProjectRoute';
 
 export default function NotePage(): ReactElement {
