@@ -54,16 +54,19 @@ export function useSettingsForm(): SettingsForm {
     }));
   }
 
-  function change(key: string, entry: Entry): void {
+  function keep(key: string, entry: Entry): void {
     const field = fields.find((each) => each.key === key)!;
     const edit = { entry, value: settingOf(key, readFields([field], { [key]: entry }, basis)) };
     unwritten.current[key] = edit;
     setEdits((now) => ({ ...now, [key]: edit }));
+  }
+
+  function change(key: string, entry: Entry): void {
+    keep(key, entry);
     // Neither says enough alone: feet are used with A4 in India, where many phones are set to the US.
-    if (key === 'unitSystem' && entry.text === 'imperial' && phoneRegionUsesLetter())
-      change('paper', { text: 'Letter' });
+    if (key === 'unitSystem' && entry.text === 'imperial' && phoneRegionUsesLetter()) keep('paper', { text: 'Letter' });
     writeSoon(PENDING, write);
-    if (field.kind === 'choice') void flushPending(PENDING);
+    if (fields.some((field) => field.key === key && field.kind === 'choice')) void flushPending(PENDING);
   }
 
   return { fields, reading, change, error, retry: () => void write() };

@@ -7,8 +7,9 @@ import { useSettings } from '@/stores/settings';
 /** Asks for the company's name where a report is about to go out with neither a name nor a logo. */
 export function CompanyPrompt(): ReactElement | null {
   const { fields, reading, change, error } = useSettingsForm();
-  const [{ companyName, logoPath }] = useState(useSettings.getState().settings);
-  if (companyName || logoPath) return null;
+  const hasLetterhead = useSettings(({ settings }) => Boolean(settings.companyName || settings.logoPath));
+  const [hadLetterhead] = useState(hasLetterhead);
+  if (hadLetterhead) return null;
   const asked = fields
     .filter(({ key }) => key === 'companyName')
     .map((field) => ({ ...field, placeholder: 'Optional, for your letterhead' }));
