@@ -14,13 +14,14 @@ export const FORMAT_VERSION = 2;
 
 /** Each kind of thing that is saved whole: a project holds its BOQ items, and a calculation its BBS bars. */
 export const recordSchemas = {
-  settings: settingsSchema,
-  material: materialSchema,
-  customCalc: customCalcSchema,
-  project: projectSchema,
-  calculation: calculationSchema,
-  note: noteSchema,
-  draft: draftSchema,
+  // Lazy, so that the start builds only the schemas of the kinds that it reads.
+  settings: z.lazy(() => settingsSchema),
+  material: z.lazy(() => materialSchema),
+  customCalc: z.lazy(() => customCalcSchema),
+  project: z.lazy(() => projectSchema),
+  calculation: z.lazy(() => calculationSchema),
+  note: z.lazy(() => noteSchema),
+  draft: z.lazy(() => draftSchema),
 };
 
 export type RecordKind = keyof typeof recordSchemas;
