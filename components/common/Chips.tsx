@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
@@ -21,31 +21,28 @@ interface ChipProps {
   label: string;
   chosen: boolean;
   onPress: () => void;
-  /** Told where the chosen chip stands. */
-  onPlaced: (place: LayoutRectangle) => void;
+  /** Asked to bring the chosen chip into sight. */
+  onReveal: (chip: View) => void;
 }
 
-function Chip({ label, chosen, onPress, onPlaced }: ChipProps): ReactElement {
-  const place = useRef<LayoutRectangle>(undefined);
+function Chip({ label, chosen, onPress, onReveal }: ChipProps): ReactElement {
+  const box = useRef<View>(null);
   const tapped = useRef(false);
-  const reveal = useEffectEvent(onPlaced);
+  const reveal = useEffectEvent(onReveal);
   useEffect(() => {
     // A tapped chip is in sight already, and must not move from under the thumb.
-    if (chosen && !tapped.current && place.current) reveal(place.current);
+    if (chosen && !tapped.current && box.current) reveal(box.current);
     tapped.current = false;
   }, [chosen]);
   return (
     <Pressable
+      ref={box}
       role="radio"
       aria-label={label}
       aria-checked={chosen}
       onPress={() => {
         tapped.current = !chosen;
         onPress();
-      }}
-      onLayout={({ nativeEvent: { layout } }) => {
-        place.current = layout;
-        if (chosen) onPlaced(layout);
       }}
       className={clsx(
         'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
@@ -68,18 +65,24 @@ export function Chips<T extends string>({
   wrap,
 }: ChoiceProps<T> & { wrap?: boolean }): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
 
-  const reveal = ({ x, width }: LayoutRectangle): void =>
-    scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false });
+  // Only the chosen chip is measured: watching the place of each made a form slow to open.
+  const reveal = (chip: View): void => {
+    if (wrap || !row.current) return;
+    chip.measureLayout(row.current, (x, _y, width) =>
+      scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false }),
+    );
+  };
   const chips = (
-    <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', wrap && 'flex-wrap')}>
+    <View ref={row} role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', wrap && 'flex-wrap')}>
       {options.map((option) => (
         <Chip
           key={option.value}
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
-          onPlaced={reveal}
+          onReveal={reveal}
         />
       ))}
     </View>
@@ -91,7 +94,7 @@ export function Chips<T extends string>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0 web:!transform-none"
+      className="shrink-0 grow-0 web:![transform:none]"
     >
       {chips}
     </ScrollView>

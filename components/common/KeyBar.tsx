@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from './keyboard';
 import { create } from 'zustand';
 import { tapFeedback } from '@/services/haptics';
 import { Pressable } from './Pressable';

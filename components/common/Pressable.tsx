@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 // eslint-disable-next-line no-restricted-imports -- this is the wrapper that the rule asks for
-import { Pressable as NativePressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable as NativePressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
 import { DOUBLE_TAP } from '@/constants/touch';
 import { endTyping, keepTyping } from '@/hooks/useAfterTyping';
 
@@ -37,6 +37,7 @@ function admitPress(event: GestureResponderEvent | undefined, repeats: boolean):
 }
 
 interface Props extends PressableProps {
+  ref?: Ref<View>;
   /** A key, which counts however soon it follows another key. */
   repeats?: boolean;
 }

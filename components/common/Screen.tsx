@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useWindowDimensions, View, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_SCREEN } from '@/constants/theme';
 import { KeyBar } from './KeyBar';

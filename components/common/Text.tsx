@@ -40,6 +40,8 @@ export const Text = memo(function Text({ variant = 'body', color, style, ...prop
   const fraction = typeof props.children === 'string' && /\d \d+\//.test(props.children);
   return (
     <NativeText
+      // Most text has no class, and is then spared NativeWind's wrapper.
+      cssInterop={props.className === undefined ? false : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[VARIANTS[variant], fraction && WIDE_SPACES, color && { color: colors[color] }, style]}
       {...props}

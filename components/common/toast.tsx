@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Pressable } from './Pressable';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { create } from 'zustand';
@@ -17,6 +17,8 @@ interface Action {
 
 let showing: string | number | undefined;
 
+const useToasted = create(() => false);
+
 /** Takes the toast away, as when its Undo no longer applies. */
 export function dismissToast(): void {
   if (showing !== undefined) sonner.dismiss(showing);
@@ -25,6 +27,7 @@ export function dismissToast(): void {
 
 function show(failed: boolean, text: string, action?: Action): void {
   dismissToast();
+  useToasted.setState(true);
   // A phone's screen reader does not speak a view for its role alone.
   AccessibilityInfo.announceForAccessibility(text);
   const act = (): void => {
@@ -80,7 +83,7 @@ export function useToastsAbove(height: number): void {
 }
 
 /** Toasts stand clear of the footer and the tab bar, or of the keyboard and its extra keys. */
-export function Toasts(): ReactElement {
+function PlacedToaster(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const lift = useLift();
@@ -94,3 +97,6 @@ export function Toasts(): ReactElement {
     />
   );
 }
+
+/** The library is not loaded until the first toast. */
+export const Toasts = (): ReactElement | null => (useToasted() ? <PlacedToaster /> : null);

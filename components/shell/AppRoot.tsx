@@ -8,7 +8,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from '@/components/common/keyboard';
 import { ConfirmDialog } from '@/components/common/confirm';
 import { UnderSheets } from '@/components/common/Sheet';
 import { Toasts } from '@/components/common/toast';
