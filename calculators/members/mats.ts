@@ -7,7 +7,7 @@ import { LIMITS } from '@/constants/limits';
 import { sumOf } from '@/functions/measure/arithmetic';
 import { formatMeasure, formatNumber } from '@/functions/measure/format';
 import { barsOver, otherWay, thickest } from '@/functions/members/bars';
-import { isStopped, SHORTEST_PIECE } from '@/functions/members/mat';
+import { SHORTEST_PIECE } from '@/functions/members/mat';
 import { chairs } from '@/functions/members/slab';
 import type { Bars, Layer, Panel, Way } from '@/functions/members/types';
 import { isUnder } from '@/functions/rebar/checks';
@@ -94,12 +94,23 @@ export function checkDepth(
 
 const AT_VOID = ` It stops at the void’s cover, and a stub under ${SHORTEST_PIECE}d is left out.`;
 
+const ALONG = { before: 'left of a void', after: 'right of a void', between: 'between voids' };
+const ACROSS = { ...ALONG, before: 'in front of a void', after: 'behind a void' };
+const UPWARDS = { ...ALONG, before: 'below a void', after: 'above a void' };
+
+/** Bars on two sides of a void are often alike, so each mark says where it goes. */
+function atVoid({ shape }: Drawn, bars: WordedBars): WordedBars {
+  if (!bars.stopped) return bars;
+  const sides = !bars.bands?.[0].way ? ALONG : shape === 'wall' ? UPWARDS : ACROSS;
+  return { ...bars, detail: sides[bars.stopped], rule: bars.rule + AT_VOID };
+}
+
 /** The same as `worded`, for bars that a void may have stopped. */
 export const wordedInPanel = (drawn: Drawn, bars: readonly Bars[], wording: Wording): WordedBars[] =>
   worded(bars, {
     flag: hasRecess(drawn) ? 'Runs past a void that does not go right through: check its cover there' : undefined,
     ...wording,
-  }).map((one) => (isStopped(one) ? { ...one, detail: 'stopped at a void', rule: one.rule + AT_VOID } : one));
+  }).map((one) => atVoid(drawn, one));
 
 /** Chairs under `area` of top bars, as tall as the gap between the mats. */
 export function chairBars(drawn: Drawn, area: number, gap: number): Result<WordedBars[]> {

@@ -2,7 +2,6 @@
 import { shortText } from '@/calculators/fields/labels';
 import type { Field } from '@/calculators/fields/types';
 import { gather, thickest, WAYS } from '@/functions/members/bars';
-import { isStopped } from '@/functions/members/mat';
 import { crankEverySecond, distributionBars, topBars, topStrips, type Bays } from '@/functions/members/slab';
 import type { Ending, Panel, Way } from '@/functions/members/types';
 import { GRAIN, roundDownTo } from '@/functions/rebar/grain';
@@ -103,7 +102,7 @@ export function withCranks(
   ending: Ending,
 ): Result<WordedBars[]> {
   const { values, texts, sizes, basis } = drawn;
-  const whole = bars.find((one) => !isStopped(one));
+  const whole = bars.find((one) => !one.stopped);
   if (!whole || (texts.cranks !== 'both' && texts.cranks !== BOTTOM[way])) return ok(bars);
   // The bars of the shorter span carry more, and lie lowest.
   const [along, across] = WAYS.map(

@@ -24,14 +24,11 @@ export function bandOf(layer: Layer, way: Way, along: Run, across: Run): Band {
   return { way, along, across: count > 1 ? across : [middle, middle], count };
 }
 
-/** Whether these bars stop at an opening. */
-export const isStopped = ({ place }: Bars): boolean => place.includes('>');
-
 /** A band's bars. They take `ending` at the band's own ends, and stop straight at an opening. */
 export const layBand = (panel: Panel, place: string, size: BarSize, band: Band, ending?: Ending): Bars[] =>
   stopAtOpenings(band, panel).flatMap(({ band: piece, from, to }) => {
     const length = lengthOf(piece.along);
-    const stopped = from ?? to;
+    const stopped = from ? (to ? 'between' : 'after') : to ? 'before' : undefined;
     if (stopped && isUnder(length, SHORTEST_PIECE * size.diameter)) return [];
     const shape = endedBar(length, from ? undefined : ending, to ? undefined : ending);
     return {
@@ -40,6 +37,7 @@ export const layBand = (panel: Panel, place: string, size: BarSize, band: Band, 
       each: piece.count,
       shape,
       bands: [piece],
+      stopped,
     };
   });
 

@@ -64,6 +64,8 @@ export interface Bars {
   run?: Run;
   /** Where they lie in a slab, a footing or a wall. */
   bands?: Band[];
+  /** Set where they stop at an opening: which side of it they lie on, along their way. */
+  stopped?: 'before' | 'after' | 'between';
 }
 
 export interface Opening {

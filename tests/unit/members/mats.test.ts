@@ -93,6 +93,22 @@ describe('a void in a slab', () => {
     ]);
   });
 
+  it('says on which side of it each mark lies', () => {
+    const notes = ({ marks }) => marks.map(({ entries }) => entries.note.text);
+    expect(notes(holed({ crosswise: '10@200' }))).toEqual([
+      'Lengthwise at 200 mm',
+      'Lengthwise at 200 mm, left of a void',
+      'Lengthwise at 200 mm, right of a void',
+      'Crosswise at 200 mm',
+      'Crosswise at 200 mm, in front of a void',
+      'Crosswise at 200 mm, behind a void',
+    ]);
+    const windows = { voids: [opening('wall', ['1', '1']), opening('wall', ['1', '1'])] };
+    expect(notes(run('wall', [6000, 3000, 200], {}, windows)).join()).toMatch(
+      /^(?=.*Vertical[^,]*, below a void)(?=.*Vertical[^,]*, above a void)(?=.*Horizontal[^,]*, between voids)/,
+    );
+  });
+
   it('is trimmed a lap past each corner', () => {
     expect(counts(piecesOf(holed({ trimming: '2-12' }), 'trimming'))).toEqual([
       [4, 1000 + 960],
