@@ -12,7 +12,11 @@ import { oneOf, usualLength, when } from './fields';
 import { checkEndZones, endZoneOf } from './links';
 import type { Drawn, FormContext, WordedBars } from './types';
 
-const DOWN_TO_MAT: Field = shortLength('below', 'Down to the mat', { likely: [0.05, 5], half: true });
+const DOWN_TO_MAT: Field = shortLength('below', 'Depth in footing', {
+  likely: [0.05, 5],
+  half: true,
+  help: 'From the column’s base down to the bottom mat.',
+});
 
 export const FOOT: Field = { ...usualLength('foot', 'Bent foot', '300', '12'), optional: true, placeholder: 'None' };
 

@@ -125,7 +125,7 @@ describe('a column', () => {
 
   it('on a footing asks how far down its mat is', () => {
     expect(column([300, 450, 3000], { standsOn: 'footing' })).toMatchObject({
-      problem: 'Enter down to the mat',
+      problem: 'Enter depth in footing',
       isError: false,
     });
   });
