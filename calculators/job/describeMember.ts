@@ -39,6 +39,11 @@ interface MemberLine extends Pick<SteelLine, 'problem' | 'caution'> {
   amounts: string[];
 }
 
+const REPEATED_UNIT = / (mm|cm|m)(?= [×+] [^×+]* \1\b)/g;
+
+/** "4 m × 3 m × 150 mm" as a drawing writes it: "4 × 3 m × 150 mm". */
+const shareUnits = (sizes: string): string => sizes.replace(REPEATED_UNIT, '');
+
 /** A member as a list shows it. Without `options`, its concrete is not counted. */
 export function describeMember(
   sized: MemberReading,
@@ -51,7 +56,9 @@ export function describeMember(
   const steel = hasSteel(member) ? describeSteel(sized, rules) : undefined;
   const parts = cast?.parts ?? [];
   const sizes = [
-    member.shape ? describeSizes(MEMBER_SHAPES[member.shape], form.reading, mark) : (steel?.summary ?? 'No marks yet'),
+    member.shape
+      ? shareUnits(describeSizes(MEMBER_SHAPES[member.shape], form.reading, mark))
+      : (steel?.summary ?? 'No marks yet'),
     voids.length > 0 && counted(voids.length, 'void', mark),
   ];
   const grade = parts[0]?.grade?.name;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { readJob } from '@/calculators/job/readJob';
-import { sizeMembers } from '@/calculators/job/sizeMembers';
+import { sizeMembers, type MemberReading } from '@/calculators/job/sizeMembers';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Hairline } from '@/components/common/Row';
 import { BODY } from '@/components/common/Screen';
 import { useToastsAbove } from '@/components/common/toast';
+import { useShowAdded } from '@/components/common/useShowAdded';
 import { MemberRow } from './MemberRow';
 import { useJob } from './useJob';
 
@@ -17,6 +18,7 @@ export function MemberList(): ReactElement {
   const { job, basis, open } = useJob();
   const { pour, problem } = readJob(job, basis);
   useToastsAbove(ADD_ROW_HEIGHT);
+  const showAdded = useShowAdded<MemberReading>(job.members, (id) => job.members.findIndex((one) => one.id === id));
   const add = (): void => open({ kind: 'newMember' });
   if (job.members.length === 0)
     return (
@@ -27,6 +29,7 @@ export function MemberList(): ReactElement {
   return (
     <>
       <FlatList
+        {...showAdded}
         data={sizeMembers(job, basis)}
         keyExtractor={({ member }) => member.id}
         renderItem={({ item }) => (

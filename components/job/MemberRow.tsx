@@ -45,7 +45,7 @@ export function MemberRow({ sized, options, steelSettings, basis, problem, open 
       </View>
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="label" color="heading" numberOfLines={1} className="flex-1">
+          <Text variant="label" color="heading" numberOfLines={2} className="flex-1">
             {told.title}
           </Text>
           <Text variant="figure" className="max-w-[60%] text-right">
@@ -56,7 +56,7 @@ export function MemberRow({ sized, options, steelSettings, basis, problem, open 
           <Text
             variant="caption"
             color={error ? 'error' : told.caution ? 'warning' : undefined}
-            numberOfLines={error ? undefined : 1}
+            numberOfLines={error ? undefined : 2}
             className="flex-1"
           >
             {detail}

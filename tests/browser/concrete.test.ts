@@ -4,6 +4,7 @@ import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { assertTidy } from '../support/audit';
 import { withApp } from '../support/browser';
 import { printedPage, readPdf } from '../support/documents';
+import { comesInSight } from '../support/effort';
 import { GARAGE, HOUSE } from '../support/pourJobs';
 import { manyMembers, member, openPour, stateOf } from '../support/pours';
 
@@ -156,6 +157,16 @@ test('a full pour with long names and large sizes stays tidy, and refuses a 501s
     await app.see('Volumes, sizes in m');
     await assertTidy(app);
     assertHolds((await pourReport(app, 'pour-full', ['Keep as typed'])).text, ['<east> wing', 'Formwork area']);
+  }));
+
+test('a member that joins a long list comes into sight', () =>
+  withApp(async (app) => {
+    await openPour(app, 'slab', stateOf(manyMembers(40)));
+    for (const control of ['Add member', 'Beam']) await app.press(control);
+    await app.fill({ Name: 'Lintel' });
+    await app.press('Done');
+    await app.control('Lintel').waitFor();
+    assert.ok(await comesInSight(app.control('Lintel')));
   }));
 
 test('the browser’s Back closes one page at a time, and then leaves the job', () =>
