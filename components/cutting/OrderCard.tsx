@@ -62,6 +62,13 @@ export function OrderCard(props: Props): ReactElement {
       title="Bars to buy"
       action={<Text variant="label" color="secondary">{`${offcutText(order, display)} offcut`}</Text>}
     >
+      <StatList
+        stats={order.sizes.map((one) => ({
+          label: one.size.label,
+          text: counted(one.bars, 'bar', display.decimalMark),
+          note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
+        }))}
+      />
       <Status {...props} />
       <GradePrompt {...props} />
       <View className="flex-row gap-2">
@@ -73,13 +80,6 @@ export function OrderCard(props: Props): ReactElement {
         />
         <Button grow label="Cut and bent" icon="construct-outline" onPress={onCutAndBent} />
       </View>
-      <StatList
-        stats={order.sizes.map((one) => ({
-          label: one.size.label,
-          text: counted(one.bars, 'bar', display.decimalMark),
-          note: `${showWeight(one.kg, display)}, ${offcutText(one, display)} offcut`,
-        }))}
-      />
     </Card>
   );
 }
