@@ -56,6 +56,14 @@ const MOST_NAMED = 30;
 const listed = (names: readonly string[]): string =>
   names.slice(0, MOST_NAMED).join(', ') + (names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '');
 
+/** "H1, H2 (helix); C1 (chair)". */
+function listedByShape(bars: readonly ScheduledBar[]): string {
+  const shapeOf = ({ spec }: ScheduledBar): string => spec.shape.name.toLowerCase();
+  return [...new Set(bars.map(shapeOf))]
+    .map((shape) => `${listed(bars.filter((bar) => shapeOf(bar) === shape).map(({ mark }) => mark))} (${shape})`)
+    .join('; ');
+}
+
 /** What the fabricator will not find in the file, in sentences. */
 export function bvbsGaps(bars: readonly ScheduledBar[]): string[] {
   const shapeless = bars.filter(({ spec, cut }) => !outlineOf(spec, cut));
@@ -63,9 +71,7 @@ export function bvbsGaps(bars: readonly ScheduledBar[]): string[] {
   const plural = (some: readonly unknown[]): string => (some.length > 1 ? 's' : '');
   return [
     shapeless.length > 0 &&
-      `The BVBS file cannot describe mark${plural(shapeless)} ${listed(
-        shapeless.map(({ mark, spec }) => `${mark} (${spec.shape.name.toLowerCase()})`),
-      )}. It gives only the size, count and cut length, so send the PDF too.`,
+      `The BVBS file cannot describe mark${plural(shapeless)} ${listedByShape(shapeless)}. It gives only the size, count and cut length, so send the PDF too.`,
     renamed.length > 0 &&
       `BVBS takes plain letters only, so it renames mark${plural(renamed)} ${listed(
         renamed.map(({ mark }) => `${mark} to ${machineText(mark)}`),

@@ -52,7 +52,7 @@ describe('the file that is written', () => {
       ['BF2D', true],
     ]);
     expect(bvbsGaps(piecesIn(scheduleOf(marks))).join(' ')).toMatch(
-      /H1 \(helix\), C1 \(chair\), 柱1 \(no shape\).*柱1 to _1/,
+      /H1 \(helix\); C1 \(chair\); 柱1 \(no shape\).*柱1 to _1/,
     );
     expect(importSchedule(absOf(marks)).marks.map(({ whole }) => whole.spec.shape.code)).toEqual([
       'none',
