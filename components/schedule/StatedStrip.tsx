@@ -14,16 +14,19 @@ interface Props {
   onPress: () => void;
 }
 
+const LOOKS = {
+  differs: { icon: 'warning', tone: 'warning', ground: 'bg-warningTint' },
+  agrees: { icon: 'checkmark-circle', tone: 'success', ground: 'bg-successTint' },
+  unchecked: { icon: 'information-circle', tone: 'deep', ground: 'bg-tint' },
+} as const;
+
 /** The tonnage by the lengths that a drawing or a file states, under ours. */
 export function StatedStrip({ stated, display, onPress }: Props): ReactElement {
-  const tone = stated.differing ? 'warning' : 'success';
+  const { icon, tone, ground } = LOOKS[stated.differing ? 'differs' : stated.checked ? 'agrees' : 'unchecked'];
   const text = `As stated: ${showTonnage(stated.kg, display)}`;
   return (
-    <View
-      testID="stated"
-      className={`min-h-12 flex-row items-center gap-2 rounded-md px-3 ${stated.differing ? 'bg-warningTint' : 'bg-successTint'}`}
-    >
-      <Icon name={stated.differing ? 'warning' : 'checkmark-circle'} color={tone} />
+    <View testID="stated" className={`min-h-12 flex-row items-center gap-2 rounded-md px-3 ${ground}`}>
+      <Icon name={icon} color={tone} />
       <View className="flex-1">
         <Text variant="label" color={tone}>
           {text}
