@@ -62,6 +62,7 @@ export function cuttingSections(order: SteelOrder, display: Display): Block[] {
     kind: 'table',
     title: `Cutting plan: ${stockText(stock, display)}`,
     dense: true,
+    unbroken: true,
     columns: [{ label: 'Size' }, ...['Bars to buy', 'Weight to buy', 'Net weight', 'Offcut', 'Plan'].map(right)],
     rows: [...sizes.map((size) => cells(size.size.label, size)), { sums: cells('Total', order) }],
   };

@@ -57,6 +57,7 @@ function sizeTable({ rules, totals }: SteelPrint, withWastage: boolean): Table {
     kind: 'table',
     title: grade ? `Summary by size, ${grade}` : 'Summary by size',
     dense: true,
+    unbroken: true,
     columns: [
       { label: 'Size' },
       right('Inside bend radius r'),

@@ -62,7 +62,7 @@ export function barTable(print: SteelPrint, title?: string): Table {
       named ? { label: 'Mark, member', width: 96 } : { label: 'Mark' },
       { label: 'Size' },
       right('Bars'),
-      right('Cut length'),
+      right(basis.unitSystem === 'metric' ? 'Cut, mm' : 'Cut length'),
       { label: 'Sketch', width: 160 },
       { label: 'Shape (code), legs and bends', grow: 1 },
       right(SCHEDULE_UNITS[basis.unitSystem].weight),

@@ -63,6 +63,8 @@ export interface Table {
   rows: readonly Lazy<Row>[];
   /** Tight rows, 5 pixels taller than their content and not 13. */
   dense?: boolean;
+  /** A short summary, which moves to the next page whole. */
+  unbroken?: boolean;
 }
 
 /** Equal labels to be cut apart, `across` by `down` on each page. It is a report's only block. */

@@ -100,7 +100,7 @@ export function* flowOf(block: Block, width: number, room: number): Pausing<Flow
       const { head, strips } = yield* tableParts(block, width);
       const look = block.dense && 'dense';
       return flow(
-        strips,
+        block.unbroken ? strips.map((strip, at) => ({ ...strip, staysWithLast: at > 0 })) : strips,
         head.height,
         (rows) => markup`<table class="${look}">${head.html}<tbody>${rows}</tbody></table>`,
       );
