@@ -12,7 +12,6 @@ import type { Control } from './controls';
 
 interface Props {
   control: Control;
-  echo?: string;
   /** It shares its row, so each message names it. */
   half: boolean;
   onChange: (key: string, entry: Entry) => void;
@@ -35,8 +34,8 @@ const Presets = memo(function Presets({ label, labels, chosen, onChoose }: Prese
   );
 }, isEqual);
 
-/** What stands under a field: a long echo, its error, its doubt with the cure or its help, and its presets. */
-export const FieldNotes = memo(function FieldNotes({ control, echo, half, onChange }: Props): ReactElement {
+/** What stands under a field: its error, its doubt with the cure or its help, and its presets. */
+export const FieldNotes = memo(function FieldNotes({ control, half, onChange }: Props): ReactElement {
   const { key, label, text, focused, cure, presets, preset } = control;
   const error = useSettled(control.error, text, focused);
   const doubt = useSettled(control.doubt, text, focused);
@@ -44,11 +43,6 @@ export const FieldNotes = memo(function FieldNotes({ control, echo, half, onChan
   const message = error ?? doubt ?? control.help;
   return (
     <>
-      {echo ? (
-        <Text variant="chip" color="deep" className="w-full">
-          {half ? `${label} = ${echo}` : `= ${echo}`}
-        </Text>
-      ) : null}
       {message ? (
         <View {...KEEP_FOCUS} className="w-full flex-row items-center gap-2">
           <Text

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
+import { Text } from '@/components/common/Text';
 import { ChoiceInput } from './ChoiceInput';
 import type { Control, FieldActions } from './controls';
 import { FieldNotes } from './FieldNotes';
 import { TypedInput } from './TypedInput';
 
-/** An echo stands beside its label while both fit on one line, so that the box never moves under the thumb. */
+/** A row's echoes stand beside their labels while all fit there, and else under their boxes, which must not move. */
 const echoFits = ({ label, understood = '' }: Control, half: boolean): boolean =>
   label.length + understood.length <= (half ? 14 : 30);
 
@@ -19,6 +20,7 @@ export const FieldRow = memo(function FieldRow({
   actions: FieldActions;
 }): ReactElement {
   const half = controls.length > 1;
+  const beside = controls.every((control) => echoFits(control, half));
   return (
     <View className="gap-1">
       <View className="flex-row items-end gap-2">
@@ -29,21 +31,24 @@ export const FieldRow = memo(function FieldRow({
             <TypedInput
               key={control.key}
               control={control}
-              echo={echoFits(control, half) ? control.understood : undefined}
+              echo={beside ? control.understood : undefined}
               half={half}
               actions={actions}
             />
           ),
         )}
       </View>
+      {!beside && (
+        <View className="flex-row gap-2">
+          {controls.map(({ key, understood }) => (
+            <Text key={key} variant="chip" color="deep" className="flex-1">
+              {understood && `= ${understood}`}
+            </Text>
+          ))}
+        </View>
+      )}
       {controls.map((control) => (
-        <FieldNotes
-          key={control.key}
-          control={control}
-          echo={echoFits(control, half) ? undefined : control.understood}
-          half={half}
-          onChange={actions.onChange}
-        />
+        <FieldNotes key={control.key} control={control} half={half} onChange={actions.onChange} />
       ))}
     </View>
   );

@@ -68,7 +68,7 @@ test('a frame’s bars are entered from the number pad, and reach the schedule�
     // This tap also takes the focus, and with it the chips that stand above the button.
     await app.press('Add extra bars');
     await type('1-12');
-    await app.see('Extra bottom = 1 × 12 mm');
+    await app.see('= 1 × 12 mm');
     await assertTidy(app);
     await app.press('Done');
     await app.press('Done');
