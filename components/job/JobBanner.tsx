@@ -5,6 +5,7 @@ import { writerFor } from '@/calculators/concrete/writer';
 import { readJob } from '@/calculators/job/readJob';
 import { sizeMembers } from '@/calculators/job/sizeMembers';
 import type { JobProblem } from '@/calculators/job/types';
+import { findScheduleDoubts, findSteelDoubts } from '@/calculators/schedule/doubts';
 import { showWeight } from '@/calculators/schedule/show';
 import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { statOf } from '@/components/calculator/Results';
@@ -52,19 +53,25 @@ export function JobBanner({ compact, onShow }: Props): ReactElement {
     const priced = cost.items.length > 0 && cost.unpriced === 0;
     const second =
       weight ?? (priced && { label: 'Total cost', text: formatMoney(cost.total, cost.currency, basis.decimalMark) });
+    const steelCaution = problem
+      ? 'Check the steel'
+      : steel && findSteelDoubts(job, steel.members, steel.rules)[0]?.caution;
     return (
       <ResultBanner
         {...statOf(headline)}
         // The cubic feet beside a wet volume would crowd the banner; the exact figure behind whole bags belongs there.
         note={headline.key === 'wet' ? undefined : headline.note}
-        caution={findCaution(solved, onShow) ?? (problem && 'Check the steel')}
+        caution={findCaution(solved, onShow) ?? steelCaution}
         aside={share ? [share, weight ?? stats[0]] : second ? [stats[0], second] : stats.slice(0, compact ? 2 : 3)}
         compact={compact}
         narrow
       />
     );
   }
-  if (!problem) return <ResultBanner label="Net steel" text={weight?.text} compact={compact} />;
+  if (!problem) {
+    const caution = findScheduleDoubts(job, basis)[0]?.caution;
+    return <ResultBanner label="Net steel" text={weight?.text} caution={caution} compact={compact} />;
+  }
   const page = pageOfProblem(problem, onShow);
   const name =
     page?.kind === 'member' && sizeMembers(job, basis).find(({ member }) => member.id === page.memberId)?.name;

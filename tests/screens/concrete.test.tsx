@@ -1,4 +1,6 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
 import { saveMaterials } from '@/stores/materials';
 import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
@@ -145,4 +147,22 @@ it('asks about a doubt before the order is shared, and takes its cure', async ()
   await press('Share order');
   await press('Change to 150 mm');
   expect(total()).toHaveTextContent(/Wet volume1\.80 m³/);
+});
+
+it('closes one page at each press of the phone’s back key, and keeps what was typed', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBackKey = async (heading) => {
+    await act(async () => void listen.mock.calls.at(-1)[1]());
+    await settle();
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+  };
+  await typeSlab();
+  await press('Duplicate');
+  await fill({ Length: '8' });
+  await press('Add bars');
+  await pressBackKey('Slab 2');
+  await pressBackKey('2 members');
+  expect(total()).toHaveTextContent(/5\.40 m³/);
+  await pressBackKey('Calculators');
+  listen.mockRestore();
 });

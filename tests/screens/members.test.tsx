@@ -62,3 +62,13 @@ it('a look at the examples adds nothing, and a newcomer taps a size and types a 
   // 6 × 2.96 m of 20 mm and 21 × 1.04 m of 8 mm.
   expect(total()).toHaveTextContent(/^Steel52\.5 kg/);
 });
+
+it('keeps the job’s total amber while a change of shape leaves it with example bars', async () => {
+  await launch('/calculator/column');
+  await fill({ Width: '300', Depth: '300', Height: '3' });
+  for (const control of ['Add bars', 'It has no slab above', 'Use the examples']) await press(control);
+  expect(total()).toHaveTextContent(/^Wet volume0\.27 m³/);
+  await press('Beam');
+  await fill({ Length: '4' });
+  expect(total()).toHaveTextContent(/^Example bars0\.36 m³/);
+});
