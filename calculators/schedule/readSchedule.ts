@@ -112,7 +112,7 @@ function findScheduleProblem(
   members: readonly MemberSteel[],
   rules: ScheduleRules,
 ): Pick<Schedule, 'problem' | 'isError' | 'problemAt'> | undefined {
-  if (members.length === 0) return { problem: 'Add a bar mark', isError: false };
+  if (members.length === 0) return { problem: 'Add bars or a mark', isError: false };
   if (rules.problem) return { problem: rules.problem, isError: true };
   const member = members.find(({ problem, marks }) => problem || marks.some((mark) => mark.problem));
   if (!member) return members.some(({ marks }) => marks.length) ? undefined : findScheduleProblem([], rules);

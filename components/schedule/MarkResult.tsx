@@ -22,9 +22,9 @@ function PinnedSketch({ spec, active }: { spec: BarSpec; active?: string }): Rea
       role="img"
       accessible
       aria-label={`${barTitle(spec)} sketch`}
-      className="justify-center rounded-lg border border-tintLine bg-tint"
+      className="justify-center rounded-lg border border-tintLine bg-tint px-1"
     >
-      <Sketch drawing={letteredSketch(spec)} width={112} height={74} fontSize={11} weight={0.75} active={active} />
+      <Sketch drawing={letteredSketch(spec)} width={104} height={74} fontSize={11} weight={0.75} active={active} />
     </View>
   );
 }
@@ -37,15 +37,16 @@ export function PinnedMark(): ReactElement {
   const { read, whole, bars, problem, isError } = mark;
   const spec = useAfterTyping(read.spec);
   const sketched = !useIsWide() && spec.shape.form !== 'bare';
+  const lapped = Boolean(bars[0]?.piece);
   const count = whole && whole.members > 1 ? `${counted(whole.count, 'bar', basis.decimalMark)}, ` : '';
   return (
     <View className="flex-row gap-2">
       <View className="flex-1">
         <ResultBanner
           narrow={sketched}
-          label={bars[0]?.piece ? 'Before laps' : 'Cut length'}
+          label={lapped ? 'Whole bar' : 'Cut length'}
           text={read.cut && !isError ? showLength(read.cut.length, basis) : undefined}
-          note={whole && count + showWeight(sumAll(bars).kg, basis)}
+          note={whole && `${lapped ? 'lapped, ' : count}${showWeight(sumAll(bars).kg, basis)}`}
           caution={read.doubts[0]?.caution}
           problem={problem}
           isError={isError}
