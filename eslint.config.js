@@ -92,5 +92,12 @@ module.exports = defineConfig([
   },
   { files: ['*.js', 'plugins/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['tests/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  // React Compiler silently skips a component that it cannot compile, which is then drawn at every key.
+  {
+    files: ['{app,components,hooks}/**'],
+    rules: Object.fromEntries(
+      ['hooks', 'invariant', 'rule-suppression', 'syntax', 'todo'].map((rule) => [`react-hooks/${rule}`, 'error']),
+    ),
+  },
   ...layerRules,
 ]);
