@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { loadsText, shortLoadText } from '@/calculators/concrete/loads';
+import { loadsText } from '@/calculators/concrete/loads';
 import { SectionChips } from '@/components/boq/SectionChips';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { ExportRows } from '@/components/export/ExportRows';
-import { isOutOfDate } from '@/functions/billing/follow';
 import { purchasesOf } from '@/functions/quote/purchases';
 import { useBasis } from '@/hooks/useBasis';
 import { useLetterhead } from '@/hooks/useLetterhead';
 import { needText, orderLineText, orderText } from '@/reports/order';
 import { purchasesReport } from '@/reports/purchases';
+import { purchaseCautions } from './purchaseCautions';
 import { SomeRows } from './SomeRows';
 import type { BillSheetProps } from './types';
 
@@ -25,12 +25,7 @@ export function PurchasesSheet({ project, calculations, onClose }: BillSheetProp
     site: project.location || project.name,
     reference: section ? `${project.name}, ${section.name}` : project.name,
   };
-  const cautions = [
-    ...(calculations.some((calculation) => isOutOfDate(project, calculation))
-      ? ['These are the BOQ’s quantities, and some of its lines are out of date.']
-      : []),
-    ...lines.flatMap((line) => shortLoadText(line, mark) ?? []),
-  ];
+  const cautions = purchaseCautions(project, calculations, sectionId, mark);
   return (
     <Sheet title="What to buy" subtitle="From every calculation and material line, with no prices" onClose={onClose}>
       <SectionChips sections={project.sections} value={sectionId} none="Whole project" onChange={setSectionId} />

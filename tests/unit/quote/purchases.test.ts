@@ -1,9 +1,11 @@
 import { describe, expect, it } from '@jest/globals';
 import { shortLoadText } from '@/calculators/concrete/loads';
 import { cementLine, steelLine } from '@/calculators/materialLines';
+import { purchaseCautions } from '@/components/quote/purchaseCautions';
 import { findBarSize } from '@/data/barSizes';
 import { removeItem } from '@/functions/billing/boq';
 import { billCalculation } from '@/functions/billing/follow';
+import { setRate } from '@/functions/billing/rates';
 import { purchasesOf } from '@/functions/quote/purchases';
 import { addSection, placeCalculation } from '@/functions/quote/sections';
 import { orderLineText, orderText } from '@/reports/order';
@@ -38,6 +40,7 @@ const roof = {
     readyMix('M20', 4),
   ],
 };
+const NO_LIBRARY = { materials: [], currency: '$' };
 const listOf = (...what) => purchasesOf(...what).map((line) => orderLineText(line, '.'));
 
 describe('what to buy', () => {
@@ -69,6 +72,41 @@ describe('what to buy', () => {
       items: [labour, { ...cement, typed: { quantity: 15, unit: 'bag', pack: '50 kg' } }, sandItem],
     };
     expect(listOf(removeItem(typed, sandItem.id), [small])).toEqual(['Cement: 15 bags of 50 kg']);
+  });
+
+  it('orders the packs that were priced, and loose goods in the unit of their price', () => {
+    const slab = { id: 'slab', lines: [cementLine(12, 50, 1440), sand(2, 'm³'), steel('8 mm', 40)] };
+    const wall = { id: 'wall', lines: [cementLine(5, 25, 1440), sand(1, 'm³')] };
+    let project = billCalculation(projectOf([]), slab, NO_LIBRARY);
+    project = setRate(project, { kind: 'cement' }, { rate: 5, unit: 'bag', pack: '25 kg' });
+    project = setRate(project, { kind: 'sand' }, { rate: 30, unit: 'tonne' });
+    project = setRate(project, { kind: 'steel' }, { rate: 700, unit: 'tonne' });
+    // 600 kg is 24 small bags, and 3 m³ at 1,600 kg/m³ is 4.8 tonnes.
+    expect(listOf(project, [slab, wall])).toEqual([
+      'Cement: 29 bags of 25 kg',
+      'Sand: 4.8 tonnes',
+      'Rebar 8 mm: 40 kg',
+    ]);
+  });
+
+  it('keeps a truck its size when the quantity is typed in another unit', () => {
+    const slab = { id: 'slab', lines: [readyMix('M25', 7)] };
+    const billed = billCalculation(projectOf([]), slab, NO_LIBRARY);
+    const items = [{ ...billed.items[0], typed: { quantity: 10, unit: 'yd³' } }];
+    // 6 m³ is 7.848 yd³.
+    expect(listOf({ ...billed, items }, [slab])).toEqual([
+      'Ready-mix M25: 10 yd³ (1 load of 7.848 yd³ and 1 of 2.152 yd³)',
+    ]);
+  });
+
+  it('names what it counts from outside the BOQ, and concrete with no grade', () => {
+    const slab = { id: 'slab', title: 'Slab', lines: [{ ...readyMix('', 6), grade: undefined }] };
+    const copy = { id: 'copy', title: 'Slab, thicker', lines: [sand(1, 'm³')] };
+    const forms = { id: 'forms', title: 'Forms', lines: [formwork] };
+    expect(
+      purchaseCautions(billCalculation(projectOf([]), slab, NO_LIBRARY), [slab, copy, forms], undefined, '.'),
+    ).toEqual(['Counted here, but not in the BOQ: “Slab, thicker”.', expect.stringContaining('has no grade')]);
+    expect(purchaseCautions(projectOf([]), [copy], undefined, '.')).toEqual([]);
   });
 
   it('lists one section', () => {
