@@ -1,4 +1,4 @@
-import { differenceOf, formatMoney, formatRateDigits, type Money } from '@/functions/billing/money';
+import { differenceOf, formatMoney, formatRateDigits, sumOf, type Money } from '@/functions/billing/money';
 import { formatNumber, quantityWithUnit } from '@/functions/measure/format';
 import type { ClientCopy, Quote, QuoteLine } from '@/types/quote';
 import { sumsOf } from './quote';
@@ -88,6 +88,11 @@ export const findChanges = (before: Quote, now: Quote, detail: ClientCopy['detai
 
 /** The changes that a client may see: never finer than either copy was. */
 export function findPrintedChanges(before: Quote, now: Quote): Change[] {
+  // Beside a markup that was shown, the new rates would give away the one that is now hidden in them.
+  if (before.markup && !now.markup) {
+    const subtotal = sumOf([before.subtotal, before.markup.amount]);
+    return findChanges({ ...before, subtotal, markup: undefined }, now, 'sum');
+  }
   const coarser = (['sum', 'sections'] as const).find((detail) => detail === before.detail || detail === now.detail);
   return findChanges(before, now, coarser);
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { centsIn, sumOf } from '@/functions/billing/money';
-import { findChanges } from '@/functions/quote/changes';
+import { findChanges, findPrintedChanges } from '@/functions/quote/changes';
 import { quoteOf } from '@/functions/quote/quote';
 import { findDrift, issuedCopy, nextLetter, withoutRevision, withRevision } from '@/functions/quote/revisions';
 import { anyProject, expectedCents, revisionOf } from '@/tests/support/quotes';
@@ -148,6 +148,16 @@ describe('revisions', () => {
     for (const file of filesOf(issuedCopy([A, silent], silent))) expect(file).not.toContain('Changes from');
     const lump = revisionOf('A', { ...first, ...copyWith('sum') });
     for (const file of filesOf(issuedCopy([lump, B], B))) expect(file).not.toMatch(/9\.37|Labour/);
+  });
+
+  it('do not give away a markup that was shown and is now hidden', () => {
+    const [shown, hidden] = [true, false].map((markupShown) =>
+      quoteOf(projectOf(LINES, { markupPct: 20, markupShown, taxPct: 0 }), [], '.'),
+    );
+    // 537.96 + 107.59 before; 12 × 11.24 + 8 × 63.83 now.
+    expect(findPrintedChanges(shown, hidden)).toMatchObject([
+      { before: '$645.55', now: '$645.52', difference: '-0.03' },
+    ]);
   });
 
   it('have file names of their own, and a later copy is a draft', () => {
