@@ -24,7 +24,7 @@ import { useLineDraft } from '@/hooks/useLineDraft';
 import { saveLine } from '@/stores/billing';
 import { useMaterials } from '@/stores/materials';
 import { changeProject, type OpenProject } from '@/stores/projects';
-import { amountText, workingText, type MoneyStyle } from './labels';
+import { amountText, repricedText, workingText, type MoneyStyle } from './labels';
 import { QuantityNote, RateNotes } from './LineNotes';
 import { LinePlace } from './LinePlace';
 import { Offers } from './Offers';
@@ -68,7 +68,10 @@ export function LineEditor({ project, calculations }: Pick<OpenProject, 'project
 
   const style = { currency: project.currency, decimalMark };
   const write = async (): ReturnType<typeof saveLine> => {
+    // On a small phone the keyboard hides the editor's own word on this.
+    const repriced = repricedText(project, form.line, decimalMark);
     const saved = await saveLine(project.id, form.line);
+    if (saved.ok && repriced) toast.done(`Also repriced ${repriced}`);
     if (saved.ok && saved.value.libraryError)
       toast.error(`Saved here, but not in the Library. ${saved.value.libraryError}`);
     return saved;

@@ -6,14 +6,13 @@ import { priceOf, withPrice } from '@/functions/billing/items';
 import { materialPrice } from '@/functions/billing/library';
 import { movedMaterial } from '@/functions/billing/moves';
 import { atProjectRate } from '@/functions/billing/rates';
-import { isSamePrice, putLine } from '@/functions/billing/reach';
-import { counted } from '@/functions/measure/format';
+import { isSamePrice } from '@/functions/billing/reach';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
 import type { LineEditing } from '@/hooks/useLineDraft';
 import { useMaterials } from '@/stores/materials';
 import type { DecimalMark } from '@/types/measure';
 import type { Project } from '@/types/project';
-import { computedText, effectText, listedText, originText, priceText, type MoneyStyle } from './labels';
+import { computedText, listedText, originText, priceText, repricedText, type MoneyStyle } from './labels';
 import { Prompt } from './Prompt';
 import { LibraryChoice, ReachChoice } from './RateChoices';
 
@@ -38,15 +37,11 @@ export function QuantityNote({ form, style }: Omit<Props, 'project'>): ReactElem
 
 /** What saving the line does to the rest of the bill. */
 function Repriced({ project, line, mark }: { project: Project; line: PricedLine; mark: DecimalMark }): ReactNode {
-  const after = putLine(project, line.id, line.item, line.reach);
-  const prices = new Map(project.items.map((item) => [item.id, priceOf(item)]));
-  const count = after.items.filter(
-    (item) => item.id !== line.id && !isSamePrice(priceOf(item), prices.get(item.id)),
-  ).length;
-  if (count === 0) return null;
+  const repriced = repricedText(project, line, mark);
+  if (!repriced) return null;
   return (
     <Text variant="caption" aria-live="polite">
-      {`Also reprices ${counted(count, 'other line')}: ${effectText(project, after, mark)}`}
+      {`Also reprices ${repriced}`}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import { computedQuantity } from '@/calculators/records/boqLine';
+import type { PricedLine } from '@/calculators/records/pricedLine';
 import { MEASURES } from '@/data/goods';
-import { goodsOf, isUnpriced, type ItemFigures } from '@/functions/billing/items';
+import { goodsOf, isUnpriced, priceOf, type ItemFigures } from '@/functions/billing/items';
 import { materialPrice } from '@/functions/billing/library';
 import {
   differenceOf,
@@ -10,7 +11,8 @@ import {
   formatRate,
   lineAmount,
 } from '@/functions/billing/money';
-import { quantityWithUnit, unitFor, withUnit } from '@/functions/measure/format';
+import { isSamePrice, putLine } from '@/functions/billing/reach';
+import { counted, quantityWithUnit, unitFor, withUnit } from '@/functions/measure/format';
 import { totalsOf } from '@/functions/quote/totals';
 import type { Basis } from '@/types/basis';
 import type { Material } from '@/types/material';
@@ -65,4 +67,14 @@ export const followsText = ({ measure }: ItemFigures): string | undefined =>
 export function effectText(before: Project, after: Project, mark: DecimalMark): string {
   const difference = differenceOf(totalsOf(after).total, totalsOf(before).total);
   return Number(difference) === 0 ? 'the total stays' : `total ${formatDifference(difference, before.currency, mark)}`;
+}
+
+/** "3 other lines: total +$6.00", where saving this line reprices others. */
+export function repricedText(project: Project, line: PricedLine, mark: DecimalMark): string | undefined {
+  const after = putLine(project, line.id, line.item, line.reach);
+  const prices = new Map(project.items.map((item) => [item.id, priceOf(item)]));
+  const { length } = after.items.filter(
+    (item) => item.id !== line.id && !isSamePrice(priceOf(item), prices.get(item.id)),
+  );
+  return length > 0 ? `${counted(length, 'other line')}: ${effectText(project, after, mark)}` : undefined;
 }

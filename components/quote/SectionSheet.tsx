@@ -63,8 +63,15 @@ export function SectionSheet({
         place: placeCalculation,
       })),
     ...items
-      .filter(({ calculationId, sectionId }) => !calculationId || sectionId)
-      .map((item) => ({ id: item.id, title: item.description, summary: '', now: sectionOf(item), place: placeLine })),
+      // Work that follows a quantity can stand apart from its calculation, as labour often does.
+      .filter((item) => !item.calculationId || item.sectionId || (item.measure && sectionOf(item) !== section))
+      .map((item) => ({
+        id: item.id,
+        title: item.description,
+        summary: calculations.find(({ id }) => id === item.calculationId)?.title ?? '',
+        now: sectionOf(item),
+        place: placeLine,
+      })),
   ];
 
   return (

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { readFields } from '@/calculators/fields/read';
+import { describeCurrencyClash } from '@/calculators/work/intent';
 import { billingFor, NO_PLAN, TITLE } from '@/calculators/work/record';
 import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
 import { Button } from '@/components/common/Button';
+import { confirm } from '@/components/common/confirm';
 import { Sheet } from '@/components/common/Sheet';
 import { dismissToast, toast } from '@/components/common/toast';
 import { FieldList } from '@/components/fields/FieldList';
@@ -15,6 +17,7 @@ import type { WorkHandle } from '@/hooks/useWork';
 import { successFeedback } from '@/services/haptics';
 import { useProjects } from '@/stores/projects';
 import { saveWork, type Destination, type Saving } from '@/stores/saving';
+import { useSettings } from '@/stores/settings';
 import type { Calculation } from '@/types/calculation';
 import { ProjectPicker } from './ProjectPicker';
 
@@ -25,6 +28,13 @@ const projectName = ({ projectId }: Calculation): string | undefined =>
 
 const hasLines = ({ id, projectId }: Calculation): boolean =>
   useProjects.getState().open[projectId]?.project.items.some(({ calculationId }) => calculationId === id);
+
+/** The currency of a project that the work is new to. */
+function currencyAt(destination: Destination): string | undefined {
+  if (destination.to === 'new') return useSettings.getState().settings.currency;
+  if (destination.to === 'saved') return undefined;
+  return useProjects.getState().summaries.find(({ id }) => id === destination.id)?.currency;
+}
 
 interface UpdateProps {
   saving: Saving;
@@ -70,6 +80,9 @@ export function SaveSheet({ asked, handle, onClose }: Props): ReactElement {
     run(async () => {
       Keyboard.dismiss();
       if (reading.fields.title.error) return toast.error(`Title: ${reading.fields.title.error}`);
+      const currency = currencyAt(destination) ?? basis.currency;
+      const clash = describeCurrencyClash(billing?.lines ?? [], basis.currency, currency);
+      if (clash && !(await confirm({ title: 'Another currency', text: clash, action: `Count as ${currency}` }))) return;
       const updating = destination.to === 'saved' && saved && hasLines(saved);
       const written = await saveWork(saving, destination);
       if (!written.ok) return toast.error(written.error);

@@ -8,8 +8,10 @@ import { barSizesIn } from './sizes';
 
 const currencyKey = (currency: string): string => currency.replace(/[\s.]/g, '').toLowerCase();
 
+export const isSameCurrency = (a: string, b: string): boolean => currencyKey(a) === currencyKey(b);
+
 export const isPricedIn = (material: Material, currency: string): boolean =>
-  material.currency !== undefined && currencyKey(material.currency) === currencyKey(currency);
+  material.currency !== undefined && isSameCurrency(material.currency, currency);
 
 export function materialPrice({ id, name, goods, unit, pack, unitPrice, density }: Material): Price {
   // A material that states no goods has no pack of its own, but one that is chosen by hand may name its size.

@@ -26,6 +26,7 @@ export const costBySection = (project: Project, calculations: readonly Titled[])
 
 function materialName(item: BoqItem): string {
   const kind = goodsOf(item)?.kind ?? 'other';
+  if (kind === 'work') return 'Work';
   return kind === 'other' ? TYPED : GOODS[kind].label;
 }
 

@@ -72,6 +72,22 @@ describe('saving', () => {
     expect((await stored()).titles).toEqual(['Floor', expect.stringMatching(/^Slab 6/)]);
   });
 
+  it('asks before rates in one currency enter a project in another', async () => {
+    await start('/settings');
+    await fill({ 'Currency symbol': '₹' });
+    await settle();
+    await restart('/calculator/houseCost');
+    await fill({ 'Area per floor': '100', 'Standard rate': '20000' });
+    await press('Add to BOQ');
+    await press('Garage');
+    expect(screen.getByText(/Its rates are in ₹, and the project is in \$/)).toBeOnTheScreen();
+    await press('Cancel');
+    expect(await stored()).toEqual({ titles: [], lines: [] });
+    await press('Garage');
+    await press('Count as $');
+    expect((await stored()).lines[0]).toEqual([100, 'm²', 8000]);
+  });
+
   it('saves neither the calculation nor its lines when the BOQ is full', async () => {
     await start('/calculator/slab', 1998);
     await sendSlab('Add to BOQ');
@@ -140,6 +156,24 @@ describe('the BOQ', () => {
       [3.6, 'm³', 20],
     ]);
     expect(screen.getByText('Calculated: 23 bags')).toBeOnTheScreen();
+
+    await press('Sections');
+    await fill({ 'New section': 'Labour' });
+    for (const name of ['Add section', 'Placing', 'Done']) await press(name);
+    expect(screen.getByText('1 line · $72.00')).toBeOnTheScreen();
+  });
+
+  it('says, once a line is saved, which others its rate has reached', async () => {
+    await start('/calculator/slab', 0, [material('Cement bag', 'nos', 9.5)]);
+    await sendSlab('Add to BOQ');
+    await press('Garage');
+    await press('Add to BOQ');
+    await press('Save as a new calculation');
+    for (const name of ['Garage', 'Open', 'Cement']) await press(name);
+    await fill({ Rate: '10' });
+    await press('Save line');
+    // 24 bags at 0.50 more.
+    expect(screen.getByText('Also repriced 1 other line: total +$12.00')).toBeOnTheScreen();
   });
 
   it('marks a line that disagrees with its calculation, and updates it with one tap', async () => {
