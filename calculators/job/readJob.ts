@@ -12,12 +12,16 @@ export interface JobRun {
   problem?: JobProblem;
 }
 
+function findSteelProblem({ problem, isError, problemAt, members }: Schedule): JobProblem | undefined {
+  if (!problem) return undefined;
+  const member = members.find(({ id }) => id === problemAt?.memberId);
+  const inSizes = member?.problem !== undefined && member.problemIn === 'member';
+  return { problem, isError, ...problemAt, inSteel: !inSizes };
+}
+
 export function readJob(job: JobState, basis: Basis): JobRun {
   const steel = job.steelOnly || job.members.some(hasSteel) ? readSchedule(job, basis) : undefined;
   const withConcrete = !job.steelOnly && (!steel || job.members.some(({ shape }) => shape));
   const pour = withConcrete ? runPour(job, basis) : undefined;
-  const inSteel = steel?.problem
-    ? { problem: steel.problem, isError: steel.isError, ...steel.problemAt, inSteel: true }
-    : undefined;
-  return { pour, steel, problem: pour?.problem ?? inSteel };
+  return { pour, steel, problem: pour?.problem ?? (steel && findSteelProblem(steel)) };
 }

@@ -21,6 +21,8 @@ export interface MemberSteel extends WithProblem {
   kg: number;
   /** About its reinforcement. */
   doubts: Doubt<Entries>[];
+  /** The page on which its problem is put right: its sizes come before its bars. */
+  problemIn: 'member' | 'bars';
 }
 
 const isReinforced = ({ reinforcement, shape }: Member): boolean => reinforcement !== undefined && canReinforce(shape);
@@ -47,7 +49,8 @@ export const readSteel = cachedBy((sized: SizedMember, rules: ScheduleRules): Me
     bySize,
     kg: sumOf(bySize, ({ kg }) => kg),
     doubts: bars?.doubts ?? [],
-    problem: bars && !bars.marks ? (bars.problem ?? 'Enter its sizes') : undefined,
+    problem: bars && !bars.marks ? (sized.geometry ? bars.problem : 'Check its sizes') : undefined,
+    problemIn: sized.geometry ? 'bars' : 'member',
     isError: bars?.isError ?? false,
   };
 }, listingRules);

@@ -23,7 +23,7 @@ interface Props extends Pick<JobProps, 'open'> {
 }
 
 function MemberLine({ member, display, open }: Omit<Props, 'all' | 'rows'> & { member: MemberSteel }): ReactElement {
-  const { id, name, kg, marks, problem, isError } = member;
+  const { id, name, kg, marks, problem, isError, problemIn } = member;
   const title = memberTitle(name);
   const missing = problem ?? (marks.length === 0 ? 'No bars yet' : undefined);
   return (
@@ -43,7 +43,11 @@ function MemberLine({ member, display, open }: Omit<Props, 'all' | 'rows'> & { m
           <Text variant="caption" color={isError ? 'error' : undefined}>
             {missing}
           </Text>
-          <PressCover label={`Bars of ${title}`} hint={missing} onPress={() => open({ kind: 'bars', memberId: id })} />
+          <PressCover
+            label={`Bars of ${title}`}
+            hint={missing}
+            onPress={() => open({ kind: problemIn, memberId: id })}
+          />
         </>
       )}
     </View>

@@ -4,7 +4,9 @@ import type { JobPage } from '@/components/job/pages';
 
 /** The page on which a schedule's problem, or else that of its cutting plan, is put right. */
 export function problemPage({ problemAt, rules, members }: Schedule): JobPage {
-  if (problemAt) return problemAt.markId ? { kind: 'mark', ...problemAt } : { kind: 'bars', ...problemAt };
+  if (problemAt?.markId) return { kind: 'mark', ...problemAt };
+  const member = members.find(({ id }) => id === problemAt?.memberId);
+  if (member) return { kind: member.problemIn, memberId: member.id };
   if (rules.problem) return { kind: 'steelSettings' };
   for (const { id, marks } of members) {
     const mark = marks.find(({ bars }) => bars.some((bar) => isOverStock(bar, rules)));
