@@ -32,7 +32,7 @@ export const topExtras = (context: FormContext): Extra[] => [
           lengthwise: 'Lengthwise',
           crosswise: 'Crosswise',
         }),
-        help: 'A slab of several bays takes them from its top bars’ fields.',
+        help: 'For several bays, tap Add top bars and type the bays there.',
       },
     ],
     start: { cranks: { text: 'both' } },

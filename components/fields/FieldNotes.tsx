@@ -53,9 +53,8 @@ export const FieldNotes = memo(function FieldNotes({ control, half, onChange }: 
           >
             {half ? `${label}: ${message}` : message}
           </Text>
-          {!error && doubt && cure ? (
-            <Button label={`${cure.label}?`} onPress={() => onChange(key, cure.entry)} />
-          ) : null}
+          {/* A slip of the unit often shows first as an error, such as an edge wider than its slab. */}
+          {doubt && cure ? <Button label={`${cure.label}?`} onPress={() => onChange(key, cure.entry)} /> : null}
         </View>
       ) : null}
       {presets?.length ? (

@@ -72,3 +72,25 @@ it('keeps the job’s total amber while a change of shape leaves it with example
   await fill({ Length: '4' });
   expect(total()).toHaveTextContent(/^Example bars0\.36 m³/);
 });
+
+it('leads from the steel to a member’s sizes where those are what is missing', async () => {
+  await launch('/calculator/slab');
+  await fill({ Length: '4', Width: '3', Thickness: '0.15' });
+  for (const control of ['Add bars', 'Use the examples']) await press(control);
+  await fill({ Width: '' });
+  await press('Steel');
+  expect(total()).toHaveTextContent(/Slab 1: Check its sizes/);
+  await press('Show the problem');
+  await fill({ Width: '3' });
+  expect(total()).toHaveTextContent(/1\.80 m³/);
+});
+
+it('offers the likely unit beside an error that a slip of the unit caused', async () => {
+  await launch('/calculator/slab');
+  await press('Thickened-edge slab');
+  await fill({ Length: '8', Width: '6', Thickness: '0.15', 'Edge depth': '0.45', 'Edge width': '300' });
+  expect(screen.getAllByText(/would overlap/)[0]).toBeOnTheScreen();
+  await press('300 mm?');
+  // 7.2 + 0.3 × (28 × 0.45 − 4 × 0.21)
+  expect(total()).toHaveTextContent(/10\.728 m³/);
+});
