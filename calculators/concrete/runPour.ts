@@ -14,6 +14,7 @@ import { readMember, type MemberRun } from './readMember';
 import type { Order, Portion } from './supplies/types';
 import { LAYERS } from './underSlab';
 import type { LayerNeed } from './underSlab/types';
+import { doubtUnpropped } from './unpropped';
 
 interface PourTotal extends Order {
   /** Each member, followed by its voids. */
@@ -92,7 +93,7 @@ function run(job: JobState, basis: Basis): PourRun {
     portions,
     layers,
     wetM3: sumOf(portions, ({ wetM3 }) => wetM3),
-    doubts: [...doubts, ...options.doubts],
+    doubts: [...doubts, ...options.doubts, ...(options.withFormwork ? doubtUnpropped(members) : [])],
     lines: [...order.lines, ...layers.map(({ line }) => line)],
   };
   return { options, members, total: options.withFormwork ? addFormwork(total, options.basis) : total };

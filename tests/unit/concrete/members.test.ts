@@ -25,6 +25,17 @@ const wet = (job) => run(job).total.wetM3;
 const takeoff = (job) => jobTakeoff(job, FRESH_BASIS).value;
 const edit = (job, change = (same) => same) => editJob(job, FRESH_BASIS, change);
 
+it('doubts the formwork of a slab on columns until it is suspended', () => {
+  const roof = slab();
+  const frame = stateOf([roof, member('column', ['300', '300', '3.15'], { slabFrom: roof.id })]);
+  expect(run(frame).total.doubts).toEqual([]);
+  const formed = { ...frame, concrete: { formwork: { text: 'yes' } } };
+  const [doubt] = run(formed).total.doubts;
+  expect(doubt.text).toMatch(/^Slab 1 is on columns/);
+  const { doubts, formwork } = run(doubt.cure.apply(formed)).total;
+  expect([doubts, formwork.soffitM2]).toEqual([[], 12]);
+});
+
 describe('the list', () => {
   it('refuses a 501st member, however it is added', () => {
     const full = addMember(stateOf(Array.from({ length: 499 }, () => slab())), 'slab').value;
