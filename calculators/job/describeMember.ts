@@ -22,9 +22,11 @@ export function describeSteel(sized: MemberReading, rules: ScheduleRules): Steel
   const { marks, kg, doubts, problem: inBars } = readSteel(sized, rules);
   const wrong = marks.find((mark) => mark.problem);
   const problem = inBars ?? (wrong && `Mark ${wrong.name}: ${wrong.problem}`);
-  const bars = sized.member.reinforcement && reinforce(sized, rules).summary;
+  const own = sized.member.marks.length;
+  const bars = marks.length > own && reinforce(sized, rules).summary;
+  const typed = own > 0 && counted(own, bars ? 'more mark' : 'mark', rules.basis.decimalMark);
   return {
-    summary: bars || counted(marks.length, 'mark', rules.basis.decimalMark),
+    summary: [bars, typed].filter(Boolean).join(' · ') || 'No marks',
     weight: problem ? undefined : showWeight(kg, rules.basis),
     problem,
     caution: doubts[0]?.caution,

@@ -19,9 +19,10 @@ interface Props {
 export function MemberBars({ memberId, children }: Props): ReactElement {
   const { job, basis, open } = useJob();
   const sized = useAfterTyping(useMember(memberId));
-  const { shape, reinforcement } = sized.member;
+  const { shape, reinforcement, marks } = sized.member;
   const takesBars = canReinforce(shape);
-  const steel = takesBars && reinforcement ? describeSteel(sized, scheduleRules(job, basis)) : undefined;
+  const reinforced = takesBars && reinforcement !== undefined;
+  const steel = reinforced || marks.length > 0 ? describeSteel(sized, scheduleRules(job, basis)) : undefined;
   const openBars = (): void => open({ kind: 'bars', memberId });
   return (
     <>
@@ -33,12 +34,12 @@ export function MemberBars({ memberId, children }: Props): ReactElement {
             title="Bars"
             subtitle={steel.problem ?? steel.summary}
             value={steel.weight}
-            onPress={openBars}
+            onPress={reinforced ? openBars : undefined}
           />
         </Card>
       )}
       <View className="flex-row gap-3">
-        {takesBars && !steel ? (
+        {takesBars && !reinforced ? (
           <Button grow icon="grid-outline" label="Add bars" onPress={openBars} />
         ) : (
           <Button grow icon="add" label="Add mark" onPress={() => open({ kind: 'mark', memberId })} />

@@ -41,7 +41,7 @@ export function MemberEditor({ memberId: id, diagram, prompts, onActive }: Props
   const cast = pour && shape ? readMember(sized, pour.options) : undefined;
   const form = withSlabChoice(sized, job, basis);
   const firstKey = form.fields[0].key;
-  const [autoFocus] = useState(prompts && !member.entries[firstKey] ? firstKey : undefined);
+  const [autoFocus] = useState(prompts && shape && !member.entries[firstKey] ? firstKey : undefined);
   const change = (key: string, entry: Entry): void => update((now) => setMemberEntry(now, id, key, entry));
 
   // A lone member has the pour's mix. It keeps one of its own in sight while it has it, since that still counts.

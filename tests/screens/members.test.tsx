@@ -94,3 +94,13 @@ it('offers the likely unit beside an error that a slip of the unit caused', asyn
   // 7.2 + 0.3 × (28 × 0.45 − 4 × 0.21)
   expect(total()).toHaveTextContent(/10\.728 m³/);
 });
+
+it('counts a member’s typed marks beside its bars, since they are in its weight', async () => {
+  await launch('/calculator/slab');
+  await fill({ Length: '4', Width: '3', Thickness: '0.15' });
+  for (const control of ['Add bars', 'Use the examples', 'Add mark']) await press(control);
+  await fill({ A: '500', 'Bars in each': '9' });
+  await press('Done');
+  await settle();
+  expect(screen.getByText(/Cover 20 mm · 1 more mark$/)).toBeOnTheScreen();
+});
