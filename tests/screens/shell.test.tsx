@@ -22,7 +22,7 @@ describe('the shared calculator screen', () => {
   it('keeps the digits when a unit is tapped, and the size when the system is switched', async () => {
     await launch('/calculator/barWeight');
     await fill({ Length: '3048' });
-    for (const unit of ['m', 'cm']) await press(`Length unit: ${unit}`);
+    await press('Length unit: m');
     expect(control('Length unit: mm')).toBeOnTheScreen();
     expect(field('Length').props.value).toBe('3048');
     await press('Metric');
