@@ -16,8 +16,10 @@ function fetchScreens(): void {
   );
 }
 
-// From the first touch on, so that the script is in before it is needed and a lost connection then takes nothing away.
-for (const type of ['pointerdown', 'keydown']) addEventListener(type, fetchScreens, { once: true, capture: true });
+/** So the script is in before it is needed, and a connection that is lost after that takes nothing away. */
+export function fetchScreensOnFirstTouch(): void {
+  for (const type of ['pointerdown', 'keydown']) addEventListener(type, fetchScreens, { once: true, capture: true });
+}
 
 function Waiting(): ReactElement {
   const failed = useScript((script) => script.failed);
