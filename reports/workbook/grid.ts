@@ -12,6 +12,8 @@ export interface Style {
   ink: string;
   ground?: string;
   right: boolean;
+  /** It stands off from a right-aligned neighbour, so that 634 and bag do not run together. */
+  indented: boolean;
   /** Its text takes more than one line. */
   wraps?: boolean;
   format: string;
@@ -76,13 +78,13 @@ export function* gridsOf(
 ): Pausing<{ grids: Grid[]; styles: Style[] }> {
   const styles: Style[] = [];
   const known = new Map<string, number>();
-  function cell(value: WorksheetCell, look: Look, right = false): GridCell {
+  function cell(value: WorksheetCell, look: Look, right = false, indented = false): GridCell {
     const content = typeof value === 'number' ? { value } : value;
     const decimals = typeof content === 'string' ? undefined : content.decimals;
-    const key = `${look} ${right} ${decimals}`;
+    const key = `${look} ${right} ${indented} ${decimals}`;
     if (!known.has(key)) {
       const format = decimals === undefined ? 'General' : `#,##0${decimals ? '.' : ''}${'0'.repeat(decimals)}`;
-      known.set(key, styles.push({ ...LOOKS[look], right, format }) - 1);
+      known.set(key, styles.push({ ...LOOKS[look], right, indented, format }) - 1);
     }
     return { content, style: known.get(key)! };
   }
@@ -113,7 +115,7 @@ export function* gridsOf(
     const inColumns = (row: WorksheetCell[], look: Look): GridRow => ({
       cells: columns.map(({ align }, at) => {
         longest[at] = Math.max(longest[at], lengthOf(row[at]));
-        return cell(row[at] ?? '', look, align === 'right');
+        return cell(row[at] ?? '', look, align === 'right', align !== 'right' && columns[at - 1]?.align === 'right');
       }),
     });
     const labels = columns.map(({ label }) => label);

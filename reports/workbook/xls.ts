@@ -10,8 +10,8 @@ const POINTS_PER_CHARACTER = 5.6;
  * LibreOffice gives a style with no fill the first fill in the file, so each has its own. It also ignores WrapText,
  * but wraps text that is justified.
  */
-const styleXml = ({ size, bold, ink, ground, right, wraps, format }: Style, id: number): Html =>
-  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${wraps ? 'Justify' : right ? 'Right' : 'Left'}" ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
+const styleXml = ({ size, bold, ink, ground, right, indented, wraps, format }: Style, id: number): Html =>
+  markup`<Style ss:ID="s${id}"><Alignment ss:Horizontal="${wraps ? 'Justify' : right ? 'Right' : 'Left'}" ss:Indent="${Number(indented)}" ss:Vertical="Top" ss:WrapText="1"/><Font ss:FontName="Calibri" ss:Size="${size}" ss:Color="${ink}" ss:Bold="${Number(bold)}"/><Interior ss:Color="${ground ?? colors.card}" ss:Pattern="Solid"/><NumberFormat ss:Format="${format}"/></Style>`;
 
 function cellXml({ content, style }: GridCell, mergeAcross: number): Html {
   const look = markup`ss:StyleID="s${style}"${mergeAcross > 0 && markup` ss:MergeAcross="${mergeAcross}"`}`;

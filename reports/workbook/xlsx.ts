@@ -54,9 +54,9 @@ function stylesXml(styles: Style[]): Html {
   const argb = (color: string): string => `FF${color.slice(1)}`;
   const formats = [...new Set(styles.map(({ format }) => format))].filter((format) => format !== 'General');
   const grounds = [...new Set(styles.flatMap(({ ground }) => ground ?? []))];
-  const cellFormats = styles.map(({ format, ground, right }, at) => {
+  const cellFormats = styles.map(({ format, ground, right, indented }, at) => {
     const formatId = formats.includes(format) ? FIRST_FORMAT + formats.indexOf(format) : 0;
-    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" vertical="top" wrapText="1"/></xf>`;
+    return markup`<xf numFmtId="${formatId}" fontId="${at + 1}" fillId="${ground ? grounds.indexOf(ground) + 2 : 0}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${right ? 'right' : 'left'}" indent="${Number(indented)}" vertical="top" wrapText="1"/></xf>`;
   });
   return markup`<styleSheet xmlns="${MAIN}">
 ${formats.length > 0 && markup`<numFmts count="${formats.length}">${formats.map((format, at) => markup`<numFmt numFmtId="${FIRST_FORMAT + at}" formatCode="${format}"/>`)}</numFmts>`}

@@ -75,6 +75,13 @@ describe('a client’s files', () => {
     }
   });
 
+  it('keep a unit clear of its quantity in both spreadsheets', () => {
+    const [, xls, xlsx] = filesOf(live(projectOf(LINES)));
+    const [, style] = /ss:StyleID="(s\d+)"><Data ss:Type="String">bag</.exec(xls);
+    expect(xls).toContain(`ss:ID="${style}"><Alignment ss:Horizontal="Left" ss:Indent="1"`);
+    expect(xlsx).toContain('horizontal="left" indent="1"');
+  });
+
   it('alone have the company’s footer', () => {
     const branding = brandingOf('Apex', { footer: 'Pay to account 4471' });
     const report = documentsOf(live(projectOf(LINES))).report();
