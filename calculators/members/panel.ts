@@ -1,6 +1,7 @@
 // The face of a slab, a footing or a wall, and the openings in it.
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { length } from '@/calculators/fields/build';
+import { shortText } from '@/calculators/fields/labels';
 import type { Field } from '@/calculators/fields/types';
 import { LIMITS } from '@/constants/limits';
 import { sumOf } from '@/functions/measure/arithmetic';
@@ -9,7 +10,7 @@ import { trimmingBars } from '@/functions/members/mat';
 import { placeOpenings, wayOutside, type OpeningGroup } from '@/functions/members/openings';
 import type { Panel } from '@/functions/members/types';
 import { isUnder } from '@/functions/rebar/checks';
-import { fail, ok, type Result } from '@/types/result';
+import { fail, ok, type Failure, type Result } from '@/types/result';
 import { countedOf, lapText, worded } from './drawn';
 import { oneOf, when } from './fields';
 import { setField } from './setField';
@@ -51,6 +52,13 @@ function openingGroups(drawn: Drawn): OpeningGroup[] {
     const [along, across] = WAYS.map((way) => drawn.typedValues[placeKey(id, way)]);
     return goesThrough(drawn, opening) ? { id, count, sizes: [first, second], at: [along, across] } : [];
   });
+}
+
+/** Refuses covers that leave no room for any bar, which would else be blamed on the first set of bars. */
+export function checkCover(drawn: Drawn): Failure | undefined {
+  const least = Math.min(...extentOf(drawn));
+  if (isUnder(2 * drawn.values.cover, least)) return undefined;
+  return fail(`The bars do not fit: two such covers fill the member’s ${shortText(least, drawn.basis)}.`, 'cover');
 }
 
 /** The face with no openings. */

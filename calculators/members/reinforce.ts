@@ -9,6 +9,7 @@ import type { Entries } from '@/types/measure';
 import { fail, type Result } from '@/types/result';
 import { detailingOf, fieldsOf, formOf } from './forms';
 import { marksOf, type BarRules, type DerivedMark } from './marks';
+import { checkCover } from './panel';
 import { readSet } from './readSet';
 import { isSetField } from './setField';
 import type { BarsForm, Drawn, Pictures, SetField, WordedBars } from './types';
@@ -93,7 +94,7 @@ function readReinforcement(sized: SizedMember, rules: BarRules): Reinforcement {
   if (!reading.valid) return { ...read, draw };
   const marks = bars.ok ? marksOf(bars.value, drawn, rules) : bars;
   if (marks.ok) return { ...read, draw, marks: marks.value };
-  refuse(reading, marks);
+  refuse(reading, checkCover(drawn) ?? marks);
   return { ...read, draw, ...findProblem(fields, reading) };
 }
 

@@ -29,6 +29,8 @@ it.each([
   ['beam', {}, 'stirrups', /at most 10,000 bars/, ['4000', 230, 450]],
   ['beam', { beamEnds: 'bent', leg: '30' }, 'leg', /must be at least/],
   ['slab', {}, 'crosswise', /thickness of at least 60 mm/, [4000, 3000, 55]],
+  ['slab', { cover: '200' }, 'cover', /covers fill the member’s 150 mm/],
+  ['beam', { cover: '250' }, 'cover', /covers fill the member’s 230 mm/],
   ['slab', { lengthwise: '10@30' }, 'lengthwise', /do not fit/],
   ['slab', { lengthwise: '100-10' }, 'lengthwise', /room for 85 bars/],
   ['slab', { cranks: 'crosswise' }, 'cranks', /too thin to crank/, [4000, 3000, 65]],
