@@ -66,7 +66,8 @@ function measureParts({ sized, casting, voidCastings }: MemberRun, { supply, bas
         isVoid: true,
         shape: MEMBER_SHAPES[opening.shape],
         solid: voidSolid(opening.shape),
-        reading,
+        // With the thickness that it takes from its member.
+        reading: { ...reading, values: { ...reading.values, ...solid!.sizes } },
         grade: supply.gradeOf(voidCastings[at].reading, basis.decimalMark) ?? grade,
       }),
     ),

@@ -101,5 +101,17 @@ export const setLayer = (job: JobState, id: string, key: string, laid: boolean):
     entries: laid ? { ...entries, [key]: { text: 'yes' } } : entries,
   }));
 
+/** A rectangular void's second size is a width where it lies flat, and a height where it stands. */
+function turnVoid(opening: Void, shape: ShapeKey): Void {
+  const [from, to] = shape === 'wall' ? ['width', 'height'] : ['height', 'width'];
+  const { [from]: size, [to]: _unused, ...entries } = opening.entries;
+  return { ...opening, shape, entries: size ? { ...entries, [to]: size } : entries };
+}
+
+/** Its rectangular voids turn with it, and keep their sizes. */
 export const setShape = (job: JobState, id: string, shape: ShapeKey): JobState =>
-  changeMember(job, id, (member) => ({ ...member, shape }));
+  changeMember(job, id, (member) => {
+    const [was, now] = [member.shape ?? shape, shape].map(rectangularVoid);
+    const voids = member.voids.map((one) => (was !== now && one.shape === was ? turnVoid(one, now) : one));
+    return { ...member, shape, voids };
+  });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { FRESH_BASIS } from '@/calculators/basis';
+import { describeSizes } from '@/calculators/concrete/parts';
 import { editJob } from '@/calculators/job/editJob';
 import {
   addMember,
@@ -99,6 +100,19 @@ describe('a void', () => {
     const { total } = run(type(type(formed, 1, 'mix', 'M20'), 1, 'support', 'suspended'));
     expect(total.portions.map(({ wetM3 }) => wetM3)).toEqual([expect.closeTo(2), expect.closeTo(1.2)]);
     expect(total.formwork.soffitM2).toBeCloseTo(8);
+  });
+
+  it('turns with its member when that changes shape, and keeps its sizes', () => {
+    const flat = stateOf([slab({ voids: [opening('slab', ['2', '1'])] })]);
+    const wall = type(setShape(flat, flat.members[0].id, 'wall'), 0, 'height', '3 m');
+    const [{ shape, entries }] = wall.members[0].voids;
+    expect([shape, entries.height.text]).toEqual(['wall', '1']);
+    expect(setShape(wall, wall.members[0].id, 'slab').members[0].voids).toEqual(flat.members[0].voids);
+  });
+
+  it('is printed with the thickness that it takes from its member', () => {
+    const [, through] = run(stateOf([slab({ voids: [opening('slab', ['2', '1'])] })])).total.parts;
+    expect(describeSizes(through.shape, through.reading, '.')).toBe('2 m × 1 m × 0.15 m');
   });
 
   it('stands upright in a wall or a beam', () => {
