@@ -175,6 +175,7 @@ test('the browser’s Back closes one page at a time, and then leaves the job', 
     await app.press('Slab');
     await app.fill({ Length: '4', Width: '3', Thickness: '0.15' });
     for (const control of ['Duplicate', 'Add bars']) await app.press(control);
+    await heading('Reinforcement');
     for (const name of ['Slab 2', '2 members']) {
       await app.page.goBack();
       await heading(name);
