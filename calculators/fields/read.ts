@@ -21,8 +21,14 @@ function offered({ options }: ChoiceField, entry: Entry | undefined): Entry | un
   return undefined;
 }
 
+function rememberedFor({ key, isMoney }: Field, { remembered, currency }: Basis): Entry | undefined {
+  const entry = remembered[key];
+  if (!entry || !isMoney) return entry;
+  return (entry.unit ?? currency) === currency ? { text: entry.text } : undefined;
+}
+
 function entryOver(field: Field, stored: Entry | undefined, basis: Basis): Entry {
-  const remembered = field.remember ? basis.remembered[field.key] : undefined;
+  const remembered = field.remember ? rememberedFor(field, basis) : undefined;
   if (field.kind === 'choice') {
     const chosen = offered(field, stored) ?? offered(field, remembered) ?? offered(field, initialOf(field, basis));
     return chosen ?? { text: field.options[0].value };

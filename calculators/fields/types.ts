@@ -17,6 +17,8 @@ interface FieldBase {
   optional?: boolean;
   /** The last entry becomes the default for new work. Its key must mean the same in every calculator. */
   remember?: boolean;
+  /** It is remembered with its currency as its unit, and is no default for work in another. */
+  isMoney?: boolean;
   /** Chips under the field that fill it in. */
   presets?: Preset[];
   help?: string;

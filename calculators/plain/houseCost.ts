@@ -63,6 +63,7 @@ export const HOUSE_COST: FormCalculator = {
         suffix: currency,
         max: LIMITS.rate,
         remember: true,
+        isMoney: true,
         help: 'Remembered when you save',
       }),
       choice('houseRateUnit', 'Priced per', RATE_UNITS, {

@@ -53,7 +53,9 @@ export function openState(stored: Stored): CalculatorState {
 function typedToRemember(inputs: Inputs): Entries {
   const typed: Entries = {};
   mapForms(inputs, (_, fields, entries) => {
-    for (const { key, remember } of fields) if (remember && entries[key]?.text.trim()) typed[key] = entries[key];
+    for (const { key, remember, isMoney } of fields)
+      if (remember && entries[key]?.text.trim())
+        typed[key] = isMoney ? { ...entries[key], unit: inputs.basis.currency } : entries[key];
     return entries;
   });
   return typed;

@@ -6,7 +6,7 @@ import { choicesIn } from '@/functions/history/choices';
 import { NO_EDITS, startFrom } from '@/functions/history/edits';
 import type { Basis } from '@/types/basis';
 import type { Material } from '@/types/material';
-import type { DecimalMark } from '@/types/measure';
+import type { DecimalMark, Entries } from '@/types/measure';
 import type { Stored } from '@/types/stored';
 import type { Old } from './schemas';
 
@@ -22,9 +22,17 @@ export const settingsBehind = (calculations: Old<'calculation'>[]): Old<'setting
   currency: latestBasis(calculations)?.currency ?? OLD_SETTINGS.currency,
 });
 
+const withCurrency = ({ remembered, currency }: Old<'settings'>): Entries =>
+  Object.fromEntries(
+    Object.entries(remembered).map(([key, entry]) => [
+      key,
+      key.startsWith('houseRate:') ? { ...entry, unit: currency } : entry,
+    ]),
+  );
+
 /** A setting that is not as installed was chosen once. */
 export function convertSettings(old: Old<'settings'>, backedUp?: Record<string, number>): Stored<'settings'> {
-  const { lastMaterials: _used, ...data } = old;
+  const { lastMaterials: _used, ...data } = { ...old, remembered: withCurrency(old) };
   const installed = choicesIn(OLD_SETTINGS);
   const chosen = Object.entries(choicesIn(data)).filter(([key, value]) => value !== installed[key]);
   const fields = Object.fromEntries(chosen.map((choice) => [choice[0], startFrom(choice)]));

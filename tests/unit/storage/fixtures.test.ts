@@ -96,7 +96,8 @@ describe('the store of release 1.1.0', () => {
 
   it('keeps its settings, whatever the region, and every price in the Library', () => {
     const { lastMaterials, createdAt, updatedAt, lastBackupAt, ...settings } = recordsIn(backup, 'settings')[0];
-    expect([contents.settings, contents.logo, contents.unreadable]).toEqual([settings, LOGO, []]);
+    const remembered = { ...settings.remembered, 'houseRate:premium:m2': { text: '1850', unit: '£' } };
+    expect([contents.settings, contents.logo, contents.unreadable]).toEqual([{ ...settings, remembered }, LOGO, []]);
     for (const old of recordsIn(backup, 'material'))
       expect(byId(contents.materials)[old.id]).toMatchObject({ ...old, currency: '£' });
     expect(contents.customCalcs).toEqual(recordsIn(backup, 'customCalc'));

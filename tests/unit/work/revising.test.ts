@@ -4,7 +4,7 @@ import { changeOption } from '@/calculators/concrete/changeOption';
 import { enterBars } from '@/calculators/members/edit';
 import { addMark } from '@/calculators/schedule/editMarks';
 import { isChanged } from '@/calculators/work/changed';
-import { withFormulas } from '@/calculators/work/kinds';
+import { takeoffOf, withFormulas } from '@/calculators/work/kinds';
 import { describeCorrection } from '@/calculators/work/record';
 import { removeItem } from '@/functions/billing/boq';
 import { setRate } from '@/functions/billing/rates';
@@ -166,6 +166,15 @@ describe('unfinished work', () => {
     user.app.discardWork(old);
     const { work: next } = await opened('houseCost', { area: '10' }, user);
     expect(user.takeoff(next).outputs.total.value).toBe(9000);
+  });
+
+  it('is not given a rate that was saved in another currency', async () => {
+    const { user, work } = await opened('houseCost', { area: '100', 'houseRate:standard:m2': '900' });
+    await user.save(work, 'save', GARAGE);
+    must(await user.app.updateSettings({ currency: '₹' }));
+    const { work: next } = await opened('houseCost', { area: '10' }, user);
+    expect(takeoffOf(user.read(next)).error).toMatch(/standard rate/i);
+    expect(user.takeoff(work).summary).toMatch(/\$90,000\.00/);
   });
 
   it('is no draft once it is typed back to what was saved', async () => {
