@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { assertTidy } from '../support/audit';
 import { withApp } from '../support/browser';
 import { downloaded, printedPage, readPdf, readSpreadsheet } from '../support/documents';
+import { comesInSight } from '../support/effort';
 import { openSchedule } from '../support/schedules';
 
 const KG_PER_M = { 8: 0.395, 10: 0.617, 12: 0.888, 16: 1.58 };
@@ -174,9 +175,9 @@ test('every part of the schedule is tidy with long names and large amounts', () 
     }
   }));
 
-test('a small phone shows six marks of three members, each with its sketch', () =>
+test('a small phone shows six marks with their sketches, and scrolls to a new one', () =>
   withApp(async (app) => {
-    const marks = Array.from({ length: 12 }, (_, at) => ({
+    const marks = Array.from({ length: 40 }, (_, at) => ({
       member: `Beam ${at >> 1}`,
       code: 52,
       A: 180,
@@ -189,4 +190,10 @@ test('a small phone shows six marks of three members, each with its sketch', () 
     assert.ok(row.y + row.height < footer.y, `${row.y}`);
     assert.equal(await sixth.locator('svg').count(), 1);
     await app.shot('schedule');
+
+    await app.press('Add mark');
+    await app.fill({ 'A (width)': '200', 'B (depth)': '300', 'Bars in each': '5' });
+    await app.press('Done');
+    await app.control('Mark 41').waitFor();
+    assert.ok(await comesInSight(app.control('Mark 41')));
   }));
