@@ -95,7 +95,8 @@ const inSentence = (label: string): string =>
 
 /** The doubt of each field whose entry is legal but unlikely. */
 export function findDoubts(fields: readonly Field[], reading: Reading): Doubt<Entries>[] {
-  const doubted = fields.filter(({ key }) => reading.fields[key].doubt);
+  const doubted: Field[] = [];
+  for (const field of fields) if (reading.fields[field.key].doubt) doubted.push(field);
   return doubted.map(({ key, label }) => {
     const { doubt, cure } = reading.fields[key];
     return {

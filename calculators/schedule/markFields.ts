@@ -122,4 +122,5 @@ export function markFields(entries: Entries, { basis, method }: Pick<ScheduleRul
   };
 }
 
-export const listOf = (groups: MarkFields): Field[] => ([] as Field[]).concat(...Object.values(groups));
+export const listOf = ({ code, size, legs, count, members, countBy, hooks, mark, more }: MarkFields): Field[] =>
+  [code, size].concat(legs, count, members, countBy, hooks, mark, more);

@@ -5,4 +5,4 @@ export function splitName(name = ''): { series: string; digits: string } {
 }
 
 /** The number that a name uses up. 07a uses up 07. */
-export const numberIn = (name = ''): number => Number(splitName(name.trim().replace(/[a-z]$/i, '')).digits);
+export const numberIn = (name = ''): number => Number(/(?:^|\D)(\d{1,6})[a-z]?\s*$/i.exec(name)?.[1] ?? 0);

@@ -81,7 +81,7 @@ export const markKey = (name: string): string => name.trim().toLowerCase();
 /** The names that a mark takes up: its own, and those of its lapped pieces. */
 export const namesOf = cachedBy(
   ({ name, bars }: ListedMark): string[] =>
-    name ? [name, ...bars.flatMap(({ mark, piece }) => (piece ? mark : []))].map(markKey) : [],
+    name ? [markKey(name)].concat(bars[0]?.piece ? bars.map(({ mark }) => markKey(mark)) : []) : [],
   () => [],
 );
 

@@ -1,6 +1,6 @@
 import { fail, type Failure } from '@/types/result';
 import { bendsAsLink, radians, setback, shortestEndLeg, shortestInnerLeg } from './bending';
-import type { BarPath, BarSpec, Gauge } from './types';
+import type { BarPath, BarSpec, Bend, Gauge } from './types';
 
 /** Writes a length for a message. */
 export type ShowLength = (metres: number) => string;
@@ -10,6 +10,13 @@ export const isUnder = (length: number, least: number): boolean => length < leas
 
 const tooSmall = (key: string, least: number, why: string, show: ShowLength): Failure =>
   fail(`${key} must be at least ${show(least)} ${why}`, key);
+
+const hardToBend = (key: string, least: number, show: ShowLength): string =>
+  `${key} is under ${show(least)}: hard to bend`;
+
+/** The bend or hook at the start of a leg. One place past the last leg, it is the hook at the bar's end. */
+const bendBefore = ({ bends, hooks }: BarPath, leg: number): Bend | undefined =>
+  leg === 0 ? hooks[0] : leg > bends.length ? hooks[1] : bends[leg - 1];
 
 function checkCurve({ shape, sizes }: BarSpec, { d, r }: Gauge, show: ShowLength): Failure | undefined {
   const { A, B, R } = sizes;
@@ -42,13 +49,14 @@ export function checkGeometry(spec: BarSpec, path: BarPath, gauge: Gauge, show: 
     if (width && isUnder(sizes[width], 2 * (r + d))) return tooSmall(width, 2 * (r + d), 'for this bar to bend', show);
     if (radius && isUnder(sizes[radius], r)) return tooSmall(radius, r, 'for this bar to bend', show);
   }
-  const [start, end] = path.hooks;
+  const start = path.hooks[0];
   if (start?.key && isUnder(start.tail, 0)) return tooSmall(start.key, start.radius + d, 'to hold its bend', show);
-  const bends = [start, ...path.bends, end];
-  for (const [at, { key, length }] of path.legs.entries()) {
-    const own = [bends[at], bends[at + 1]].flatMap((bend) => bend ?? []);
-    const least = own.reduce((sum, bend) => sum + setback(bend, d), 0);
-    if (isUnder(length, least)) return tooSmall(key, least, `to hold its bend${own.length > 1 ? 's' : ''}`, show);
+  for (let at = 0; at < path.legs.length; at++) {
+    const { key, length } = path.legs[at];
+    const before = bendBefore(path, at);
+    const after = bendBefore(path, at + 1);
+    const least = (before ? setback(before, d) : 0) + (after ? setback(after, d) : 0);
+    if (isUnder(length, least)) return tooSmall(key, least, `to hold its bend${before && after ? 's' : ''}`, show);
   }
   return (shape.code === '56' && checkTaper(spec, path, gauge, show)) || undefined;
 }
@@ -56,17 +64,14 @@ export function checkGeometry(spec: BarSpec, path: BarPath, gauge: Gauge, show: 
 /** The legs that can exist but are hard to bend. A standard hook is never one. */
 export function flagHardLegs(spec: BarSpec, path: BarPath, gauge: Gauge, show: ShowLength): string[] {
   const { size, sizes } = spec;
-  const flags = new Set<string>();
-  const endLeg = shortestEndLeg(size, gauge, bendsAsLink(spec));
-  const check = (key: string, length: number, bends: number): void => {
-    const least = [0, endLeg, shortestInnerLeg(size, gauge)][bends];
-    if (isUnder(length, least)) flags.add(`${key} is under ${show(least)}: hard to bend`);
-  };
-  const [start, end] = path.hooks;
-  const bends = [start, ...path.bends, end];
-  path.legs.forEach(({ key, length }, at) =>
-    check(key, length, [bends[at], bends[at + 1]].filter((bend) => bend?.turn).length),
-  );
-  if (start?.key) check(start.key, sizes[start.key], 1);
-  return [...flags];
+  const flags: string[] = [];
+  const leastByBends = [0, shortestEndLeg(size, gauge, bendsAsLink(spec)), shortestInnerLeg(size, gauge)];
+  for (let at = 0; at < path.legs.length; at++) {
+    const { key, length } = path.legs[at];
+    const least = leastByBends[(bendBefore(path, at)?.turn ? 1 : 0) + (bendBefore(path, at + 1)?.turn ? 1 : 0)];
+    if (isUnder(length, least)) flags.push(hardToBend(key, least, show));
+  }
+  const hookKey = path.hooks[0]?.key;
+  if (hookKey && isUnder(sizes[hookKey], leastByBends[1])) flags.push(hardToBend(hookKey, leastByBends[1], show));
+  return flags.length > 1 ? [...new Set(flags)] : flags;
 }

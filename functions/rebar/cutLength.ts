@@ -9,6 +9,8 @@ import type { BarSpec, Cut, Hook, Method } from './types';
 
 export const BS_STEP = 0.025;
 
+const SHORT_TAIL = 'The hook allowance leaves a short tail: hard to bend';
+
 interface Allowed {
   hook?: Hook;
   allowance: number;
@@ -50,8 +52,9 @@ export function cutBar(
   const impossible = checkGeometry(spec, path, gauge, show);
   if (impossible) return impossible;
 
-  const formula = byBs ? bsFormula(spec, gauge) : curveFormula(spec, gauge);
-  const legs = curveFormula(spec, gauge)?.length ?? sum(path.legs.map(({ length }) => length));
+  const curve = curveFormula(spec, gauge);
+  const formula = byBs ? bsFormula(spec, gauge) : curve;
+  const legs = curve?.length ?? sum(path.legs.map(({ length }) => length));
   const deductions = path.bends.map((bend) => (method === 'site' ? siteDeduction : exactDeduction)(bend, d));
   const ends = path.hooks.map((hook, end): Allowed => {
     // A link's formula holds its hooks already.
@@ -60,16 +63,17 @@ export function cutBar(
       ? allowBySiteRule(hook, spec.allowances[end], d)
       : { hook, allowance: exactAllowance(hook, d) };
   });
-  const flags = new Set(flagHardLegs(spec, path, gauge, show));
-  for (const [end, { hook, scant }] of ends.entries()) {
+  const flags = flagHardLegs(spec, path, gauge, show);
+  for (let end = 0; end < ends.length; end++) {
+    const { hook, scant } = ends[end];
     if (!hook || !scant) continue;
     if (isUnder(hook.tail, 0))
       return fail(
         `The hook’s curve alone takes ${show(exactAllowance({ ...hook, tail: 0 }, d))}. Allow more.`,
         shape.link ? 'allowance' : ['allowanceStart', 'allowanceEnd'][end],
       );
-    if (isUnder(hook.tail + r + d, shortestEndLeg(size, gauge, bendsAsLink(spec))))
-      flags.add('The hook allowance leaves a short tail: hard to bend');
+    if (isUnder(hook.tail + r + d, shortestEndLeg(size, gauge, bendsAsLink(spec))) && !flags.includes(SHORT_TAIL))
+      flags.push(SHORT_TAIL);
   }
   const allowances = ends.map(({ allowance }) => allowance);
   const unrounded = (formula?.length ?? legs - sum(deductions)) + sum(allowances);
@@ -80,6 +84,6 @@ export function cutBar(
   const bent = { ...path, hooks: [ends[0].hook, ends[1].hook] as const };
   return ok({
     cut: { path: bent, gauge, legs, deductions, allowances, formula, unrounded, length },
-    flags: [...flags],
+    flags,
   });
 }

@@ -25,9 +25,10 @@ export function pathOf({ shape, size, sizes, hooks, asLink = false }: BarSpec, g
   const bends = shape.turns.map((turn) => bendOf(turn, sizes, gauge));
   const key = linkHookKey(shape);
   if (!key) {
-    const hookOf = (turn: number): Hook | undefined =>
-      turn ? { turn, radius: r, wide: false, tail: standardTail(size, d, turn, asLink) } : undefined;
-    return { legs, bends, hooks: [hookOf(hooks[0]), hookOf(hooks[1])] };
+    const ends = hooks.map((turn) =>
+      turn ? { turn, radius: r, wide: false, tail: standardTail(size, d, turn, asLink) } : undefined,
+    );
+    return { legs, bends, hooks: [ends[0], ends[1]] };
   }
   const [end] = bends;
   // A typed hook is an ordinary leg at a right angle. Past that it sets the tail.

@@ -24,14 +24,18 @@ const WRITTEN = {
   overStock: /^Longer than the .+ stock$/,
 };
 
+const HOOK_KEYS = Object.keys(HOOK_LABELS);
+
 const ENDS = ['Start', 'End'];
 
 const sentencesOf = (note: Cells[string]): string[] => (note === undefined ? [] : String(note).split('. '));
 
 export const ownNote = ({ note }: Cells): string =>
-  sentencesOf(note)
-    .filter((sentence) => !Object.values(WRITTEN).some((words) => words.test(sentence)))
-    .join('. ');
+  note === undefined
+    ? ''
+    : sentencesOf(note)
+        .filter((sentence) => !Object.values(WRITTEN).some((words) => words.test(sentence)))
+        .join('. ');
 
 /** Whether a bar that is longer than stock is to have no laps. */
 export const isKeptWhole = ({ overStock, note }: Cells): boolean =>
@@ -109,7 +113,7 @@ export function withShape(
   }
   const turnCount = shape.form === 'helix' ? (cells.helixTurns ?? cells.C) : undefined;
   if (turnCount !== undefined) shaped.C = numberEntry(turnCount, units.mark, decimalMark);
-  for (const key in HOOK_LABELS) if (cells[key]) shaped[key] = numberEntry(cells[key], units.mark, decimalMark);
+  for (const key of HOOK_KEYS) if (cells[key]) shaped[key] = numberEntry(cells[key], units.mark, decimalMark);
   if (cells.bentAs && /^(tie|link)/i.test(String(cells.bentAs))) shaped.bentAs = { text: 'link' };
   return cells.note ? withWrittenHooks(shaped, shape, cells, rules) : shaped;
 }
