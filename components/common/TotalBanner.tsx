@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { PressCover } from './PressCover';
 import { Text } from './Text';
@@ -31,20 +32,82 @@ interface Props {
   onProblem?: () => void;
 }
 
-const Caption = memo(function Caption({ label, note }: Pick<Props, 'label' | 'note'>): ReactElement {
+/** Carries the figures past the banner's frame, so that a key draws only their texts. */
+const Figures = createContext<{ text: string; note?: string; fontSize: number; aside: readonly Total[] }>({
+  text: '',
+  fontSize: 0,
+  aside: [],
+});
+
+function Headline({ compact }: Pick<Props, 'compact'>): ReactElement {
+  const { text, fontSize } = use(Figures);
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-2">
-      <Text variant="eyebrow" color="tint">
-        {label}
-      </Text>
-      {note ? (
-        <Text variant="caption" color="tint">
-          {note}
-        </Text>
-      ) : null}
+    <Text
+      variant="headline"
+      color="card"
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      style={{ fontSize, lineHeight: compact ? 26 : 36 }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const Note = (): ReactElement => (
+  <Text variant="caption" color="tint">
+    {use(Figures).note}
+  </Text>
+);
+
+const Aside = ({ at }: { at: number }): ReactElement => (
+  <Text variant="label" color="card">
+    {use(Figures).aside[at]?.text}
+  </Text>
+);
+
+const boxOf = (compact?: boolean): string =>
+  compact ? 'min-h-[52px] rounded-md border px-3 py-0.5' : 'min-h-[78px] rounded-lg border px-4 py-2';
+
+interface FrameProps extends Pick<Props, 'label' | 'caution' | 'compact'> {
+  noted: boolean;
+  asideLabels: string[];
+}
+
+const Frame = memo(function Frame({ label, caution, compact, noted, asideLabels }: FrameProps): ReactElement {
+  return (
+    <View
+      testID="total"
+      className={clsx(
+        boxOf(compact),
+        'flex-row flex-wrap content-center items-center justify-between gap-x-3',
+        caution ? 'border-warning bg-warning' : 'border-deep bg-deep',
+      )}
+    >
+      <View className="shrink">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="eyebrow" color="tint">
+            {caution || label}
+          </Text>
+          {noted && !caution && <Note />}
+        </View>
+        <Headline compact={compact} />
+      </View>
+      {asideLabels.length > 0 && (
+        <View className="grow items-end">
+          {asideLabels.map((own, at) => (
+            <View key={own} className="flex-row items-baseline gap-1.5">
+              <Text variant="caption" color="tint">
+                {own}
+              </Text>
+              <Aside at={at} />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
-});
+}, isEqual);
 
 /** The main result. It keeps its height while there is none, so that the form does not jump under the thumb. */
 export function TotalBanner({
@@ -59,12 +122,15 @@ export function TotalBanner({
   narrow,
   compact,
 }: Props): ReactElement {
-  const box = compact ? 'min-h-[52px] rounded-md border px-3 py-0.5' : 'min-h-[78px] rounded-lg border px-4 py-2';
   if (text === undefined) {
     return (
       <View
         testID="total"
-        className={clsx(box, 'justify-center', isError ? 'border-error bg-errorTint' : 'border-tintLine bg-tint')}
+        className={clsx(
+          boxOf(compact),
+          'justify-center',
+          isError ? 'border-error bg-errorTint' : 'border-tintLine bg-tint',
+        )}
       >
         <Text variant="eyebrow" color={isError ? 'error' : 'deep'}>
           {label}
@@ -79,40 +145,14 @@ export function TotalBanner({
   // A long figure is set smaller, so that it is never broken across lines.
   const fontSize = Math.max(14, Math.min(compact ? 22 : 30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
   return (
-    <View
-      testID="total"
-      className={clsx(
-        box,
-        'flex-row flex-wrap content-center items-center justify-between gap-x-3',
-        caution ? 'border-warning bg-warning' : 'border-deep bg-deep',
-      )}
-    >
-      <View className="shrink">
-        {caution ? <Caption label={caution} /> : <Caption label={label} note={note} />}
-        <Text
-          variant="headline"
-          color="card"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize, lineHeight: compact ? 26 : 36 }}
-        >
-          {text}
-        </Text>
-      </View>
-      {aside.length > 0 && (
-        <View className="grow items-end">
-          {aside.map((figure) => (
-            <View key={figure.label} className="flex-row items-baseline gap-1.5">
-              <Text variant="caption" color="tint">
-                {figure.label}
-              </Text>
-              <Text variant="label" color="card">
-                {figure.text}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
-    </View>
+    <Figures value={{ text, note, fontSize, aside }}>
+      <Frame
+        label={label}
+        caution={caution}
+        compact={compact}
+        noted={Boolean(note)}
+        asideLabels={aside.map((figure) => figure.label)}
+      />
+    </Figures>
   );
 }
