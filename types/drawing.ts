@@ -2,7 +2,8 @@
 export type Point = readonly [x: number, y: number];
 
 /** top, front and side are the lit, plain and shaded faces of a solid; `dot` is a bar seen end on. */
-export type Ink = 'top' | 'front' | 'side' | 'void' | 'water' | 'line' | 'hidden' | 'bar' | 'thinBar' | 'fineBar' | 'dot';
+export type Ink =
+  'top' | 'front' | 'side' | 'void' | 'water' | 'line' | 'hidden' | 'bar' | 'thinBar' | 'fineBar' | 'dot';
 
 export interface Outline {
   ink: Ink;

@@ -47,12 +47,35 @@ export function standardRows(marks: number) {
   const rows = Array.from({ length: marks }, (_, at) => {
     const [d, A, B, each] = [SIZES[at % 3], 400 + 25 * (at % 9), 2000 + 25 * (at % 120), 2 + (at % 7)];
     const member = at % 8 ? null : `Beam ${at / 8 + 1}`;
-    return [member, String(at + 1).padStart(2, '0'), `H${d}`, 2, each, 2 * each, Math.ceil((A + B - 2 * d) / 25) * 25, 11, A, B];
+    return [
+      member,
+      String(at + 1).padStart(2, '0'),
+      `H${d}`,
+      2,
+      each,
+      2 * each,
+      Math.ceil((A + B - 2 * d) / 25) * 25,
+      11,
+      A,
+      B,
+    ];
   });
   return [
     ['Bar schedule'],
     [],
-    ['Member', 'Bar mark', 'Type and size', 'No. of mbrs', 'No. of bars in each', 'Total no.', 'Length of each bar', 'Shape code', 'A', 'B', 'C'],
+    [
+      'Member',
+      'Bar mark',
+      'Type and size',
+      'No. of mbrs',
+      'No. of bars in each',
+      'Total no.',
+      'Length of each bar',
+      'Shape code',
+      'A',
+      'B',
+      'C',
+    ],
     [null, null, null, null, null, null, 'mm', null, 'mm', 'mm', 'mm'],
     ...rows,
   ];
