@@ -8,4 +8,4 @@ fetchScreensOnFirstTouch();
 
 export { AppRoot as default } from '@/components/shell/AppRoot';
 
-export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: Crashed };
+export const unstable_settings = { anchor: '(tabs)/(calculators)', screenErrorBoundary: Crashed };

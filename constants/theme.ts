@@ -48,3 +48,6 @@ export const shadows = { tabBar: '0 -4px 16px rgba(30, 41, 59, 0.06)' } as const
 
 /** From this width, inputs and results stand side by side. */
 export const WIDE_SCREEN = 768;
+
+/** The picture on a calculator's tile. */
+export const THUMBNAIL = { width: 76, height: 48 } as const;

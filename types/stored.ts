@@ -5,7 +5,6 @@ import type { History } from './history';
 import { materialSchema } from './material';
 import { noteSchema } from './note';
 import { projectSchema } from './project';
-import { glanceSchema } from './quote';
 import { settingsSchema } from './settings';
 import { draftSchema } from './work';
 
@@ -35,17 +34,6 @@ export const RECORD_KINDS = Object.keys(recordSchemas) as RecordKind[];
 
 /** Names a record that is to be removed. A project goes only with all that is in it. */
 export type Removal = [kind: Exclude<RecordKind, 'project'>, ...path: string[]];
-
-/** What the list shows of a project, known without reading its contents. */
-export const summarySchema = z.object({
-  ...z.pick(projectSchema, { id: true, name: true, client: true, location: true, currency: true }).shape,
-  createdAt: z.string(),
-  updatedAt: z.string(),
-  ...glanceSchema.shape,
-  /** How many edits it has had. */
-  edits: z.number(),
-});
-export type ProjectSummary = z.infer<typeof summarySchema>;
 
 /** A project with all that is saved in it. */
 export interface WholeProject {

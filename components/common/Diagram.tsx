@@ -1,15 +1,15 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { Text as SvgText } from 'react-native-svg';
 import { fonts } from '@/constants/theme';
 import { layOut, type Box } from '@/functions/drawing/layout';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
 import type { Drawing } from '@/types/drawing';
+import { Picture } from './Picture';
 
-const Line = memo(Path);
 const Label = memo(SvgText);
 
-/** A drawing at a fixed size, as on a tile or in a row. */
+/** A drawing at a fixed size, as in a row. */
 export function Sketch({
   drawing,
   fontSize = 12,
@@ -17,19 +17,7 @@ export function Sketch({
 }: Omit<Box, 'fontSize'> & { drawing: Drawing; fontSize?: number }): ReactElement {
   const { strokes, captions } = layOut(drawing, { ...size, fontSize });
   return (
-    <Svg width={size.width} height={size.height}>
-      {strokes.map(({ d, fill, stroke, width, dash }, at) => (
-        <Line
-          key={at}
-          d={d}
-          fill={fill}
-          stroke={stroke}
-          strokeWidth={width}
-          strokeDasharray={dash}
-          strokeLinejoin="round"
-          strokeLinecap="round"
-        />
-      ))}
+    <Picture strokes={strokes} width={size.width} height={size.height}>
       {captions.map(({ text, x, y, color, active }, at) => (
         <Label
           key={at}
@@ -44,7 +32,7 @@ export function Sketch({
           {text}
         </Label>
       ))}
-    </Svg>
+    </Picture>
   );
 }
 

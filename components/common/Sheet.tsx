@@ -1,138 +1,45 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  useBottomSheet,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { createContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
-import { colors, radii } from '@/constants/theme';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import { IconButton } from './Button';
-import { Pressable } from './Pressable';
-import { Text } from './Text';
 
 export const InSheet = createContext(false);
 
-const useOpenSheets = create(() => 0);
-
-/** Keeps a phone's screen reader off the screens while a sheet is open. `aria-modal` does that only in a browser. */
-export function UnderSheets({ children }: { children: ReactNode }): ReactElement {
-  const covered = useOpenSheets((open) => open > 0 && Platform.OS !== 'web');
-  return (
-    <View testID="screens" collapsable={false} aria-hidden={covered} className="flex-1">
-      {children}
-    </View>
-  );
-}
-
-/** Unless told which way it drags, the sheet takes a sideways drag from the chips in it. */
-const DRAG_SLOP: [number, number] = [-8, 8];
-const WIDEST = 560;
-const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
-
-// The library's own parts announce themselves as sliders, and would hide the content from a screen reader.
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { close } = useBottomSheet();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={() => close()} className="flex-1" />
-    </BottomSheetBackdrop>
-  );
-}
-const Surface = ({ style }: BottomSheetBackgroundProps): ReactElement => (
-  <View style={[style, SURFACE, { pointerEvents: 'none' }]} />
-);
-const Handle = (): ReactElement => <View className="my-2 h-1 w-10 self-center rounded-full bg-fieldLine" />;
-
-interface Props {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
+/** What SheetLayer draws, in the order of opening. */
+export const useSheets = create<{ open: ReadonlyMap<string, SheetProps>; used: boolean }>(() => ({
+  open: new Map(),
+  used: false,
+}));
+
+const showSheet = (id: string, props: SheetProps): void =>
+  useSheets.setState(({ open }) => ({ open: new Map(open).set(id, props), used: true }));
+
+const removeSheet = (id: string): void =>
+  useSheets.setState(({ open }) => ({ open: new Map([...open].filter(([other]) => other !== id)) }));
+
 /**
  * Open for as long as it is rendered: `{open && <Sheet …>}`. Its content scrolls.
  * The content is drawn at the root of the app, so it navigates with `router` and not with a screen's hooks.
  */
-export function Sheet({ title, subtitle, onClose, children }: Props): ReactElement {
-  const sheet = useRef<BottomSheetModal>(null);
-  const rendered = useRef(true);
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  // The library also reports the dismissal that follows unmounting, which would close the next sheet.
-  const close = useStableCallback(() => rendered.current && onClose());
+export function Sheet(props: SheetProps): null {
+  const id = useId();
+  useLayoutEffect(() => showSheet(id, props), [id, props]);
+  useLayoutEffect(() => () => removeSheet(id), [id]);
+  return null;
+}
 
-  useLayoutEffect(() => {
-    const modal = sheet.current;
-    rendered.current = true;
-    Keyboard.dismiss();
-    modal?.present();
-    useOpenSheets.setState((open) => open + 1);
-    const back =
-      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => (close(), true)) : undefined;
-    return () => {
-      rendered.current = false;
-      back?.remove();
-      useOpenSheets.setState((open) => open - 1);
-      // Unmounted before it has begun to open, the library would leave its content on the screen.
-      modal?.dismiss();
-    };
-  }, [close]);
-
+/** Keeps a phone's screen reader off the screens while a sheet is open. `aria-modal` does that only in a browser. */
+export function UnderSheets({ children }: { children: ReactNode }): ReactElement {
+  const covered = useSheets(({ open }) => open.size > 0 && Platform.OS !== 'web');
   return (
-    <BottomSheetModal
-      ref={sheet}
-      onDismiss={close}
-      stackBehavior="push"
-      topInset={insets.top}
-      maxDynamicContentSize={height - insets.top - 24}
-      keyboardBlurBehavior="restore"
-      enableContentPanningGesture={Platform.OS !== 'web'}
-      activeOffsetY={DRAG_SLOP}
-      failOffsetX={DRAG_SLOP}
-      style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
-      backdropComponent={Backdrop}
-      backgroundComponent={Surface}
-      handleComponent={Handle}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={close}
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-            </View>
-            <IconButton icon="close" label="Close" onPress={close} />
-          </View>
-          <InSheet value>{children}</InSheet>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <View testID="screens" collapsable={false} aria-hidden={covered} className="flex-1">
+      {children}
+    </View>
   );
 }

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { thumbnailOf } from '@/calculators/thumbnail';
+import thumbnails from '@/assets/thumbnails.json';
 import type { Calculator } from '@/calculators/types';
 import { showCalculator } from '@/components/calculator/paths';
-import { Sketch } from '@/components/common/Diagram';
 import { IconSquare, type IconName } from '@/components/common/Icon';
+import { Picture } from '@/components/common/Picture';
 import { Pressable } from '@/components/common/Pressable';
 import { Text } from '@/components/common/Text';
+import { THUMBNAIL } from '@/constants/theme';
+import type { Stroke } from '@/functions/drawing/layout';
 
-const PICTURE = 48;
+const THUMBNAILS: Record<string, Stroke[] | undefined> = thumbnails;
 
 /** Rounded down, so that a full row never wraps. */
 export const shareOf = (part: number, whole: number): `${number}%` => `${Math.floor((10_000 * part) / whole) / 100}%`;
 
 export function CalculatorTile({ calculator, columns }: { calculator: Calculator; columns: number }): ReactElement {
   const { key, title, icon, tone } = calculator;
-  const drawing = thumbnailOf(calculator);
+  const strokes = THUMBNAILS[key];
   return (
     <View className="p-1" style={{ width: shareOf(1, columns) }}>
       <Pressable
@@ -24,10 +26,10 @@ export function CalculatorTile({ calculator, columns }: { calculator: Calculator
         onPress={() => showCalculator(key)}
         className="grow items-center gap-1.5 rounded-lg border border-line bg-card px-0.5 py-2.5 active:bg-tint"
       >
-        {drawing ? (
-          <Sketch drawing={drawing} width={76} height={PICTURE} weight={0.8} />
+        {strokes ? (
+          <Picture strokes={strokes} {...THUMBNAIL} />
         ) : (
-          <IconSquare name={icon as IconName} tone={tone} size={PICTURE} />
+          <IconSquare name={icon as IconName} tone={tone} size={THUMBNAIL.height} />
         )}
         <Text
           variant="chip"

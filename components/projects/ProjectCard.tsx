@@ -12,7 +12,7 @@ import { confirmDelete } from '@/components/saving/confirmDelete';
 import { formatMoney } from '@/functions/billing/money';
 import { useBasis } from '@/hooks/useBasis';
 import { deleteProject } from '@/stores/projects';
-import type { ProjectSummary } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 import { projectFacts, updatedText } from './labels';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ProjectSummary } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 
 export const projectFacts = ({ client, location }: Pick<ProjectSummary, 'client' | 'location'>): string =>
   [client, location].filter(Boolean).join(' · ');

@@ -11,7 +11,7 @@ import { useSavePreview } from '@/hooks/useSavePreview';
 import { useProjects } from '@/stores/projects';
 import type { Destination, Saving } from '@/stores/saving';
 import type { Entries } from '@/types/measure';
-import type { ProjectSummary } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 
 const FIELDS = [PROJECT_NAME];
 

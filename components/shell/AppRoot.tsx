@@ -2,18 +2,18 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from '@/components/common/keyboard';
 import { ConfirmDialog } from '@/components/common/confirm';
 import { UnderSheets } from '@/components/common/Sheet';
+import { SheetLayer } from '@/components/common/SheetLayer';
 import { Toasts } from '@/components/common/toast';
 import { boot } from '@/stores/boot';
-import { ScreenStack } from './ScreenStack';
+import { AppTabs } from './AppTabs';
+import { GestureHandlerRootView } from './gestures';
 
 void preventAutoHideAsync();
 
@@ -28,12 +28,11 @@ export function AppRoot(): ReactElement | null {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
-        <BottomSheetModalProvider>
-          <StatusBar style="dark" />
-          <UnderSheets>
-            <ScreenStack />
-          </UnderSheets>
-        </BottomSheetModalProvider>
+        <StatusBar style="dark" />
+        <UnderSheets>
+          <AppTabs />
+        </UnderSheets>
+        <SheetLayer />
         <ConfirmDialog />
         <Toasts />
       </KeyboardProvider>

@@ -8,10 +8,10 @@ import { Text } from '@/components/common/Text';
 import { shadows } from '@/constants/theme';
 
 export const TABS = [
-  { name: '(calculators)', label: 'Calculators', icon: 'calculator' },
-  { name: 'projects', label: 'Projects', icon: 'folder-open' },
-  { name: 'library', label: 'Library', icon: 'cube' },
-  { name: 'settings', label: 'Settings', icon: 'settings' },
+  { name: '(tabs)/(calculators)', label: 'Calculators', icon: 'calculator' },
+  { name: '(tabs)/projects', label: 'Projects', icon: 'folder-open' },
+  { name: '(tabs)/library', label: 'Library', icon: 'cube' },
+  { name: '(tabs)/settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
 /** Shows on each tab's first screen. Inner screens give its room to their own footer. */

@@ -1,4 +1,4 @@
-import type { ProjectSummary } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 
 /** About an evening's work: each saved calculation, line, rate or note is one edit. */
 const MANY_EDITS = 20;

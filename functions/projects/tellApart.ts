@@ -1,4 +1,4 @@
-import type { ProjectSummary } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 
 /** Of projects that have one name, the first made keeps it in lists, and the others are numbered after it. */
 export function tellApart(summaries: readonly ProjectSummary[]): ProjectSummary[] {

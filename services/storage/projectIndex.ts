@@ -3,7 +3,8 @@ import { countEdits, NO_EDITS } from '@/functions/history/edits';
 import { parseJson } from '@/functions/parseJson';
 import { glanceOf } from '@/functions/quote/glance';
 import type { Calculation } from '@/types/calculation';
-import { summarySchema, type ProjectSummary, type Stored, type StoredRecord } from '@/types/stored';
+import type { Stored, StoredRecord } from '@/types/stored';
+import { summarySchema, type ProjectSummary } from '@/types/summary';
 import { attempt } from './keyValue';
 import type { Step } from './stamp';
 import type { Change, TextStore } from './textStore';
@@ -14,7 +15,7 @@ export const INDEX = 'index';
 export type Summaries = Map<string, ProjectSummary>;
 
 /** `format` is the oldest that a record in the store may have. */
-const indexSchema = z.object({ format: z.int(), projects: z.array(summarySchema) });
+const indexSchema = z.object({ format: z.int(), projects: z.array(z.lazy(() => summarySchema)) });
 
 /** In whole millionths, adding and taking away leaves no dust. */
 const millionths = (value = 0): number => Math.round(value * 1e6);

@@ -1,14 +1,6 @@
 import type { DecimalMark } from '@/types/measure';
-import {
-  FORMAT_VERSION,
-  type ProjectSummary,
-  type RecordKind,
-  type RecordOf,
-  type Removal,
-  type Stored,
-  type StoredRecord,
-  type Unreadable,
-} from '@/types/stored';
+import { FORMAT_VERSION, type RecordKind, type RecordOf, type Removal, type Stored, type StoredRecord, type Unreadable } from '@/types/stored';
+import type { ProjectSummary } from '@/types/summary';
 import { childIdOf, keyOf, keyOfRecord, ownKey, projectIdOf, type Path } from './keys';
 import { attempt, type KeyValueStore } from './keyValue';
 import { INDEX, indexChange, readIndex, summarise, summaryOf, type Summaries } from './projectIndex';

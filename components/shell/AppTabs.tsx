@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { TabBar, TABS } from '@/components/shell/TabBar';
+import { TabBar, TABS } from './TabBar';
 
-export default function TabsLayout(): ReactElement {
+/** The root navigator. Each further one would add about fifty components that every key and tap has to pass. */
+export function AppTabs(): ReactElement {
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, popToTopOnBlur: true }}>
       {TABS.map(({ name }) => (

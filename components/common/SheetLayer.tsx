@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { IconButton } from './Button';
+import { Pressable } from './Pressable';
+import { InSheet, useSheets, type SheetProps } from './Sheet';
+import { Text } from './Text';
+
+/** Unless told which way it drags, the sheet takes a sideways drag from the chips in it. */
+const DRAG_SLOP: [number, number] = [-8, 8];
+const WIDEST = 560;
+const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
+
+// The library's own parts announce themselves as sliders, and would hide the content from a screen reader.
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={() => close()} className="flex-1" />
+    </BottomSheetBackdrop>
+  );
+}
+const Surface = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, SURFACE, { pointerEvents: 'none' }]} />
+);
+const Handle = (): ReactElement => <View className="my-2 h-1 w-10 self-center rounded-full bg-fieldLine" />;
+
+function Panel({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  const rendered = useRef(true);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // The library also reports the dismissal that follows unmounting, which would close the next sheet.
+  const close = useStableCallback(() => rendered.current && onClose());
+
+  useLayoutEffect(() => {
+    const modal = sheet.current;
+    rendered.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    const back =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => (close(), true)) : undefined;
+    return () => {
+      rendered.current = false;
+      back?.remove();
+      // Unmounted before it has begun to open, the library would leave its content on the screen.
+      modal?.dismiss();
+    };
+  }, [close]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={close}
+      stackBehavior="push"
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - 24}
+      keyboardBlurBehavior="restore"
+      enableContentPanningGesture={Platform.OS !== 'web'}
+      activeOffsetY={DRAG_SLOP}
+      failOffsetX={DRAG_SLOP}
+      style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Surface}
+      handleComponent={Handle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={close}
+          className="gap-3 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+            </View>
+            <IconButton icon="close" label="Close" onPress={close} />
+          </View>
+          <InSheet value>{children}</InSheet>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function OpenSheets(): ReactElement {
+  const open = useSheets((sheets) => sheets.open);
+  return (
+    <BottomSheetModalProvider>
+      {[...open].map(([id, props]) => (
+        <Panel key={id} {...props} />
+      ))}
+    </BottomSheetModalProvider>
+  );
+}
+
+/** Draws the open sheets, over the screens. The library is not loaded until the first one. */
+export const SheetLayer = (): ReactElement | null => (useSheets(({ used }) => used) ? <OpenSheets /> : null);
