@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { createStore } from 'zustand';
 import { TYPING_PAUSE_MS } from '@/constants/touch';
+import { sourceOn, type Source } from '@/stores/source';
+import { useSource } from './useSource';
 import { useStableCallback } from './useStableCallback';
 
 const typing = createStore(() => false);
@@ -29,3 +31,12 @@ export function useAfterTyping<T>(value: T): T {
   useEffect(() => typing.subscribe(follow), [follow]);
   return held ? held.value : value;
 }
+
+function heldWhileTyping<T>(source: Source<T>): Source<T> {
+  let held = source.get();
+  return sourceOn([source, typing], () => (typing.getState() ? held : (held = source.get())));
+}
+
+/** The same for a source. A key then does not even draw the component that asks. */
+export const useSourceAfterTyping = <T>(source: Source<T>): T =>
+  useSource(useMemo(() => heldWhileTyping(source), [source]));

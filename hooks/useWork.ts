@@ -1,9 +1,10 @@
 import { isChanged } from '@/calculators/work/changed';
-import { openState } from '@/calculators/work/defaults';
 import { useDrafts } from '@/stores/drafts';
 import { useProjects } from '@/stores/projects';
-import { changeWork, findSaved, type Opening } from '@/stores/work';
-import type { Calculation, CalculatorState, Inputs } from '@/types/calculation';
+import type { Source } from '@/stores/source';
+import { changeWork, findSaved, watchWork, type Opening } from '@/stores/work';
+import type { Basis } from '@/types/basis';
+import type { Calculation, CalculatorState } from '@/types/calculation';
 import { useBasis } from './useBasis';
 
 /** What stays the same while an open calculator is typed in. */
@@ -12,9 +13,11 @@ export interface WorkHandle extends Opening {
   show: (id: string) => void;
 }
 
-/** An open calculator: what is typed in it, what it is computed from, and where it is saved. */
-export interface Work<S extends CalculatorState = CalculatorState> extends Inputs<S> {
+/** An open calculator: what is typed in it, what it is computed from, and where it is saved. A key changes none of these objects. */
+export interface Work<S extends CalculatorState = CalculatorState> {
   handle: WorkHandle;
+  typed: Source<S>;
+  basis: Basis;
   /** Declared as a method, so that any calculator's work can be handed to the parts that save it. */
   update(change: (state: S) => S): void;
   /** Its record, once it has been saved. */
@@ -24,20 +27,15 @@ export interface Work<S extends CalculatorState = CalculatorState> extends Input
 }
 
 export function useWork(handle: WorkHandle): Work {
-  const { id, calculatorKey, fresh, onTile } = handle;
+  const { id, onTile } = handle;
   const current = useBasis();
   const saved = useProjects(({ open }) => findSaved(open, id));
-  const typed = useDrafts(({ drafts }) => {
-    const draft = drafts.find((one) => one.id === id);
-    return draft && openState(draft);
-  });
   const own = useDrafts(({ drafts }) => drafts.find((one) => one.id === id)?.basis);
   const update: Work['update'] = (change) => changeWork(handle, change);
   const basis = own ?? saved?.basis ?? current;
   return {
     handle,
-    calculatorKey,
-    state: typed ?? (saved ? openState(saved) : fresh),
+    typed: watchWork(handle),
     basis: isChanged(basis, current) ? basis : current,
     update,
     saved,

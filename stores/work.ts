@@ -13,6 +13,7 @@ import { dropDraft, findDraft, keepDraft, useDrafts } from './drafts';
 import { densitiesOf, useMaterials } from './materials';
 import { useProjects, type OpenProject } from './projects';
 import { useSettings } from './settings';
+import { sourceOn, type Source } from './source';
 
 /** Which work a screen shows. The work itself is its draft, or else its saved calculation, or else `fresh`. */
 export interface Opening {
@@ -46,6 +47,13 @@ export function readWork({ id, calculatorKey, fresh }: Opening): Inputs & { id: 
   const held = findDraft(id) ?? saved;
   return { id, calculatorKey, saved, state: held ? openState(held) : fresh, basis: held?.basis ?? currentBasis() };
 }
+
+/** What is typed in the work, for the parts of its screen to follow. */
+export const watchWork = ({ id, fresh }: Opening): Source<CalculatorState> =>
+  sourceOn([useDrafts, useProjects], () => {
+    const held = findDraft(id) ?? findSaved(useProjects.getState().open, id);
+    return held ? openState(held) : fresh;
+  });
 
 function complete(draft: Draft): Draft {
   const takeoff = draft.projectId === undefined ? takeoffOf(draft) : undefined;

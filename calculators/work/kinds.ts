@@ -24,9 +24,14 @@ export function freshState(calculator: Calculator, custom?: CustomCalc): Calcula
   return calculator.screen === 'tape' ? { kind: 'tape', keys: [] } : freshJob(calculator.key);
 }
 
+interface Identity {
+  calculatorKey: string;
+  state: { kind: CalculatorState['kind']; custom?: CustomCalc };
+}
+
 /** A custom calculator is the one that the work itself holds. */
-export function calculatorOf({ calculatorKey, state }: Omit<Inputs, 'basis'>): Calculator | undefined {
-  const calculator = findCalculator(calculatorKey, state.kind === 'form' && state.custom ? [state.custom] : []);
+export function calculatorOf({ calculatorKey, state }: Identity): Calculator | undefined {
+  const calculator = findCalculator(calculatorKey, state.custom ? [state.custom] : []);
   return calculator?.screen === state.kind ? calculator : undefined;
 }
 

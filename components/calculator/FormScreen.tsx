@@ -14,10 +14,10 @@ import {
 import { OpenFormContext } from '@/components/form/openForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
+import { deriveSource } from '@/stores/source';
 import type { FormState } from '@/types/form';
 import type { Entry } from '@/types/measure';
 
-/** It takes no props, so a key never draws it. */
 function FormFrame(): ReactElement {
   const wide = useIsWide();
   return (
@@ -46,12 +46,13 @@ function FormFrame(): ReactElement {
 /** The shared calculator screen, driven by a description. */
 export function FormScreen({ calculator, work }: { calculator: FormCalculator; work: Work<FormState> }): ReactElement {
   const [active, onActive] = useState<string>();
-  const run = runForm(calculator, work.state, work.basis);
+  const { typed, basis } = work;
+  const runs = deriveSource(typed, (state) => runForm(calculator, state, basis));
   const onChange = useStableCallback((key: string, entry: Entry) =>
     work.update((now) => ({ ...now, entries: { ...now.entries, [key]: entry } })),
   );
   return (
-    <OpenFormContext value={{ calculator, work, run, active, onActive, onChange }}>
+    <OpenFormContext value={{ calculator, work, runs, active, onActive, onChange }}>
       <FormFrame />
     </OpenFormContext>
   );

@@ -5,6 +5,7 @@ import { NotFound } from '@/components/common/NotFound';
 import { dismissToast, toast } from '@/components/common/toast';
 import { JobScreen } from '@/components/job/JobScreen';
 import { TapeScreen } from '@/components/tape/TapeScreen';
+import { useSourcePart } from '@/hooks/useSource';
 import { useWork, type Work, type WorkHandle } from '@/hooks/useWork';
 import { useCustomCalcs } from '@/stores/customCalcs';
 import { changeWork, readWork, type Opening } from '@/stores/work';
@@ -14,10 +15,13 @@ const SCREENS = { form: FormScreen, job: JobScreen, tape: TapeScreen };
 
 function Working({ handle }: { handle: WorkHandle }): ReactElement {
   const work = useWork(handle);
-  const calculator = calculatorOf(work);
+  const { calculatorKey } = handle;
+  const kind = useSourcePart(work.typed, (state) => state.kind);
+  const custom = useSourcePart(work.typed, (state) => (state.kind === 'form' ? state.custom : undefined));
+  const calculator = calculatorOf({ calculatorKey, state: { kind, custom } });
   if (!calculator) return <NotFound what="calculator" />;
   // A calculator's `screen` and its state's `kind` are the same word, which the types cannot follow.
-  const Own = SCREENS[work.state.kind] as ComponentType<{ calculator: Calculator; work: Work }>;
+  const Own = SCREENS[kind] as ComponentType<{ calculator: Calculator; work: Work }>;
   return <Own calculator={calculator} work={work} />;
 }
 

@@ -28,6 +28,8 @@ const VARIANTS = StyleSheet.create({
   eyebrow: { ...type(fonts.bold, 12, 16, 'secondary'), textTransform: 'uppercase', letterSpacing: 0.5 },
 });
 
+const INKS = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
+
 /** The system's text size is followed up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
 
@@ -43,7 +45,7 @@ export const Text = memo(function Text({ variant = 'body', color, style, ...prop
       // Most text has no class, and is then spared NativeWind's wrapper.
       cssInterop={props.className === undefined ? false : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[VARIANTS[variant], fraction && WIDE_SPACES, color && { color: colors[color] }, style]}
+      style={[VARIANTS[variant], fraction && WIDE_SPACES, color && INKS[color], style]}
       {...props}
     />
   );

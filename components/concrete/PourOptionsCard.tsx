@@ -1,23 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { changeOption } from '@/calculators/concrete/changeOption';
 import { mixOf } from '@/calculators/concrete/mixFields';
-import { ORDER_FIELDS, readOptions, type PourOptions } from '@/calculators/concrete/options';
+import { ORDER_FIELDS, readOptions } from '@/calculators/concrete/options';
 import { withSavedMixes } from '@/calculators/concrete/savedMixes';
 import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
 import { FieldList } from '@/components/fields/FieldList';
-import { useJob } from '@/components/job/useJob';
+import { useJobPart, useOpenJob } from '@/components/job/useJob';
 import { useSettings } from '@/stores/settings';
 import type { Entry } from '@/types/measure';
 import { SavedMixesSheet } from './SavedMixesSheet';
 
-function Options({
-  options,
-  onChange,
-}: {
-  options: PourOptions;
-  onChange: (key: string, entry: Entry) => void;
-}): ReactElement {
+/** What holds for the whole pour. */
+export function PourOptionsCard(): ReactElement {
+  const { basis: own, update } = useOpenJob();
+  const options = useJobPart(readOptions);
+  const onChange = (key: string, entry: Entry): void => update((now) => changeOption(now, own, key, entry));
   const { reading, supply, basis } = options;
   const mark = basis.decimalMark;
   const savedMixes = useSettings((store) => store.settings.savedMixes);
@@ -65,11 +63,4 @@ function Options({
       )}
     </>
   );
-}
-
-/** What holds for the whole pour. Its fields are not drawn again while a member is typed. */
-export function PourOptionsCard(): ReactElement {
-  const { job, basis: own, update } = useJob();
-  const options = readOptions(job, own);
-  return <Options options={options} onChange={(key, entry) => update((now) => changeOption(now, own, key, entry))} />;
 }

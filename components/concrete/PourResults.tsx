@@ -11,12 +11,9 @@ import { Notice } from '@/components/common/Notice';
 import { StatList, StatStrip } from '@/components/common/StatStrip';
 import { Text } from '@/components/common/Text';
 import type { Total } from '@/components/common/TotalBanner';
-import type { JobProps } from '@/components/job/pages';
-import { useJob } from '@/components/job/useJob';
+import { useJobAfterTyping, useOpenJob } from '@/components/job/useJob';
 import { UNITS } from '@/data/units';
 import { fromBase } from '@/functions/measure/convert';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import { SharePour } from './SharePour';
 
 /** The longest number that a third of a small phone's width holds. */
@@ -72,12 +69,8 @@ function AtTheMixer({ pour }: { pour: SolvedPour }): ReactElement | null {
   );
 }
 
-interface Props extends Pick<JobProps, 'saved' | 'open'> {
-  pour: SolvedPour;
-  readLatest: () => JobProps;
-}
-
-function Results({ pour, saved, open, readLatest }: Props): ReactElement {
+function Results({ pour }: { pour: SolvedPour }): ReactElement {
+  const { saved, open } = useOpenJob();
   const { headline, stats, details, layers, advice = [] } = pour.total;
   const { volume } = writerFor(pour.options.basis).units;
   const placed = { quantity: fromBase(pour.total.wetM3, volume), unit: `${UNITS[volume].symbol} placed` };
@@ -94,7 +87,7 @@ function Results({ pour, saved, open, readLatest }: Props): ReactElement {
         ))}
         <Button icon="calculator-outline" label="Show the working" onPress={() => open({ kind: 'working' })} />
         <View className="flex-row gap-3">
-          <SharePour readLatest={readLatest} />
+          <SharePour />
         </View>
       </Card>
       <ByMix pour={pour} />
@@ -106,9 +99,7 @@ function Results({ pour, saved, open, readLatest }: Props): ReactElement {
 
 /** They follow once typing has paused. */
 export function PourResults(): ReactElement | null {
-  const live = useJob();
-  const readLatest = useStableCallback(() => live);
-  const { job, basis, saved, open } = useAfterTyping(live);
-  const pour = runPour(job, basis);
-  return isSolved(pour) ? <Results pour={pour} saved={saved} open={open} readLatest={readLatest} /> : null;
+  const { basis } = useOpenJob();
+  const pour = runPour(useJobAfterTyping(), basis);
+  return isSolved(pour) ? <Results pour={pour} /> : null;
 }

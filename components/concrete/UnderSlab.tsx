@@ -11,12 +11,12 @@ import type { Entry } from '@/types/measure';
 
 interface Props extends Pick<JobProps, 'update'> {
   memberId: string;
-  layers?: MemberRun['layers'];
+  layers: MemberRun['layers'];
   onChange: (key: string, entry: Entry) => void;
 }
 
 /** The gravel base, membrane and mesh of a slab on the ground. Each is added with one tap. */
-export function UnderSlab({ memberId, layers = [], update, onChange }: Props): ReactElement {
+export function UnderSlab({ memberId, layers, update, onChange }: Props): ReactElement {
   const lay = (key: string, laid: boolean): void => update((now) => setLayer(now, memberId, key, laid));
   const unused = LAYERS.filter((layer) => !layers.some((one) => one.layer === layer));
   return (

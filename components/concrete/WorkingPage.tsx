@@ -31,8 +31,7 @@ const stepOf = ({ item: { label, formula, sum, result } }: { item: Step }): Reac
 );
 
 /** Each step with the user's own numbers. It is worked out only while it is on show. */
-export function WorkingPage(props: JobProps): ReactElement {
-  const { job, basis, heading, close } = props;
+export function WorkingPage({ job, basis, heading, close }: JobProps): ReactElement {
   const pour = runPour(job, basis);
   // An Undo can take the total away while its working is on show.
   const solved = isSolved(pour) ? pour : undefined;
@@ -41,7 +40,7 @@ export function WorkingPage(props: JobProps): ReactElement {
     <Screen
       header={<StackHeader title="The working" subtitle={heading.title} onBack={close} />}
       pinned={pour.problem && <Notice tone="info" text={pour.problem.problem} />}
-      footer={solved && <SharePour readLatest={() => props} />}
+      footer={solved && <SharePour />}
     >
       <SectionList
         tabIndex={0}

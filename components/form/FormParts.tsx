@@ -14,18 +14,21 @@ import { Chips } from '@/components/common/Chips';
 import { Diagram } from '@/components/common/Diagram';
 import { FieldList } from '@/components/fields/FieldList';
 import { SaveFooter } from '@/components/saving/SaveFooter';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { useSourceAfterTyping } from '@/hooks/useAfterTyping';
+import { useSource, useSourcePart } from '@/hooks/useSource';
 import type { UnitSystem } from '@/types/measure';
 import { useOpenForm } from './openForm';
 
 export function FormHeader(): ReactElement {
-  const { calculator, work, run } = useOpenForm();
-  const changeSystem = useStableCallback((system: UnitSystem) =>
-    work.update((now) => ({ ...now, system, entries: switchSystem(run.fields, now.entries, run.basis, system) })),
+  const { calculator, work, runs } = useOpenForm();
+  const changeSystem = (system: UnitSystem): void => {
+    const { fields, basis } = runs.get();
+    work.update((now) => ({ ...now, system, entries: switchSystem(fields, now.entries, basis, system) }));
+  };
+  const system = useSourcePart(runs, ({ fields, basis }) =>
+    fields.some(({ kind }) => kind === 'measure') ? basis.unitSystem : undefined,
   );
-  const system = run.fields.some(({ kind }) => kind === 'measure') ? run.basis.unitSystem : undefined;
-  const customId = work.reopened ? undefined : work.state.custom?.id;
+  const customId = useSourcePart(work.typed, ({ custom }) => (work.reopened ? undefined : custom?.id));
   return (
     <CalculatorHeader title={calculator.title} handle={work.handle} system={system} onSystem={changeSystem}>
       {customId ? (
@@ -36,7 +39,8 @@ export function FormHeader(): ReactElement {
 }
 
 export function FormBanner(): ReactElement {
-  const { calculator, run } = useOpenForm();
+  const { calculator, runs } = useOpenForm();
+  const run = useSource(runs);
   return (
     <ResultBanner
       {...(run.outcome ? statOf(run.outcome.headline) : { label: calculator.resultLabel })}
@@ -49,8 +53,9 @@ export function FormBanner(): ReactElement {
 }
 
 export function FormFooter(): ReactElement {
-  const { calculator, work, run } = useOpenForm();
-  return <SaveFooter handle={work.handle} ready={run.outcome !== undefined} billable={calculator.billable} />;
+  const { calculator, work, runs } = useOpenForm();
+  const ready = useSourcePart(runs, ({ outcome }) => outcome !== undefined);
+  return <SaveFooter handle={work.handle} ready={ready} billable={calculator.billable} />;
 }
 
 /** A leading choice is the shape picker, and stands over the drawing that it changes. */
@@ -61,37 +66,42 @@ function pickerOf({ draw, group }: FormCalculator, { fields: [first], reading }:
 }
 
 export function FormPickers(): ReactElement {
-  const { calculator, work, run, onChange } = useOpenForm();
+  const { calculator, work, runs, onChange } = useOpenForm();
+  const run = useSourceAfterTyping(runs);
   const picker = pickerOf(calculator, run);
-  const chips = useAfterTyping(
-    picker && { label: picker.label, options: picker.options, value: run.reading.fields[picker.key].entry.text },
-  );
-  const pick = useStableCallback((text: string) => picker && onChange(picker.key, { text }));
   return (
     <>
       {calculator.group === 'Steel' && !work.reopened && <SteelTabs current={calculator.key} />}
-      {chips && <Chips {...chips} onChange={pick} />}
+      {picker && (
+        <Chips
+          label={picker.label}
+          options={picker.options}
+          value={run.reading.fields[picker.key].entry.text}
+          onChange={(text) => onChange(picker.key, { text })}
+        />
+      )}
     </>
   );
 }
 
 export function FormDiagram({ height }: { height?: number }): ReactNode {
-  const { calculator, run, active } = useOpenForm();
-  const { reading, basis } = useAfterTyping(run);
+  const { calculator, runs, active } = useOpenForm();
+  const { reading, basis } = useSourceAfterTyping(runs);
   const { draw, title } = calculator;
   return draw && <Diagram drawing={draw(reading, basis)} label={`${title} diagram`} active={active} height={height} />;
 }
 
 export function FormFields(): ReactElement {
-  const { calculator, run, onChange, onActive } = useOpenForm();
+  const { calculator, runs, onChange, onActive } = useOpenForm();
+  const run = useSource(runs);
   const fields = pickerOf(calculator, run) ? run.fields.slice(1) : run.fields;
   return <FieldList fields={fields} reading={run.reading} onChange={onChange} onActive={onActive} />;
 }
 
 export function FormResults(): ReactNode {
-  const { work, run } = useOpenForm();
+  const { work, runs } = useOpenForm();
   const { saved } = work;
-  const { outcome, figures } = useAfterTyping(run);
+  const { outcome, figures } = useSourceAfterTyping(runs);
   if (!outcome) return figures && <Results figures={figures} />;
   // Lines that bring their own rates are the result itself.
   const toPrice = outcome.lines?.some(({ rate }) => rate === undefined) && outcome.lines;

@@ -11,8 +11,9 @@ import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { statOf } from '@/components/calculator/Results';
 import { formatMoney } from '@/functions/billing/money';
 import { useLiveCost } from '@/hooks/useLiveCost';
+import { useSource } from '@/hooks/useSource';
 import type { JobPage } from './pages';
-import { useJob } from './useJob';
+import { useOpenJob } from './useJob';
 
 interface Props {
   compact?: boolean;
@@ -40,7 +41,8 @@ function pageOfProblem({ memberId, markId, inSteel }: JobProblem, onShow?: strin
 
 /** The answer at a glance, or what stands in its way and in which member. */
 export function JobBanner({ compact, onShow }: Props): ReactElement {
-  const { job, basis, open, saved } = useJob();
+  const { typed, basis, open, saved } = useOpenJob();
+  const job = useSource(typed);
   const { pour, steel, problem } = readJob(job, basis);
   const solved = pour && isSolved(pour) ? pour : undefined;
   const cost = useLiveCost(solved && !steel ? solved.total.lines : [], saved);

@@ -10,10 +10,12 @@ import { CuttingView, SteelView } from '@/components/deferred';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { counted } from '@/functions/measure/format';
 import type { WorkHandle } from '@/hooks/useWork';
+import type { Basis } from '@/types/basis';
+import type { JobState } from '@/types/job';
 import { JobBanner } from './JobBanner';
 import { LoneMember } from './LoneMember';
 import { MemberList } from './MemberList';
-import { useJob } from './useJob';
+import { useJob, useJobPart, useOpenJob } from './useJob';
 import { ViewTabs } from './ViewTabs';
 
 const Steel = (): ReactElement => <SteelView {...useJob()} />;
@@ -25,23 +27,44 @@ type ViewName = keyof typeof VIEWS;
 const WITH_CONCRETE: readonly ViewName[] = ['Members', 'Concrete', 'Steel', 'Cutting'];
 const STEEL_ONLY: readonly ViewName[] = ['Steel', 'Members', 'Cutting'];
 
+interface Outline {
+  title: string;
+  steelOnly: boolean;
+  /** Its only member, if that is typed in place. */
+  loneId?: string;
+  /** There is nothing yet for a second view to show. */
+  simple: boolean;
+  ready: boolean;
+}
+
+function outlineOf(job: JobState, basis: Basis): Outline {
+  const { steel, problem } = readJob(job, basis);
+  const { members, steelOnly = false } = job;
+  const shape = !steelOnly && members.length === 1 ? members[0].shape : undefined;
+  const named = shape ? MEMBER_SHAPES[shape].title : counted(members.length, 'member');
+  return {
+    title: steelOnly ? SCHEDULE.title : named,
+    steelOnly,
+    loneId: shape && members[0].id,
+    simple: steelOnly ? members.length === 0 : shape !== undefined && !steel,
+    ready: !problem,
+  };
+}
+
 /** One member without steel is a single form. The views come with the second member or the first bar. */
 export function JobViews({ handle }: { handle: WorkHandle }): ReactElement {
-  const { job, basis, update } = useJob();
-  const { steel, problem } = readJob(job, basis);
-  const names = job.steelOnly ? STEEL_ONLY : WITH_CONCRETE;
+  const { basis, update } = useOpenJob();
+  const { title, steelOnly, loneId, simple, ready } = useJobPart(outlineOf);
+  const names = steelOnly ? STEEL_ONLY : WITH_CONCRETE;
   const [chosen, setChosen] = useState(names[0]);
-  const lone = !job.steelOnly && job.members.length === 1 ? job.members[0] : undefined;
-  const bare = job.steelOnly && job.members.length === 0;
-  const tabbed = chosen !== names[0] || !(bare || (lone?.shape && !steel));
-  const Body = chosen === 'Members' && lone?.shape ? LoneMember : VIEWS[chosen];
-  const named = lone?.shape ? MEMBER_SHAPES[lone.shape].title : counted(job.members.length, 'member');
+  const tabbed = chosen !== names[0] || !simple;
+  const Body = VIEWS[chosen];
   return (
     <Screen
       header={
         <>
           <CalculatorHeader
-            title={job.steelOnly ? SCHEDULE.title : named}
+            title={title}
             handle={handle}
             system={basis.unitSystem}
             onSystem={(system) => update((now) => switchJob(now, basis, system))}
@@ -51,12 +74,12 @@ export function JobViews({ handle }: { handle: WorkHandle }): ReactElement {
       }
       pinned={
         (chosen === 'Members' || chosen === 'Concrete') && (
-          <JobBanner compact={tabbed} onShow={chosen === 'Members' ? lone?.id : undefined} />
+          <JobBanner compact={tabbed} onShow={chosen === 'Members' ? loneId : undefined} />
         )
       }
-      footer={<SaveFooter handle={handle} ready={!problem} />}
+      footer={<SaveFooter handle={handle} ready={ready} />}
     >
-      <Body />
+      {chosen === 'Members' && loneId ? <LoneMember memberId={loneId} /> : <Body />}
     </Screen>
   );
 }

@@ -7,15 +7,12 @@ import { PourResults } from '@/components/concrete/PourResults';
 import { MemberActions } from './MemberActions';
 import { MemberDiagram } from './MemberDiagram';
 import { MemberEditor } from './MemberEditor';
-import type { JobProps } from './pages';
-import { useJob } from './useJob';
+import { useJobPart, useOpenJob } from './useJob';
 
-interface Props extends Pick<JobProps, 'update' | 'open'> {
-  memberId: string;
-  whole: boolean;
-}
-
-function LoneForm({ memberId, whole, update, open }: Props): ReactElement {
+/** A job's only member, typed in place. Until it has steel, the mix and the results follow it. */
+export function LoneMember({ memberId }: { memberId: string }): ReactElement {
+  const { update, open } = useOpenJob();
+  const whole = useJobPart(({ members }) => !members.some(hasSteel));
   const [active, setActive] = useState<string>();
   const wide = useIsWide();
   const diagram = <MemberDiagram memberId={memberId} active={active} />;
@@ -40,11 +37,4 @@ function LoneForm({ memberId, whole, update, open }: Props): ReactElement {
       />
     </ScrollBody>
   );
-}
-
-/** A job's only member, typed in place. Until it has steel, the mix and the results follow it. */
-export function LoneMember(): ReactElement {
-  const { job, update, open } = useJob();
-  const [member] = job.members;
-  return <LoneForm memberId={member.id} whole={!hasSteel(member)} update={update} open={open} />;
 }

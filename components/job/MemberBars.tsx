@@ -6,8 +6,7 @@ import { scheduleRules } from '@/calculators/schedule/rules';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { useJob, useMember } from './useJob';
+import { sizeMember, useJobAfterTyping, useOpenJob } from './useJob';
 
 interface Props {
   memberId: string;
@@ -17,8 +16,9 @@ interface Props {
 
 /** A member's steel in a line, and the way to it. */
 export function MemberBars({ memberId, children }: Props): ReactElement {
-  const { job, basis, open } = useJob();
-  const sized = useAfterTyping(useMember(memberId));
+  const { basis, open } = useOpenJob();
+  const job = useJobAfterTyping();
+  const sized = sizeMember(job, basis, memberId);
   const { shape, reinforcement, marks } = sized.member;
   const takesBars = canReinforce(shape);
   const reinforced = takesBars && reinforcement !== undefined;

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { Diagram } from '@/components/common/Diagram';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { useJob, useMember } from './useJob';
+import { sizeMember, useJobAfterTyping, useOpenJob } from './useJob';
 
 /** On a short screen the drawing gives way to the fields, as far as its labels allow. */
 const heightFor = (screenHeight: number, sizes: number): number =>
@@ -17,13 +16,13 @@ interface Props {
 
 export function MemberDiagram({ memberId, active }: Props): ReactElement | null {
   const { height } = useWindowDimensions();
-  const { member, form } = useAfterTyping(useMember(memberId));
-  const mark = useJob().basis.decimalMark;
+  const { basis } = useOpenJob();
+  const { member, form } = sizeMember(useJobAfterTyping(), basis, memberId);
   if (!member.shape) return null;
   const { title, fields, draw } = MEMBER_SHAPES[member.shape];
   return (
     <Diagram
-      drawing={draw(form.reading, mark)}
+      drawing={draw(form.reading, basis.decimalMark)}
       label={`${title} diagram`}
       active={active}
       height={heightFor(height, fields.length)}

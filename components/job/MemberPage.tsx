@@ -8,14 +8,14 @@ import { JobBanner } from './JobBanner';
 import { MemberActions, PlaceActions } from './MemberActions';
 import { MemberDiagram } from './MemberDiagram';
 import { MemberEditor } from './MemberEditor';
-import { useJob, useMember } from './useJob';
+import { sizeMember, useJobPart, useOpenJob } from './useJob';
 
 /** One member of several. What is typed counts at once, so Done and Back do the same. */
 export function MemberPage({ memberId }: { memberId: string }): ReactElement {
-  const { job, basis, update, open, close } = useJob();
-  const at = job.members.findIndex(({ id }) => id === memberId);
-  const { name } = useMember(memberId);
-  const { length } = job.members;
+  const { basis, update, open, close } = useOpenJob();
+  const at = useJobPart(({ members }) => members.findIndex(({ id }) => id === memberId));
+  const length = useJobPart(({ members }) => members.length);
+  const name = useJobPart((job) => sizeMember(job, basis, memberId).name);
   const [active, setActive] = useState<string>();
   const wide = useIsWide();
   const diagram = <MemberDiagram memberId={memberId} active={active} />;

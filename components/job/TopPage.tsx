@@ -6,16 +6,12 @@ import { NewMemberPage } from './NewMemberPage';
 import type { JobPage } from './pages';
 import { useJob } from './useJob';
 
-/** Only the top page is drawn, so its header alone answers Back. */
-export function TopPage({ page }: { page: JobPage }): ReactElement {
+/** The pages that are handed the whole job. */
+function WholeJobPage({ page }: { page: Exclude<JobPage, { kind: 'member' | 'bars' }> }): ReactElement {
   const props = useJob();
   switch (page.kind) {
     case 'newMember':
       return <NewMemberPage {...props} />;
-    case 'member':
-      return <MemberPage memberId={page.memberId} />;
-    case 'bars':
-      return <BarsPage memberId={page.memberId} />;
     case 'mark':
       return <MarkPage {...props} memberId={page.memberId} markId={page.markId} />;
     case 'steelSettings':
@@ -25,4 +21,10 @@ export function TopPage({ page }: { page: JobPage }): ReactElement {
     case 'working':
       return <WorkingPage {...props} />;
   }
+}
+
+/** Only the top page is drawn, so its header alone answers Back. */
+export function TopPage({ page }: { page: JobPage }): ReactElement {
+  if (page.kind === 'member') return <MemberPage memberId={page.memberId} />;
+  return page.kind === 'bars' ? <BarsPage memberId={page.memberId} /> : <WholeJobPage page={page} />;
 }

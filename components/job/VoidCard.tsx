@@ -9,7 +9,7 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chips, type Option } from '@/components/common/Chips';
 import { toast } from '@/components/common/toast';
-import { CastingFields } from '@/components/concrete/CastingFields';
+import { CastingFields, hasOwnGrade } from '@/components/concrete/CastingFields';
 import { FieldList } from '@/components/fields/FieldList';
 import type { DecimalMark, Entry } from '@/types/measure';
 import { SHAPE_KEYS, type ShapeKey } from '@/types/pour';
@@ -43,7 +43,7 @@ export function VoidCard({ sized, at, casting, mark, update }: Props): ReactElem
   const title = sized.voids.length > 1 ? `Void ${at + 1}` : 'Void';
   const [autoFocus] = useState(Object.keys(entries).length === 0 ? form.fields[0].key : undefined);
   const [gradeAsked, setGradeAsked] = useState(false);
-  const graded = gradeAsked || ['mix', 'mixFor', 'grade'].some((key) => entries[key]);
+  const graded = gradeAsked || hasOwnGrade(entries);
   const ownGrade = casting?.fields[0];
   // With one member, "in each" and "in all" are the same.
   const fields = form.fields.filter((field) => field !== COUNTED || sized.count !== 1 || entries[COUNTED.key]);

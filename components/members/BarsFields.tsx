@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { Card, Disclosure } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { FieldList } from '@/components/fields/FieldList';
-import { useJob } from '@/components/job/useJob';
+import { useOpenJob } from '@/components/job/useJob';
 import { useAfterTyping } from '@/hooks/useAfterTyping';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useBars } from './useBars';
@@ -28,7 +28,7 @@ function Fields({
   added,
   focus,
 }: Props & { added?: string[]; focus?: string }): ReactElement {
-  const { update } = useJob();
+  const { update } = useOpenJob();
   const { bars, basis } = useBars(memberId);
   const { form, reading } = bars;
   const extraFields = added?.flatMap((name) => form.extras.find((extra) => extra.name === name)?.fields ?? []);
@@ -51,7 +51,7 @@ function Fields({
 
 /** The main sets, the extra ones that were asked for, and the rules behind their marks. */
 export function BarsFields({ memberId, active, onActive }: Props): ReactElement {
-  const { update } = useJob();
+  const { update } = useOpenJob();
   const { bars, sized } = useBars(memberId);
   const { form, reading } = bars;
   const needsLook = ({ key }: Field): boolean => Boolean(reading.fields[key].error ?? reading.fields[key].doubt);

@@ -6,40 +6,42 @@ import { Button, IconButton } from '@/components/common/Button';
 import { Columns, Screen, ScrollBody, useIsWide } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { toast } from '@/components/common/toast';
-import { useJob, useMember } from '@/components/job/useJob';
-import { useStableCallback } from '@/hooks/useStableCallback';
+import { sizeMember, useOpenJob } from '@/components/job/useJob';
 import { BarsBanner } from './BarsBanner';
 import { BarsFields } from './BarsFields';
 import { BarsPicture } from './BarsPicture';
 import { FrameQuestion } from './FrameQuestion';
 import { MadeMarks } from './MadeMarks';
 import { useActiveField } from './useActiveField';
-import { useBars } from './useBars';
+import { readBars, useBarsPart } from './useBars';
 
 interface Props {
   memberId: string;
 }
 
 function BarsEditor({ memberId }: Props): ReactElement {
-  const { update, close } = useJob();
-  const { sized, bars, preview } = useBars(memberId);
+  const { typed, basis, update, close } = useOpenJob();
+  const { name, faceHeight, drawn, finishLabel, preview } = useBarsPart(memberId, (own) => ({
+    name: own.sized.name,
+    faceHeight: own.sized.member.shape === 'beam' ? 104 : 124,
+    drawn: own.bars.draw !== undefined,
+    finishLabel: own.bars.examples ? 'Use the examples' : 'Done',
+    preview: own.preview,
+  }));
   const [active, setActive] = useActiveField();
   const wide = useIsWide();
-  const { name, member } = sized;
-  const drawn = bars.draw !== undefined;
-  const faceHeight = member.shape === 'beam' ? 104 : 124;
-  const finishLabel = bars.examples ? 'Use the examples' : 'Done';
 
-  const finish = useStableCallback(() => {
-    const { examples } = bars;
+  function finish(): void {
+    const { examples } = readBars(typed.get(), basis, memberId).bars;
     if (examples) update((now) => enterBars(now, memberId, examples));
     close();
-  });
-  const remove = useStableCallback(() => {
+  }
+  function remove(): void {
+    const { member } = sizeMember(typed.get(), basis, memberId);
     update((now) => removeBars(now, memberId));
     close();
     toast.done('Reinforcement removed', { label: 'Undo', onPress: () => update((now) => restoreBars(now, member)) });
-  });
+  }
 
   return (
     <Screen
@@ -85,8 +87,11 @@ function BarsEditor({ memberId }: Props): ReactElement {
 
 /** A member's bars, as its drawing gives them. What is typed counts at once. */
 export function BarsPage({ memberId }: Props): ReactElement {
-  const { member } = useMember(memberId);
-  const [asking, setAsking] = useState(!member.reinforcement && standsAlone(member));
+  const { typed, basis } = useOpenJob();
+  const [asking, setAsking] = useState(() => {
+    const { member } = sizeMember(typed.get(), basis, memberId);
+    return !member.reinforcement && standsAlone(member);
+  });
   if (asking) return <FrameQuestion memberId={memberId} onAnswered={() => setAsking(false)} />;
   return <BarsEditor memberId={memberId} />;
 }

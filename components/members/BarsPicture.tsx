@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Pictures } from '@/calculators/members/types';
 import { Diagram } from '@/components/common/Diagram';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
-import { useBars } from './useBars';
+import { useBarsAfterTyping } from './useBars';
 
 const LABELS = { section: 'Section with its bars', face: 'Layout of its bars' };
 
@@ -16,6 +15,6 @@ interface Props {
 
 /** It is not even worked out until typing pauses. */
 export function BarsPicture({ memberId, view, active, height }: Props): ReactElement | undefined {
-  const draw = useAfterTyping(useBars(memberId).bars.draw);
+  const { draw } = useBarsAfterTyping(memberId).bars;
   return draw && <Diagram drawing={draw()[view]} label={LABELS[view]} active={active} height={height} />;
 }

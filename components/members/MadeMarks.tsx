@@ -7,11 +7,10 @@ import { Card } from '@/components/common/Card';
 import { Sketch } from '@/components/common/Diagram';
 import { PressCover } from '@/components/common/PressCover';
 import { Text } from '@/components/common/Text';
-import { useJob } from '@/components/job/useJob';
+import { useOpenJob } from '@/components/job/useJob';
 import { counted } from '@/functions/measure/format';
-import { useAfterTyping } from '@/hooks/useAfterTyping';
 import type { Display } from '@/types/basis';
-import { useBars } from './useBars';
+import { useBarsAfterTyping } from './useBars';
 
 /** More than most members have, so that many voids or spans cannot stall the form. */
 const MOST_SHOWN = 16;
@@ -73,8 +72,8 @@ function MarkCard({ steel: { marks }, display, onOpen }: Props): ReactElement | 
 
 /** The member's marks, each with its rule. They follow once typing has paused. */
 export function MadeMarks({ memberId }: { memberId: string }): ReactElement {
-  const { open } = useJob();
-  const { steel, basis, preview } = useAfterTyping(useBars(memberId));
+  const { open } = useOpenJob();
+  const { steel, basis, preview } = useBarsAfterTyping(memberId);
   const openMark = (markId: string): void => open({ kind: 'mark', memberId, markId });
   return <MarkCard steel={steel} display={basis} onOpen={preview ? undefined : openMark} />;
 }

@@ -7,7 +7,7 @@ import { reinforce, type Reinforcement } from '@/calculators/members/reinforce';
 import { cachedBy } from '@/calculators/schedule/cachedBy';
 import { readSteel, type MemberSteel } from '@/calculators/schedule/readSteel';
 import { scheduleRules } from '@/calculators/schedule/rules';
-import { useJob } from '@/components/job/useJob';
+import { useJobAfterTyping, useJobPart, useOpenJob } from '@/components/job/useJob';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 
@@ -21,7 +21,7 @@ interface MemberBars {
 }
 
 // A member has no bars until one is typed or the examples are taken, so a look at its page changes nothing.
-const readBars = cachedBy(
+export const readBars = cachedBy(
   (job: JobState, basis: Basis, memberId: string): MemberBars => {
     const preview = !findMember(job, memberId)?.reinforcement;
     const shown = preview ? editJob(job, basis, (now) => enterBars(now, memberId, {})) : job;
@@ -32,8 +32,13 @@ const readBars = cachedBy(
   (basis, memberId) => [basis, memberId],
 );
 
-/** Each part of the page reads the bars for itself, so that a key does not draw the page's frame. */
-export function useBars(memberId: string): MemberBars {
-  const { job, basis } = useJob();
-  return readBars(job, basis, memberId);
+/** As much of a member's bars as a component shows. */
+export const useBarsPart = <P>(memberId: string, select: (bars: MemberBars) => P): P =>
+  useJobPart((job, basis) => select(readBars(job, basis, memberId)));
+
+export const useBars = (memberId: string): MemberBars => useBarsPart(memberId, (bars) => bars);
+
+export function useBarsAfterTyping(memberId: string): MemberBars {
+  const { basis } = useOpenJob();
+  return readBars(useJobAfterTyping(), basis, memberId);
 }

@@ -9,6 +9,7 @@ import { SaveFooter } from '@/components/saving/SaveFooter';
 import { formatAmount, formatMixed } from '@/functions/tape/amount';
 import { openOperand, press, type TapeKey } from '@/functions/tape/press';
 import { readTape } from '@/functions/tape/readTape';
+import { useSource } from '@/hooks/useSource';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Work } from '@/hooks/useWork';
 import { tapFeedback } from '@/services/haptics';
@@ -17,7 +18,7 @@ import { Keypad } from './Keypad';
 import { TapeLines } from './TapeLines';
 
 export function TapeScreen({ calculator, work }: { calculator: Calculator; work: Work<TapeState> }): ReactElement {
-  const { keys } = work.state;
+  const { keys } = useSource(work.typed);
   const mark = work.basis.decimalMark;
   const { lines, running, problem, unfinished } = readTape(keys);
   const { top, fraction } = openOperand(keys);
