@@ -1,10 +1,8 @@
 import '@/global.css';
-import { fetchScreensOnFirstTouch } from '@/components/deferred';
 import { Crashed } from '@/components/shell/Crashed';
 import { watchBrowserBack } from '@/hooks/useBrowserBack';
 
 watchBrowserBack();
-fetchScreensOnFirstTouch();
 
 export { AppRoot as default } from '@/components/shell/AppRoot';
 

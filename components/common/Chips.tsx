@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -17,45 +17,6 @@ export interface ChoiceProps<T extends string> {
   onChange: (value: T) => void;
 }
 
-interface ChipProps {
-  label: string;
-  chosen: boolean;
-  onPress: () => void;
-  /** Asked to bring the chosen chip into sight. */
-  onReveal: (chip: View) => void;
-}
-
-function Chip({ label, chosen, onPress, onReveal }: ChipProps): ReactElement {
-  const box = useRef<View>(null);
-  const tapped = useRef(false);
-  const reveal = useEffectEvent(onReveal);
-  useEffect(() => {
-    // A tapped chip is in sight already, and must not move from under the thumb.
-    if (chosen && !tapped.current && box.current) reveal(box.current);
-    tapped.current = false;
-  }, [chosen]);
-  return (
-    <Pressable
-      ref={box}
-      role="radio"
-      aria-label={label}
-      aria-checked={chosen}
-      onPress={() => {
-        tapped.current = !chosen;
-        onPress();
-      }}
-      className={clsx(
-        'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
-        chosen ? 'border-brand bg-brand' : 'border-line bg-card',
-      )}
-    >
-      <Text variant="chip" color={chosen ? 'card' : 'body'}>
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
-
 /** One choice from a row that scrolls sideways, or wraps. */
 export function Chips<T extends string>({
   label,
@@ -66,25 +27,46 @@ export function Chips<T extends string>({
 }: ChoiceProps<T> & { wrap?: boolean }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
+  const chosenChip = useRef<View>(null);
+  const tapped = useRef<T>(undefined);
 
   // Only the chosen chip is measured: watching the place of each made a form slow to open.
-  const reveal = (chip: View): void => {
-    if (wrap || !row.current) return;
-    chip.measureLayout(row.current, (x, _y, width) =>
-      scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false }),
-    );
-  };
+  useEffect(() => {
+    // A tapped chip is in sight already, and must not move from under the thumb.
+    if (value !== tapped.current && row.current && scroller.current)
+      chosenChip.current?.measureLayout(row.current, (x, _y, width) =>
+        scroller.current?.scrollTo({ x: x + width > 280 ? x - 96 : 0, animated: false }),
+      );
+    tapped.current = undefined;
+  }, [value]);
+  function choose(option: T): void {
+    if (option !== value) tapped.current = option;
+    onChange(option);
+  }
+
   const chips = (
     <View ref={row} role="radiogroup" aria-label={label} className={clsx('flex-row gap-2', wrap && 'flex-wrap')}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          onReveal={reveal}
-        />
-      ))}
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            ref={chosen ? chosenChip : undefined}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => choose(option.value)}
+            className={clsx(
+              'min-h-12 min-w-12 max-w-full items-center justify-center rounded-xl border-[1.5px] px-3.5 active:opacity-70',
+              chosen ? 'border-brand bg-brand' : 'border-line bg-card',
+            )}
+          >
+            <Text variant="chip" color={chosen ? 'card' : 'body'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
     </View>
   );
   if (wrap) return chips;

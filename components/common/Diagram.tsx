@@ -43,12 +43,14 @@ interface Props {
   /** The key of the field being edited. */
   active?: string;
   height?: number;
+  /** The room that it is likely to get. Without this, the drawing comes a frame after its card. */
+  likelyWidth?: number;
 }
 
 /** The live drawing in its tinted card, as wide as there is room. It follows a size once typing has paused. */
-export function Diagram({ active, height = 136, ...live }: Props): ReactElement {
+export function Diagram({ active, height = 136, likelyWidth = 0, ...live }: Props): ReactElement {
   const { drawing, label } = useAfterTyping(live);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(likelyWidth);
   return (
     <View
       role="img"

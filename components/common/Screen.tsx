@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_SCREEN } from '@/constants/theme';
 import { KeyBar } from './KeyBar';
 
-const CENTRED: ViewStyle = { width: '100%', maxWidth: 960, alignSelf: 'center' };
+const WIDEST = 960;
+const GUTTER = 12;
+const CENTRED: ViewStyle = { width: '100%', maxWidth: WIDEST, alignSelf: 'center' };
 
 /** The content style of a screen's scrolling body. Give it to a FlatList that takes ScrollBody's place. */
-export const BODY: ViewStyle = { ...CENTRED, flexGrow: 1, gap: 12, padding: 12, paddingBottom: 24 };
+export const BODY: ViewStyle = { ...CENTRED, flexGrow: 1, gap: GUTTER, padding: GUTTER, paddingBottom: 24 };
 
 interface Props {
   /** A StackHeader, or a TabHeader with `overTabs`. */
@@ -64,6 +66,13 @@ export function ScrollBody(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScr
 }
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_SCREEN;
+
+/** The width of one of the Columns, known before they are laid out. */
+export function useColumnWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  const body = Math.min(WIDEST, useWindowDimensions().width - left - right) - 2 * GUTTER;
+  return useIsWide() ? (body - GUTTER) / 2 : body;
+}
 
 /** Inputs over results on a phone, and side by side on a tablet. */
 export function Columns({ inputs, results }: { inputs: ReactNode; results: ReactNode }): ReactElement {

@@ -12,6 +12,7 @@ import { SteelTabs } from '@/components/calculator/SteelTabs';
 import { IconButton } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { Diagram } from '@/components/common/Diagram';
+import { useColumnWidth } from '@/components/common/Screen';
 import { FieldList } from '@/components/fields/FieldList';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { useSourceAfterTyping } from '@/hooks/useAfterTyping';
@@ -87,8 +88,11 @@ export function FormPickers(): ReactElement {
 export function FormDiagram({ height }: { height?: number }): ReactNode {
   const { calculator, runs, active } = useOpenForm();
   const { reading, basis } = useSourceAfterTyping(runs);
+  const width = useColumnWidth();
   const { draw, title } = calculator;
-  return draw && <Diagram drawing={draw(reading, basis)} label={`${title} diagram`} active={active} height={height} />;
+  if (!draw) return null;
+  const label = `${title} diagram`;
+  return <Diagram drawing={draw(reading, basis)} label={label} active={active} height={height} likelyWidth={width} />;
 }
 
 export function FormFields(): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import { Diagram } from '@/components/common/Diagram';
+import { useColumnWidth } from '@/components/common/Screen';
 import { sizeMember, useJobAfterTyping, useOpenJob } from './useJob';
 
 /** On a short screen the drawing gives way to the fields, as far as its labels allow. */
@@ -16,6 +17,7 @@ interface Props {
 
 export function MemberDiagram({ memberId, active }: Props): ReactElement | null {
   const { height } = useWindowDimensions();
+  const width = useColumnWidth();
   const { basis } = useOpenJob();
   const { member, form } = sizeMember(useJobAfterTyping(), basis, memberId);
   if (!member.shape) return null;
@@ -25,6 +27,7 @@ export function MemberDiagram({ memberId, active }: Props): ReactElement | null 
       drawing={draw(form.reading, basis.decimalMark)}
       label={`${title} diagram`}
       active={active}
+      likelyWidth={width}
       height={heightFor(height, fields.length)}
     />
   );

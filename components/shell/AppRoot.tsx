@@ -11,6 +11,7 @@ import { ConfirmDialog } from '@/components/common/confirm';
 import { UnderSheets } from '@/components/common/Sheet';
 import { SheetLayer } from '@/components/common/SheetLayer';
 import { Toasts } from '@/components/common/toast';
+import { fetchScreens } from '@/components/deferred';
 import { boot } from '@/stores/boot';
 import { AppTabs } from './AppTabs';
 import { GestureHandlerRootView } from './gestures';
@@ -23,7 +24,11 @@ export function AppRoot(): ReactElement | null {
   const [booted, setBooted] = useState(false);
   const ready = booted && (fontsLoaded || fontError !== null);
   useEffect(() => void boot().then(() => setBooted(true)), []);
-  useEffect(() => (ready ? hide() : undefined), [ready]);
+  useEffect(() => {
+    if (!ready) return;
+    hide();
+    fetchScreens();
+  }, [ready]);
   if (!ready) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

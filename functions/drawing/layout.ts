@@ -81,6 +81,18 @@ function boundsOf(points: Point[]): Bounds {
   return bounds;
 }
 
+/** Unfilled lines that follow each other in one pen make one path, since each path is a view of its own on a phone. */
+function joinLines(strokes: readonly Stroke[]): Stroke[] {
+  const joined: Stroke[] = [];
+  for (const next of strokes) {
+    const last = joined.at(-1);
+    const samePen = last?.stroke === next.stroke && last.width === next.width && last.dash === next.dash;
+    if (samePen && last.fill === 'none' && next.fill === 'none') last.d += next.d;
+    else joined.push({ ...next });
+  }
+  return joined;
+}
+
 /** Fits a drawing, labels included, into a box. Screens and reports both paint the result. */
 export function layOut({ outlines, dimensions }: Drawing, box: Box): { strokes: Stroke[]; captions: Caption[] } {
   const { fontSize, active, weight = 1 } = box;
@@ -136,5 +148,5 @@ export function layOut({ outlines, dimensions }: Drawing, box: Box): { strokes: 
       });
     return { text: dimension.label, x: toX(centre[0]), y: toY(centre[1] - fontSize * 0.36), color, active: lit };
   });
-  return { strokes, captions };
+  return { strokes: joinLines(strokes), captions };
 }
