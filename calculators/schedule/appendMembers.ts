@@ -1,3 +1,4 @@
+import { sizeMembers } from '@/calculators/job/sizeMembers';
 import { newId } from '@/functions/newId';
 import type { Basis } from '@/types/basis';
 import type { JobState, Member } from '@/types/job';
@@ -18,16 +19,29 @@ export interface NamedMarks {
   marks: readonly Entries[];
 }
 
+/** Where one group's marks went. */
+export interface Appended {
+  memberId: string;
+  /** The member was there before them. */
+  joined: boolean;
+  marks: Mark[];
+}
+
+/** It is shown as "No member". */
+const isNameless = ({ shape, entries }: Member): boolean => !shape && !entries.name?.text.trim();
+
 /**
  * Adds members with their marks, as from a file. A name that is taken stays recognisable: a second 25 is 25-2.
- * `memberIds` are for `removeMembers`, which takes them all back.
+ * Marks of no member join those that the job has, and keep their own count of members.
  */
 export function appendMembers(
   job: JobState,
   basis: Basis,
   groups: readonly NamedMarks[],
-): Result<{ job: JobState; memberIds: string[] }> {
-  const full = checkRoom(job, groups.flatMap(({ marks }) => marks).length, groups.length);
+): Result<{ job: JobState; appended: Appended[] }> {
+  const named = groups.filter(({ name }) => name.trim()).length;
+  const newMembers = named + Number(named < groups.length && !job.members.some(isNameless));
+  const full = checkRoom(job, groups.flatMap(({ marks }) => marks).length, newMembers);
   if (full) return full;
   const rules = scheduleRules(job, basis);
   const taken = takenNames(job, basis);
@@ -50,18 +64,33 @@ export function appendMembers(
       return mark;
     }
   };
-  const added = groups.map(({ name, count, marks }): Member => {
-    const member = shapelessMember(name);
-    const entries = count ? { ...member.entries, count: { text: String(count) } } : member.entries;
-    return { ...member, entries, marks: marks.map((one) => markOf(one, count || 1)) };
+  const members = [...job.members];
+  const appended = groups.map(({ name, count, marks: typed }): Appended => {
+    const own = count || 1;
+    const counted = { text: String(own) };
+    const at = name.trim() ? -1 : members.findIndex(isNameless);
+    if (at < 0) {
+      const member = shapelessMember(name);
+      const marks = typed.map((one) => markOf(one, own));
+      members.push({ ...member, entries: count ? { ...member.entries, count: counted } : member.entries, marks });
+      return { memberId: member.id, joined: false, marks };
+    }
+    const member = members[at];
+    const [{ count: held }] = sizeMembers({ ...job, members: [member] }, basis);
+    const marks = typed.map((one) => markOf(held === own ? one : { members: counted, ...one }, own));
+    members[at] = { ...member, marks: [...member.marks, ...marks] };
+    return { memberId: member.id, joined: true, marks };
   });
-  return ok({
-    job: keepNumbers({ ...job, members: [...job.members, ...added] }),
-    memberIds: added.map(({ id }) => id),
-  });
+  return ok({ job: keepNumbers({ ...job, members }), appended });
 }
 
-export const removeMembers = (job: JobState, memberIds: readonly string[]): JobState => ({
-  ...job,
-  members: job.members.filter(({ id }) => !memberIds.includes(id)),
-});
+/** Takes back the members that were appended, and the marks that joined another. */
+export function removeAppended(job: JobState, appended: readonly Appended[]): JobState {
+  const made = new Set(appended.flatMap(({ memberId, joined }) => (joined ? [] : memberId)));
+  const added = new Set(appended.flatMap(({ marks }) => marks.map(({ id }) => id)));
+  const without = (member: Member): Member => {
+    const marks = member.marks.filter(({ id }) => !added.has(id));
+    return marks.length < member.marks.length ? { ...member, marks } : member;
+  };
+  return { ...job, members: job.members.filter(({ id }) => !made.has(id)).map(without) };
+}

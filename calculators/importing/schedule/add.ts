@@ -1,4 +1,4 @@
-import { appendMembers, removeMembers, type NamedMarks } from '@/calculators/schedule/appendMembers';
+import { appendMembers, removeAppended, type Appended, type NamedMarks } from '@/calculators/schedule/appendMembers';
 import { cachedBy } from '@/calculators/schedule/cachedBy';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
@@ -14,6 +14,8 @@ export interface ScheduleImport {
 
 export interface Imported {
   job: JobState;
+  /** One for each of the file's members. */
+  appended: Appended[];
   /** Takes it all back from the job as that then is. What has been changed since stays. */
   undo: (job: JobState) => JobState;
 }
@@ -22,7 +24,7 @@ function add({ members, settings }: ScheduleImport, before: JobState, basis: Bas
   const set = Object.keys(settings).length ? { ...before, steel: { ...before.steel, ...settings } } : before;
   const added = appendMembers(set, basis, members);
   if (!added.ok) return added;
-  const { job: after, memberIds } = added.value;
+  const { job: after, appended } = added.value;
   const undo = (job: JobState): JobState => {
     const steel = { ...job.steel };
     for (const key in settings) {
@@ -31,9 +33,9 @@ function add({ members, settings }: ScheduleImport, before: JobState, basis: Bas
       else delete steel[key];
     }
     const lastMark = job.lastMark === after.lastMark ? before.lastMark : job.lastMark;
-    return { ...removeMembers(job, memberIds), steel, lastMark };
+    return { ...removeAppended(job, appended), steel, lastMark };
   };
-  return ok({ job: after, undo });
+  return ok({ job: after, appended, undo });
 }
 
 /** The preview and the button both add with this, so the button finds its work done. */

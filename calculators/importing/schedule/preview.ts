@@ -9,7 +9,9 @@ import { readSchedule, totalStated, totalSteel } from '@/calculators/schedule/re
 import type { MemberSteel } from '@/calculators/schedule/readSteel';
 import { scheduleRules } from '@/calculators/schedule/rules';
 import { showLength, showWeight } from '@/calculators/schedule/show';
+import { sumBySize } from '@/calculators/schedule/subtotals';
 import { LIMITS } from '@/constants/limits';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { counted, formatNumber } from '@/functions/measure/format';
 import type { Steps } from '@/functions/steps';
 import { quoted } from '@/functions/table/cells';
@@ -17,7 +19,7 @@ import { factsAbove } from '@/functions/table/findTables';
 import type { Source } from '@/functions/table/types';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
-import { addImport, type ScheduleImport } from './add';
+import { addImport, type Imported, type ScheduleImport } from './add';
 import { bvbsSource, isBvbs } from './bvbsSource';
 import { checkRowTotals, checkWeights } from './checks';
 import { SCHEDULE_TABLE } from './columns';
@@ -68,6 +70,19 @@ function foundRows(
   });
 }
 
+/** Each of the file's members as the schedule lists it, without any other marks that it stands among. */
+function listImported({ job, appended }: Imported, basis: Basis): MemberSteel[] {
+  const byId = new Map(readSchedule(job, basis).members.map((member) => [member.id, member]));
+  return appended.map(({ memberId, marks: own }) => {
+    const member = byId.get(memberId)!;
+    if (member.marks.length === own.length) return member;
+    const start = member.marks.findIndex(({ id }) => id === own[0].id);
+    const marks = member.marks.slice(start, start + own.length);
+    const bySize = sumBySize(marks.flatMap(({ bars }) => bars));
+    return { ...member, marks, bySize, kg: sumOf(bySize, ({ kg }) => kg) };
+  });
+}
+
 function findMissingColumn({ labelOf, rows }: Layout<string>): string | undefined {
   const lacks = (...roles: string[]): boolean => roles.every((role) => labelOf(role) === undefined);
   if (!rows.some(({ place }) => place === 'body')) return undefined;
@@ -114,7 +129,7 @@ function* preview(
   if (!added.ok)
     return layout.finish({ ...nothing, problem: `The table has ${counted(marks.length, 'mark')}. ${added.error}` });
   yield 1;
-  const listed = readSchedule(added.value.job, basis).members.slice(-members.length);
+  const listed = listImported(added.value, basis);
   const { netKg } = totalSteel(listed, rules);
   const stated = totalStated(listed);
   const wrongTotals = checkRowTotals(marks, units, rules);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { answer, chooseTable, leaveOutRow, setRole, takeRow } from '@/calculators/importing/correct';
+import { freshJob } from '@/calculators/job/freshJob';
 import { importSchedule, standardRows, workbookOf } from '@/tests/support/imports';
 import { scheduleOf } from '../schedule/typing';
 
@@ -190,4 +191,41 @@ it('takes an import back whole, settings and numbers included, and keeps what wa
   expect(read.undo(read.job)).toEqual(job);
   const edited = { ...read.job, steel: { ...read.job.steel, method: { text: 'bs8666' } } };
   expect(read.undo(edited).steel).toEqual({ lap: { text: '50' }, method: { text: 'bs8666' } });
+});
+
+describe('bars of no member', () => {
+  const job = scheduleOf([
+    { mark: '01', size: '16 mm', A: 1000, each: 3 },
+    { member: 'B1', mark: '02', size: '16 mm', A: 2000, each: 1 },
+  ]);
+  const FILE = 'Mark,Size,Qty,Length\n01,H16,12,4400\n07,H10,5,1250';
+  const groups = ({ schedule }) => schedule.members.map(({ name, marks }) => [name, marks.map((mark) => mark.name)]);
+
+  it('join those that the job has, and the preview still tells of the file alone', () => {
+    const read = importSchedule(FILE, { job });
+    expect(groups(read)).toEqual([
+      ['', ['01', '01-2', '07']],
+      ['B1', ['02']],
+    ]);
+    expect(read.found.map(({ words }) => words().title)).toEqual(['Mark 01-2', 'Mark 07']);
+    // 12 × 4.4 m × 16² ÷ 162 + 5 × 1.25 m × 10² ÷ 162 = 83.44 + 3.86 kg
+    expect(read.stats.map(({ text }) => text)).toEqual(['2', '17', '87.3 kg']);
+  });
+
+  it('are taken back without the marks that were there', () => {
+    const read = importSchedule(FILE, { job });
+    expect(read.undo(read.job)).toEqual(job);
+  });
+
+  it('keep their own count of members, whichever group has the larger', () => {
+    const counted = 'Mark,Size,Members,Bars in each,Length\n11,H16,4,2,4400\n12,H10,1,5,1250';
+    const counts = ({ marks }) => Object.fromEntries(marks.map(({ name, whole }) => [name, whole.count]));
+    expect(counts(importSchedule(counted, { job }))).toEqual({ '01': 3, '02': 1, 11: 8, 12: 5 });
+    const second = importSchedule(FILE, { job: importSchedule(counted).job });
+    expect([names(second), counts(second)]).toEqual([[''], { '01': 12, '07': 5, 11: 8, 12: 5 }]);
+  });
+
+  it('do not join a member that has a shape and no name of its own', () => {
+    expect(names(importSchedule(FILE, { job: freshJob('slab') }))).toEqual(['']);
+  });
 });
