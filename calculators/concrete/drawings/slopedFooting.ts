@@ -4,7 +4,7 @@ import type { Drawing, Outline, Point } from '@/types/drawing';
 import type { DecimalMark } from '@/types/measure';
 import { dimensioner } from '@/calculators/fields/labels';
 
-const SAMPLES = { length: 2, width: 1.6, topLength: 0.7, topWidth: 0.55, baseDepth: 0.3, slopeDepth: 0.5 };
+const SAMPLES = { length: 2, width: 1.6, topLength: 0.9, topWidth: 0.55, baseDepth: 0.3, slopeDepth: 0.5 };
 
 /** A level rectangle's corners, anticlockwise from the front left. */
 const plan = (x: number, y: number, away: number, length: number, width: number): Point[] =>

@@ -18,13 +18,15 @@ export function drawThickenedSlab(reading: Reading, mark: DecimalMark): Drawing 
     [length, depth],
     [0, depth],
   ];
+  // The cut slab is too thin to hold a label, so its underside is carried round to the far corner.
+  const underside: Point[] = [profile[3], [length, drop], recede([length, drop], width)];
   const dimension = dimensioner(reading, mark);
   return {
-    outlines: prism(profile, width),
+    outlines: [...prism(profile, width), { ink: 'hidden', points: underside }],
     dimensions: [
       dimension('length', recede([0, depth], width), recede([length, depth], width), 'left'),
       dimension('width', [length, 0], recede([length, 0], width)),
-      dimension('thickness', [length / 2, drop], [length / 2, depth]),
+      dimension('thickness', underside[2], recede([length, depth], width)),
       dimension('edgeWidth', [0, 0], [foot, 0]),
       dimension('edgeDepth', [0, 0], [0, depth], 'left'),
     ],
