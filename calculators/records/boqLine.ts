@@ -7,6 +7,7 @@ import { withoutPrice, withPrice, type ItemFigures } from '@/functions/billing/i
 import { quantityIn } from '@/functions/billing/pricing';
 import { spellUnit } from '@/functions/billing/unitNames';
 import { changeUnit, needsDensity, perUnit, unitsSoldIn } from '@/functions/billing/units';
+import { billedAs } from '@/functions/billing/weighing';
 import { decimalsFor, formatNumber, typedText } from '@/functions/measure/format';
 import { roundTo } from '@/functions/measure/rounding';
 import type { Basis } from '@/types/basis';
@@ -86,8 +87,11 @@ function lineFields(base: ItemFigures, shown: ItemFigures, help: string | undefi
 }
 
 /** What the calculation gives in the line's unit, where it converts to that. */
-export const computedQuantity = ({ source, unit, price }: ItemFigures): number | undefined =>
-  source && quantityIn(source, price?.unit === unit ? price : { unit, density: price?.density });
+export function computedQuantity(item: ItemFigures): number | undefined {
+  const { source, unit, price } = item;
+  const exact = source && quantityIn(source, price?.unit === unit ? price : { unit, density: price?.density });
+  return exact && billedAs(item, exact, unit);
+}
 
 function withQuantity(item: ItemFigures, quantity: number, pack: string | undefined): ItemFigures {
   const typed = { quantity, unit: item.unit, pack };

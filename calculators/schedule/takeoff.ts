@@ -2,6 +2,7 @@ import { stockLines } from '@/calculators/cutting/billing';
 import type { SteelOrder } from '@/calculators/cutting/order';
 import { steelLine } from '@/calculators/materialLines';
 import { UNITS } from '@/data/units';
+import { asWeighed } from '@/functions/billing/weighing';
 import { plusPercent, sum } from '@/functions/measure/arithmetic';
 import { fromBase } from '@/functions/measure/convert';
 import { counted } from '@/functions/measure/format';
@@ -36,8 +37,7 @@ const recordOf = ({ mark, spec, size, count, cut }: ScheduledBar): NonNullable<T
 function billingsOf({ bySize, wireKg }: ScheduleTotals, rules: ScheduleRules, plan?: SteelOrder): Billing[] {
   const { basis, grade, wastagePct } = rules;
   const unit = SCHEDULE_UNITS[basis.unitSystem].weight;
-  // Steel is bought by the whole kilogram or pound.
-  const toBuy = (kg: number): number => roundTo(fromBase(kg, unit), fromBase(kg, unit) < 10 ? 2 : 0);
+  const toBuy = (kg: number): number => asWeighed(fromBase(kg, unit));
   const wire: MaterialLine[] = wireKg
     ? [{ key: 'bindingWire', kind: 'bindingWire', description: 'Binding wire', quantity: toBuy(wireKg), unit }]
     : [];

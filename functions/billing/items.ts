@@ -5,6 +5,7 @@ import type { MaterialLine } from '@/types/takeoff';
 import { goodsOfLine } from './goods';
 import { packedUnit } from './priceUnit';
 import { figuresAt, isRepacked, QUANTITY_DECIMALS, quantityIn, type Figures } from './pricing';
+import { billedAs } from './weighing';
 
 /** A BOQ item apart from its place in a project. */
 export type ItemFigures = Omit<BoqItem, 'id' | 'projectId' | 'sortOrder'>;
@@ -47,6 +48,7 @@ function withFigures(item: ItemFigures, figures: Figures, price?: Price): ItemFi
   return {
     ...item,
     ...figures,
+    quantity: billedAs(item, figures.quantity, figures.unit),
     ...asTyped,
     price,
     materialId: price?.material?.id,

@@ -2,6 +2,7 @@ import { GOODS, MEASURES, USUAL_FILL_DENSITY } from '@/data/goods';
 import type { UnitSystem } from '@/types/measure';
 import { goodsOf, needOf, priceOf, type ItemFigures } from './items';
 import { packOf, quantityIn, rateIn, ratioFor, unitFor, type Per } from './pricing';
+import { billedAs } from './weighing';
 
 /** Fill is the one thing that is worked out by volume and sold by weight at a density that no calculator knows. */
 const assumedDensity = (item: ItemFigures): number | undefined =>
@@ -29,7 +30,8 @@ export function changeUnit(item: ItemFigures, unit: string): ItemFigures | undef
   const quantity = quantityIn(need, per);
   const rate = before ? rateIn(need, { ...before, ...perUnit(item, item.unit), rate: item.rate }, per) : 0;
   if (quantity === undefined || rate === undefined) return undefined;
-  return { ...item, quantity, unit, rate, price: before && { ...per, rate, material: before.material } };
+  const price = before && { ...per, rate, material: before.material };
+  return { ...item, quantity: billedAs(item, quantity, unit), unit, rate, price };
 }
 
 const LIQUID = /^L$|gal/;

@@ -62,7 +62,8 @@ describe('billing a calculation again', () => {
 
   it('carries a rate between net weight and bars to buy', () => {
     const byWeight = edit(add(EMPTY, [STEEL]), 0, { rate: '2' });
-    expect(rows(add(byWeight, [BARS]))[0].slice(1)).toEqual([189.6, 'kg', 2]);
+    // 10 bars of 18.96 kg, to the whole kilogram.
+    expect(rows(add(byWeight, [BARS]))[0].slice(1)).toEqual([190, 'kg', 2]);
     const byBar = edit(add(EMPTY, [BARS]), 0, { rate: '37.92' });
     expect(rows(add(byBar, [STEEL]))[0].slice(1)).toEqual([180, 'kg', 2]);
   });

@@ -1,8 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
+import { setRate } from '@/functions/billing/rates';
+import { totalsOf } from '@/functions/quote/totals';
 import type { Material } from '@/types/material';
 import type { MaterialLine } from '@/types/takeoff';
-import { add, BARS, CEMENT, EMPTY, GRAVEL, material, rows, SAND, STEEL } from './goods';
+import { add, BARS, CEMENT, EMPTY, edit, GRAVEL, material, rows, SAND, STEEL, typeOver } from './goods';
 
 const billed = (line: MaterialLine, materials: Material[]) => rows(add(EMPTY, [line], materials))[0].slice(1);
 const rateOf = (line: MaterialLine, ...materials: Material[]) => billed(line, materials)[2];
@@ -223,4 +225,45 @@ describe('which material prices a line', () => {
 
   it('bills a computed quantity at three decimals', () =>
     expect(billed({ ...SAND, quantity: 1.23456 }, [])).toEqual([1.235, 'm³', 0]));
+});
+
+describe('steel that is converted to a weight', () => {
+  // 53 bars × 12 m × 1.58 kg/m = 1,004.88 kg, or 2,215.38 lb.
+  const ORDER: MaterialLine = { ...BARS, quantity: 53 };
+  const at = (project, rate, unit) => setRate(project, { kind: 'steel' }, { rate, unit });
+  const quantityOf = ({ items }) => items[0].quantity;
+
+  it.each([
+    [ORDER, 'kg', 1005],
+    [ORDER, 'Kgs', 1005],
+    [ORDER, 'lb', 2215],
+    [ORDER, 't', 1.005],
+    // 180 kg ÷ 0.45359237 = 396.83 lb
+    [STEEL, 'lb', 397],
+    // One 12 m bar of 8 mm: 12 × 0.395 = 4.74 kg
+    [{ ...BARS, quantity: 1, size: '8 mm', kgEach: 4.74 }, 'kg', 4.74],
+  ])('is billed as a yard weighs it: case %#', (line, unit, quantity) => {
+    expect(quantityOf(at(add(EMPTY, [line]), 0.9, unit))).toBe(quantity);
+    expect(quantityOf(add(at(EMPTY, 0.9, unit), [line]))).toBe(quantity);
+  });
+
+  it('costs the quantity that is printed, times the rate', () => {
+    expect(Number(totalsOf(at(add(EMPTY, [ORDER]), 0.9, 'kg')).total)).toBe(904.5);
+  });
+
+  it('reads the same in the editor, where that quantity still follows the calculation', () => {
+    const [bars] = add(EMPTY, [ORDER]).items;
+    expect(typeOver(bars, { unit: 'kg' }).item.quantity).toBe(1005);
+    expect(typeOver(bars, { unit: 'kg', quantity: '1005' }).item.typed).toBeUndefined();
+    expect(typeOver(bars, { unit: 'kg', quantity: '1004.5' }).item.quantity).toBe(1004.5);
+  });
+
+  it('keeps a stored weight’s decimals until the bars change', () => {
+    const priced = at(add(EMPTY, [ORDER]), 0.9, 'kg');
+    const stored = { ...priced, items: [{ ...priced.items[0], quantity: 1004.88 }] };
+    const untouched = [add(stored, [ORDER]), at(stored, 1.1, 'kg'), edit(stored, 0, { rate: '2' })];
+    expect(untouched.map(quantityOf)).toEqual([1004.88, 1004.88, 1004.88]);
+    // 54 × 12 × 1.58 = 1,023.84 kg
+    expect(quantityOf(add(stored, [{ ...ORDER, quantity: 54 }]))).toBe(1024);
+  });
 });
