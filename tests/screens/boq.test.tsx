@@ -225,6 +225,12 @@ describe('the BOQ', () => {
     expect(screen.getByText('No lines yet')).toBeOnTheScreen();
   });
 
+  it('wraps a new line’s description in its box', async () => {
+    await start(BOQ);
+    await press('Add line');
+    expect(field('Description').props.multiline).toBe(true);
+  });
+
   it('keeps a typed line through a refusal, a failed write and a tap on Back', async () => {
     await start(BOQ);
     await press('Add line');
