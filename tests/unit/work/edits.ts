@@ -1,8 +1,12 @@
 // Each edit changes a plan in place, and gives the app's own edit for the same step. It gives none where it cannot apply.
+import { expect } from '@jest/globals';
 import { changeOption } from '@/calculators/concrete/changeOption';
 import * as members from '@/calculators/job/editMembers';
+import { switchJob } from '@/calculators/job/switchJob';
 import { enterBars, removeBars } from '@/calculators/members/edit';
 import { addMark, changeMark, removeMark } from '@/calculators/schedule/editMarks';
+import { takeoffOf } from '@/calculators/work/kinds';
+import { importSchedule } from '@/tests/support/imports';
 import { must } from '@/tests/unit/storage/phone';
 import { CHOICES, choose, chooseBars, planMember, SHAPES } from './plans';
 import { entriesOf } from './user';
@@ -76,6 +80,7 @@ export const JOB_EDITS = {
     return gone && ((job) => members.removeVoid(job, member.id, gone.id));
   },
   reinforce({ member, pick, basis }) {
+    if (!member.shape) return undefined;
     const bars = (member.bars = chooseBars(member.shape, pick, basis));
     return (job) => enterBars(job, member.id, entriesOf(bars));
   },
@@ -94,8 +99,33 @@ export const JOB_EDITS = {
     Object.assign(member.marks[0], texts);
     return (job, own) => changeMark(job, own, placeOf(job, member, 0), (now) => ({ ...now, ...entriesOf(texts) }));
   },
-  removeMark({ member }) {
+  removeMark({ plan, member }) {
+    const goesToo = !member.shape && member.marks.length === 1 && !Object.values(member.typed).some(Boolean);
+    if (goesToo && plan.members.length === 1) return undefined;
+    if (goesToo) plan.members.splice(plan.members.indexOf(member), 1);
     return member.marks.pop() && ((job) => removeMark(job, placeOf(job, member, member.marks.length)));
+  },
+  importSchedule({ plan, pick }) {
+    const [name, each, mm] = [pick(['', '', 'Lintel']), pick(['3', '8']), pick(['1800', '15000'])];
+    const file = `Member,Size,Qty,Shape code,Length (mm)\n${name},H12,${each},00,${mm}`;
+    const joined = !name && plan.members.find(({ shape, typed }) => !shape && !typed.name);
+    const member = joined || planMember('', undefined, name ? { name, count: '1' } : { count: '1' });
+    if (!joined) plan.members.push(member);
+    member.marks.push({ size: '12 mm', A: `${mm} mm`, each, ...(Number(member.typed.count) > 1 && { members: '1' }) });
+    return (job, basis) => {
+      const imported = importSchedule(file, { job, basis }).job;
+      member.id ||= imported.members.at(-1).id;
+      return imported;
+    };
+  },
+  /** There and back. Legs round to other steps in the other system, so only the concrete must be the same there. */
+  switchUnits({ work, basis }) {
+    const concreteOf = (state) => takeoffOf({ calculatorKey: work.key, state, basis }).value?.measures.concreteM3 ?? 0;
+    return (job) => {
+      const there = switchJob(job, basis, basis.unitSystem === 'metric' ? 'imperial' : 'metric');
+      expect(concreteOf(there)).toBeCloseTo(concreteOf(job), 6);
+      return switchJob(there, basis, basis.unitSystem);
+    };
   },
   concreteOption({ plan, pick, basis }) {
     const [[key, text]] = Object.entries(oneOf(CHOICES.concrete, pick, basis));

@@ -81,13 +81,21 @@ export const needsOf = async (work) =>
 
 const sorted = (rows) => rows.map((row) => JSON.stringify(row)).sort();
 
-/** A sum's last digits depend on its order. */
-const toNineDigits = (_, value) => (typeof value === 'number' ? Number(value.toPrecision(9)) : value);
+const toDigits = (value: number, digits: number) => Number(value.toPrecision(digits));
+
+/**
+ * A figure's last digits depend on the order of its sum, and on the units that its sizes have been in.
+ * It is rounded twice, so that one that ends in a 5 goes the same way from either side.
+ */
+const toNineDigits = (data) =>
+  JSON.parse(
+    JSON.stringify(data, (_, value) => (typeof value === 'number' ? toDigits(toDigits(value, 12), 9) : value)),
+  );
 
 /** Mark numbers, and the order that they give, are left out, since a job that is typed fresh starts them at 1. */
-const figuresOf = ({ summary, outputs, measures = {}, bars = [] }) => ({
+const figuresOf = ({ summary, outputs, measures = {}, bars = [] }, lines) => ({
   summary,
-  figures: JSON.parse(JSON.stringify([outputs, measures], toNineDigits)),
+  figures: toNineDigits([outputs, measures, lines]),
   bars: sorted(
     bars.map((bar) => [bar.shapeCode, bar.diameterMm ?? bar.barSize, bar.count, bar.segments, bar.cutLength]),
   ),
@@ -97,12 +105,11 @@ async function checkWork(book: Notebook, work) {
   const inputs = book.user.read(await book.open(work, false));
   const [now, fresh] = [takeoffOf(inputs), await freshTakeoff(work, planOf(work))];
   expect(now.ok).toBe(fresh.ok);
-  if (now.ok)
-    expect([figuresOf(now.value), now.value.billings]).toEqual([figuresOf(fresh.value), fresh.value.billings]);
+  if (now.ok) expect(figuresOf(now.value, now.value.billings)).toEqual(figuresOf(fresh.value, fresh.value.billings));
   if (planOf(work).members) checkNumbers(structuredClone(planOf(work)), inputs.state);
   if (!work.saved) return expect(inputs.saved).toBeUndefined();
   const saved = (await freshTakeoff(work, work.saved.plan)).value;
-  expect([figuresOf(inputs.saved), inputs.saved.lines]).toEqual([figuresOf(saved), await freshLines(work)]);
+  expect(figuresOf(inputs.saved, inputs.saved.lines)).toEqual(figuresOf(saved, await freshLines(work)));
 }
 
 async function checkBill(book: Notebook, { id, currency, cementRate = 0, typedLines = [] }) {

@@ -6,7 +6,7 @@ import { checkAll, Notebook } from './notebook';
 import { User } from './user';
 
 const OFTEN =
-  'resize reinforce reinforce addMember addMember followSlab addVoid addMark undoRemove save save bill bill bill'.split(
+  'resize reinforce reinforce addMember addMember followSlab addVoid addMark importSchedule undoRemove save save bill bill bill'.split(
     ' ',
   );
 
