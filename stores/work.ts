@@ -14,6 +14,7 @@ import { densitiesOf, useMaterials } from './materials';
 import { useProjects, type OpenProject } from './projects';
 import { useSettings } from './settings';
 import { sourceOn, type Source } from './source';
+import { saveUsedNumbers } from './usedNumbers';
 
 /** Which work a screen shows. The work itself is its draft, or else its saved calculation, or else `fresh`. */
 export interface Opening {
@@ -75,6 +76,7 @@ export function changeWork(opening: Opening, change: (state: CalculatorState) =>
     { id, calculatorKey, projectId, state, basis, defaults: [], title, onTile, updatedAt },
     { complete, onFailure },
   );
+  if (saved) void saveUsedNumbers(saved, state);
 }
 
 /** Frees the tile for new work. This work stays among the unfinished. */
