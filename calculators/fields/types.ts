@@ -81,6 +81,8 @@ export interface TextField extends FieldBase {
   kind: 'text';
   maxLength: number;
   multiline?: boolean;
+  /** One paragraph, in a box that grows with it. Return goes on to the next field. */
+  wraps?: boolean;
   /** No capitals or corrections from the keyboard, as for a unit or a formula. */
   literal?: boolean;
   /** Extra keys over the keyboard, which is a number pad unless the field is `literal`. Seven fit in a row. */

@@ -63,7 +63,7 @@ function lineFields(base: ItemFigures, shown: ItemFigures, help: string | undefi
     text('description', 'Description', LIMITS.lineDescription, {
       initial: base.description,
       placeholder: 'Labour, pump hire',
-      multiline: true,
+      wraps: true,
     }),
     { ...QUANTITY, initial: isNew ? '' : figureText(quantity, mark), half: true },
     text('unit', 'Unit', LIMITS.unit, {

@@ -15,6 +15,12 @@ const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
   decimal: { ...NUMBER_PAD, inputMode: 'decimal' },
   literal: LITERAL,
   line: {},
+  wrapped: {
+    multiline: true,
+    style: { maxHeight: 160, textAlignVertical: 'top' },
+    // A browser's box does not grow by itself, and takes Return for Next only where it may also blur.
+    ...(Platform.OS === 'web' && { className: 'web:[field-sizing:content]', blurOnSubmit: true }),
+  },
   paragraph: {
     multiline: true,
     submitBehavior: 'newline',

@@ -19,7 +19,7 @@ export interface ChoiceControl extends ControlBase, Pick<ChoiceField, 'options' 
 
 export interface TypedControl extends ControlBase {
   kind: 'typed';
-  keyboard: 'numeric' | 'decimal' | 'literal' | 'line' | 'paragraph';
+  keyboard: 'numeric' | 'decimal' | 'literal' | 'line' | 'wrapped' | 'paragraph';
   /** For the key bar. */
   keys: readonly string[];
   /** The most characters that it holds. */
@@ -63,7 +63,7 @@ function keyboardOf(field: Exclude<Field, ChoiceField>, unit?: string): Pick<Typ
       return { keyboard: 'decimal', keys: (field.min ?? 0) < 0 ? ['-', ...keys] : keys };
     }
     case 'text': {
-      const lines = field.multiline ? 'paragraph' : 'line';
+      const lines = field.multiline ? 'paragraph' : field.wraps ? 'wrapped' : 'line';
       return { keyboard: field.literal ? 'literal' : field.keys ? 'decimal' : lines, keys: field.keys ?? [] };
     }
   }

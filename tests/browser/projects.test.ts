@@ -52,6 +52,8 @@ test('each project screen is tidy with long names and large amounts', () =>
       Unit: 'sqft',
       Rate: '1450',
     });
+    const hidden = await app.field('Description').evaluate((box) => box.scrollHeight - box.clientHeight);
+    assert.ok(hidden <= 1, `${hidden} px of the description are hidden`);
     await press('m²');
     await look('line');
     await press('Save line');

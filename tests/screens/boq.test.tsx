@@ -225,10 +225,10 @@ describe('the BOQ', () => {
     expect(screen.getByText('No lines yet')).toBeOnTheScreen();
   });
 
-  it('wraps a new line’s description in its box', async () => {
+  it('wraps a new line’s description in its box, where Return still means Next', async () => {
     await start(BOQ);
     await press('Add line');
-    expect(field('Description').props.multiline).toBe(true);
+    expect(field('Description').props).toMatchObject({ multiline: true, submitBehavior: 'submit' });
   });
 
   it('keeps a typed line through a refusal, a failed write and a tap on Back', async () => {
