@@ -1,6 +1,6 @@
 import { entryFor } from '@/calculators/fields/entries';
 import { shortText } from '@/calculators/fields/labels';
-import { readMark } from '@/calculators/schedule/readMark';
+import { readingRules, readMark } from '@/calculators/schedule/readMark';
 import { LIMITS } from '@/constants/limits';
 import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure, typedText } from '@/functions/measure/format';
@@ -68,30 +68,43 @@ function flagTallEnds(bars: WordedBars, basis: Basis): string | undefined {
   return `Its ends stand ${shortText(endHeight(bars), basis)}, with ${shortText(headroom, basis)} between the covers. Lay them over or turn them into a support.`;
 }
 
+function markOf(bars: WordedBars, ownLap: number, rules: BarRules): Result<DerivedMark> {
+  const { basis } = rules;
+  const { set, place, size, each, role, rule } = bars;
+  const entries: Entries = {
+    ...shapeEntries(bars.shape, basis),
+    size: { text: size.id },
+    each: { text: String(each) },
+    note: { text: noteOf(bars, basis) },
+    ...(ownLap > 0 && { lap: { text: typedText(ownLap, basis.decimalMark) } }),
+  };
+  const { problem } = readMark({ ...entries, mark: { text: '1' } }, rules);
+  if (problem) return fail(`${role} cannot be made. ${problem}`, bars.field ?? set);
+  return ok({
+    key: `${set}:${place}`,
+    entries,
+    rule,
+    flags: [bars.flag ?? [], flagTallEnds(bars, basis) ?? []].flat(),
+  });
+}
+
+/** The marks that were last made, by all that they were made from. A key changes one set, and the others' stay the same objects. */
+let lastMade = new Map<string, Result<DerivedMark>>();
+
 /** A member's bars as marks, or the reason that one of them cannot be bent. */
 export function marksOf(all: readonly WordedBars[], drawn: Drawn, rules: BarRules): Result<DerivedMark[]> {
-  const { basis } = rules;
   const { ownLap } = drawn.values;
+  const made: typeof lastMade = new Map();
   const marks: DerivedMark[] = [];
   for (const bars of all) {
-    const { set, place, size, each, role, rule } = bars;
-    if (each === 0) continue;
-    if (each > LIMITS.count) return tooMany(drawn, set);
-    const entries: Entries = {
-      ...shapeEntries(bars.shape, basis),
-      size: { text: size.id },
-      each: { text: String(each) },
-      note: { text: noteOf(bars, basis) },
-      ...(ownLap > 0 && { lap: { text: typedText(ownLap, basis.decimalMark) } }),
-    };
-    const { problem } = readMark({ ...entries, mark: { text: '1' } }, rules);
-    if (problem) return fail(`${role} cannot be made. ${problem}`, bars.field ?? set);
-    marks.push({
-      key: `${set}:${place}`,
-      entries,
-      rule,
-      flags: [bars.flag ?? [], flagTallEnds(bars, basis) ?? []].flat(),
-    });
+    if (bars.each === 0) continue;
+    if (bars.each > LIMITS.count) return tooMany(drawn, bars.set);
+    const from = JSON.stringify([bars, ownLap, readingRules(rules)]);
+    const mark = lastMade.get(from) ?? markOf(bars, ownLap, rules);
+    if (!mark.ok) return mark;
+    made.set(from, mark);
+    marks.push(mark.value);
   }
+  lastMade = made;
   return ok(marks);
 }

@@ -88,7 +88,7 @@ export const listingRules = (rules: ScheduleRules): unknown[] => [
 
 export const listOwnMark = cachedBy(listMark, (rules, memberCount) => [...listingRules(rules), memberCount]);
 
-export function listDerivedMark(
+function listDerived(
   { key, entries, rule, flags }: DerivedMark,
   kept: KeptMark | undefined,
   rules: ScheduleRules,
@@ -105,3 +105,9 @@ export function listDerivedMark(
     derived: { rule, edited: edit !== undefined, moved },
   };
 }
+
+export const listDerivedMark = cachedBy(listDerived, (kept, rules, memberCount) => [
+  kept,
+  ...listingRules(rules),
+  memberCount,
+]);

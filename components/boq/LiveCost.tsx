@@ -33,8 +33,9 @@ interface Props {
 /** A calculator's lines as its bill would hold them. It draws nothing while none of them has a price. */
 export function LiveCost({ lines, saved, per }: Props): ReactElement | null {
   const { decimalMark } = useBasis();
-  const { items, total, unpriced, currency } = useLiveCost(lines, saved);
-  if (unpriced === items.length) return null;
+  const cost = useLiveCost(lines, saved);
+  if (!cost || cost.unpriced === cost.items.length) return null;
+  const { items, total, unpriced, currency } = cost;
   const style = { currency, decimalMark };
   return (
     <Card title="Cost" action={<Text variant="caption">{saved ? 'At the project’s rates' : 'At Library prices'}</Text>}>

@@ -52,7 +52,7 @@ export function JobBanner({ compact, onShow }: Props): ReactElement {
     const stats = glance.map(statOf);
     const shown = solved.members.length > 1 && solved.members.find(({ sized }) => sized.member.id === onShow);
     const share = shown && { label: 'This member', text: writerFor(basis).shown(netVolume(shown.parts)) };
-    const priced = cost.items.length > 0 && cost.unpriced === 0;
+    const priced = cost && cost.items.length > 0 && cost.unpriced === 0;
     const second =
       weight ?? (priced && { label: 'Total cost', text: formatMoney(cost.total, cost.currency, basis.decimalMark) });
     const steelCaution = problem
