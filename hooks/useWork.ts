@@ -1,4 +1,3 @@
-import { isChanged } from '@/calculators/work/changed';
 import { useDrafts } from '@/stores/drafts';
 import { useProjects } from '@/stores/projects';
 import type { Source } from '@/stores/source';
@@ -32,11 +31,10 @@ export function useWork(handle: WorkHandle): Work {
   const saved = useProjects(({ open }) => findSaved(open, id));
   const own = useDrafts(({ drafts }) => drafts.find((one) => one.id === id)?.basis);
   const update: Work['update'] = (change) => changeWork(handle, change);
-  const basis = own ?? saved?.basis ?? current;
   return {
     handle,
     typed: watchWork(handle),
-    basis: isChanged(basis, current) ? basis : current,
+    basis: own ?? saved?.basis ?? current,
     update,
     saved,
     reopened: !onTile,

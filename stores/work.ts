@@ -1,16 +1,15 @@
-import { basisOf } from '@/calculators/basis';
 import { isChanged } from '@/calculators/work/changed';
 import { defaultsOf, openState } from '@/calculators/work/defaults';
 import { calculatorOf, takeoffOf } from '@/calculators/work/kinds';
 import { LIMITS } from '@/constants/limits';
 import { newId } from '@/functions/newId';
 import { timestampAfter } from '@/functions/timestamp';
-import { phoneDecimalMark } from '@/services/locale';
 import type { Basis } from '@/types/basis';
 import type { Calculation, CalculatorState, Inputs } from '@/types/calculation';
 import type { Draft } from '@/types/work';
+import { basisFor } from './basis';
 import { dropDraft, findDraft, keepDraft, useDrafts } from './drafts';
-import { densitiesOf, useMaterials } from './materials';
+import { useMaterials } from './materials';
 import { useProjects, type OpenProject } from './projects';
 import { useSettings } from './settings';
 import { sourceOn, type Source } from './source';
@@ -26,9 +25,7 @@ export interface Opening {
   onFailure: (message: string) => void;
 }
 
-/** What new work starts from. */
-const currentBasis = (): Basis =>
-  basisOf(useSettings.getState().settings, densitiesOf(useMaterials.getState().materials), phoneDecimalMark());
+const currentBasis = (): Basis => basisFor(useSettings.getState().settings, useMaterials.getState().materials);
 
 /** Among the projects that are open, as the project of any work on screen is. */
 export function findSaved(open: Record<string, OpenProject>, id: string): Calculation | undefined {

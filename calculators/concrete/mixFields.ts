@@ -11,7 +11,7 @@ import { typedText } from '@/functions/measure/format';
 import type { Basis } from '@/types/basis';
 import type { DecimalMark, Entry } from '@/types/measure';
 
-export const mixField = (mark: DecimalMark): TextField =>
+const mixFieldIn = (mark: DecimalMark): TextField =>
   text('mix', 'Mix ratio', LIMITS.typedText, {
     help: 'Cement : sand : gravel, by volume',
     keys: [':'],
@@ -28,6 +28,11 @@ export const mixField = (mark: DecimalMark): TextField =>
       return { text: 'That is an unusual mix for concrete.', cure: meant && ratioText(meant, typedMark) };
     },
   });
+
+const mixFields: Partial<Record<DecimalMark, TextField>> = {};
+
+/** Made once, since every member is read with it. */
+export const mixField = (mark: DecimalMark): TextField => (mixFields[mark] ??= mixFieldIn(mark));
 
 /** Each unit system remembers its own choice, so that a switch to feet does not leave the sand in m³. */
 const buyingUnitField = ({ unitSystem }: Basis): ChoiceField =>

@@ -6,6 +6,8 @@ import { endTyping, keepTyping } from '@/hooks/useAfterTyping';
 import { InSheet } from './Sheet';
 import { MAX_FONT_SCALE } from './Text';
 
+const CONTAINED = { display: 'block', height: 48, width: '100%', contain: 'strict', scrollMarginBlock: '32px' };
+
 const styles = StyleSheet.create({
   input: {
     flex: 1,
@@ -22,6 +24,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // A browser lays out the whole page at each key, unless the input is contained and is no flex item.
+  contained: Platform.OS === 'web' ? (CONTAINED as object) : {},
 });
 
 /** The bare input, to stand in a bordered row. A sheet rises with the keyboard only for its own input, which throws on the web. */
@@ -33,15 +37,14 @@ export function TextBox({
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const inSheet = useContext(InSheet) && Platform.OS !== 'web';
   const Input = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
-  // A browser lays out the whole page at each key, unless the input is contained and is no flex item.
   const contained = Platform.OS === 'web' && !props.multiline;
   const input = (
     <Input
       placeholderTextColor={colors.placeholder}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoComplete="off"
-      className={contained ? 'web:block web:h-12 web:w-full web:scroll-my-8 web:[contain:strict]' : undefined}
-      style={[styles.input, style]}
+      cssInterop={props.className === undefined ? false : undefined}
+      style={[styles.input, contained && styles.contained, style]}
       onChangeText={(text) => {
         keepTyping();
         onChangeText?.(text);

@@ -39,6 +39,8 @@ const Figures = createContext<{ text: string; note?: string; fontSize: number; a
   aside: [],
 });
 
+const HEADLINE_SIZE = 30;
+
 function Headline({ compact }: Pick<Props, 'compact'>): ReactElement {
   const { text, fontSize } = use(Figures);
   return (
@@ -47,7 +49,7 @@ function Headline({ compact }: Pick<Props, 'compact'>): ReactElement {
       color="card"
       aria-live="polite"
       maxFontSizeMultiplier={1.3}
-      style={{ fontSize, lineHeight: compact ? 26 : 36 }}
+      style={compact || fontSize < HEADLINE_SIZE ? { fontSize, lineHeight: compact ? 26 : 36 } : undefined}
     >
       {text}
     </Text>
@@ -143,7 +145,10 @@ export function TotalBanner({
     );
   }
   // A long figure is set smaller, so that it is never broken across lines.
-  const fontSize = Math.max(14, Math.min(compact ? 22 : 30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
+  const fontSize = Math.max(
+    14,
+    Math.min(compact ? 22 : HEADLINE_SIZE, (narrow ? 240 : aside.length ? 300 : 360) / text.length),
+  );
   return (
     <Figures value={{ text, note, fontSize, aside }}>
       <Frame

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useRef, type ReactElement } from 'react';
-import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { TextBox } from '@/components/common/TextBox';
 import type { FieldActions, TypedControl } from './controls';
 import { useExtraKeys } from './useExtraKeys';
@@ -30,7 +30,7 @@ const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
 };
 
 /** Half a row has just room for 24' 6 1/2". */
-const BESIDE_UNIT = { paddingRight: 0 };
+const { besideUnit } = StyleSheet.create({ besideUnit: { paddingRight: 0 } });
 
 /** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
 function focusInBrowser(input: HTMLInputElement): void {
@@ -69,7 +69,7 @@ export function FieldBox({ control, error, actions }: Props): ReactElement {
       returnKeyType={control.last ? 'done' : 'next'}
       submitBehavior="submit"
       blurOnSubmit={false}
-      style={control.units ? BESIDE_UNIT : undefined}
+      style={control.units ? besideUnit : undefined}
       {...KEYBOARDS[keyboard]}
       {...typing}
       onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}
