@@ -36,10 +36,14 @@ export const MAX_FONT_SCALE = 1.6;
 interface Props extends Omit<TextProps, 'onPress'> {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
+  /** It holds a mixed number. Only needed where its child is not a plain string. */
+  mixed?: boolean;
 }
 
-export const Text = memo(function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
-  const fraction = typeof props.children === 'string' && /\d \d+\//.test(props.children);
+export const hasMixedNumber = (text: unknown): boolean => typeof text === 'string' && /\d \d+\//.test(text);
+
+export const Text = memo(function Text({ variant = 'body', color, mixed, style, ...props }: Props): ReactElement {
+  const fraction = mixed ?? hasMixedNumber(props.children);
   return (
     <NativeText
       // Most text has no class, and is then spared NativeWind's wrapper.

@@ -3,7 +3,7 @@ import { createContext, memo, use, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { PressCover } from './PressCover';
-import { Text } from './Text';
+import { hasMixedNumber, Text } from './Text';
 
 export interface Total {
   label: string;
@@ -32,51 +32,24 @@ interface Props {
   onProblem?: () => void;
 }
 
-/** Carries the figures past the banner's frame, so that a key draws only their texts. */
-const Figures = createContext<{ text: string; note?: string; fontSize: number; aside: readonly Total[] }>({
-  text: '',
-  fontSize: 0,
-  aside: [],
-});
+/** The headline, its note, and then the figures at the right. They go past the frame, so a key changes only their strings. */
+const Figures = createContext<readonly (string | undefined)[]>([]);
 
-const HEADLINE_SIZE = 30;
-
-function Headline({ compact }: Pick<Props, 'compact'>): ReactElement {
-  const { text, fontSize } = use(Figures);
-  return (
-    <Text
-      variant="headline"
-      color="card"
-      aria-live="polite"
-      maxFontSizeMultiplier={1.3}
-      style={compact || fontSize < HEADLINE_SIZE ? { fontSize, lineHeight: compact ? 26 : 36 } : undefined}
-    >
-      {text}
-    </Text>
-  );
-}
-
-const Note = (): ReactElement => (
-  <Text variant="caption" color="tint">
-    {use(Figures).note}
-  </Text>
-);
-
-const Aside = ({ at }: { at: number }): ReactElement => (
-  <Text variant="label" color="card">
-    {use(Figures).aside[at]?.text}
-  </Text>
-);
+const Figure = ({ at }: { at: number }): string | undefined => use(Figures)[at];
 
 const boxOf = (compact?: boolean): string =>
   compact ? 'min-h-[52px] rounded-md border px-3 py-0.5' : 'min-h-[78px] rounded-lg border px-4 py-2';
 
 interface FrameProps extends Pick<Props, 'label' | 'caution' | 'compact'> {
+  fontSize: number;
   noted: boolean;
+  /** Which of the figures hold a mixed number. */
+  mixed: boolean[];
   asideLabels: string[];
 }
 
-const Frame = memo(function Frame({ label, caution, compact, noted, asideLabels }: FrameProps): ReactElement {
+const Frame = memo(function Frame(props: FrameProps): ReactElement {
+  const { label, caution, compact, fontSize, noted, mixed, asideLabels } = props;
   return (
     <View
       testID="total"
@@ -91,9 +64,22 @@ const Frame = memo(function Frame({ label, caution, compact, noted, asideLabels 
           <Text variant="eyebrow" color="tint">
             {caution || label}
           </Text>
-          {noted && !caution && <Note />}
+          {noted && !caution && (
+            <Text variant="caption" color="tint" mixed={mixed[1]}>
+              <Figure at={1} />
+            </Text>
+          )}
         </View>
-        <Headline compact={compact} />
+        <Text
+          variant="headline"
+          color="card"
+          mixed={mixed[0]}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={{ fontSize, lineHeight: compact ? 26 : 36 }}
+        >
+          <Figure at={0} />
+        </Text>
       </View>
       {asideLabels.length > 0 && (
         <View className="grow items-end">
@@ -102,7 +88,9 @@ const Frame = memo(function Frame({ label, caution, compact, noted, asideLabels 
               <Text variant="caption" color="tint">
                 {own}
               </Text>
-              <Aside at={at} />
+              <Text variant="label" color="card" mixed={mixed[at + 2]}>
+                <Figure at={at + 2} />
+              </Text>
             </View>
           ))}
         </View>
@@ -145,17 +133,17 @@ export function TotalBanner({
     );
   }
   // A long figure is set smaller, so that it is never broken across lines.
-  const fontSize = Math.max(
-    14,
-    Math.min(compact ? 22 : HEADLINE_SIZE, (narrow ? 240 : aside.length ? 300 : 360) / text.length),
-  );
+  const fontSize = Math.max(14, Math.min(compact ? 22 : 30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
+  const figures = [text, note, ...aside.map((figure) => figure.text)];
   return (
-    <Figures value={{ text, note, fontSize, aside }}>
+    <Figures value={figures}>
       <Frame
         label={label}
         caution={caution}
         compact={compact}
+        fontSize={fontSize}
         noted={Boolean(note)}
+        mixed={figures.map(hasMixedNumber)}
         asideLabels={aside.map((figure) => figure.label)}
       />
     </Figures>
