@@ -1,8 +1,10 @@
 import '@/global.css';
+import { fetchScreensOnFirstTouch } from '@/components/deferred';
 import { Crashed } from '@/components/shell/Crashed';
 import { watchBrowserBack } from '@/hooks/useBrowserBack';
 
 watchBrowserBack();
+fetchScreensOnFirstTouch();
 
 export { AppRoot as default } from '@/components/shell/AppRoot';
 

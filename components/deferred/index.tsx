@@ -2,4 +2,4 @@
 export * from './screens';
 
 /** Only a browser has anything to fetch. */
-export const fetchScreens = (): void => undefined;
+export const fetchScreensOnFirstTouch = (): void => undefined;

@@ -8,13 +8,17 @@ type Screens = typeof import('./screens');
 
 const useScript = create<{ screens?: Screens; failed?: boolean }>(() => ({}));
 
-/** Called once the first screen is up, so that a connection that is lost after that takes nothing away. */
-export function fetchScreens(): void {
+function fetchScreens(): void {
   if (useScript.getState().screens) return;
   import('./screens').then(
     (screens) => useScript.setState({ screens }),
     () => useScript.setState({ failed: true }),
   );
+}
+
+/** So the script is in before it is needed, and a connection that is lost after that takes nothing away. */
+export function fetchScreensOnFirstTouch(): void {
+  for (const type of ['pointerdown', 'keydown']) addEventListener(type, fetchScreens, { once: true, capture: true });
 }
 
 function Waiting(): ReactElement {

@@ -11,7 +11,6 @@ import { ConfirmDialog } from '@/components/common/confirm';
 import { UnderSheets } from '@/components/common/Sheet';
 import { SheetLayer } from '@/components/common/SheetLayer';
 import { Toasts } from '@/components/common/toast';
-import { fetchScreens } from '@/components/deferred';
 import { boot } from '@/stores/boot';
 import { AppTabs } from './AppTabs';
 import { GestureHandlerRootView } from './gestures';
@@ -24,11 +23,7 @@ export function AppRoot(): ReactElement | null {
   const [booted, setBooted] = useState(false);
   const ready = booted && (fontsLoaded || fontError !== null);
   useEffect(() => void boot().then(() => setBooted(true)), []);
-  useEffect(() => {
-    if (!ready) return;
-    hide();
-    fetchScreens();
-  }, [ready]);
+  useEffect(() => (ready ? hide() : undefined), [ready]);
   if (!ready) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

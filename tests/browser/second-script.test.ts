@@ -4,15 +4,17 @@ import { withApp } from '@/tests/support/browser';
 
 const SCREENS_SCRIPT = /\/screens-\w+\.js$/;
 
-test('the later screens are fetched after the first is up, and then open without a connection', () =>
+test('the later screens are fetched at the first touch, and then open without a connection', () =>
   withApp(async (app) => {
-    const { page } = app;
-    assert.doesNotMatch(await (await page.request.get(app.origin)).text(), /screens-/);
-    await page.waitForFunction(
-      `performance.getEntriesByType('resource').some(({ name }) => ${SCREENS_SCRIPT}.test(name))`,
+    const fetched: string[] = await app.page.evaluate(
+      'performance.getEntriesByType("resource").map(({ name }) => name)',
     );
-    await page.context().setOffline(true);
+    assert.ok(!fetched.some((url) => SCREENS_SCRIPT.test(url)));
+
+    const script = app.page.waitForEvent('requestfinished', (request) => SCREENS_SCRIPT.test(request.url()));
     await app.press('Slab');
+    await script;
+    await app.page.context().setOffline(true);
     await app.press('Add bars');
     await app.field('Lengthwise').waitFor();
   }));
