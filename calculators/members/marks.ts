@@ -1,6 +1,7 @@
 import { entryFor } from '@/calculators/fields/entries';
 import { shortText } from '@/calculators/fields/labels';
 import { readingRules, readMark } from '@/calculators/schedule/readMark';
+import { isChanged } from '@/calculators/work/changed';
 import { LIMITS } from '@/constants/limits';
 import { fromBase } from '@/functions/measure/convert';
 import { formatMeasure, typedText } from '@/functions/measure/format';
@@ -68,9 +69,14 @@ function flagTallEnds(bars: WordedBars, basis: Basis): string | undefined {
   return `Its ends stand ${shortText(endHeight(bars), basis)}, with ${shortText(headroom, basis)} between the covers. Lay them over or turn them into a support.`;
 }
 
-function markOf(bars: WordedBars, ownLap: number, rules: BarRules): Result<DerivedMark> {
+/** The bands say where the bars lie, which only their drawing shows. */
+type MarkBars = Omit<WordedBars, 'bands'>;
+
+const keyOf = ({ set, place }: MarkBars): string => `${set}:${place}`;
+
+function markOf(bars: MarkBars, ownLap: number, rules: BarRules): Result<DerivedMark> {
   const { basis } = rules;
-  const { set, place, size, each, role, rule } = bars;
+  const { set, size, each, role, rule } = bars;
   const entries: Entries = {
     ...shapeEntries(bars.shape, basis),
     size: { text: size.id },
@@ -81,28 +87,29 @@ function markOf(bars: WordedBars, ownLap: number, rules: BarRules): Result<Deriv
   const { problem } = readMark({ ...entries, mark: { text: '1' } }, rules);
   if (problem) return fail(`${role} cannot be made. ${problem}`, bars.field ?? set);
   return ok({
-    key: `${set}:${place}`,
+    key: keyOf(bars),
     entries,
     rule,
     flags: [bars.flag ?? [], flagTallEnds(bars, basis) ?? []].flat(),
   });
 }
 
-/** The marks that were last made, by all that they were made from. A key changes one set, and the others' stay the same objects. */
-let lastMade = new Map<string, Result<DerivedMark>>();
+/** The marks that were last made, with all that they were made from. A key changes one set, and the rest are used again. */
+let lastMade = new Map<string, { from: unknown[]; mark: DerivedMark }>();
 
 /** A member's bars as marks, or the reason that one of them cannot be bent. */
 export function marksOf(all: readonly WordedBars[], drawn: Drawn, rules: BarRules): Result<DerivedMark[]> {
   const { ownLap } = drawn.values;
   const made: typeof lastMade = new Map();
   const marks: DerivedMark[] = [];
-  for (const bars of all) {
+  for (const { bands: _bands, ...bars } of all) {
     if (bars.each === 0) continue;
     if (bars.each > LIMITS.count) return tooMany(drawn, bars.set);
-    const from = JSON.stringify([bars, ownLap, readingRules(rules)]);
-    const mark = lastMade.get(from) ?? markOf(bars, ownLap, rules);
+    const from = [bars, ownLap, ...readingRules(rules)];
+    const last = lastMade.get(keyOf(bars));
+    const mark = last && !isChanged(from, last.from) ? ok(last.mark) : markOf(bars, ownLap, rules);
     if (!mark.ok) return mark;
-    made.set(from, mark);
+    made.set(mark.value.key, { from, mark: mark.value });
     marks.push(mark.value);
   }
   lastMade = made;

@@ -22,6 +22,9 @@ const DRAG_SLOP: [number, number] = [-8, 8];
 const WIDEST = 560;
 const SURFACE = { backgroundColor: colors.card, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
 
+/** A browser would scroll the sheet's frame to a field that takes the focus while the sheet is still rising. */
+const FRAME: object = Platform.OS === 'web' ? { overflowX: 'clip', overflowY: 'clip' } : {};
+
 // The library's own parts announce themselves as sliders, and would hide the content from a screen reader.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { close } = useBottomSheet();
@@ -79,6 +82,7 @@ function Panel({ title, subtitle, onClose, children }: SheetProps): ReactElement
       activeOffsetY={DRAG_SLOP}
       failOffsetX={DRAG_SLOP}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+      containerStyle={FRAME}
       backdropComponent={Backdrop}
       backgroundComponent={Surface}
       handleComponent={Handle}

@@ -94,6 +94,8 @@ test('the garage, in feet and inches, ends in an order for 13 yd³', () =>
 test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
   withApp(async (app) => {
     await app.press('Footing');
+    await app.field('Length').waitFor();
+    await app.scroll(500);
     await app.press('M20');
     await app.press('3%');
     await typeJob(app, HOUSE);
@@ -105,6 +107,9 @@ test('the house takes 634 bags in three BOQ lines, which follow an edit', () =>
 
     await app.press('Add to BOQ');
     await app.fill({ Title: 'Frame', 'Project name': 'House' });
+    await app.page.waitForTimeout(1000);
+    const sheet = await app.page.getByRole('dialog').boundingBox();
+    assert.ok(Math.abs(sheet.y + sheet.height - 640) <= 1, 'The sheet stands on the foot of the screen');
     await app.press('Create and add');
     await app.press('Open');
     const lines = app.page.getByTestId('boq-line');

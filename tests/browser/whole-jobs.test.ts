@@ -109,6 +109,8 @@ test('the house: as drawn, site mix and steel in one calculation, rupees and 18%
     await tap('₹');
     await tap('Calculators');
     await tap('Footing');
+    await app.field('Length').waitFor();
+    await app.scroll(500);
     await tap('M20');
     await tap('3%');
     for (const [at, member] of slabsFirst(HOUSE).entries()) {

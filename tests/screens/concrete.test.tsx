@@ -1,6 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
-import { act } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { BUILT_IN_MATERIALS } from '@/data/builtInMaterials';
 import { saveMaterials } from '@/stores/materials';
 import { control, field, fill, launch, press, restart, screen, settle, total } from '@/tests/support/app';
@@ -40,6 +40,28 @@ it('sizes a slab from one tap and three numbers (acceptance check 1)', async () 
   await press('Ready-mix');
   expect(total()).toHaveTextContent(/Order2 m³/);
   expect(screen.queryByText(/Dry/)).toBeNull();
+});
+
+it('draws the mix on a small phone at a scroll or with the first result, and then keeps it', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 360, height: 640 } });
+  try {
+    await launch();
+    await press('Footing');
+    expect(screen.queryByLabelText('Mix ratio')).toBeNull();
+    fireEvent.scroll(screen.getByText('Mix and supply'), { nativeEvent: { contentOffset: { x: 0, y: 1 } } });
+    expect(field('Mix ratio')).toHaveDisplayValue('1:2:4');
+
+    await press('Back');
+    await press('Slab');
+    await fill({ Length: '4', Width: '3' });
+    expect(screen.queryByLabelText('Mix ratio')).toBeNull();
+    await fill({ Thickness: '0.15' });
+    await fill({ Thickness: '' });
+    expect(field('Mix ratio')).toHaveDisplayValue('1:2:4');
+  } finally {
+    await act(async () => Dimensions.set({ window }));
+  }
 });
 
 it('keeps a void with its member through a copy, a removal, an Undo and a restart', async () => {

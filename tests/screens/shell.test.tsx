@@ -53,3 +53,11 @@ describe('the Calculators tab', () => {
     expect(screen.getByText('No calculator found')).toBeOnTheScreen();
   });
 });
+
+it('leads from a link to no page back to the calculators', async () => {
+  await launch('/no/such/page');
+  expect(screen.getByText('This page cannot be opened')).toBeOnTheScreen();
+  await press('Go back');
+  expect(control('Slab')).toBeOnTheScreen();
+  expect(screen.queryByText('This page cannot be opened')).toBeNull();
+});

@@ -88,6 +88,12 @@ function drive(page, origin) {
         await app.tap(stepper);
       }
     },
+    /** Scrolls the middle of the screen down by so many pixels. */
+    async scroll(pixels) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height / 2);
+      await page.mouse.wheel(0, pixels);
+    },
     /** Waits until this text is on show. */
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     /** The pinned result or grand total. */

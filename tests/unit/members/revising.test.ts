@@ -90,3 +90,13 @@ it.each([
     piecesOf(slab).map(([code, size, count, length]) => [code, size, count, expect.closeTo(length, -0.6)]),
   );
 });
+
+it('makes again only the marks of the set that changed', () => {
+  const slab = (crosswise, more) => run('slab', [4000, 3000, 150], { lengthwise: '10@150', crosswise }, more).marks;
+  const [lengthwise, crosswise] = slab('10@150');
+  const [same, changed] = slab('10@100');
+  expect(same).toBe(lengthwise);
+  // 4,000 less two covers of 20, in 27 and in 40 spaces.
+  expect([crosswise.entries.each.text, changed.entries.each.text]).toEqual(['28', '41']);
+  expect(slab('10@100', { basis: { ...FRESH_BASIS, decimalMark: ',' } })[0]).not.toBe(lengthwise);
+});
