@@ -18,7 +18,7 @@ export function LoneMember({ memberId }: { memberId: string }): ReactElement {
   const wide = useIsWide();
   const diagram = <MemberDiagram memberId={memberId} active={active} />;
   return (
-    <ScrollBody onScroll={() => setScrolled(true)} scrollEventThrottle={16}>
+    <ScrollBody onScroll={scrolled ? undefined : () => setScrolled(true)} scrollEventThrottle={16}>
       <Columns
         inputs={
           <>
