@@ -16,7 +16,7 @@ interface Props {
 
 export function Card({ title, action, flush, children }: Props): ReactElement {
   return (
-    <View className={clsx('overflow-hidden rounded-lg border border-line bg-card', !flush && 'gap-3 p-3')}>
+    <View className={clsx('rounded-lg border border-line bg-card', flush ? 'overflow-hidden' : 'gap-3 p-3')}>
       {title !== undefined && (
         <View className={clsx('flex-row items-center gap-2', flush && 'px-3 pt-3')}>
           <Text role="heading" variant="cardTitle" className="flex-1">

@@ -34,7 +34,9 @@ export const TypedInput = memo(function TypedInput({ control, echo, half, action
       </View>
       <View
         className={clsx(
-          'flex-row overflow-hidden rounded-md border-[1.5px] bg-card',
+          'flex-row rounded-md border-[1.5px] bg-card',
+          // Only the toggle reaches the corners, and a rounded clip costs at every paint.
+          units && !half && 'overflow-hidden',
           error ? 'border-error' : focused ? 'border-deep' : 'border-fieldLine',
         )}
       >

@@ -29,28 +29,34 @@ function PinnedSketch({ spec, active }: { spec: BarSpec; active?: string }): Rea
   );
 }
 
-/** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
-export function PinnedMark(): ReactElement {
-  const { shown, active } = useMarkOnPage();
-  const { mark, rules } = shown;
+function MarkBanner({ narrow }: { narrow: boolean }): ReactElement {
+  const { mark, rules } = useMarkOnPage().shown;
   const { basis } = rules;
   const { read, whole, bars, problem, isError } = mark;
-  const spec = useAfterTyping(read.spec);
-  const sketched = !useIsWide() && spec.shape.form !== 'bare';
   const lapped = Boolean(bars[0]?.piece);
   const count = whole && whole.members > 1 ? `${counted(whole.count, 'bar', basis.decimalMark)}, ` : '';
   return (
+    <ResultBanner
+      narrow={narrow}
+      label={lapped ? 'Whole bar' : 'Cut length'}
+      text={read.cut && !isError ? showLength(read.cut.length, basis) : undefined}
+      note={whole && `${lapped ? 'lapped, ' : count}${showWeight(sumAll(bars).kg, basis)}`}
+      caution={read.doubts[0]?.caution}
+      problem={problem}
+      isError={isError}
+    />
+  );
+}
+
+/** The cut length and weight and, on a phone, the sketch: all that must stay in sight above the keyboard. */
+export function PinnedMark(): ReactElement {
+  const { shown, active } = useMarkOnPage();
+  const spec = useAfterTyping(shown.mark.read.spec);
+  const sketched = !useIsWide() && spec.shape.form !== 'bare';
+  return (
     <View className="flex-row gap-2">
       <View className="flex-1">
-        <ResultBanner
-          narrow={sketched}
-          label={lapped ? 'Whole bar' : 'Cut length'}
-          text={read.cut && !isError ? showLength(read.cut.length, basis) : undefined}
-          note={whole && `${lapped ? 'lapped, ' : count}${showWeight(sumAll(bars).kg, basis)}`}
-          caution={read.doubts[0]?.caution}
-          problem={problem}
-          isError={isError}
-        />
+        <MarkBanner narrow={sketched} />
       </View>
       {sketched && <PinnedSketch spec={spec} active={active} />}
     </View>
