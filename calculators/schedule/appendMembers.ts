@@ -1,4 +1,5 @@
 import { sizeMembers } from '@/calculators/job/sizeMembers';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { newId } from '@/functions/newId';
 import type { Basis } from '@/types/basis';
 import type { JobState, Member } from '@/types/job';
@@ -41,7 +42,11 @@ export function appendMembers(
 ): Result<{ job: JobState; appended: Appended[] }> {
   const named = groups.filter(({ name }) => name.trim()).length;
   const newMembers = named + Number(named < groups.length && !job.members.some(isNameless));
-  const full = checkRoom(job, groups.flatMap(({ marks }) => marks).length, newMembers);
+  const full = checkRoom(
+    job,
+    sumOf(groups, ({ marks }) => marks.length),
+    newMembers,
+  );
   if (full) return full;
   const rules = scheduleRules(job, basis);
   const taken = takenNames(job, basis);
