@@ -28,7 +28,10 @@ const VARIANTS = StyleSheet.create({
   eyebrow: { ...type(fonts.bold, 12, 16, 'secondary'), textTransform: 'uppercase', letterSpacing: 0.5 },
 });
 
-const INKS = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
+const inks: Partial<Record<ColorName, TextStyle>> = {};
+
+/** A browser compiles a registered style once, and an inline one at every draw. */
+const inkOf = (name: ColorName): TextStyle => (inks[name] ??= StyleSheet.create({ ink: { color: colors[name] } }).ink);
 
 /** The system's text size is followed up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
@@ -49,7 +52,7 @@ export const Text = memo(function Text({ variant = 'body', color, mixed, style, 
       // Most text has no class, and is then spared NativeWind's wrapper.
       cssInterop={props.className === undefined ? false : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[VARIANTS[variant], fraction && WIDE_SPACES, color && INKS[color], style]}
+      style={[VARIANTS[variant], fraction && WIDE_SPACES, color && inkOf(color), style]}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import thumbnails from '@/assets/thumbnails.json';
 import type { Calculator } from '@/calculators/types';
 import { showCalculator } from '@/components/calculator/paths';
@@ -12,6 +12,9 @@ import type { Stroke } from '@/functions/drawing/layout';
 
 const THUMBNAILS: Record<string, Stroke[] | undefined> = thumbnails;
 
+// Without classes, each tile is spared two of NativeWind's wrappers at the start.
+const styles = StyleSheet.create({ cell: { padding: 4 }, title: { maxWidth: '100%', textAlign: 'center' } });
+
 /** Rounded down, so that a full row never wraps. */
 export const shareOf = (part: number, whole: number): `${number}%` => `${Math.floor((10_000 * part) / whole) / 100}%`;
 
@@ -19,7 +22,7 @@ export function CalculatorTile({ calculator, columns }: { calculator: Calculator
   const { key, title, icon, tone } = calculator;
   const strokes = THUMBNAILS[key];
   return (
-    <View className="p-1" style={{ width: shareOf(1, columns) }}>
+    <View cssInterop={false} style={[styles.cell, { width: shareOf(1, columns) }]}>
       <Pressable
         role="button"
         aria-label={title}
@@ -31,13 +34,7 @@ export function CalculatorTile({ calculator, columns }: { calculator: Calculator
         ) : (
           <IconSquare name={icon as IconName} tone={tone} size={THUMBNAIL.height} />
         )}
-        <Text
-          variant="chip"
-          color="heading"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
-          className="max-w-full text-center"
-        >
+        <Text variant="chip" color="heading" numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
       </Pressable>
