@@ -40,18 +40,21 @@ export function findSaved(open: Record<string, OpenProject>, id: string): Calcul
 export const workOnTile = (calculatorKey: string): string =>
   useDrafts.getState().drafts.find((draft) => draft.onTile && draft.calculatorKey === calculatorKey)?.id ?? newId();
 
-export function readWork({ id, calculatorKey, fresh }: Opening): Inputs & { id: string; saved?: Calculation } {
+function readState({ id, fresh }: Opening): CalculatorState {
+  const held = findDraft(id) ?? findSaved(useProjects.getState().open, id);
+  return held ? openState(held) : fresh;
+}
+
+export function readWork(opening: Opening): Inputs & { id: string; saved?: Calculation } {
+  const { id, calculatorKey } = opening;
   const saved = findSaved(useProjects.getState().open, id);
-  const held = findDraft(id) ?? saved;
-  return { id, calculatorKey, saved, state: held ? openState(held) : fresh, basis: held?.basis ?? currentBasis() };
+  const basis = (findDraft(id) ?? saved)?.basis ?? currentBasis();
+  return { id, calculatorKey, saved, state: readState(opening), basis };
 }
 
 /** What is typed in the work, for the parts of its screen to follow. */
-export const watchWork = ({ id, fresh }: Opening): Source<CalculatorState> =>
-  sourceOn([useDrafts, useProjects], () => {
-    const held = findDraft(id) ?? findSaved(useProjects.getState().open, id);
-    return held ? openState(held) : fresh;
-  });
+export const watchWork = (opening: Opening): Source<CalculatorState> =>
+  sourceOn([useDrafts, useProjects], () => readState(opening));
 
 function complete(draft: Draft): Draft {
   const takeoff = draft.projectId === undefined ? takeoffOf(draft) : undefined;
