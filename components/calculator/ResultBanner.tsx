@@ -9,8 +9,8 @@ export function ResultBanner({
   caution,
   ...props
 }: ComponentProps<typeof TotalBanner>): ReactElement {
-  const error = useSettled(isError ? problem : undefined, undefined, true);
-  const doubt = useSettled(caution, undefined, true);
+  const error = useSettled(isError ? problem : undefined);
+  const doubt = useSettled(caution);
   return (
     <TotalBanner
       {...props}

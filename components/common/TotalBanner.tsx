@@ -37,11 +37,34 @@ const Figures = createContext<readonly (string | undefined)[]>([]);
 
 const Figure = ({ at }: { at: number }): string | undefined => use(Figures)[at];
 
+interface HeadlineProps extends Pick<Props, 'compact'> {
+  /** Its font size times its length may come to this. */
+  room: number;
+}
+
+/** A long figure is set smaller, so that it is never broken across lines. */
+function Headline({ room, compact }: HeadlineProps): ReactElement {
+  const [text = ''] = use(Figures);
+  const fontSize = Math.max(14, Math.min(compact ? 22 : 30, room / text.length));
+  const mixed = hasMixedNumber(text);
+  return (
+    <Text
+      variant="headline"
+      color="card"
+      mixed={mixed}
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      style={{ fontSize, lineHeight: compact ? 26 : 36 }}
+    >
+      <Figure at={0} />
+    </Text>
+  );
+}
+
 const boxOf = (compact?: boolean): string =>
   compact ? 'min-h-[52px] rounded-md border px-3 py-0.5' : 'min-h-[78px] rounded-lg border px-4 py-2';
 
-interface FrameProps extends Pick<Props, 'label' | 'caution' | 'compact'> {
-  fontSize: number;
+interface FrameProps extends HeadlineProps, Pick<Props, 'label' | 'caution'> {
   noted: boolean;
   /** Which of the figures hold a mixed number. */
   mixed: boolean[];
@@ -49,7 +72,7 @@ interface FrameProps extends Pick<Props, 'label' | 'caution' | 'compact'> {
 }
 
 const Frame = memo(function Frame(props: FrameProps): ReactElement {
-  const { label, caution, compact, fontSize, noted, mixed, asideLabels } = props;
+  const { label, caution, compact, room, noted, mixed, asideLabels } = props;
   return (
     <View
       testID="total"
@@ -70,16 +93,7 @@ const Frame = memo(function Frame(props: FrameProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text
-          variant="headline"
-          color="card"
-          mixed={mixed[0]}
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={{ fontSize, lineHeight: compact ? 26 : 36 }}
-        >
-          <Figure at={0} />
-        </Text>
+        <Headline room={room} compact={compact} />
       </View>
       {asideLabels.length > 0 && (
         <View className="grow items-end">
@@ -132,8 +146,6 @@ export function TotalBanner({
       </View>
     );
   }
-  // A long figure is set smaller, so that it is never broken across lines.
-  const fontSize = Math.max(14, Math.min(compact ? 22 : 30, (narrow ? 240 : aside.length ? 300 : 360) / text.length));
   const figures = [text, note, ...aside.map((figure) => figure.text)];
   return (
     <Figures value={figures}>
@@ -141,7 +153,7 @@ export function TotalBanner({
         label={label}
         caution={caution}
         compact={compact}
-        fontSize={fontSize}
+        room={narrow ? 240 : aside.length ? 300 : 360}
         noted={Boolean(note)}
         mixed={figures.map(hasMixedNumber)}
         asideLabels={aside.map((figure) => figure.label)}

@@ -46,7 +46,7 @@ function ByMix({ pour: { total, options } }: { pour: SolvedPour }): ReactElement
             </Text>
             <Text variant="figure">{shown(wetM3)}</Text>
           </View>
-          <Text variant="caption">{total.shares[at]}</Text>
+          <Text variant="caption">{total.describePortion(at)}</Text>
         </View>
       ))}
     </Card>

@@ -41,13 +41,11 @@ function focusInBrowser(input: HTMLInputElement): void {
 
 interface Props {
   control: TypedControl;
-  /** The error that is on show. */
-  error?: string;
   actions: FieldActions;
 }
 
-export function FieldBox({ control, error, actions }: Props): ReactElement {
-  const { key, label, unit, keyboard, cap } = control;
+export function FieldBox({ control, actions }: Props): ReactElement {
+  const { key, label, unit, keyboard, cap, error } = control;
   const { onChange, onActive, onNext, onInput } = actions;
   const text = control.focused ? use(FocusedText) : control.text;
   const input = useRef<TextInput>(null);

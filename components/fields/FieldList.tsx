@@ -3,9 +3,10 @@ import isEqual from 'react-fast-compare';
 import { Keyboard, View, type TextInput } from 'react-native';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { Card } from '@/components/common/Card';
+import { useSettled } from '@/hooks/useSettled';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
-import { arrangeControls, type ControlSection, type FieldActions } from './controls';
+import { arrangeControls, errorOf, type ControlSection, type FieldActions } from './controls';
 import { FocusedText } from './FieldBox';
 import { FieldRow } from './FieldRow';
 
@@ -56,8 +57,13 @@ export function FieldList(props: Props): ReactElement {
   const { fields, reading, autoFocus, showMissing, bare } = props;
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [focused, setFocused] = useState<string>();
+  const inFocus = fields.find(({ key }) => key === focused);
   // A field that is taken away while it has the focus is never blurred.
-  if (focused && !fields.some(({ key }) => key === focused)) setFocused(undefined);
+  if (focused && !inFocus) setFocused(undefined);
+  const read = inFocus && reading.fields[inFocus.key];
+  const text = read?.entry.text ?? '';
+  const error = useSettled(read && errorOf(inFocus, read, showMissing), text, focused);
+  const doubt = useSettled(read?.doubt, text, focused);
 
   const onChange = useStableCallback(props.onChange);
   const onUnit = useStableCallback((key: string, unit: string) =>
@@ -82,9 +88,13 @@ export function FieldList(props: Props): ReactElement {
     onInput: (key, input) => void inputs.set(key, input),
   });
 
-  const sections = arrangeControls(fields, reading, { focused, autoFocus, showMissing });
+  const sections = arrangeControls(fields, reading, {
+    focused: inFocus && { key: inFocus.key, error, doubt },
+    autoFocus,
+    showMissing,
+  });
   return (
-    <FocusedText value={(focused && reading.fields[focused]?.entry.text) ?? ''}>
+    <FocusedText value={text}>
       <Sections sections={sections} bare={bare} actions={actions} />
     </FocusedText>
   );

@@ -5,7 +5,6 @@ import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { KEEP_FOCUS } from '@/components/common/KeyBar';
 import { Text } from '@/components/common/Text';
-import { useSettled } from '@/hooks/useSettled';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
 import type { Control } from './controls';
@@ -36,9 +35,7 @@ const Presets = memo(function Presets({ label, labels, chosen, onChoose }: Prese
 
 /** What stands under a field: its error, its doubt with the cure or its help, and its presets. */
 export const FieldNotes = memo(function FieldNotes({ control, half, onChange }: Props): ReactElement {
-  const { key, label, text, focused, cure, presets, preset } = control;
-  const error = useSettled(control.error, text, focused);
-  const doubt = useSettled(control.doubt, text, focused);
+  const { key, label, error, doubt, cure, presets, preset } = control;
   const choose = useStableCallback((at: string) => onChange(key, presets![Number(at)].entry));
   const message = error ?? doubt ?? control.help;
   return (
@@ -54,7 +51,7 @@ export const FieldNotes = memo(function FieldNotes({ control, half, onChange }: 
             {half ? `${label}: ${message}` : message}
           </Text>
           {/* A slip of the unit often shows first as an error, such as an edge wider than its slab. */}
-          {doubt && cure ? <Button label={`${cure.label}?`} onPress={() => onChange(key, cure.entry)} /> : null}
+          {cure ? <Button label={`${cure.label}?`} onPress={() => onChange(key, cure.entry)} /> : null}
         </View>
       ) : null}
       {presets?.length ? (

@@ -4,7 +4,6 @@ import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import type { UnitId } from '@/data/units';
-import { useSettled } from '@/hooks/useSettled';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { FieldActions, TypedControl } from './controls';
 import { FieldBox } from './FieldBox';
@@ -20,8 +19,7 @@ interface Props {
 
 /** A label, and under it the box with its unit. */
 export const TypedInput = memo(function TypedInput({ control, echo, half, actions }: Props): ReactElement {
-  const { key, label, text, unit, focused, units, suffix } = control;
-  const error = useSettled(control.error, text, focused);
+  const { key, label, unit, focused, error, units, suffix } = control;
   const changeUnit = useStableCallback((chosen: UnitId) => actions.onUnit(key, chosen));
   const Units = half ? UnitStepper : UnitToggle;
   return (
@@ -40,7 +38,7 @@ export const TypedInput = memo(function TypedInput({ control, echo, half, action
           error ? 'border-error' : focused ? 'border-deep' : 'border-fieldLine',
         )}
       >
-        <FieldBox control={control} error={error} actions={actions} />
+        <FieldBox control={control} actions={actions} />
         {units && <Units label={label} units={units} unit={unit as UnitId} onChange={changeUnit} />}
         {suffix ? (
           <Text variant="label" color="secondary" className="max-w-[50%] self-center pr-3">

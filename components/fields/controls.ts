@@ -69,30 +69,35 @@ function keyboardOf(field: Exclude<Field, ChoiceField>, unit?: string): Pick<Typ
   }
 }
 
+/** A field's own error, or that it is required once the empty ones are marked. */
+export const errorOf = (field: Field, { entry, error }: FieldReading, showMissing?: boolean): string | undefined =>
+  showMissing && field.kind !== 'choice' && !field.optional && !entry.text.trim() ? 'Required' : error;
+
 interface Options {
-  /** The key of the field that has the focus. */
-  focused?: string;
+  /** The field that has the focus, with those of its messages that are due. */
+  focused?: { key: string; error?: string; doubt?: string };
   autoFocus?: string;
   showMissing?: boolean;
 }
 
-function controlOf(field: Field, { entry, ...read }: FieldReading, last: boolean, options: Options): Control {
+function controlOf(field: Field, read: FieldReading, last: boolean, options: Options): Control {
   const { key, label, help, presets, placeholder } = field;
+  const { entry, units, understood } = read;
   const { text, unit } = entry;
-  const focused = key === options.focused;
+  const focused = key === options.focused?.key;
+  const error = focused ? options.focused?.error : errorOf(field, read, options.showMissing);
+  const doubt = focused ? options.focused?.doubt : read.doubt;
+  const cure = doubt ? read.cure : undefined;
   const preset = presets?.findIndex((one) => one.entry.text === text.trim() && one.entry.unit === unit) ?? -1;
-  const base = { ...read, key, label, help, text, unit, focused, presets, preset };
+  const base = { key, label, help, text, unit, units, understood, error, doubt, cure, focused, presets, preset };
   if (field.kind === 'choice') return { ...base, kind: 'choice', options: field.options, control: field.control };
-  const missing = options.showMissing && !field.optional && !text.trim();
   return {
     ...base,
     ...keyboardOf(field, unit),
     kind: 'typed',
-    // A message waits for the text to stop changing, so it has to see each key.
-    text: focused && !read.error && !read.doubt ? '' : text,
+    text: focused ? '' : text,
     placeholder,
     last,
-    error: missing ? 'Required' : read.error,
     cap: capOf(field),
     suffix: field.kind === 'number' ? field.suffix : undefined,
     autoFocus: key === options.autoFocus,
