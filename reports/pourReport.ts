@@ -1,6 +1,5 @@
 import { batchesOf } from '@/calculators/concrete/batches';
 import { describeSizes, type Part } from '@/calculators/concrete/parts';
-import { pourGrade } from '@/calculators/concrete/portions';
 import type { SolvedPour } from '@/calculators/concrete/runPour';
 import { workingOf } from '@/calculators/concrete/working';
 import { writerFor } from '@/calculators/concrete/writer';
@@ -31,7 +30,7 @@ const sizeNames = ({ shape }: Part): string =>
 function membersTable({ options, total }: SolvedPour): Table {
   const { shown } = writerFor(options.basis);
   const mark = options.basis.decimalMark;
-  const usual = pourGrade(options);
+  const usual = options.grade;
   const drawn = total.parts.length <= MOST_DRAWN;
   const graded = total.portions.some(({ name }) => name);
   const describe = (run: Part): Cell[] => {
@@ -76,7 +75,7 @@ function mixesTable({ total, options }: SolvedPour): Table[] {
       kind: 'table',
       title: 'By mix',
       columns: [{ label: 'Mix' }, { label: 'Takes', grow: 1 }, { label: 'Wet volume', align: 'right' }],
-      rows: total.portions.map(({ name, wetM3 }, at) => [name, total.shares[at], shown(wetM3)]),
+      rows: total.portions.map(({ name, wetM3 }, at) => [name, total.describePortion(at), shown(wetM3)]),
     },
   ];
 }

@@ -12,7 +12,7 @@ import type { Entries } from '@/types/measure';
 import { PREMIX } from './supplies/premix';
 import { READY_MIX } from './supplies/readyMix';
 import { SITE_MIX } from './supplies/siteMix';
-import type { Supply } from './supplies/types';
+import type { Grade, Supply } from './supplies/types';
 import { BASE, baseUnitField } from './underSlab/base';
 
 const SUPPLIES: Record<string, Supply> = { site: SITE_MIX, readyMix: READY_MIX, premix: PREMIX };
@@ -45,6 +45,8 @@ export interface PourOptions extends WithProblem {
   /** With the job's own unit system. */
   basis: Basis;
   supply: Supply;
+  /** That of the members which have none of their own. */
+  grade: Grade;
   withFormwork: boolean;
   /** The supply's `fineFields` and `ORDER_FIELDS` are read too, but are not among these. */
   fields: Field[];
@@ -64,7 +66,9 @@ function read(entries: Entries, basis: Basis, withBase: boolean): PourOptions {
   const doubts = findDoubts(all, reading).map((doubt) =>
     liftDoubt(doubt, (job: JobState, apply) => ({ ...job, concrete: apply(job.concrete) })),
   );
-  return { basis, supply, withFormwork: reading.texts.formwork === 'yes', fields, reading, doubts, problem, isError };
+  const grade = supply.gradeOf(reading, basis.decimalMark) ?? { key: '', name: '' };
+  const withFormwork = reading.texts.formwork === 'yes';
+  return { basis, supply, grade, withFormwork, fields, reading, doubts, problem, isError };
 }
 
 const known = new WeakMap<Entries, { basis: Basis; context: string; options: PourOptions }>();

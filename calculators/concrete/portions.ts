@@ -2,13 +2,8 @@ import type { JobProblem } from '@/calculators/job/types';
 import { settle } from '@/functions/measure/rounding';
 import type { PourOptions } from './options';
 import type { Part } from './parts';
-import type { Grade, Portion } from './supplies/types';
+import type { Portion } from './supplies/types';
 import { writerFor } from './writer';
-
-const UNNAMED: Grade = { key: '', name: '' };
-
-export const pourGrade = ({ supply, reading, basis }: PourOptions): Grade =>
-  supply.gradeOf(reading, basis.decimalMark) ?? UNNAMED;
 
 function describeShortfall(portion: Portion, several: boolean, options: PourOptions): string {
   const { shown } = writerFor(options.basis);
@@ -20,11 +15,10 @@ function describeShortfall(portion: Portion, several: boolean, options: PourOpti
 
 /** Adds up the parts by grade. A void comes out of its own grade. */
 export function portionsOf(parts: readonly Part[], options: PourOptions): Portion[] | JobProblem {
-  const usual = pourGrade(options);
   const byGrade = new Map<string, Portion>();
   const voids: [Part, Portion][] = [];
   for (const part of parts) {
-    const { grade = usual } = part;
+    const { grade = options.grade } = part;
     if (!byGrade.has(grade.key)) byGrade.set(grade.key, { ...grade, grossM3: 0, voidM3: 0, wetM3: 0 });
     const portion = byGrade.get(grade.key)!;
     if (part.isVoid) voids.push([part, portion]);

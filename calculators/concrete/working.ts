@@ -3,7 +3,6 @@ import type { Rule } from '@/functions/concrete/solids';
 import { fromBase } from '@/functions/measure/convert';
 import { spanKeysOf } from './frameFields';
 import type { Part } from './parts';
-import { pourGrade } from './portions';
 import type { SolvedPour } from './runPour';
 import type { Step, StepGroup } from './supplies/types';
 import { writerFor, type Writer } from './writer';
@@ -42,7 +41,7 @@ function volumeStep(part: Part, writer: Writer): Step {
 }
 
 function netSteps({ total, options }: SolvedPour, { exact }: Writer): Step[] {
-  const usual = pourGrade(options);
+  const usual = options.grade;
   const several = total.portions.length > 1;
   const steps = total.portions.map(({ key, name, grossM3, voidM3, wetM3 }): Step => {
     const own = total.parts.filter(({ grade = usual, isVoid }) => grade.key === key && !isVoid).length;

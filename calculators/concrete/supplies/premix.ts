@@ -80,7 +80,7 @@ export const PREMIX: Supply = {
       ],
       glance: [{ ...wet, label: 'Net' }],
       details: [],
-      shares: [],
+      describePortion: () => '',
       lines: [
         {
           key: 'premix',

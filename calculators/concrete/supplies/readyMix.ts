@@ -102,7 +102,7 @@ export const READY_MIX: Supply = {
       stats: [wet, measureFigure('needed', 'With wastage', total('neededM3'), unit, mark), trucks],
       glance: [{ ...wet, label: 'Net' }, trucks],
       details: [],
-      shares: each.map((one, at) => `Order ${one.text} ${one.unit}: ${loadsText(lines[at], mark)}`),
+      describePortion: (at) => `Order ${each[at].text} ${each[at].unit}: ${loadsText(lines[at], mark)}`,
       lines,
       advice: lines.flatMap((line) => shortLoadText(line, mark) ?? []),
     };

@@ -52,10 +52,10 @@ export const SITE_MIX: Supply = {
       stats: toBuy,
       glance: toBuy,
       details,
-      shares: each.map(
-        ({ bags, bulkedSandM3, gravelM3 }) =>
-          `${formatNumber(bags, basis.decimalMark, 1, 1)} bags, sand ${shown(bulkedSandM3)}, gravel ${shown(gravelM3)}`,
-      ),
+      describePortion(at) {
+        const { bags, bulkedSandM3, gravelM3 } = each[at];
+        return `${formatNumber(bags, basis.decimalMark, 1, 1)} bags, sand ${shown(bulkedSandM3)}, gravel ${shown(gravelM3)}`;
+      },
       lines,
     };
   },

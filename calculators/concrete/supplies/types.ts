@@ -27,8 +27,8 @@ export interface Order {
   /** Those that are pinned beside the headline, where there is room for short labels only. */
   glance: Figure[];
   details: Figure[];
-  /** What each portion takes, in the portions' order. */
-  shares: string[];
+  /** What the portion at this place takes. */
+  describePortion: (at: number) => string;
   lines: MaterialLine[];
   /** What the buyer should know before ordering. */
   advice?: string[];
