@@ -148,6 +148,7 @@ export function saveCalculation(
 }
 
 /** Changes a saved calculation, as in a rename. Its draft stays. */
+/** Nothing is written if `change` gives back the same calculation. */
 export function changeCalculation(
   projectId: string,
   id: string,
@@ -157,7 +158,9 @@ export function changeCalculation(
     const project = await changed(projectId);
     const before = await repository.get('calculation', projectId, id);
     if (!before) throw new Refusal('This calculation was deleted, or cannot be read.');
-    const calculation = { ...change(before), id, projectId, updatedAt: project.updatedAt };
+    const after = change(before);
+    if (after === before) return before;
+    const calculation = { ...after, id, projectId, updatedAt: project.updatedAt };
     await save({ kind: 'calculation', data: calculation }, { kind: 'project', data: project });
     return showCalculation(project, calculation);
   });

@@ -13,7 +13,7 @@ import { useMaterials } from './materials';
 import { useProjects, type OpenProject } from './projects';
 import { useSettings } from './settings';
 import { sourceOn, type Source } from './source';
-import { saveUsedNumbers } from './usedNumbers';
+import { discardDraft, saveUsedNumbers } from './usedNumbers';
 
 /** Which work a screen shows. The work itself is its draft, or else its saved calculation, or else `fresh`. */
 export interface Opening {
@@ -85,6 +85,6 @@ export const setAside = (opening: Opening): void => changeWork({ ...opening, onT
 /** Throws away what is not saved. The returned function undoes that. */
 export function discardWork({ id, onFailure }: Pick<Opening, 'id' | 'onFailure'>): () => void {
   const draft = findDraft(id);
-  void dropDraft(id).then((dropped) => dropped.ok || onFailure(dropped.error));
+  void discardDraft(id).then((dropped) => dropped.ok || onFailure(dropped.error));
   return () => draft && keepDraft({ ...draft, state: openState(draft), defaults: [] }, { complete, onFailure });
 }

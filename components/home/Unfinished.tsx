@@ -10,14 +10,15 @@ import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { ShortList } from '@/components/common/ShortList';
 import { accepted } from '@/components/common/toast';
-import { dropDraft, useDrafts } from '@/stores/drafts';
+import { useDrafts } from '@/stores/drafts';
 import { useProjects } from '@/stores/projects';
+import { discardDraft } from '@/stores/usedNumbers';
 import type { Draft } from '@/types/work';
 
 async function discard({ id, title, projectId }: Draft): Promise<void> {
   const text = projectId ? 'The saved calculation stays as it is.' : 'It has not been saved to a project.';
   const question = { title: `Discard ${projectId ? 'the changes to ' : ''}“${title}”?`, text, action: 'Discard' };
-  if (await confirm({ ...question, danger: true })) accepted(await dropDraft(id));
+  if (await confirm({ ...question, danger: true })) accepted(await discardDraft(id));
 }
 
 interface RowProps {

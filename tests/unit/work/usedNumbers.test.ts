@@ -26,7 +26,7 @@ async function savedSlabs() {
   };
   const member = (id) => user.read(work).state.members.find((one) => one.id === id);
   const numbers = (id) => Object.values(member(id).derived).map(({ mark }) => mark);
-  return { user, edit, member, numbers, isEdited: () => user.app.findDraft(work.id) !== undefined };
+  return { user, work, projectId, edit, member, numbers, isEdited: () => user.app.findDraft(work.id) !== undefined };
 }
 
 it.each([
@@ -48,6 +48,39 @@ it.each([
   expect(isEdited()).toBe(false);
   await edit(duplicate);
   expect([numbers('first'), numbers('copy')]).toEqual([['01', '02'], next]);
+});
+
+it.each([false, true])('stay spoken for when the changes are discarded (project closed: %s)', async (closed) => {
+  const { user, work, edit, member, numbers, isEdited } = await savedSlabs();
+  await edit(duplicate);
+  if (closed) await user.restart();
+  user.app.discardWork(work);
+  await edit();
+  await user.restart();
+  await edit();
+  expect([isEdited(), member('copy')]).toEqual([false, undefined]);
+  await edit(duplicate);
+  expect(numbers('copy')).toEqual(['05', '06']);
+});
+
+it('come back with their numbers when a discard is undone', async () => {
+  const { user, work, edit, numbers } = await savedSlabs();
+  await edit(duplicate);
+  const undo = user.app.discardWork(work);
+  await edit();
+  undo();
+  await edit((job) => duplicateMember(job, 'first', 'third'));
+  expect([...numbers('copy'), ...numbers('third')]).toEqual(['03', '04', '05', '06']);
+});
+
+it('are all that a discard writes: without any, the project is not touched', async () => {
+  const { user, work, projectId, edit } = await savedSlabs();
+  const before = await user.contents(projectId);
+  user.type(work, { length: '5' });
+  user.app.discardWork(work);
+  await edit();
+  await user.restart();
+  expect(await user.contents(projectId)).toEqual(before);
 });
 
 it('leave any other change unsaved', async () => {
