@@ -1,4 +1,5 @@
-const moduleNameMapper = { '\\.css$': '<rootDir>/tests/support/empty.js', '^@/(.*)$': '<rootDir>/$1' };
+// Metro leaves expo-symbols out too.
+const moduleNameMapper = { '\\.css$|^expo-symbols$': '<rootDir>/tests/support/empty.js', '^@/(.*)$': '<rootDir>/$1' };
 
 const UNCOMPILED = [
   '.*react-native',
