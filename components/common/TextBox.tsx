@@ -56,5 +56,11 @@ export function TextBox({
       {...props}
     />
   );
-  return contained ? <div className="min-w-0 flex-1 self-center">{input}</div> : input;
+  if (!contained) return input;
+  // At each key, a browser's autofill reads every field of the same form, or else of the whole page.
+  return (
+    <form className="min-w-0 flex-1 self-center" onSubmit={(event) => event.preventDefault()}>
+      {input}
+    </form>
+  );
 }
