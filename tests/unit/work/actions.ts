@@ -4,9 +4,12 @@ import { takeoffOf } from '@/calculators/work/kinds';
 import { removeItem } from '@/functions/billing/boq';
 import { formatMoney } from '@/functions/billing/money';
 import { setRate } from '@/functions/billing/rates';
+import { quoteOf } from '@/functions/quote/quote';
+import { nextLetter, withRevision } from '@/functions/quote/revisions';
 import { addSection, placeCalculation } from '@/functions/quote/sections';
 import { totalsOf } from '@/functions/quote/totals';
-import { must } from '@/tests/unit/storage/phone';
+import { brandingOf } from '@/tests/support/reports';
+import { handoverOf, must, restore } from '@/tests/unit/storage/phone';
 import { editForm, JOB_EDITS } from './edits';
 import { checkNumbers, needsOf, planOf, type Notebook } from './notebook';
 import { CHOICES, choose, planMember, SHAPES } from './plans';
@@ -110,9 +113,18 @@ const ON_SAVED = {
       await app.changeProject(project.id, (now) => placeCalculation(addSection(now, { id, name: id }), work.id, id)),
     );
   },
+  async issue({ book, app, project, calculations, noted }) {
+    const quote = quoteOf(project, calculations, book.decimalMark);
+    const revision = { letter: nextLetter(project), day: '2027-01-04', letterhead: brandingOf('Acme'), quote };
+    noted.issued = [...(noted.issued ?? []), JSON.parse(JSON.stringify(revision))];
+    must(await app.changeProject(project.id, (now) => withRevision(now, revision)));
+  },
+  async takeBackShared({ app, project }) {
+    must(await restore(app, await handoverOf(app, project.id), 'projects'));
+  },
   async duplicateProject({ book, app, project, calculations, noted }) {
     const { id: projectId } = must(await app.duplicateProject(project.id));
-    book.projects.push({ ...noted, id: projectId });
+    book.projects.push({ ...noted, id: projectId, issued: [] });
     for (const { id, createdAt } of (await book.user.contents(projectId)).calculations) {
       const first = calculations.find((one) => one.createdAt === createdAt);
       const work = book.works.find((one) => one.id === first.id);

@@ -112,7 +112,7 @@ async function checkWork(book: Notebook, work) {
   expect(figuresOf(inputs.saved, inputs.saved.lines)).toEqual(figuresOf(saved, await freshLines(work)));
 }
 
-async function checkBill(book: Notebook, { id, currency, cementRate = 0, typedLines = [] }) {
+async function checkBill(book: Notebook, { id, currency, cementRate = 0, typedLines = [], issued = [] }) {
   const { project, calculations } = await book.user.contents(id);
   const works = book.works.filter(({ saved }) => saved?.projectId === id);
   expect(calculations.map((one) => one.id).sort()).toEqual(works.map((one) => one.id).sort());
@@ -124,6 +124,7 @@ async function checkBill(book: Notebook, { id, currency, cementRate = 0, typedLi
   expect(sorted(project.items.map((item) => row(item, item.rate)))).toEqual(
     sorted(lines.map((line) => row(rounded(line), rateOf(line)))),
   );
+  expect(project.revisions ?? []).toEqual(issued);
   const total = lines.reduce((sum, line) => sum + line.quantity * rateOf(line), 0);
   expect([project.currency, Number(totalsOf(project).total)]).toEqual([currency, total]);
 }
