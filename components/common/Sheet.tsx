@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 export const InSheet = createContext(false);
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;

@@ -7,14 +7,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { colors, radii } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { IconButton } from './Button';
 import { Pressable } from './Pressable';
-import { InSheet, useSheets, type SheetProps } from './Sheet';
+import { InSheet, useSheets } from './Sheet';
 import { Text } from './Text';
 
 /** Unless told which way it drags, the sheet takes a sideways drag from the chips in it. */
@@ -47,13 +48,47 @@ const Surface = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 );
 const Handle = (): ReactElement => <View className="my-2 h-1 w-10 self-center rounded-full bg-fieldLine" />;
 
-function Panel({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+/**
+ * It reads the store by itself, since the library would hand it new children a moment late, and a field in them would
+ * lose its caret. While the sheet sinks, it keeps what it last showed.
+ */
+function Content({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
+  const { bottom } = useSafeAreaInsets();
+  const open = useSheets((sheets) => sheets.open.get(id));
+  const [shown, setShown] = useState(open);
+  if (open && open !== shown) setShown(open);
+  if (!shown) return null;
+  const { title, subtitle, children } = shown;
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={onClose}
+      className="gap-3 px-4"
+      style={{ paddingBottom: bottom + 16 }}
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      <InSheet value>{children}</InSheet>
+    </View>
+  );
+}
+
+function Panel({ id }: { id: string }): ReactElement {
   const sheet = useRef<BottomSheetModal>(null);
   const rendered = useRef(true);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   // The library also reports the dismissal that follows unmounting, which would close the next sheet.
-  const close = useStableCallback(() => rendered.current && onClose());
+  const close = useStableCallback(() => rendered.current && useSheets.getState().open.get(id)?.onClose());
 
   useLayoutEffect(() => {
     const modal = sheet.current;
@@ -91,36 +126,18 @@ function Panel({ title, subtitle, onClose, children }: SheetProps): ReactElement
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={close}
-          className="gap-3 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-            </View>
-            <IconButton icon="close" label="Close" onPress={close} />
-          </View>
-          <InSheet value>{children}</InSheet>
-        </View>
+        <Content id={id} onClose={close} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 function OpenSheets(): ReactElement {
-  const open = useSheets((sheets) => sheets.open);
+  const ids = useSheets(useShallow(({ open }) => [...open.keys()]));
   return (
     <BottomSheetModalProvider>
-      {[...open].map(([id, props]) => (
-        <Panel key={id} {...props} />
+      {ids.map((id) => (
+        <Panel key={id} id={id} />
       ))}
     </BottomSheetModalProvider>
   );

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, type ReactElement, type Ref } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
 import { endTyping, keepTyping } from '@/hooks/useAfterTyping';
@@ -31,12 +31,17 @@ const styles = StyleSheet.create({
 /** The bare input, to stand in a bordered row. A sheet rises with the keyboard only for its own input, which throws on the web. */
 export function TextBox({
   style,
+  value,
   onChangeText,
   onBlur,
   ...props
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
-  const inSheet = useContext(InSheet) && Platform.OS !== 'web';
-  const Input = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const inSheet = useContext(InSheet);
+  // A sheet's content is drawn just after its owner. Given the old value meanwhile, a phone would put that back.
+  const [keyed, setKeyed] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the owner's value arrives in the same second pass
+  useLayoutEffect(() => setKeyed(undefined), [keyed]);
+  const Input = inSheet && Platform.OS !== 'web' ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const contained = Platform.OS === 'web' && !props.multiline;
   const input = (
     <Input
@@ -45,8 +50,10 @@ export function TextBox({
       autoComplete="off"
       cssInterop={props.className === undefined ? false : undefined}
       style={[styles.input, contained && styles.contained, style]}
+      value={keyed ?? value}
       onChangeText={(text) => {
         keepTyping();
+        if (inSheet) setKeyed(text);
         onChangeText?.(text);
       }}
       onBlur={(event) => {

@@ -7,6 +7,7 @@ import { RichEditor } from 'react-native-pell-rich-editor';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 import { confirm } from '@/components/common/confirm';
+import { useSheets } from '@/components/common/Sheet';
 import { toast } from '@/components/common/toast';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { field, fill, launch, press, screen, settle } from '@/tests/support/app';
@@ -27,6 +28,19 @@ describe('with the keyboard up', () => {
     expect(field('Length').props.value).toBe('12/');
     expect(setSelection.mock.calls).toEqual([[3, 3]]);
     await press('Imperial');
+  });
+
+  it('never hands a field in a sheet its old text after a key, which would move the caret', async () => {
+    await launch('/calculator/slab');
+    await fill({ Length: '4', Width: '3', Thickness: '0.15' });
+    await press('Save to project');
+    await fill({ Title: 'slab' });
+    // The sheet's owner tells the store as soon as it has been drawn, which is when a phone checks the text.
+    const held = [];
+    const stop = useSheets.subscribe(() => held.push(field('Title').props.value));
+    await fill({ Title: 'Rslab' });
+    stop();
+    expect([held[0], field('Title').props.value]).toEqual(['Rslab', 'Rslab']);
   });
 
   it('shows a toast above it, and speaks the toast without holding the screen reader', async () => {
