@@ -14,19 +14,11 @@ interface Typing {
 
 const useTyping = create<{ typing?: Typing }>(() => ({}));
 
-/** In a browser the bar is part of the layout, and the page must not move under the tap that took the focus. */
-const LINGER_MS = 250;
-
 /** Shows a focused field's extra keys. The returned function takes them away. */
 export function offerKeys(typing: Typing): () => void {
   useTyping.setState({ typing });
-  const withdraw = (): void => useTyping.setState((now) => (now.typing === typing ? { typing: undefined } : now));
-  return Platform.OS === 'web' ? () => void setTimeout(withdraw, LINGER_MS) : withdraw;
+  return () => useTyping.setState((now) => (now.typing === typing ? { typing: undefined } : now));
 }
-
-/** In a browser, pressing a control would take the focus from the field that is being typed in. */
-export const KEEP_FOCUS: object =
-  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
 
 const NAMES: Record<string, string> = { "'": 'ft', '"': 'in', ' ': 'space' };
 
@@ -37,7 +29,7 @@ export function KeyBar(): ReactElement | null {
   const keyboardUp = useKeyboardState(({ isVisible }) => isVisible);
   if (!typing || !onThisScreen) return null;
   const bar = (
-    <View {...KEEP_FOCUS} className="flex-row flex-wrap justify-center border-t border-line bg-well px-0.5">
+    <View className="flex-row flex-wrap justify-center border-t border-line bg-well px-0.5">
       {typing.keys.map((key) => (
         <Pressable
           key={key}

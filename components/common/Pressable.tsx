@@ -1,6 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-// eslint-disable-next-line no-restricted-imports -- this is the wrapper that the rule asks for
-import { Pressable as NativePressable, type GestureResponderEvent, type PressableProps, type View } from 'react-native';
+import {
+  Platform,
+  // eslint-disable-next-line no-restricted-imports -- this is the wrapper that the rule asks for
+  Pressable as NativePressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+} from 'react-native';
 import { DOUBLE_TAP } from '@/constants/touch';
 import { endTyping, keepTyping } from '@/hooks/useAfterTyping';
 
@@ -36,6 +42,9 @@ function admitPress(event: GestureResponderEvent | undefined, repeats: boolean):
   return true;
 }
 
+/** A phone's field keeps the focus under a tap. A browser's would lose it, and the page would shift before the tap ends. */
+const KEEP_FOCUS: object = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
+
 interface Props extends PressableProps {
   ref?: Ref<View>;
   /** A key, which counts however soon it follows another key. */
@@ -44,5 +53,7 @@ interface Props extends PressableProps {
 
 /** Everything that can be tapped is one of these, so a double tap acts once. */
 export function Pressable({ repeats = false, onPress, ...props }: Props): ReactElement {
-  return <NativePressable {...props} onPress={(event) => admitPress(event, repeats) && onPress?.(event)} />;
+  return (
+    <NativePressable {...KEEP_FOCUS} {...props} onPress={(event) => admitPress(event, repeats) && onPress?.(event)} />
+  );
 }

@@ -50,8 +50,8 @@ export function Screen({ header, overTabs, pinned, footer, children }: Props): R
   );
 }
 
-/** Room under the focused field for its message and the extra keys. */
-const FIELD_CLEARANCE = 88;
+/** Room under the focused field for its message with a cure, and for the extra keys. */
+const FIELD_CLEARANCE = 108;
 
 /** Scrolls, and keeps the focused field above the keyboard. It also serves as a FlatList's `renderScrollComponent`. */
 export function ScrollBody(props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactElement {

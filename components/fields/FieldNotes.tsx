@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
-import { KEEP_FOCUS } from '@/components/common/KeyBar';
 import { Text } from '@/components/common/Text';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Entry } from '@/types/measure';
@@ -27,21 +26,29 @@ interface PresetsProps {
 const Presets = memo(function Presets({ label, labels, chosen, onChoose }: PresetsProps): ReactElement {
   const options = labels.map((one, at) => ({ value: String(at), label: one }));
   return (
-    <View {...KEEP_FOCUS} className="mt-1 w-full">
+    <View className="mt-1 w-full">
       <Chips label={`${label} presets`} options={options} value={String(chosen)} onChange={onChoose} />
     </View>
   );
 }, isEqual);
 
+/** A phone leaves room under the focused field for a message and its cure. A browser has to be asked. */
+function scrollToMessage(row: View | null): void {
+  if (Platform.OS === 'web') (row as unknown as HTMLElement | null)?.scrollIntoView({ block: 'nearest' });
+}
+
 /** What stands under a field: its error, its doubt with the cure or its help, and its presets. */
 export const FieldNotes = memo(function FieldNotes({ control, half, onChange }: Props): ReactElement {
-  const { key, label, error, doubt, cure, presets, preset } = control;
+  const { key, label, focused, error, doubt, cure, presets, preset } = control;
   const choose = useStableCallback((at: string) => onChange(key, presets![Number(at)].entry));
   const message = error ?? doubt ?? control.help;
   return (
     <>
       {message ? (
-        <View {...KEEP_FOCUS} className="w-full flex-row items-center gap-2">
+        <View
+          ref={focused && (error ?? doubt) ? scrollToMessage : undefined}
+          className="w-full flex-row items-center gap-2"
+        >
           <Text
             variant="caption"
             role={error ? 'alert' : undefined}

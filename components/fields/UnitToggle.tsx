@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
-import { KEEP_FOCUS } from '@/components/common/KeyBar';
 import { Pressable } from '@/components/common/Pressable';
 import { Text } from '@/components/common/Text';
 import { UNITS, type UnitId } from '@/data/units';
@@ -22,12 +21,7 @@ const largestFirst = (units: readonly UnitId[]): UnitId[] =>
 /** Each unit, side by side. */
 export const UnitToggle = memo(function UnitToggle({ label, units, unit, onChange }: Props): ReactElement {
   return (
-    <View
-      {...KEEP_FOCUS}
-      role="radiogroup"
-      aria-label={`${label} unit`}
-      className="flex-row border-l border-line bg-page"
-    >
+    <View role="radiogroup" aria-label={`${label} unit`} className="flex-row border-l border-line bg-page">
       {largestFirst(units).map((id) => (
         <Pressable
           key={id}
@@ -59,7 +53,6 @@ export const UnitStepper = memo(function UnitStepper({ label, units, unit, onCha
   const next = ordered.at(ordered.indexOf(unit) - 1)!;
   return (
     <Pressable
-      {...KEEP_FOCUS}
       repeats={units.length > 2}
       role="button"
       aria-label={`${label} unit: ${UNITS[unit].symbol}`}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
-import { KEEP_FOCUS } from '@/components/common/KeyBar';
 import { PressCover } from '@/components/common/PressCover';
 import { Text } from '@/components/common/Text';
 import type { NoteFormat } from './editorPage';
@@ -24,7 +23,7 @@ export function FormatBar({
   onToggle: (format: NoteFormat) => void;
 }): ReactElement {
   return (
-    <View {...KEEP_FOCUS} className="flex-row flex-wrap justify-center border-t border-line bg-card p-1">
+    <View className="flex-row flex-wrap justify-center border-t border-line bg-card p-1">
       {FORMATS.map(({ format, label, icon, sign }) => {
         const on = active.includes(format);
         const color = on ? 'deep' : 'secondary';
