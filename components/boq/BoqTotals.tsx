@@ -3,15 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { capOf, findProblem } from '@/calculators/fields/read';
 import { PRICE_FIELDS, TAX } from '@/calculators/records/quote';
+import { ResultBanner } from '@/components/calculator/ResultBanner';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
-import { TotalBanner } from '@/components/common/TotalBanner';
 import { formatMoney, type Money } from '@/functions/billing/money';
 import { counted } from '@/functions/measure/format';
 import { taxNameOf } from '@/functions/quote/quote';
 import { totalsOf } from '@/functions/quote/totals';
 import { useBasis } from '@/hooks/useBasis';
 import type { QuoteForm } from '@/hooks/useQuoteForm';
+import { useSettled } from '@/hooks/useSettled';
 
 function Sum({ label, text, testID }: { label: string; text: string; testID: string }): ReactElement {
   return (
@@ -31,6 +32,7 @@ export function BoqTotals({ form: { project, reading, change } }: { form: QuoteF
   const { items, sections, taxPct, markupPct, markupShown, discountPct, currency } = project;
   const totals = totalsOf({ items, sections, taxPct, markupPct, markupShown, discountPct });
   const tax = reading.fields[TAX.key];
+  const error = useSettled(tax.error, tax.entry.text);
   const { problem } = findProblem(PRICE_FIELDS, reading);
   const money = (amount: Money): string => formatMoney(amount, currency, decimalMark);
   const aside = [
@@ -39,14 +41,14 @@ export function BoqTotals({ form: { project, reading, change } }: { form: QuoteF
   ];
   return (
     <>
-      <TotalBanner
+      <ResultBanner
         compact
         label="Grand total"
         text={problem ? undefined : money(totals.total)}
         note={markupPct || discountPct ? undefined : counted(items.length, 'line', decimalMark)}
         aside={markupPct || discountPct ? aside : undefined}
         problem={problem}
-        isError
+        isError={problem !== undefined}
       />
       <View className="flex-row items-center gap-3 pl-1">
         <View className="flex-1">
@@ -58,7 +60,7 @@ export function BoqTotals({ form: { project, reading, change } }: { form: QuoteF
         <View
           className={clsx(
             'flex-row items-center rounded-md border-[1.5px] bg-card pl-3',
-            tax.error ? 'border-error' : focused ? 'border-deep' : 'border-fieldLine',
+            error ? 'border-error' : focused ? 'border-deep' : 'border-fieldLine',
           )}
         >
           <Text variant="label" color="secondary">
@@ -67,7 +69,7 @@ export function BoqTotals({ form: { project, reading, change } }: { form: QuoteF
           <View className="w-[72px] flex-row">
             <TextBox
               aria-label="Tax %"
-              aria-invalid={tax.error !== undefined}
+              aria-invalid={error !== undefined}
               value={tax.entry.text}
               maxLength={capOf(TAX)}
               placeholder="0"

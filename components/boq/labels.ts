@@ -69,12 +69,14 @@ export function effectText(before: Project, after: Project, mark: DecimalMark): 
   return Number(difference) === 0 ? 'the total stays' : `total ${formatDifference(difference, before.currency, mark)}`;
 }
 
-/** "3 other lines: total +$6.00", where saving this line reprices others. */
+/** "3 other lines. With this one, total +$6.00", where saving this line reprices others. */
 export function repricedText(project: Project, line: PricedLine, mark: DecimalMark): string | undefined {
   const after = putLine(project, line.id, line.item, line.reach);
   const prices = new Map(project.items.map((item) => [item.id, priceOf(item)]));
   const { length } = after.items.filter(
     (item) => item.id !== line.id && !isSamePrice(priceOf(item), prices.get(item.id)),
   );
-  return length > 0 ? `${counted(length, 'other line')}: ${effectText(project, after, mark)}` : undefined;
+  return length > 0
+    ? `${counted(length, 'other line')}. With this one, ${effectText(project, after, mark)}`
+    : undefined;
 }

@@ -173,7 +173,7 @@ describe('the BOQ', () => {
     await fill({ Rate: '10' });
     await press('Save line');
     // 24 bags at 0.50 more.
-    expect(screen.getByText('Also repriced 1 other line: total +$12.00')).toBeOnTheScreen();
+    expect(screen.getByText('Also repriced 1 other line. With this one, total +$12.00')).toBeOnTheScreen();
   });
 
   it('marks a line that disagrees with its calculation, and updates it with one tap', async () => {
