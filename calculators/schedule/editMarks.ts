@@ -92,6 +92,10 @@ export const keepMarkEdit = (job: JobState, basis: Basis, place: MarkPlace): Job
 export const resetMark = (job: JobState, { memberId, markId }: MarkPlace): JobState =>
   inMember(job, memberId, ({ derived }) => ({ derived: { ...derived, [markId]: { mark: derived[markId]?.mark } } }));
 
+/** Undoes `resetMark`. The edit is flagged again if it was flagged `before`. */
+export const restoreMarkEdit = (job: JobState, before: Member, markId: string): JobState =>
+  inMember(job, before.id, ({ derived }) => ({ derived: { ...derived, [markId]: before.derived[markId] } }));
+
 /** Puts a copy, whose id is `copyId`, after an own mark, or first among the own marks of a derived one's member. */
 export function duplicateMark(job: JobState, place: MarkPlace, entries: Entries, copyId: string): JobState {
   const copy = { id: copyId, entries: withoutName(entries) };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { changeMark, keepMarkEdit, resetMark } from '@/calculators/schedule/editMarks';
+import { keepMarkEdit, resetMark, restoreMarkEdit } from '@/calculators/schedule/editMarks';
 import { MOVED } from '@/calculators/schedule/listMark';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -17,7 +17,7 @@ export function MarkOrigin(): ReactElement | null {
   const place = { memberId: sized.member.id, markId: mark.id };
   const reset = (): void => {
     update((now) => resetMark(now, place));
-    const undo = (): void => update((now) => changeMark(now, basis, place, () => mark.entries));
+    const undo = (): void => update((now) => restoreMarkEdit(now, sized.member, mark.id));
     toast.done('It follows its member again', { label: 'Undo', onPress: undo });
   };
   if (!edited)

@@ -148,5 +148,7 @@ describe('the bar schedule', () => {
     expect(total()).toHaveTextContent(/4,960 mm/);
     await press('Undo');
     expect(total()).toHaveTextContent(/4,200 mm/);
+    await press('Done');
+    expect(total()).toHaveTextContent(/Check mark 01/);
   });
 });
