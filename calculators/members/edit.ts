@@ -1,4 +1,5 @@
 import { changeMember } from '@/calculators/job/editMembers';
+import { keepNumbers } from '@/calculators/schedule/editMarks';
 import type { JobState, Member } from '@/types/job';
 import type { Entries } from '@/types/measure';
 
@@ -6,12 +7,9 @@ import type { Entries } from '@/types/measure';
 export const enterBars = (job: JobState, memberId: string, entries: Entries): JobState =>
   changeMember(job, memberId, (member) => ({ ...member, reinforcement: { ...member.reinforcement, ...entries } }));
 
-/** Takes off the reinforcement and the edits to its marks. Their numbers stay spoken for, and its own marks stay. */
+/** Takes off the reinforcement and its marks, whose numbers are not given again. The member's own marks stay. */
 export const removeBars = (job: JobState, memberId: string): JobState =>
-  changeMember(job, memberId, ({ reinforcement: _, derived, ...member }) => ({
-    ...member,
-    derived: Object.fromEntries(Object.entries(derived).map(([key, { mark }]) => [key, { mark }])),
-  }));
+  changeMember(keepNumbers(job), memberId, ({ reinforcement: _, ...member }) => ({ ...member, derived: {} }));
 
 /** Undoes `removeBars`, and leaves every other edit made since. */
 export const restoreBars = (job: JobState, { id, reinforcement, derived }: Member): JobState =>

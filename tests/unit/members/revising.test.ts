@@ -60,6 +60,13 @@ it('a copy has its void where the first has it', () => {
   expect(piecesOf({ steel: members[1] })).toEqual(piecesOf(slab));
 });
 
+it('bars that are added after a removal are new marks', () => {
+  const beam = run('beam', [4000, 230, 450], { bottom: '3-16', top: '2-12', stirrups: '8@150' });
+  const again = entered(removeBars(beam.job, beam.job.members[0].id), { bottom: '2-20' });
+  expect(Object.values(numbers(beam))).toEqual(['01', '02', '03']);
+  expect(again.members[0].marks.map(({ name }) => name)).toEqual(['04', '05', '06']);
+});
+
 it('removing the bars can be undone, numbers and all', () => {
   const beam = run('beam', [4000, 230, 450], { bottom: '2-20' });
   const [before] = beam.job.members;

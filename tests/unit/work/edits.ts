@@ -84,8 +84,11 @@ export const JOB_EDITS = {
     const bars = (member.bars = chooseBars(member.shape, pick, basis));
     return (job) => enterBars(job, member.id, entriesOf(bars));
   },
-  removeBars({ member }) {
+  removeBars({ member, plan, id }) {
     member.bars = undefined;
+    // Bars that are added later are other marks, so these numbers are noted under keys that no mark has.
+    const retired = ([key, number]) => [key.startsWith(`${member.id} set `) ? `${id} ${key}` : key, number];
+    plan.numbers = Object.fromEntries(Object.entries(plan.numbers).map(retired));
     return (job) => removeBars(job, member.id);
   },
   addMark({ member, pick, basis, id }) {

@@ -45,7 +45,8 @@ export const planOf = ({ draft, saved }) => draft ?? saved.plan;
 export function checkNumbers({ numbers }, job) {
   for (const { id, derived, marks } of job.members) {
     const own = marks.map((mark) => [mark.id, { mark: mark.entries.mark.text }]);
-    for (const [key, { mark }] of [...Object.entries(derived), ...own]) {
+    const sets = Object.entries(derived).map(([key, held]) => [`set ${key}`, held]);
+    for (const [key, { mark }] of [...sets, ...own]) {
       numbers[`${id} ${key}`] ??= mark;
       expect(mark).toBe(numbers[`${id} ${key}`]);
     }
