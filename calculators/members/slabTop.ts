@@ -32,7 +32,7 @@ export const topExtras = (context: FormContext): Extra[] => [
           lengthwise: 'Lengthwise',
           crosswise: 'Crosswise',
         }),
-        help: 'For several bays, tap Add top bars and type the bays there.',
+        help: 'Several bays are typed with the top bars.',
       },
     ],
     start: { cranks: { text: 'both' } },
