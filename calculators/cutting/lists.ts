@@ -51,7 +51,7 @@ function listOf(marks: readonly CutMark[], stock: Stock, system: UnitSystem): Cu
 
 /** One list for each size, thinnest first. */
 export function cutLists(marks: readonly CutMark[], stock: Stock, display: Display): Result<CutList[]> {
-  const tooLong = marks.find((mark) => isOverStock(mark, { stock: stock.length }));
+  const tooLong = marks.find((mark) => isOverStock(mark, { stock: stock.length, basis: display }));
   if (tooLong)
     return fail(
       `Mark ${tooLong.mark} is ${showLength(tooLong.cutLength, display)}, longer than the ${stock.label} stock, and is not lapped. Change the mark, or choose longer stock.`,

@@ -1,6 +1,8 @@
 import type { BarSize } from '@/data/barSizes';
-import { isUnder } from '@/functions/rebar/checks';
+import { GRAIN } from '@/functions/rebar/grain';
+import { exceedsStock } from '@/functions/rebar/stock';
 import type { BarSpec, Cut } from '@/functions/rebar/types';
+import type { Display } from '@/types/basis';
 
 interface CountedBar {
   mark: string;
@@ -41,5 +43,7 @@ export function weighBar(bar: CountedBar): ScheduledBar {
   return Object.assign({}, bar, { size, count, cutLength: bar.cut.length, totalLength, kg: totalLength * size.kgPerM });
 }
 
-export const isOverStock = ({ cutLength }: Pick<ScheduledBar, 'cutLength'>, { stock }: { stock: number }): boolean =>
-  isUnder(stock, cutLength);
+export const isOverStock = (
+  { cutLength }: Pick<ScheduledBar, 'cutLength'>,
+  { stock, basis }: { stock: number; basis: Display },
+): boolean => exceedsStock(cutLength, stock, GRAIN[basis.unitSystem]);

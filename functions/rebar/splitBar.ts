@@ -7,6 +7,7 @@ import { isUnder, type ShowLength } from './checks';
 import { BS_STEP, cutBar } from './cutLength';
 import { roundDownTo } from './grain';
 import { CHAIR, matchShape, type Corner } from './matchShape';
+import { exceedsStock } from './stock';
 import type { BarSpec, Cut, Method } from './types';
 
 interface Lapping {
@@ -24,6 +25,12 @@ function longestPiece({ stock, method, step }: Lapping): number {
   const rounding = method === 'bs8666' ? BS_STEP : step;
   const wholeMillimetres = roundDownTo(stock, 0.001);
   return rounding ? roundDownTo(wholeMillimetres, rounding) : wholeMillimetres;
+}
+
+/** Whether what is left of a bar can be cut from one stock bar, and so needs no further lap. */
+function fitsStock(rest: BarSpec, lapping: Lapping): boolean {
+  const cut = cutBar(rest, lapping, lapping.show);
+  return cut.ok && !exceedsStock(cut.value.cut.length, lapping.stock, lapping.grain);
 }
 
 /** A place on a bar: a leg, and the distance along it. */
@@ -79,7 +86,7 @@ function splitLegs(spec: BarSpec, { path, gauge }: Cut, lapping: Lapping): Resul
   const pieces: BarSpec[] = [];
   for (let start: Place = [0, 0]; ;) {
     const rest = pieceOf(start, [last, legs[last]]);
-    if (!isUnder(0, excessOf(rest))) return ok([...pieces, rest]);
+    if (fitsStock(rest, lapping)) return ok([...pieces, rest]);
     const end = furthestEnd(start);
     if (!end) return fail(`No straight leg within a stock length has room for a lap of ${show(lap)}.`);
     pieces.push(pieceOf(start, end));
@@ -93,9 +100,11 @@ function splitHelix(spec: BarSpec, { unrounded }: Cut, lapping: Lapping): Result
   const full = roundDownTo(longestPiece(lapping) / turn, 0.01);
   const lap = roundUp(lapping.lap / turn, 0.01);
   if (!isUnder(lap, full)) return fail('A stock bar is too little of one turn to lap. Choose longer stock.');
-  const joints = roundUp((spec.sizes.C - full) / (full - lap));
-  const turns = [...Array<number>(joints).fill(full), settle(spec.sizes.C - joints * (full - lap))];
-  return ok(turns.map((C) => ({ ...spec, sizes: { ...spec.sizes, C } })));
+  const pieceOf = (C: number): BarSpec => ({ ...spec, sizes: { ...spec.sizes, C } });
+  const restAfter = (joints: number): BarSpec => pieceOf(settle(spec.sizes.C - joints * (full - lap)));
+  const most = roundUp((spec.sizes.C - full) / (full - lap));
+  const joints = fitsStock(restAfter(most - 1), lapping) ? most - 1 : most;
+  return ok([...Array<BarSpec>(joints).fill(pieceOf(full)), restAfter(joints)]);
 }
 
 /** A ring becomes equal arcs, with a lap at every joint. */

@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { FRESH_BASIS } from '@/calculators/basis';
+import { planCutting } from '@/calculators/cutting/plan';
 import { changeMark } from '@/calculators/schedule/editMarks';
 import { setSteelEntry } from '@/calculators/schedule/rules';
 import { SHAPE_CODES } from '@/data/shapeCodes';
@@ -61,6 +62,39 @@ describe('laps follow the whole bar', () => {
       undefined,
       'Another bar has this mark',
     ]);
+  });
+});
+
+describe('a bar is as long as it is shown', () => {
+  const [L, LINK] = [
+    { code: '11', B: '400 mm' },
+    { code: '52', A: '2000 mm' },
+  ];
+
+  it.each([
+    // 11,632 + 400 − 2 × 16 is 12,000.
+    [{ ...L, A: '11632.4 mm' }, '12 m', FRESH_BASIS, 1],
+    [{ ...L, A: '11632.5 mm' }, '12 m', FRESH_BASIS, 2],
+    [{ A: '12000.4 mm', overStock: 'whole' }, '12 m', FRESH_BASIS, 1],
+    // 2 × (2,000 + 3,840) − 3 × 2 × 16 + 2 × 13 × 16 is 12,000.
+    [{ ...LINK, B: '3840.2 mm' }, '12 m', FRESH_BASIS, 1],
+    [{ A: '480.03 in' }, '40 ft', IMPERIAL, 1],
+    [{ A: '480.04 in' }, '40 ft', IMPERIAL, 2],
+    // 6 m is 236.22047 in, which is shown as 236 1/4.
+    [{ A: '236.2205 in' }, '6 m', IMPERIAL, 1],
+    [{ A: '236.25 in' }, '6 m', IMPERIAL, 2],
+    // Two stock bars less a lap: 24,000 − 640 mm, and 960 − 25 in.
+    [{ A: '23360.4 mm' }, '12 m', FRESH_BASIS, 2],
+    [{ A: '23360.5 mm' }, '12 m', FRESH_BASIS, 3],
+    [{ size: '#5', A: '935.03 in' }, '40 ft', IMPERIAL, 2],
+    [{ size: '#5', A: '935.04 in' }, '40 ft', IMPERIAL, 3],
+    // A turn is √((π × 984)² + 100²) = 3,093 mm. A piece takes 3.87 and a lap 0.21, which leaves 3.879: 11,998 mm.
+    [{ code: '77', A: 1000, B: 100, C: 7.539 }, '12 m', FRESH_BASIS, 2],
+  ])('%j from %s stock (case %#)', (texts, stock, basis, pieces) => {
+    const job = scheduleOf([{ size: '16 mm', each: 1, ...texts }], { stock });
+    const [{ bars, flags }] = marksIn(job, basis);
+    expect([bars.reduce((sum, { count }) => sum + count, 0), flags]).toEqual([pieces, []]);
+    expect(planCutting(job, basis).value.bars).toBe(pieces);
   });
 });
 
@@ -167,14 +201,15 @@ describe('for any open shape, method, step and stock', () => {
       const texts = { ...bar, ...legs, code: shape.code, legs: 4, turn1: 60, turn2: 100, hand2: 'right', turn3: 70 };
       const rules = rulesOf(settings, basis);
       const { whole } = longMark(texts, settings, basis);
-      if (!whole || mm(whole.cutLength) <= mm(rules.stock)) return;
+      const halfGrain = basis === IMPERIAL ? 25.4 / 32 : 0.5;
+      if (!whole || mm(whole.cutLength) < mm(rules.stock) + halfGrain) return;
       const marks = split(texts, settings, basis);
       if (typeof marks === 'string') return void expect(marks).toMatch(/No straight leg/);
       tried++;
 
       const pieces = marks.flatMap((mark) => Array(mark.each).fill(mark));
       const joints = pieces.length - 1;
-      for (const { cutLength } of pieces) expect(mm(cutLength)).toBeLessThanOrEqual(Math.floor(mm(rules.stock)));
+      for (const { cutLength } of pieces) expect(mm(cutLength)).toBeLessThan(mm(rules.stock) + halfGrain);
       const inner = Array(2 * joints).fill(0);
       expect(pieces.flatMap(({ spec }) => spec.hooks)).toEqual([bar.hookStart, ...inner, bar.hookEnd]);
       expect(turns(pieces)).toHaveLength(turns([whole]).length);
