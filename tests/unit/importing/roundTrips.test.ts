@@ -2,6 +2,8 @@ import { describe, expect, it } from '@jest/globals';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { FRESH_BASIS } from '@/calculators/basis';
+import { planCutting } from '@/calculators/cutting/plan';
+import { switchJob } from '@/calculators/job/switchJob';
 import { steelPrint } from '@/calculators/schedule/print';
 import { SHAPE_CODES } from '@/data/shapeCodes';
 import { bvbsFile, bvbsGaps } from '@/reports/bvbs';
@@ -208,6 +210,86 @@ describe('the app’s own spreadsheets come back whole', () => {
       stock: expect.closeTo(stock, 6),
       grade: 'B500B',
       texts: { reference: 'S-1' },
+    });
+  });
+
+  describe('across unit systems', () => {
+    const sheetOf = (job, basis, system, format = 'xlsx') =>
+      fileOf(format, scheduleWorkbook(steelPrint(switchJob(job, basis, system), basis, HEADING))).content;
+
+    it('an L bar of exactly stock length is not lapped', () => {
+      const job = scheduleOf([{ code: '11', size: '16 mm', A: '11632 mm', B: '400 mm', each: 20 }]);
+      const { marks, schedule } = importSchedule(sheetOf(job, FRESH_BASIS, 'imperial'));
+      expect(marks[0].bars.map(({ count, cutLength }) => [count, mm(cutLength)])).toEqual([[20, 12_000]]);
+      expect(schedule.totals.netKg).toBeCloseTo(20 * 12 * 1.58, 6);
+    });
+
+    const STOCKS = { '6 m': 6000, '12 m': 12_000, '20 ft': 6096, '40 ft': 12_192 };
+    const bar = fc.record({
+      code: fc.constantFrom('none', '00', '11', '21'),
+      d: fc.constantFrom(10, 12, 16),
+      // 140 is the shortest end leg of a 16 mm bar.
+      end: fc.oneof(fc.constant(140), fc.integer({ min: 140, max: 900 })),
+      stocks: fc.integer({ min: 1, max: 3 }),
+      // The bar takes so many stock bars exactly, or falls short of that.
+      short: fc.oneof(
+        fc.constant(0),
+        fc.integer({ min: 0, max: 80 }).map((steps) => 25 * steps),
+        fc.integer({ min: 0, max: 2000 }),
+      ),
+      each: fc.integer({ min: 1, max: 9 }),
+    });
+    const system = fc.constantFrom('metric', 'imperial');
+    const trips = fc.record({
+      bars: fc.array(bar, { minLength: 1, maxLength: 6 }),
+      stock: fc.constantFrom(...Object.keys(STOCKS)),
+      cutting: fc.constantFrom({ method: 'site' }, { method: 'site', step: '5 mm' }, { method: 'bs8666' }),
+      format: fc.constantFrom('xlsx', 'xls'),
+      from: system,
+      to: system,
+    });
+
+    /** A right angle deducts 2d by the site rule and, where r is 2d, by BS 8666. A lap is 40d. */
+    function barOf({ code, d, end, stocks, short, each }, stock) {
+      const run = stocks * stock - (stocks - 1) * 40 * d - short;
+      const legs = { 11: { A: run - end + 2 * d, B: end }, 21: { A: end, B: run - 2 * end + 4 * d, C: end } };
+      const sizes = Object.entries(legs[code] ?? { A: run }).map(([letter, size]) => [letter, `${size} mm`]);
+      return { run, texts: { code, size: `${d} mm`, each, ...Object.fromEntries(sizes) } };
+    }
+
+    it('every piece comes back as one piece of its length, with its flags and a cutting plan', () => {
+      const met = { exact: 0, lapped: 0 };
+      const check = ({ bars, stock, cutting, format, from, to }) => {
+        const made = bars.map((one) => barOf(one, STOCKS[stock]));
+        const typed = scheduleOf(
+          made.map(({ texts }) => texts),
+          { ...cutting, stock },
+        );
+        const basis = { ...FRESH_BASIS, unitSystem: to };
+        const sent = piecesIn(switchJob(typed, FRESH_BASIS, from));
+        const read = importSchedule(sheetOf(typed, FRESH_BASIS, from, format), { basis });
+        const back = piecesIn(read.job, basis);
+        const brief = ({ mark, count, spec, flags }) => [mark, count, spec.shape.code, flags.length];
+        expect(back.map(brief)).toEqual(sent.map(brief));
+        expectNear(
+          back.map(({ cutLength }) => mm(cutLength)),
+          sent.map(({ cutLength }) => mm(cutLength)),
+          0.01,
+        );
+        expect(planCutting(read.job, basis).ok).toBe(true);
+
+        made.forEach(({ run, texts }, at) => {
+          const step = texts.code === 'none' ? 1 : cutting.method === 'bs8666' ? 25 : cutting.step ? 5 : 1;
+          const length = Math.ceil(run / step) * step;
+          if (length > STOCKS[stock]) return void met.lapped++;
+          if (length === STOCKS[stock] && from !== to) met.exact++;
+          const { cutLength, count } = back.find(({ mark }) => mark === `0${at + 1}`);
+          expect([mm(cutLength), count]).toEqual([length, texts.each]);
+        });
+      };
+      fc.assert(fc.property(trips, check), { seed: 12, numRuns: 200 });
+      expect(met.exact).toBeGreaterThan(15);
+      expect(met.lapped).toBeGreaterThan(200);
     });
   });
 
