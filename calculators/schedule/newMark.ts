@@ -4,6 +4,7 @@ import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
 import type { Entries } from '@/types/measure';
 import type { Mark } from '@/types/schedule';
+import { originalName } from './copyNames';
 import { findOwnMark, keepNumbers, removeMark, type MarkPlace } from './editMarks';
 import { isHookKey, MARK_LENGTH, markFields } from './markFields';
 import { chosenShape, isLetter, shapeFields } from './markShape';
@@ -26,9 +27,9 @@ export function takenNames(job: JobState, basis: Basis, except?: MarkPlace): Set
 
 /** The next number, in the series of `after`. A series that the user is typing runs on from their own number: B1, B2. */
 function nextName(job: JobState, basis: Basis, after: string | undefined, runsOn: boolean): string {
-  const { series, digits } = splitName(after);
-  const next = lastNumber(job) + 1;
   const taken = takenNames(job, basis);
+  const { series, digits } = splitName(after && originalName(after, taken));
+  const next = lastNumber(job) + 1;
   const names = [...(runsOn && series ? [Number(digits) + 1] : []), next].map(
     (number) => series + numberText(number, digits.length || undefined),
   );

@@ -46,6 +46,27 @@ describe('a new mark', () => {
     expect(newMark(job, BASIS, marksIn(job).at(-1)?.entries, true).entries.mark.text).toBe(next);
   });
 
+  it.each([
+    [['17', '04a', '04a'], '04a-2', '18'],
+    [['17', '04a', '04a-2', '04a-2'], '04a-2-2', '18'],
+    [['25', '25', '25'], '25-3', '26'],
+    [['B7', 'b7'], 'b7-2', 'b8'],
+    [['03', 'ABCDEFGHIJKL', 'ABCDEFGHIJKL'], 'ABCDEFGHIJ-2', '04'],
+    [['B1', 'B1-1', 'B1-2'], 'B1-2', 'B1-3'],
+    [['B1-5'], 'B1-5', 'B1-6'],
+  ])('after %j, which ends in %s, is %s', (given, last, next) => {
+    const job = scheduleOf(given.map((mark) => ({ mark, A: 900, each: 1 })));
+    expect([names(job).at(-1), startMark(job, BASIS).mark.entries.mark.text]).toEqual([last, next]);
+  });
+
+  it('starts no series from a name that a lapped piece had taken', () => {
+    const job = scheduleOf([
+      { mark: '17', A: '20 m', each: 1 },
+      { mark: '17a', A: 900, each: 1 },
+    ]);
+    expect(names(addMark(job, { A: 900 }))).toEqual(['17', '17a-2', '18']);
+  });
+
   it('never takes the number of one that was deleted', () => {
     const job = scheduleOf(MARKS);
     expect(names(addMark(edit.removeMark(job, placesIn(job)[2]), { A: 900 }))).toEqual(['01', '02', '04']);
