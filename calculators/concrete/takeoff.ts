@@ -46,7 +46,13 @@ function measuresOf({ members, total: { wetM3, formwork } }: SolvedPour): Measur
   };
 }
 
-export function pourTakeoff(pour: SolvedPour): Takeoff<JobState> {
+/** A job may also have members that are only steel. */
+function membersText(cast: number, inJob: number): string[] {
+  if (cast < inJob) return [`Concrete in ${cast} of ${counted(inJob, 'member')}`];
+  return cast > 1 ? [counted(cast, 'member')] : [];
+}
+
+export function pourTakeoff(pour: SolvedPour, job: JobState): Takeoff<JobState> {
   const { members, options, total } = pour;
   const inputs = inputsOf([...options.fields, ...options.supply.fineFields], options.reading);
   members.forEach(({ sized: { form } }, index) => {
@@ -57,7 +63,7 @@ export function pourTakeoff(pour: SolvedPour): Takeoff<JobState> {
   const figures = [total.headline, total.stats[0]].map((figure) => `${figure.label} ${figureText(figure)}`);
   return {
     title: pourTitle(pour),
-    summary: [...figures, ...(members.length > 1 ? [counted(members.length, 'member')] : [])].join(' · '),
+    summary: [...figures, ...membersText(members.length, job.members.length)].join(' · '),
     inputs,
     outputs: outputsOf([total.headline, ...total.stats, ...total.details, ...total.layers.map(({ figure }) => figure)]),
     billings: [{ key: 'materials', label: 'Materials', lines: total.lines }],

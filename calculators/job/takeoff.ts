@@ -32,7 +32,7 @@ const join = (concrete: JobTakeoff, steel: JobTakeoff): JobTakeoff => ({
 export function jobTakeoff(job: JobState, basis: Basis, plan?: SteelOrder): Result<JobTakeoff> {
   const { pour, steel, problem } = readJob(job, basis);
   if (problem) return fail(problem.problem);
-  const concrete = pour && isSolved(pour) ? pourTakeoff(pour) : undefined;
+  const concrete = pour && isSolved(pour) ? pourTakeoff(pour, job) : undefined;
   if (!steel) return ok(concrete!);
   const bars = steelTakeoff(job, basis, plan);
   if (!bars.ok) return bars;
