@@ -6,9 +6,9 @@ import type { JobState, Member } from '@/types/job';
 import type { Entries } from '@/types/measure';
 import { ok, type Result } from '@/types/result';
 import type { Mark } from '@/types/schedule';
+import { copyName } from './copyNames';
 import { checkRoom, keepNumbers, shapelessMember } from './editMarks';
 import { listOwnMark } from './listMark';
-import { MARK_LENGTH } from './markFields';
 import { takenNames } from './newMark';
 import { withoutName } from './numbering';
 import { markKey, namesOf } from './readSchedule';
@@ -28,20 +28,26 @@ export interface Appended {
   marks: Mark[];
 }
 
-/** It is shown as "No member". */
-const isNameless = ({ shape, entries }: Member): boolean => !shape && !entries.name?.text.trim();
+/** Members are told apart whatever their case and spacing. "No member" is the one with an empty name. */
+const memberKey = (name: string): string => name.trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** The first member that is shown under each name: its place in the job, and its count. */
+function placesByName(job: JobState, basis: Basis): Map<string, { at: number; count?: number }> {
+  const places = sizeMembers(job, basis).map(({ name, count }, at) => [memberKey(name), { at, count }] as const);
+  return new Map(places.reverse());
+}
 
 /**
- * Adds members with their marks, as from a file. A name that is taken stays recognisable: a second 25 is 25-2.
- * Marks of no member join those that the job has, and keep their own count of members.
+ * Adds members with their marks, as from a file. A mark whose name is taken gets a `copyName`.
+ * Marks join the member of their member's name where there is one, and keep their own count of members.
  */
 export function appendMembers(
   job: JobState,
   basis: Basis,
   groups: readonly NamedMarks[],
 ): Result<{ job: JobState; appended: Appended[] }> {
-  const named = groups.filter(({ name }) => name.trim()).length;
-  const newMembers = named + Number(named < groups.length && !job.members.some(isNameless));
+  const places = placesByName(job, basis);
+  const newMembers = new Set(groups.map(({ name }) => memberKey(name)).filter((key) => !places.has(key))).size;
   const full = checkRoom(
     job,
     sumOf(groups, ({ marks }) => marks.length),
@@ -57,8 +63,7 @@ export function appendMembers(
     const given = entries.mark?.text.trim();
     if (!given) return { id, entries: withoutName(entries) };
     for (let copy = tries.get(given) ?? 1; ; copy++) {
-      const suffix = copy > 1 ? `-${copy}` : '';
-      const text = given.slice(0, MARK_LENGTH - suffix.length) + suffix;
+      const text = copyName(given, copy);
       if (taken.has(markKey(text))) continue;
       // Entries that have been read already are not read again while they are the same object.
       const mark = { id, entries: text === entries.mark.text ? entries : { ...entries, mark: { text } } };
@@ -73,17 +78,17 @@ export function appendMembers(
   const appended = groups.map(({ name, count, marks: typed }): Appended => {
     const own = count || 1;
     const counted = { text: String(own) };
-    const at = name.trim() ? -1 : members.findIndex(isNameless);
-    if (at < 0) {
+    const place = places.get(memberKey(name));
+    if (!place) {
       const member = shapelessMember(name);
       const marks = typed.map((one) => markOf(one, own));
+      places.set(memberKey(name), { at: members.length, count: own });
       members.push({ ...member, entries: count ? { ...member.entries, count: counted } : member.entries, marks });
       return { memberId: member.id, joined: false, marks };
     }
-    const member = members[at];
-    const [{ count: held }] = sizeMembers({ ...job, members: [member] }, basis);
-    const marks = typed.map((one) => markOf(held === own ? one : { members: counted, ...one }, own));
-    members[at] = { ...member, marks: [...member.marks, ...marks] };
+    const member = members[place.at];
+    const marks = typed.map((one) => markOf(place.count === own ? one : { members: counted, ...one }, own));
+    members[place.at] = { ...member, marks: [...member.marks, ...marks] };
     return { memberId: member.id, joined: true, marks };
   });
   return ok({ job: keepNumbers({ ...job, members }), appended });

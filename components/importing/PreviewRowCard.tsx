@@ -12,11 +12,14 @@ export function PreviewRowCard({ row, onPress }: { row: PreviewRow; onPress: () 
   );
   if (row.heading)
     return (
-      <View className="min-h-12 flex-row items-center gap-2 px-1">
-        <Text variant="cardTitle" className="shrink">
-          {title}
-        </Text>
-        <Icon name="pencil" size={16} />
+      <View className="min-h-12 justify-center px-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="cardTitle" className="shrink">
+            {title}
+          </Text>
+          <Icon name="pencil" size={16} />
+        </View>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
         {cover}
       </View>
     );

@@ -1,6 +1,6 @@
 import { layOut, type Layout } from '@/calculators/importing/layout';
 import { checkSize, openTable } from '@/calculators/importing/open';
-import type { Corrections, Importer, Preview, PreviewRow } from '@/calculators/importing/types';
+import type { Corrections, Importer, Preview, PreviewRow, RowWords } from '@/calculators/importing/types';
 import { barTitle, markTitle } from '@/calculators/schedule/describe';
 import { checkRoom } from '@/calculators/schedule/editMarks';
 import type { ListedMark } from '@/calculators/schedule/listMark';
@@ -23,6 +23,7 @@ import { addImport, type Imported, type ScheduleImport } from './add';
 import { bvbsSource, isBvbs } from './bvbsSource';
 import { checkRowTotals, checkWeights } from './checks';
 import { SCHEDULE_TABLE } from './columns';
+import { describeJoins, type Joins } from './joins';
 import { barRows, readMembers, type FileMember } from './members';
 import { assumeSettings } from './settings';
 import { assumeUnits } from './units';
@@ -59,12 +60,13 @@ function markRow(
 function foundRows(
   members: readonly FileMember[],
   listed: readonly MemberSteel[],
+  joins: Joins,
   source: Source,
   basis: Basis,
 ): PreviewRow[] {
   return members.flatMap(({ name, count = 1, heading, first, marks }, at): PreviewRow[] => {
     const rows = marks.map((mark, place) => markRow(mark, listed[at].marks[place], source, basis));
-    const words = (): { title: string } => ({ title: count > 1 ? `${name} × ${count}` : name });
+    const words = (): RowWords => ({ title: count > 1 ? `${name} × ${count}` : name, detail: joins.details[at] });
     const cells = [{ role: 'heading', label: 'Member', text: name }];
     return first && name ? [{ at: first.at, heading: true, named: !heading, cells, words }, ...rows] : rows;
   });
@@ -130,6 +132,7 @@ function* preview(
     return layout.finish({ ...nothing, problem: `The table has ${counted(marks.length, 'mark')}. ${added.error}` });
   yield 1;
   const listed = listImported(added.value, basis);
+  const joins = describeJoins(members, added.value.appended, job, basis);
   const { netKg } = totalSteel(listed, rules);
   const stated = totalStated(listed);
   const wrongTotals = checkRowTotals(marks, units, rules);
@@ -139,7 +142,7 @@ function* preview(
   return layout.finish({
     value,
     action: `Add ${counted(marks.length, 'mark', basis.decimalMark)}`,
-    found: foundRows(members, listed, source, rules.basis),
+    found: foundRows(members, listed, joins, source, rules.basis),
     stats: [
       { label: 'Marks', text: formatNumber(marks.length, basis.decimalMark) },
       {
@@ -157,6 +160,7 @@ function* preview(
     ],
     notices: [
       ...notices,
+      ...joins.notices,
       ...(source.bvbs && stated?.differing
         ? ['BVBS states the plain sum of a bar’s legs, so bent marks will be flagged as longer than they are cut.']
         : some(stated?.differing ?? 0, 'stated length', 'differs from ours.', 'differ from ours.')),

@@ -1,8 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
+import { FRESH_BASIS } from '@/calculators/basis';
 import { answer, chooseTable, leaveOutRow, setRole, takeRow } from '@/calculators/importing/correct';
-import { freshJob } from '@/calculators/job/freshJob';
+import { emptyMember, freshJob } from '@/calculators/job/freshJob';
+import { jobTakeoff } from '@/calculators/job/takeoff';
 import { importSchedule, standardRows, workbookOf } from '@/tests/support/imports';
-import { scheduleOf } from '../schedule/typing';
+import { scheduleOf, typed } from '../schedule/typing';
 
 const brief = ({ marks }) =>
   marks.map(
@@ -227,5 +229,72 @@ describe('bars of no member', () => {
 
   it('do not join a member that has a shape and no name of its own', () => {
     expect(names(importSchedule(FILE, { job: freshJob('slab') }))).toEqual(['']);
+  });
+});
+
+describe('a member that the job has', () => {
+  const slab = (id, count, marks = []) => ({
+    ...emptyMember(id, 'slab'),
+    entries: typed({ length: '4 m', width: '3 m', thickness: '150 mm', count }),
+    marks,
+  });
+  const own = { id: 'own', entries: typed({ mark: '01', size: '16 mm', A: 1000, each: 3 }) };
+  const job = { ...freshJob('slab'), members: [slab('one', 2, [own]), slab('two', 1)], lastMark: 1 };
+  const fileOf = (...rows) => ['Member,Mark,Size,Members,Bars in each,Length', ...rows].join('\n');
+  const FILE = fileOf('slab  1,11,H16,3,4,4400', ',12,H10,2,5,1250', 'Lintel,13,H12,1,6,2000');
+  const counts = ({ schedule }) =>
+    schedule.members.map(({ name, marks }) => [name, marks.map(({ whole }) => whole.count)]);
+  const details = ({ found }) => found.filter(({ heading }) => heading).map(({ words }) => words().detail);
+
+  it('takes the marks, and neither its count nor the file’s quantities change', () => {
+    const read = importSchedule(FILE, { job });
+    expect(counts(read)).toEqual([
+      ['Slab 1', [2 * 3, 3 * 4, 2 * 5]],
+      ['Lintel', [6]],
+    ]);
+    expect(read.job.members[0].entries).toBe(job.members[0].entries);
+    expect(read.stats.slice(0, 2).map(({ text }) => text)).toEqual(['3', '28']);
+    expect(read.undo(read.job)).toEqual(job);
+  });
+
+  it('is named in the preview, where another name keeps it apart', () => {
+    const read = importSchedule(FILE, { job });
+    expect(read.notices[0]).toMatch(/^Slab 1 is already in this job, so the marks listed under it join it\./);
+    expect(details(read)).toEqual([
+      'Joins this job’s Slab 1, which has 1 mark. The job counts 2 of it, and these marks keep the file’s number of bars.',
+      undefined,
+    ]);
+    const apart = importSchedule(FILE, { job, changes: [takeRow(1, { heading: 'Roof' })] });
+    expect([names(apart), details(apart)]).toEqual([
+      ['Slab 1', 'Roof', 'Lintel'],
+      [undefined, undefined],
+    ]);
+    expect(apart.notices.join()).not.toMatch(/already/);
+  });
+
+  it('gives its count to marks whose file has the same', () => {
+    const read = importSchedule(fileOf('Slab 1,11,H16,2,4,4400', 'Slab 2,12,H16,1,4,4400'), { job });
+    expect(read.job.members.map(({ marks }) => marks.at(-1).entries.members)).toEqual([undefined, undefined]);
+    expect(read.notices[0]).toMatch(/^2 of the file’s members are already in this job/);
+    expect(details(read)[1]).toBe('Joins this job’s Slab 2.');
+  });
+
+  it('may be one that the same file has just made', () => {
+    const read = importSchedule(FILE, { job, changes: [takeRow(1, { heading: 'Lintel' })] });
+    expect(counts(read)[1]).toEqual(['Lintel', [3 * 4, 2 * 5, 6]]);
+    expect(details(read)).toEqual([undefined, 'Joins the member of this name above.']);
+    expect(read.undo(read.job)).toEqual(job);
+  });
+
+  it('needs no room in a job that is full of members', () => {
+    const full = { ...job, members: Array.from({ length: 500 }, (_, at) => slab(`slab ${at}`, 1)) };
+    expect(importSchedule(fileOf('Slab 500,11,H16,1,4,4400'), { job: full }).job.members).toHaveLength(500);
+    expect(importSchedule(FILE, { job: full }).problem).toMatch(/at most 500 members/);
+  });
+
+  it('is counted in the summary as in the job’s title, beside those that are only steel', () => {
+    const summaryOf = (now) => jobTakeoff(now, FRESH_BASIS).value.summary;
+    expect(summaryOf(job)).toContain(' · 2 members · Steel');
+    expect(summaryOf(importSchedule(FILE, { job }).job)).toContain(' · Concrete in 2 of 3 members · Steel');
   });
 });
