@@ -1,8 +1,10 @@
 import type { ShapeCode, Turn } from '@/data/shapeCodes/notation';
+import { boundsOf } from '@/functions/drawing/fit';
 import { proportions } from '@/functions/drawing/shapes';
 import { sum } from '@/functions/measure/arithmetic';
 import type { DimensionLine, Drawing, Outline, Point } from '@/types/drawing';
 import { setback } from './bending';
+import { CHAIR } from './matchShape';
 import { linkHookKey, turnOf } from './path';
 import { sketchArc, sketchHelix, sketchRing, type Sketched } from './sketchCurves';
 import { crown, labelled, trace, withHooks, type LabelOf, type Move } from './sketchPen';
@@ -10,6 +12,18 @@ import type { Sizes } from './types';
 
 /** No leg is drawn shorter than this share of the longest, or its bends would hide it. */
 const LEAST_SHARE = 1 / 5;
+
+/**
+ * What a square-cornered link needs for its hooks to show: its least width as a share of its depth, and its largest bend
+ * and its tail as shares of its shorter side. An open link's two hooks face each other, and must leave its mouth open.
+ */
+const LINK_ROOM = {
+  closed: { width: 0.5, radius: 0.24, tail: 0.3 },
+  open: { width: 0.8, radius: 0.12, tail: 0.22 },
+};
+
+/** An open bar that would stand this many times as tall as it is wide is laid down, since its box is wide and low. */
+const TALLEST = 1.5;
 
 /** A slope keeps its true angle, or its sample's until its sizes give one. */
 function drawnTurn(turn: Turn, sizes: Sizes, sample: Sizes): number {
@@ -24,8 +38,13 @@ function movesOf({ shape, sizes, hooks }: Sketched): { moves: Move[]; radius: nu
   const letters = [...sides, ...shape.turns.flatMap(({ width, radius }) => width ?? radius ?? [])];
   const drawn = proportions(sizes, Object.fromEntries(letters.map((key) => [key, shape.sample[key]])), 1 / LEAST_SHARE);
   const largest = Math.max(...sides.map((key) => drawn[key]));
+  const room = LINK_ROOM[shape.link && sides.length === 3 ? 'open' : 'closed'];
+  if (shape.link && shape.turns.every(({ slope }) => !slope)) {
+    const across = shape.legs[shape.level ?? 0];
+    drawn[across] = Math.max(drawn[across], room.width * largest);
+  }
   const smallest = Math.min(...sides.map((key) => drawn[key]));
-  const radius = Math.min(0.24 * smallest, (shape.link ? 0.1 : 0.05) * largest);
+  const radius = Math.min(room.radius * smallest, (shape.link ? 0.1 : 0.05) * largest);
   const gap = shape.spread ? Math.min(0.09 * largest, 0.2 * smallest) : 0;
 
   const bends = shape.turns.map((turn, at) => {
@@ -42,7 +61,7 @@ function movesOf({ shape, sizes, hooks }: Sketched): { moves: Move[]; radius: nu
   const moves = shape.legs.flatMap((key, at): Move[] => {
     const whole = drawn[key] + (shape.spread?.[at] ?? 0) * gap;
     const straight = Math.max(radius / 2, whole - setback(ends[at], 0) - setback(ends[at + 1], 0));
-    const leg = { key, run: key === hookKey ? 0.3 * smallest : straight };
+    const leg = { key, run: key === hookKey ? room.tail * smallest : straight };
     return at < bends.length ? [leg, bends[at]] : [leg];
   });
   return { moves, radius, largest };
@@ -80,7 +99,11 @@ function legLabels(
     const bend = [moves[at], moves[at - 1], moves[at + 1]].find((move) => move && 'turn' in move);
     return bend && 'turn' in bend && bend.turn < 0 ? 'left' : 'right';
   };
-  const outermost = new Map(moves.map(({ key }, at) => [key, at]));
+  const spreadAt = (at: number): number => shape.spread?.[at / 2] ?? 0;
+  const outermost = new Map<string | undefined, number>();
+  moves.forEach(({ key }, at) => {
+    if (spreadAt(at) >= spreadAt(outermost.get(key) ?? at)) outermost.set(key, at);
+  });
   return [...outermost].flatMap(([key, at]) => {
     if (key === undefined) return [];
     if (shape.inside?.includes(key)) {
@@ -98,6 +121,20 @@ function pastTip({ points: [[x0, y0], [x, y]] }: Outline): Point[] {
   return [-0.01, 0.01].map((by) => [x + by * (y - y0), y - by * (x - x0)]);
 }
 
+function isTall(outlines: readonly Outline[]): boolean {
+  const [left, bottom, right, top] = boundsOf(outlines);
+  return top - bottom > TALLEST * (right - left);
+}
+
+/** A quarter turn clockwise. */
+function laidDown({ outlines, dimensions }: Drawing): Drawing {
+  const turn = ([x, y]: Point): Point => [y, -x];
+  return {
+    outlines: outlines.map((outline) => ({ ...outline, points: outline.points.map(turn) })),
+    dimensions: dimensions.map((line) => ({ ...line, from: turn(line.from), to: turn(line.to) })),
+  };
+}
+
 function sketchBent(bar: Sketched, labelOf: LabelOf): Drawing {
   const { shape } = bar;
   const body = movesOf(bar);
@@ -105,10 +142,12 @@ function sketchBent(bar: Sketched, labelOf: LabelOf): Drawing {
   const beforeLevel = body.moves.slice(0, 2 * (shape.level ?? 0)).map((move) => ('turn' in move ? move.turn : 0));
   const outlines = trace(moves, -turned - sum(beforeLevel));
   const parts = outlines.slice(lead, lead + body.moves.length);
-  return {
+  const drawing = {
     outlines,
     dimensions: [...legLabels(shape, body.moves, parts, labelOf), ...riseDimensions(shape, parts, outlines, labelOf)],
   };
+  // Links and chairs stand as they do in the concrete.
+  return !shape.link && shape.code !== CHAIR && isTall(outlines) ? laidDown(drawing) : drawing;
 }
 
 const sketchNothing = (): Drawing => ({ outlines: [], dimensions: [] });
