@@ -1,4 +1,4 @@
-import { barTitle, bendingNotes, dimensionedSketch, legList, radiusText } from '@/calculators/schedule/describe';
+import { barTitle, bendingNotes, legList, radiusText, sizedSketch } from '@/calculators/schedule/describe';
 import { printedBars, type PrintedBar, type SteelPrint } from '@/calculators/schedule/print';
 import { showLength, showWeight } from '@/calculators/schedule/show';
 import { counted } from '@/functions/measure/format';
@@ -8,8 +8,6 @@ import { clipText, paragraph, stacked, textWidth, type Box, type TypeName } from
 import { scheduleHeading } from './schedule';
 import type { Report } from './types';
 
-/** The characters of sizes that fit around a tag's sketch. */
-const SKETCH_ROOM = 44;
 const GAP = 16;
 
 function paintTag({ bar, member }: PrintedBar, { rules, heading }: SteelPrint, width: number, height: number): Html {
@@ -23,8 +21,7 @@ function paintTag({ bar, member }: PrintedBar, { rules, heading }: SteelPrint, w
       height: sides[1].height,
     };
   };
-  const sketch = dimensionedSketch(bar.spec, basis, SKETCH_ROOM);
-  const legs = sketch.lettered ? legList(bar.spec, basis) : [];
+  const legs = legList(bar.spec, basis);
   const above = stacked([
     pair(bar.mark, `${counted(bar.count, 'bar', basis.decimalMark)}, ${bar.size.id}`, 'figure'),
     pair(member, `Cut ${showLength(bar.cutLength, basis)}`, 'section'),
@@ -41,7 +38,7 @@ function paintTag({ bar, member }: PrintedBar, { rules, heading }: SteelPrint, w
     ),
   ]);
   const room = { width, height: Math.max(24, height - above.height - below.height), fontSize: 12, weight: 0.8 };
-  return markup`${above.html}${drawingSvg(sketch, room)}${below.html}`;
+  return markup`${above.html}${drawingSvg(sizedSketch(bar.spec, basis), room)}${below.html}`;
 }
 
 /** A tag for each bundle, ten to a sheet. */

@@ -1,11 +1,4 @@
-import {
-  barTitle,
-  bendingNotes,
-  dimensionedSketch,
-  fixingNotes,
-  legList,
-  radiusText,
-} from '@/calculators/schedule/describe';
+import { barTitle, bendingNotes, fixingNotes, legList, radiusText, sizedSketch } from '@/calculators/schedule/describe';
 import { printedBars, type PrintedBar, type SteelPrint } from '@/calculators/schedule/print';
 import { SCHEDULE_UNITS, showBare, showRun } from '@/calculators/schedule/show';
 import { fromBase } from '@/functions/measure/convert';
@@ -18,16 +11,13 @@ import type { Cell, Table } from './types';
 export const weightText = (kg: number, { unitSystem, decimalMark }: Display): string =>
   formatNumber(fromBase(kg, SCHEDULE_UNITS[unitSystem].weight), decimalMark, 2, 2);
 
-/** Sizes longer than this would run into each other on the sketch, which then shows the letters. */
-const SKETCH_ROOM = 26;
-
 /** Fourteen such rows fit under the first page's head on Letter paper, with room for some flags. */
 const SKETCH_HEIGHT = 50;
 
 function sketchCell(spec: BarSpec, display: Display): Cell {
   if (spec.shape.form === 'bare') return '';
   const flat = spec.shape.legs.length === 1 && !spec.hooks.some(Boolean);
-  return { drawing: dimensionedSketch(spec, display, SKETCH_ROOM), height: flat ? 30 : SKETCH_HEIGHT };
+  return { drawing: sizedSketch(spec, display), height: flat ? 30 : SKETCH_HEIGHT };
 }
 
 function rowOf({ bar, member, flags }: PrintedBar, display: Display): Cell[] {

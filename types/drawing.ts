@@ -27,4 +27,9 @@ export interface DimensionLine {
 export interface Drawing {
   outlines: Outline[];
   dimensions: DimensionLine[];
+  /**
+   * For a small box. Labels stand close, and move clear of the lines and of each other. If one cannot, all give way to
+   * their keys, and a key that has no room is left out.
+   */
+  compact?: boolean;
 }

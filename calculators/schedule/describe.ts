@@ -57,17 +57,21 @@ export const letteredSketch = (spec: BarSpec): Drawing => sketchBar(spec, (lette
 export const fullSketch = (spec: BarSpec, display: Display): Drawing =>
   sketchBar(spec, (letter) => `${letter} ${letterText(spec, letter, display) ?? ''}`.trim());
 
-/** The sketch with its sizes, or its letters if those take more than `room` characters. A link's hook is left to the notes. */
-export function dimensionedSketch(spec: BarSpec, display: Display, room = Infinity): Drawing & { lettered?: true } {
-  const sketch = (labelOf: (letter: string) => string): Drawing =>
-    sketchBar(spec, (letter) => (letter === linkHookKey(spec.shape) ? undefined : labelOf(letter)));
-  const drawing = sketch((letter) => {
+/** The sketch with its sizes, which give way to the letters where they would collide. A link's hook is left to the notes. */
+export function sizedSketch(spec: BarSpec, display: Display): Drawing {
+  const labelOf = (letter: string): string | undefined => {
+    if (letter === linkHookKey(spec.shape)) return undefined;
     const size = letterText(spec, letter, display);
     return size && letter === 'R' ? `R ${size}` : (size ?? letter);
-  });
-  return drawing.dimensions.map(({ label }) => label).join('').length <= room
-    ? drawing
-    : { ...sketch((letter) => letter), lettered: true };
+  };
+  return { ...sketchBar(spec, labelOf), compact: true };
+}
+
+/** The same for a list's row, which shows the letters once the sizes take more than `room` characters. */
+export function dimensionedSketch(spec: BarSpec, display: Display, room: number): Drawing {
+  const sized = sizedSketch(spec, display);
+  if (sized.dimensions.map(({ label }) => label).join('').length <= room) return sized;
+  return { ...sized, dimensions: sized.dimensions.map((dimension) => ({ ...dimension, label: dimension.key })) };
 }
 
 /** What a bender needs that the sketch does not say: the hooks, and the turns of code 99. */
