@@ -28,11 +28,20 @@ const styles = StyleSheet.create({
   contained: Platform.OS === 'web' ? (CONTAINED as object) : {},
 });
 
+/** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
+function focusInBrowser(input: HTMLInputElement, selects?: boolean): void {
+  // By the next frame, the key bar has taken its room.
+  requestAnimationFrame(() => input.scrollIntoView({ block: 'nearest' }));
+  if (selects) input.select();
+}
+
 /** The bare input, to stand in a bordered row. A sheet rises with the keyboard only for its own input, which throws on the web. */
 export function TextBox({
   style,
   value,
   onChangeText,
+  selectTextOnFocus,
+  onFocus,
   onBlur,
   ...props
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
@@ -55,6 +64,11 @@ export function TextBox({
         keepTyping();
         if (inSheet) setKeyed(text);
         onChangeText?.(text);
+      }}
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+      onFocus={(event) => {
+        if (Platform.OS === 'web') focusInBrowser(event.target as unknown as HTMLInputElement, selectTextOnFocus);
+        onFocus?.(event);
       }}
       onBlur={(event) => {
         endTyping();

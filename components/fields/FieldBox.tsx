@@ -8,7 +8,7 @@ import { useExtraKeys } from './useExtraKeys';
 export const FocusedText = createContext('');
 
 const LITERAL = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
-const NUMBER_PAD = { ...LITERAL, selectTextOnFocus: Platform.OS !== 'web' };
+const NUMBER_PAD = { ...LITERAL, selectTextOnFocus: true };
 
 const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
   numeric: { ...NUMBER_PAD, inputMode: 'numeric' },
@@ -31,13 +31,6 @@ const KEYBOARDS: Record<TypedControl['keyboard'], TextInputProps> = {
 
 /** Half a row has just room for 24' 6 1/2". */
 const { besideUnit } = StyleSheet.create({ besideUnit: { paddingRight: 0 } });
-
-/** A browser leaves a half-hidden field where it is, and its selectTextOnFocus acts on a timer that can swallow the first key. */
-function focusInBrowser(input: HTMLInputElement): void {
-  // By the next frame, the key bar has taken its room.
-  requestAnimationFrame(() => input.scrollIntoView({ block: 'nearest' }));
-  if (input.inputMode) input.select();
-}
 
 interface Props {
   control: TypedControl;
@@ -71,10 +64,7 @@ export function FieldBox({ control, actions }: Props): ReactElement {
       {...KEYBOARDS[keyboard]}
       {...typing}
       onSubmitEditing={keyboard === 'paragraph' ? undefined : () => onNext(key)}
-      onFocus={({ target }) => {
-        if (Platform.OS === 'web') focusInBrowser(target as unknown as HTMLInputElement);
-        onActive(key, true);
-      }}
+      onFocus={() => onActive(key, true)}
       onBlur={() => onActive(key, false)}
     />
   );
