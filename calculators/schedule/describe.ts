@@ -67,13 +67,6 @@ export function sizedSketch(spec: BarSpec, display: Display): Drawing {
   return { ...sketchBar(spec, labelOf), compact: true };
 }
 
-/** The same for a list's row, which shows the letters once the sizes take more than `room` characters. */
-export function dimensionedSketch(spec: BarSpec, display: Display, room: number): Drawing {
-  const sized = sizedSketch(spec, display);
-  if (sized.dimensions.map(({ label }) => label).join('').length <= room) return sized;
-  return { ...sized, dimensions: sized.dimensions.map((dimension) => ({ ...dimension, label: dimension.key })) };
-}
-
 /** What a bender needs that the sketch does not say: the hooks, and the turns of code 99. */
 export function bendingNotes({ spec, cut }: ScheduledBar, display: Display): string[] {
   const degrees = (turn: number): string => `${formatNumber(Math.abs(turn), display.decimalMark, 1)}°`;

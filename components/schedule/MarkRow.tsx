@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { barName, countText, dimensionedSketch, markTitle, plainSketch } from '@/calculators/schedule/describe';
+import { barName, countText, markTitle, plainSketch, sizedSketch } from '@/calculators/schedule/describe';
 import type { ListedMark } from '@/calculators/schedule/listMark';
 import { showWeight } from '@/calculators/schedule/show';
 import { sumAll } from '@/calculators/schedule/subtotals';
@@ -21,7 +21,7 @@ interface Props {
 
 function RowSketch({ mark: { read }, display, wide }: Pick<Props, 'mark' | 'display' | 'wide'>): ReactElement {
   const box = wide ? { width: 200, height: 72 } : { width: 60, height: 42 };
-  const drawing = wide ? dimensionedSketch(read.spec, display, 32) : plainSketch(read.spec);
+  const drawing = wide ? sizedSketch(read.spec, display) : plainSketch(read.spec);
   return (
     <View testID="sketch" className="items-center justify-center rounded-sm bg-tint" style={box}>
       {read.spec.shape.form === 'bare' ? (
