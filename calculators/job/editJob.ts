@@ -1,7 +1,8 @@
 import { numberMarks } from '@/calculators/schedule/numbering';
 import type { Basis } from '@/types/basis';
 import type { JobState } from '@/types/job';
+import { keepNames } from './memberNames';
 
-/** Every edit of a job passes through here, so that the marks it makes are numbered with it. */
+/** Every edit of a job passes through here, so that members keep their names and new marks are numbered. */
 export const editJob = (job: JobState, basis: Basis, change: (job: JobState) => JobState): JobState =>
-  numberMarks(change(job), basis);
+  numberMarks(keepNames(job, change(job)), basis);

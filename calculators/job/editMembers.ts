@@ -9,6 +9,7 @@ import type { Entry } from '@/types/measure';
 import type { ShapeKey } from '@/types/pour';
 import { fail, ok, type Result } from '@/types/result';
 import { emptyMember } from './freshJob';
+import { isOnlyNumbered, withName } from './memberNames';
 
 export const findMember = (job: JobState, id: string): Member | undefined =>
   job.members.find((member) => member.id === id);
@@ -43,12 +44,8 @@ export function duplicateMember(job: JobState, id: string, copyId = newId()): Re
   const member = findMember(job, id);
   if (!member) return ok(job);
   const name = member.entries.name?.text.trim();
-  const copy: Member = {
-    ...member,
-    id: copyId,
-    entries: name ? { ...member.entries, name: { text: `${name} copy`.slice(0, LIMITS.name) } } : member.entries,
-    ...copySteel(member),
-  };
+  const copyName = name && !isOnlyNumbered(member) ? `${name} copy`.slice(0, LIMITS.name) : '';
+  const copy: Member = { ...withName(member, copyName), id: copyId, ...copySteel(member) };
   return insertMember(job, copy, job.members.indexOf(member) + 1);
 }
 

@@ -3,6 +3,7 @@ import { MEMBER_SHAPES } from '@/calculators/concrete/shapes';
 import type { Basis } from '@/types/basis';
 import type { JobState, Member } from '@/types/job';
 import type { ShapeKey } from '@/types/pour';
+import { nameMembers } from './memberNames';
 import { readSizes, type FollowedSlab, type MemberSizes } from './readSizes';
 import type { SizedMember } from './types';
 
@@ -13,18 +14,6 @@ const SLAB_SHAPES: readonly (ShapeKey | undefined)[] = ['slab', 'circularSlab', 
 
 /** Whether a beam or a column can stand under it. */
 export const isSlab = ({ shape }: Member): boolean => SLAB_SHAPES.includes(shape);
-
-/** The user's name for each member, or else its shape's: "Beam 2" is the second beam. */
-export function nameMembers(members: readonly Member[]): string[] {
-  const seen: Record<string, number> = {};
-  return members.map(({ shape, entries }) => {
-    const own = entries.name?.text.trim() ?? '';
-    if (!shape) return own;
-    const { title } = MEMBER_SHAPES[shape];
-    seen[title] = (seen[title] ?? 0) + 1;
-    return own || `${title} ${seen[title]}`;
-  });
-}
 
 const known = new WeakMap<Member, { context: string; slab?: FollowedSlab; sized: MemberReading }>();
 const knownLists = new WeakMap<readonly Member[], { context: string; sized: MemberReading[] }>();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { duplicateMember, insertMember, moveMember, removeMember } from '@/calculators/job/editMembers';
-import { nameMembers } from '@/calculators/job/sizeMembers';
+import { nameMembers } from '@/calculators/job/memberNames';
 import { Button, IconButton } from '@/components/common/Button';
 import { toast } from '@/components/common/toast';
 import { newId } from '@/functions/newId';
