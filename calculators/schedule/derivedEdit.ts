@@ -34,12 +34,17 @@ const UNSAID: Record<string, string> = {
 
 const isSameEntry = (a: Entry, b: Entry): boolean => a.text === b.text && a.unit === b.unit;
 
-/** What to keep so that a derived mark reads as `entries`. Typed back to what was derived, it is no longer edited. */
-export function keepEdit(derived: Entries, { mark, ...entries }: Entries): KeptMark {
+/**
+ * What to keep so that a derived mark reads as `entries`. An entry that is typed back to what was derived is no longer
+ * an edit. One that stands as it was typed `before` still is, though its member has come to agree with it.
+ */
+export function keepEdit(derived: Entries, { mark, ...entries }: Entries, before: Entries = {}): KeptMark {
   const changed: Entries = {};
   for (const key of Object.keys({ ...derived, ...entries })) {
     const unsaid = { text: UNSAID[key] ?? '' };
-    if (!isSameEntry(entries[key] ?? unsaid, derived[key] ?? unsaid)) changed[key] = entries[key] ?? unsaid;
+    const entry = entries[key] ?? unsaid;
+    const stands = before[key] && isSameEntry(entry, before[key]);
+    if (stands || !isSameEntry(entry, derived[key] ?? unsaid)) changed[key] = entry;
   }
   return { mark: mark?.text, ...(Object.keys(changed).length > 0 && { edit: { entries: changed, over: derived } }) };
 }

@@ -79,9 +79,9 @@ export function changeMark(
   const sized = sizeMembers(job, basis).find(({ member }) => member.id === memberId);
   const made = sized && derivedMarksOf(sized, scheduleRules(job, basis)).find(({ key }) => key === markId)?.entries;
   if (!made) return job;
-  return inMember(job, memberId, ({ derived }) => ({
-    derived: { ...derived, [markId]: keepEdit(made, change(entriesOfDerived(made, derived[markId]))) },
-  }));
+  const kept = sized.member.derived[markId];
+  const edited = keepEdit(made, change(entriesOfDerived(made, kept)), kept?.edit?.entries);
+  return inMember(job, memberId, ({ derived }) => ({ derived: { ...derived, [markId]: edited } }));
 }
 
 /** Lets an edit stand over what its member now makes, which takes its flag away. */

@@ -35,7 +35,7 @@ export interface ListedMark extends WithProblem {
 
 const STATED_TOLERANCE: Record<UnitSystem, number> = { metric: toBase(25, 'mm'), imperial: toBase(1, 'in') };
 
-export const MOVED = 'Its member has changed since this mark was edited';
+export const MOVED = 'Its member changed after this edit';
 
 type Laps = Pick<ListedMark, 'bars' | 'flags' | 'unlapped'>;
 

@@ -17,12 +17,11 @@ import { scheduleRules } from './rules';
 const isOwn = (key: string): boolean =>
   isLetter(key) || ['each', 'span', 'spacing', 'stated', 'lap', 'overStock', 'note'].includes(key);
 
-/** The names that the job's marks take up, but for the mark at `except`. */
-export function takenNames(job: JobState, basis: Basis, except?: MarkPlace): Set<string> {
-  const others = readSchedule(job, basis).members.flatMap(({ id, marks }) =>
-    id === except?.memberId ? marks.filter((mark) => mark.id !== except.markId) : marks,
-  );
-  return new Set(others.flatMap((mark) => namesOf(mark)));
+/** The names that the job's marks take up, and those that its members hold for bars that a revision may bring back. */
+export function takenNames(job: JobState, basis: Basis): Set<string> {
+  const listed = readSchedule(job, basis).members.flatMap(({ marks }) => marks.flatMap((mark) => namesOf(mark)));
+  const held = job.members.flatMap(({ derived }) => Object.values(derived).flatMap(({ mark }) => mark ?? []));
+  return new Set([...listed, ...held.map(markKey)]);
 }
 
 /** The next number, in the series of `after`. A series that the user is typing runs on from their own number: B1, B2. */

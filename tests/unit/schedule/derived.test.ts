@@ -4,6 +4,7 @@ import { editJob } from '@/calculators/job/editJob';
 import { duplicateMember, insertMember, removeMember, setMemberEntry } from '@/calculators/job/editMembers';
 import { switchJob } from '@/calculators/job/switchJob';
 import { enterBars } from '@/calculators/members/edit';
+import { appendMembers } from '@/calculators/schedule/appendMembers';
 import { findScheduleDoubts } from '@/calculators/schedule/doubts';
 import { addMark, changeMark, keepMarkEdit, resetMark } from '@/calculators/schedule/editMarks';
 import { MOVED } from '@/calculators/schedule/listMark';
@@ -37,6 +38,13 @@ function addChairs(job) {
 }
 
 describe('derived marks', () => {
+  it('hold their numbers against an import while their set is empty', () => {
+    const crosswise = (text) => (job) => enterBars(job, first, { crosswise: { text } });
+    const file = [{ name: 'Lintel', marks: [typed({ mark: '02', code: '00', size: '10 mm', A: 900, each: 2 })] }];
+    const job = edited(JOB, crosswise('0'), (now) => appendMembers(now, BASIS, file).value.job, crosswise('10@150'));
+    expect(names(job)).toEqual(['01', '02', '03', '04', '02-2']);
+  });
+
   it('keep their numbers and the chairs beside them when the slab is widened and counted', () => {
     expect(barsIn(edited(JOB, addChairs, resize('width', '3.6'), resize('count', '2')))).toEqual([
       ['01', 2 * 25, 3960],
@@ -114,6 +122,14 @@ describe('an edited derived mark', () => {
     expect(steelTakeoff(wider, BASIS).value.doubts.map(({ caution }) => caution)).toEqual(['Check mark 01']);
     const kept = keepMarkEdit(wider, BASIS, place);
     expect([barsIn(kept)[0], state(kept).moved]).toEqual([['01', 25, 4200], false]);
+  });
+
+  it('stays an edit when it is kept over a member that has come to agree with it', () => {
+    // 3.6 m makes 25 bars, as the edit does, and 3 m makes 21.
+    const agreeing = edited(JOB, type({ each: 25 }), resize('width', '3.6'));
+    const back = edited(keepMarkEdit(agreeing, BASIS, place), resize('width', '3'));
+    expect([barsIn(back)[0], state(back).moved]).toEqual([['01', 25, 3960], true]);
+    expect(state(edited(back, type({ each: 21 }))).edited).toBe(false);
   });
 
   it('can be reset, and keeps its number', () => {
