@@ -7,6 +7,7 @@ import { reinforce } from '@/calculators/members/reinforce';
 import { hasSteel, readSteel } from '@/calculators/schedule/readSteel';
 import type { ScheduleRules } from '@/calculators/schedule/rules';
 import { showWeight } from '@/calculators/schedule/show';
+import { sumOf } from '@/functions/measure/arithmetic';
 import { counted, formatNumber } from '@/functions/measure/format';
 import { findSizeDoubts } from './memberDoubts';
 import type { MemberReading } from './sizeMembers';
@@ -61,7 +62,12 @@ export function describeMember(
     member.shape
       ? shareUnits(describeSizes(MEMBER_SHAPES[member.shape], form.reading, mark))
       : (steel?.summary ?? 'No marks yet'),
-    voids.length > 0 && counted(voids.length, 'void', mark),
+    voids.length > 0 &&
+      counted(
+        sumOf(voids, ({ form }) => form.reading.values.count ?? 1),
+        'void',
+        mark,
+      ),
   ];
   const grade = parts[0]?.grade?.name;
   return {

@@ -78,8 +78,9 @@ export function panelOf(drawn: Drawn): Result<Panel> {
     const way = wayOutside(opening, panel);
     if (way === undefined) continue;
     const key = placeKey(opening.id, way);
+    const several = groups.some(({ id, count }) => id === opening.id && count > 1);
     return key in drawn.typedValues
-      ? fail('From there the void runs past the edge', key)
+      ? fail(`From there ${several ? 'the last of these voids' : 'the void'} runs past the edge`, key)
       : fail('The voids do not fit in the member. Check their sizes, or let the bars run on.', 'atVoids');
   }
   return ok(panel);

@@ -143,11 +143,13 @@ export function PriceSheet({ project: opened, itemId, onClose }: Props): ReactEl
   const [item, ...following] = findUnpriced(project, skipped, itemId);
   if (!item) return null;
   const goods = item.ownPrice ? undefined : goodsOf(item);
+  // A price by weight holds for every size, and one for a bar does not.
+  const perBar = item.unit === 'bar';
   const onSaved = (saved: Project): void =>
     findUnpriced(saved, skipped, itemId).length > 0 ? setProject(saved) : onClose();
   return (
     <Sheet
-      title={goods?.kind === 'steel' ? goodsName({ ...goods, size: undefined }) : item.description}
+      title={goods?.kind === 'steel' && !perBar ? goodsName({ ...goods, size: undefined }) : item.description}
       subtitle={following.length > 0 ? `${following.length} more to price after this` : 'Set its unit and rate'}
       onClose={onClose}
     >
