@@ -58,11 +58,12 @@ export function CustomEditor(): ReactElement {
       () => router.dismissTo('/'),
     );
   };
-  const inputs = (fields: Field[]): ReactElement => (
+  const inputs = (fields: Field[], isNew = false): ReactElement => (
     <FieldList
       bare
       fields={fields}
       reading={reading}
+      autoFocus={isNew ? fields[0].key : undefined}
       showMissing={tried}
       onChange={(key, entry) => setDraft((now) => ({ ...now, entries: { ...now.entries, [key]: entry } }))}
     />
@@ -83,7 +84,7 @@ export function CustomEditor(): ReactElement {
         {LISTS.flatMap(({ list, noun, most }) => [
           ...draft[list].map((row, at) => (
             <Card key={row}>
-              {inputs(form[list][at])}
+              {inputs(form[list][at], !first[list].includes(row))}
               {draft[list].length > 1 && (
                 <Button
                   kind="plain"

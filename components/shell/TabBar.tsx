@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Pressable } from '@/components/common/Pressable';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -33,7 +33,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-label={label}
               aria-selected={chosen}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                Keyboard.dismiss();
+                navigation.navigate(name);
+              }}
               className="max-w-40 grow items-center py-1.5 active:opacity-60"
             >
               <View

@@ -1,9 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SIGNS } from '@/calculators/plain/tape';
 import { Icon } from '@/components/common/Icon';
 import { Pressable } from '@/components/common/Pressable';
 import { Text } from '@/components/common/Text';
+import { useToastsAbove } from '@/components/common/toast';
 import { fractionRow, sixteenthKey } from '@/functions/tape/fractionKeys';
 import type { TapeKey } from '@/functions/tape/press';
 import { isSign } from '@/functions/tape/readTape';
@@ -64,8 +65,13 @@ interface Props extends Pick<KeyProps, 'onKey'> {
 }
 
 export function Keypad({ top, fraction, mark, onKey }: Props): ReactElement {
+  const [height, setHeight] = useState(0);
+  useToastsAbove(height);
   return (
-    <View className="max-h-[380px] min-h-[270px] w-full max-w-[560px] flex-[2] self-center px-[9px] pb-1">
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      className="max-h-[380px] min-h-[270px] w-full max-w-[560px] flex-[2] self-center px-[9px] pb-1"
+    >
       <View className="flex-1 flex-row px-px">
         {fractionRow(fraction).map((key, at) => (
           <Key key={at} small name={key} onKey={onKey} />

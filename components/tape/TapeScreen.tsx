@@ -3,7 +3,7 @@ import type { Calculator } from '@/calculators/types';
 import { CalculatorHeader } from '@/components/calculator/CalculatorHeader';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { toast } from '@/components/common/toast';
+import { dismissToast, toast } from '@/components/common/toast';
 import { TotalBanner } from '@/components/common/TotalBanner';
 import { SaveFooter } from '@/components/saving/SaveFooter';
 import { formatAmount, formatMixed } from '@/functions/tape/amount';
@@ -63,6 +63,8 @@ export function TapeScreen({ calculator, work }: { calculator: Calculator; work:
   const put = (next: string[]): void => work.update((now) => ({ ...now, keys: next }));
   function onKey(key: TapeKey): void {
     tapFeedback();
+    // An Undo of Clear would now lose what has been keyed since.
+    dismissToast();
     const { keys } = typed.get();
     const pressed = press(keys, key);
     setRefusal(pressed.ok ? undefined : { keys, error: pressed.error });

@@ -48,3 +48,32 @@ test('a doubt brings its cure into sight, and takes no tap from the control unde
     await page.mouse.click(x + 20, y + 20, { delay: 50 });
     await field('Void length').waitFor();
   }));
+
+test('keys follow the user to a new row, and stop at another tab', () =>
+  withApp(async (app) => {
+    const { page, press, field } = app;
+    await press('Settings');
+    await field('Company name').fill('Ridge');
+    await press('Calculators');
+    await page.keyboard.type('sand');
+    await press('Settings');
+    assert.equal(await field('Company name').inputValue(), 'Ridge');
+
+    await app.open('/custom/new');
+    await field('Name').fill('Posts');
+    await press('Add variable');
+    await page.keyboard.type('gap');
+    assert.equal(await field('Variable 3').inputValue(), 'gap');
+  }));
+
+test('a toast covers no key of the keypad, and its Undo goes with the next key', () =>
+  withApp(async (app) => {
+    const { press, control } = app;
+    for (const key of ['Feet-inches', '1', '0', 'ft', '÷', '7', '×', '7', '=', 'Clear']) await press(key);
+    await app.see('Tape cleared');
+    await app.shot('keypad-toast');
+    const [undo, top] = await Promise.all(['Undo', '1/2'].map((name) => control(name).boundingBox()));
+    assert.ok(undo.y + undo.height <= top.y, 'The toast covers the keys');
+    await press('3');
+    await control('Undo').waitFor({ state: 'hidden' });
+  }));
