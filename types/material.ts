@@ -36,6 +36,8 @@ export const goodsSchema = z.object({
   measure: z.optional(measureKeySchema),
   /** The custom calculator whose result it is. */
   customId: z.optional(z.string()),
+  /** The key of the lines that ask for it, where its name changes with a label or a unit. A project's rate goes by this. */
+  lineKey: z.optional(z.string()),
 });
 export type Goods = z.infer<typeof goodsSchema>;
 export type GoodsKind = Goods['kind'];

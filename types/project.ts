@@ -57,9 +57,9 @@ export const projectSchema = z.object({
   updatedAt: z.string(),
   currency: z.string(),
   taxPct: z.number().check(z.gte(0), z.lte(100)),
-  /** The one price of each goods, by `goodsKey`. */
+  /** The one price of each goods, by `rateKey`. */
   rates: z.optional(z.record(z.string(), priceSchema)),
-  /** The calculations that the bill follows, by id, each with the keys of its lines that the user deleted. */
+  /** The calculations that the bill follows, by id, each with the names (`namesOf`) of its lines that the user deleted. */
   billed: z.optional(z.record(z.string(), z.object({ deleted: z.array(z.string()) }))),
   items: z.array(boqItemSchema),
   ...quoteFields,

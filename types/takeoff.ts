@@ -7,8 +7,10 @@ const size = z.optional(z.number().check(z.positive()));
 
 /** One material that a calculation needs, before it is priced. */
 export const materialLineSchema = z.object({
-  /** Unique within its calculation, and the same after an edit: `cement`, `steel:16 mm`. */
+  /** Unique within its calculation, and made of nothing that a unit or a label changes: `cement`, `steel:16 mm`. */
   key: z.string(),
+  /** The members that it is laid under. It stays the same line of a bill while it keeps one, whatever its key. */
+  memberIds: z.optional(z.array(z.string())),
   kind: z.enum([
     'cement',
     'sand',

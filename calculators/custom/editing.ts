@@ -7,7 +7,7 @@ import { nameProblem } from '@/functions/formula/tokens';
 import type { Basis } from '@/types/basis';
 import type { CustomCalc } from '@/types/customCalc';
 import type { Entries } from '@/types/measure';
-import { UNNAMED_RESULT } from './index';
+import { formulaId, UNNAMED_RESULT } from './index';
 
 /** A custom calculator as typed. Each variable and formula is a row, whose entries are keyed `row:part`. */
 export interface CustomDraft {
@@ -30,7 +30,7 @@ export function draftOf(custom: CustomCalc | undefined): CustomDraft {
   const entries = Object.assign(
     { name: { text: name } },
     ...variables.map((parts, at) => rowEntries(variableRows[at], parts)),
-    ...formulas.map((parts, at) => rowEntries(formulaRows[at], parts)),
+    ...formulas.map((parts, at) => rowEntries(formulaRows[at], { ...parts, id: formulaId(parts) })),
   );
   return { entries, variables: variableRows, formulas: formulaRows };
 }
@@ -82,18 +82,17 @@ export function customForm({ entries, ...rows }: CustomDraft, basis: Basis): Cus
   };
 }
 
-/** The calculator in a valid form. */
+/** The calculator in a valid form. A formula keeps its id, and one that was just added takes that of its row. */
 export const customOf = (
   id: string,
-  { variables, formulas }: CustomDraft,
+  { entries, variables, formulas }: CustomDraft,
   { texts }: Reading,
 ): Omit<CustomCalc, 'updatedAt'> => ({
   id,
   name: texts.name,
   variables: variables.map((row) => ({ name: texts[`${row}:name`], unit: texts[`${row}:unit`] })),
-  formulas: formulas.map((row) => ({
-    label: texts[`${row}:label`],
-    expr: texts[`${row}:expr`],
-    unit: texts[`${row}:unit`],
-  })),
+  formulas: formulas.map((row) => {
+    const [own, label] = [entries[`${row}:id`]?.text ?? row, texts[`${row}:label`]];
+    return { ...(own !== label && { id: own }), label, expr: texts[`${row}:expr`], unit: texts[`${row}:unit`] };
+  }),
 });

@@ -13,6 +13,8 @@ const fieldKey = (name: string): string => `variable:${name}`;
 
 export const UNNAMED_RESULT = 'Result';
 
+export const formulaId = ({ id, label }: { id?: string; label: string }): string => id ?? label;
+
 const fitsBill = ({ value }: Figure): boolean => value >= 0 && value <= LIMITS.quantity;
 
 /** A result with a unit is a quantity that can be billed. One that was never named goes by its calculator's name. */
@@ -54,8 +56,9 @@ export const customCalculator = ({ id, name, variables, formulas }: CustomCalc):
   compute: ({ values }, { decimalMark }) => {
     const known = new Map(variables.map((variable) => [variable.name, values[fieldKey(variable.name)]]));
     let error: string | undefined;
-    const results = formulas.map(({ label, expr, unit }, at): Figure => {
-      const key = `result:${label}`;
+    const results = formulas.map((formula, at): Figure => {
+      const { label, expr, unit } = formula;
+      const key = `result:${formulaId(formula)}`;
       const result = evaluateFormula(expr, known, decimalMark);
       if (result.ok) return decimalFigure(key, label, result.value, unit, decimalMark);
       // The first formula's label is on the banner already.

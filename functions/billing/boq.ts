@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { formatNumber } from '@/functions/measure/format';
 import type { BoqItem, Project } from '@/types/project';
+import type { MaterialLine } from '@/types/takeoff';
 import type { ItemFigures } from './items';
 
 export const withItems = (project: Project, items: BoqItem[]): Project => ({
@@ -11,6 +12,12 @@ export const withItems = (project: Project, items: BoqItem[]): Project => ({
 /** One of the lines that this calculation yields, and not one that the user tied to it. */
 export const isLineOf = (item: ItemFigures, calculationId: string): boolean =>
   item.calculationId === calculationId && item.source !== undefined && !item.measure;
+
+/** What a calculation's line is known by: its key, and its place in each of its members. */
+export const namesOf = ({ key, kind, memberIds = [] }: MaterialLine): string[] => [
+  key,
+  ...memberIds.map((id) => `${kind}@${id}`),
+];
 
 /** Replaces the item with this id. A new one follows the lines of its calculation, or else goes to the end. */
 export function putItem(project: Project, id: string, figures: ItemFigures): Project {
@@ -34,7 +41,8 @@ export function removeItem(project: Project, id: string): Project {
   if (!calculationId || !gone.source || gone.measure) return rest;
   const { [calculationId]: own, ...others } = project.billed ?? {};
   if (!rest.items.some((item) => isLineOf(item, calculationId))) return { ...rest, billed: others };
-  return { ...rest, billed: { ...others, [calculationId]: { deleted: [...(own?.deleted ?? []), gone.source.key] } } };
+  const deleted = [...(own?.deleted ?? []), ...namesOf(gone.source)];
+  return { ...rest, billed: { ...others, [calculationId]: { deleted } } };
 }
 
 /** Why these lines cannot be in a BOQ, if they cannot. */

@@ -7,6 +7,7 @@ import type { BoqItem, Project } from '@/types/project';
 import type { MaterialLine, MeasureKey, Measures } from '@/types/takeoff';
 import { isLineOf, withItems } from './boq';
 import { goodsOf, priceOf, withoutPrice, withPrice, type ItemFigures } from './items';
+import { matchLines } from './match';
 import { QUANTITY_DECIMALS } from './pricing';
 import { atProjectRate, rateKeys, withLibraryRate, withRates } from './rates';
 
@@ -25,9 +26,6 @@ export function measureLine(measure: MeasureKey, measures: Measures = {}): Mater
 
 export const isBilled = (project: Project, calculationId: string): boolean =>
   project.billed?.[calculationId] !== undefined;
-
-const wantedLines = (project: Project, { id, lines }: Billable): MaterialLine[] =>
-  lines.filter(({ key }) => project.billed?.[id]?.deleted.includes(key) === false);
 
 function newItem(project: Project, calculationId: string, source: MaterialLine): BoqItem {
   let id = `${calculationId}-${source.key.replace(/[^a-z\d]/gi, (sign) => `_${sign.charCodeAt(0)}_`)}`;
@@ -56,9 +54,9 @@ function onSource(before: BoqItem, source: MaterialLine): BoqItem {
  * yields go, and new ones follow the last of its own. Goods that the project has no rate for take the Library's.
  */
 export function followCalculation(project: Project, calculation: Billable, library: Library): Project {
-  const { id, measures } = calculation;
+  const { id, lines, measures } = calculation;
   if (!isBilled(project, id) && !project.items.some((item) => item.calculationId === id)) return project;
-  const waiting = new Map(wantedLines(project, calculation).map((line) => [line.key, line]));
+  const { sources, added, deleted } = matchLines(project, id, lines);
   const held = project.rates ?? {};
   let rates = held;
   const follow = (before: BoqItem, source: MaterialLine): BoqItem => {
@@ -71,18 +69,17 @@ export function followCalculation(project: Project, calculation: Billable, libra
   const items: BoqItem[] = [];
   let end: number | undefined;
   for (const item of project.items) {
-    if (item.source && isLineOf(item, id)) {
-      const line = waiting.get(item.source.key);
-      waiting.delete(item.source.key);
+    if (isLineOf(item, id)) {
+      const line = sources.get(item);
       if (line) items.push(follow(item, line));
       end = items.length;
     } else {
       items.push(item.calculationId === id && item.measure ? follow(item, measureLine(item.measure, measures)) : item);
     }
   }
-  const added = [...waiting.values()].map((line) => follow(newItem(project, id, line), line));
-  items.splice(end ?? items.length, 0, ...added);
-  const followed = withItems(project, items);
+  items.splice(end ?? items.length, 0, ...added.map((line) => follow(newItem(project, id, line), line)));
+  const billed = isBilled(project, id) && { billed: { ...project.billed, [id]: { deleted } } };
+  const followed = withItems({ ...project, ...billed }, items);
   return rates === held ? followed : withRates(followed, rates);
 }
 
@@ -127,10 +124,9 @@ function staleItems(project: Project, { id, lines, measures }: Billable): BoqIte
   });
 }
 
-export function isOutOfDate(project: Project, calculation: Billable): boolean {
-  const present = project.items.filter((item) => isLineOf(item, calculation.id));
-  return present.length < wantedLines(project, calculation).length || staleItems(project, calculation).length > 0;
-}
+export const isOutOfDate = (project: Project, calculation: Billable): boolean =>
+  matchLines(project, calculation.id, calculation.lines).added.length > 0 ||
+  staleItems(project, calculation).length > 0;
 
 /** The ids of all the lines that no longer say what their calculations do. */
 export const staleIds = (project: Project, calculations: readonly Billable[]): Set<string> =>

@@ -18,7 +18,8 @@ export function goodsOfLine({ kind, key, description, size, grade, customId }: M
   }
   const unit = kind === 'masonry' && MASONRY_UNITS.find(({ value }) => key === `units:${value}`);
   if (unit) return { kind: unit.noun, size: sidesText(unit.size.map((side) => Math.round(side * 1000))) };
-  return { kind: 'other', name: description, ...(customId && { customId }) };
+  const mayBeRenamed = kind === 'masonry' || customId !== undefined;
+  return { kind: 'other', name: description, ...(customId && { customId }), ...(mayBeRenamed && { lineKey: key }) };
 }
 
 function gradeOf({ kind, grade }: Goods): string {
@@ -26,11 +27,15 @@ function gradeOf({ kind, grade }: Goods): string {
   return kind === 'readyMix' ? gradeKey(grade) : grade.toLowerCase().replace(/^(fe|grade|gr)|[\s.-]/g, '');
 }
 
-/** The same for the same goods, however they were typed. Projects store their rates under it, so it never changes. */
+/** The same for the same goods, however they were typed. */
 export const goodsKey = (goods: Goods): string =>
   [goods.kind, goods.size, gradeOf(goods), goods.measure, goods.customId, nameKey(goods.name ?? '')]
     .join('|')
     .replace(/\|+$/, '');
+
+/** Projects store their rates under it, so it never changes. */
+export const rateKey = (goods: Goods): string =>
+  goods.lineKey ? [goods.kind, goods.customId, goods.lineKey].join('|') : goodsKey(goods);
 
 /** "Rebar 16 mm Fe500", "Ready-mix M25", "Excavation" */
 export const goodsName = ({ kind, name, size, grade }: Goods): string =>

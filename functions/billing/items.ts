@@ -2,7 +2,7 @@ import { roundTo } from '@/functions/measure/rounding';
 import type { Goods } from '@/types/material';
 import type { BoqItem, Price } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
-import { goodsOfLine } from './goods';
+import { goodsName, goodsOfLine } from './goods';
 import { packedUnit } from './priceUnit';
 import { figuresAt, isRepacked, QUANTITY_DECIMALS, quantityIn, type Figures } from './pricing';
 import { billedAs } from './weighing';
@@ -28,17 +28,18 @@ export function needOf(item: ItemFigures): MaterialLine {
   const { source, goods, description } = item;
   if (source && !item.typed) return source;
   const typed = item.typed ?? { quantity: item.quantity, unit: item.unit, pack: item.price?.pack };
-  const { mass, length } = packedUnit(typed).holds;
+  const { mass, length, area } = packedUnit(typed).holds;
   const kind = goods?.kind === 'steel' ? 'steel' : 'other';
   const line = source ?? { key: '', kind, description, size: goods?.size, density: item.price?.density };
-  return { ...line, quantity: typed.quantity, unit: typed.unit, kgEach: mass, metresEach: length };
+  return { ...line, quantity: typed.quantity, unit: typed.unit, kgEach: mass, metresEach: length, m2Each: area };
 }
 
 function describe(item: ItemFigures, price?: Price): string {
   const { source } = item;
   if (!source || item.ownDescription || item.measure) return item.description;
-  // "Premix concrete, 80 lb bag" would contradict a unit of 60 lb bags.
-  return price && isRepacked(source, price) ? source.description.replace(/, [^,]+ bag$/, '') : source.description;
+  if (!price || !isRepacked(source, price)) return source.description;
+  // "Premix concrete, 80 lb bag" would contradict a unit of 60 lb bags, as a roll's sides would one of other rolls.
+  return source.m2Each ? goodsName(goodsOfLine(source)) : source.description.replace(/, [^,]+ bag$/, '');
 }
 
 function withFigures(item: ItemFigures, figures: Figures, price?: Price): ItemFigures {

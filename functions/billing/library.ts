@@ -3,7 +3,7 @@ import type { Price } from '@/types/project';
 import type { MaterialLine } from '@/types/takeoff';
 import { covers, goodsKey, nameKey } from './goods';
 import { byWeight, packedUnit, statedSize } from './priceUnit';
-import { figuresAt, isRepacked, quantityIn } from './pricing';
+import { figuresAt, isRepacked, packOf, quantityIn } from './pricing';
 import { barSizesIn } from './sizes';
 
 const currencyKey = (currency: string): string => currency.replace(/[\s.]/g, '').toLowerCase();
@@ -18,6 +18,19 @@ export function materialPrice({ id, name, goods, unit, pack, unitPrice, density 
   const held = pack ?? (goods ? undefined : statedSize(name)?.text);
   return { rate: unitPrice, unit, ...(held && { pack: held }), ...(density && { density }), material: { id, name } };
 }
+
+/** Rolls and sheets have no usual size, so a price that states none holds for the size that it is taken for. */
+function withAreaPack(price: Price, pack: string | undefined): Price {
+  return !price.pack && pack && statedSize(pack)?.holds.area ? { ...price, pack } : price;
+}
+
+/** A material's price as a line takes it. */
+export const priceFor = (material: Material, need: MaterialLine): Price =>
+  withAreaPack(materialPrice(material), packOf(need, material.unit));
+
+/** A material's price in place of the one that was taken from it. */
+export const priceAfter = (material: Material, held: Price): Price =>
+  withAreaPack(materialPrice(material), held.unit === material.unit ? held.pack : undefined);
 
 /** A material's goods, as a line would ask for them. Work goes by its name. */
 export const goodsOfMaterial = ({ goods, name }: Material): Goods | undefined =>

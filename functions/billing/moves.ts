@@ -1,9 +1,9 @@
 // A project keeps its rates when the Library's prices move. These say what has moved, and take it.
 import type { Material } from '@/types/material';
 import type { BoqItem, Price, Project } from '@/types/project';
-import { goodsKey } from './goods';
+import { rateKey } from './goods';
 import { goodsOf, isUnpriced, needOf, withPrice, type ItemFigures } from './items';
-import { findMaterial, isPricedIn, materialPrice, materialWithId } from './library';
+import { findMaterial, isPricedIn, materialWithId, priceAfter, priceFor } from './library';
 import { rateIn } from './pricing';
 import { withRates } from './rates';
 
@@ -29,7 +29,7 @@ export function movedMaterial(
   }
   const material = price?.material && materialWithId(materials, price.material.id);
   if (!price || !material || !isPricedIn(material, currency)) return undefined;
-  const listed = materialPrice(material);
+  const listed = priceAfter(material, price);
   return !isSameRate(item, price, listed) && withPrice(item, listed) ? material : undefined;
 }
 
@@ -45,14 +45,15 @@ export function takeLibraryPrices(
     if (!material) return item;
     moved.set(material.id, material);
     const goods = goodsOf(item);
-    if (!goods || item.ownPrice) return withPrice(item, materialPrice(material)) ?? item;
-    if (isUnpriced(item)) rates[goodsKey(goods)] = materialPrice(material);
+    const price = item.price ? priceAfter(material, item.price) : priceFor(material, needOf(item));
+    if (!goods || item.ownPrice) return withPrice(item, price) ?? item;
+    if (isUnpriced(item)) rates[rateKey(goods)] = price;
     return item;
   });
   if (moved.size === 0) return { project, moved: [] };
   for (const [key, price] of Object.entries(rates)) {
     const material = moved.get(price.material?.id);
-    if (material) rates[key] = materialPrice(material);
+    if (material) rates[key] = priceAfter(material, price);
   }
   return { project: withRates({ ...project, items }, rates), moved: [...moved.values()] };
 }

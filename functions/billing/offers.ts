@@ -1,7 +1,7 @@
 import type { Library, Material } from '@/types/material';
 import type { Price } from '@/types/project';
-import { goodsOf, withPrice, type ItemFigures } from './items';
-import { goodsOfMaterial, isFor, isPricedIn, materialPrice } from './library';
+import { goodsOf, needOf, withPrice, type ItemFigures } from './items';
+import { goodsOfMaterial, isFor, isPricedIn, priceFor } from './library';
 
 /** A Library material, and the line as it would be with it. */
 export interface Offer {
@@ -35,7 +35,7 @@ export function offersFor(line: ItemFigures, { materials, currency }: Library): 
   const isBlank = !line.source && (line.quantity === 0 || line.unit === '');
   const isNamed = line.description !== '' && !materials.some(({ name }) => name === line.description);
   const offers = materials.flatMap((material): Offer[] => {
-    const price = isPricedIn(material, currency) ? materialPrice(material) : undefined;
+    const price = isPricedIn(material, currency) ? priceFor(material, needOf(line)) : undefined;
     const own = line.source ? line : asMaterial(line, material, isNamed);
     const item = isBlank ? inUnitOf(own, material, price) : price && withPrice(own, price);
     return item ? [{ id: material.id, material, item, fits: wanted !== undefined && isFor(material, wanted) }] : [];

@@ -1,8 +1,8 @@
 import type { Goods, Material } from '@/types/material';
 import type { BoqItem, Price, Project } from '@/types/project';
-import { goodsKey } from './goods';
+import { rateKey } from './goods';
 import { goodsOf, isUnpriced, needOf, withoutPrice, withPrice, type ItemFigures } from './items';
-import { findMaterial, materialPrice } from './library';
+import { findMaterial, priceFor } from './library';
 
 type Rates = NonNullable<Project['rates']>;
 
@@ -11,9 +11,9 @@ export const inEverySize = (goods: Goods): Goods => ({ ...goods, size: undefined
 /** Where a project may hold a line's rate, nearest first: a bar takes that of its size and grade, else that of any. */
 export function rateKeys(item: ItemFigures): string[] {
   const goods = goodsOf(item);
-  if (goods?.kind !== 'steel') return goods ? [goodsKey(goods)] : [];
+  if (goods?.kind !== 'steel') return goods ? [rateKey(goods)] : [];
   const ungraded = { ...goods, grade: undefined };
-  return [...new Set([goods, inEverySize(goods), ungraded, inEverySize(ungraded)].map(goodsKey))];
+  return [...new Set([goods, inEverySize(goods), ungraded, inEverySize(ungraded)].map(rateKey))];
 }
 
 /** The key of the rate that a project has for a line's goods. */
@@ -43,7 +43,7 @@ export function withLibraryRate(
   if (!material) return rates;
   // A material that prices several bar sizes does so at one price, that of the day when the project first took it.
   const taken = Object.values(rates).find((price) => price.material?.id === material.id && withPrice(item, price));
-  return { ...rates, [goodsKey(goods)]: taken ?? materialPrice(material) };
+  return { ...rates, [rateKey(goods)]: taken ?? priceFor(material, needOf(item)) };
 }
 
 /**
@@ -63,13 +63,13 @@ export function withRates(project: Project, rates: Rates): Project {
 
 /** Sets the project's one price for some goods, or takes it away. */
 export function setRate(project: Project, goods: Goods, price: Price | undefined): Project {
-  const { [goodsKey(goods)]: _old, ...others } = project.rates ?? {};
-  return withRates(project, price ? { ...others, [goodsKey(goods)]: price } : others);
+  const { [rateKey(goods)]: _old, ...others } = project.rates ?? {};
+  return withRates(project, price ? { ...others, [rateKey(goods)]: price } : others);
 }
 
 /** Sets one price for all sizes of a grade of steel, in place of those that its sizes had. */
 export function setSteelRate(project: Project, goods: Goods, price: Price | undefined): Project {
-  const key = goodsKey(inEverySize(goods));
+  const key = rateKey(inEverySize(goods));
   const isReplaced = (other: string): boolean => other.replace(/^steel\|[^|]*/, 'steel|').replace(/\|$/, '') === key;
   const kept = Object.entries(project.rates ?? {}).filter(([other]) => !isReplaced(other));
   return withRates(project, Object.fromEntries(price ? [...kept, [key, price]] : kept));

@@ -11,8 +11,9 @@ const assumedDensity = (item: ItemFigures): number | undefined =>
 /** A unit as the unit of this line's price: with the pack that it counts, and the density that converts it. */
 export function perUnit(item: ItemFigures, unit: string): Per {
   const { price } = item;
-  if (price && unit === item.unit && price.unit === unit) return { unit, pack: price.pack, density: price.density };
   const need = needOf(item);
+  if (price && unit === item.unit && price.unit === unit)
+    return { unit, pack: price.pack ?? packOf(need, unit), density: price.density };
   const density = price?.density ?? (quantityIn(need, { unit }) === undefined ? assumedDensity(item) : undefined);
   return { unit, pack: packOf(need, unit), density };
 }

@@ -1,11 +1,11 @@
 import { adoptLines } from '@/functions/billing/adopt';
-import { gradeKey } from '@/functions/concrete/grades';
 import { startFrom } from '@/functions/history/edits';
 import type { Calculation } from '@/types/calculation';
 import type { Library } from '@/types/material';
 import type { Project } from '@/types/project';
 import type { StoredRecord } from '@/types/stored';
 import type { MaterialLine } from '@/types/takeoff';
+import { keyNow } from './lineKeys';
 import type { Old } from './schemas';
 import { convertCalculation } from './work';
 
@@ -16,14 +16,9 @@ export interface OldProject {
   notes: Old<'note'>[];
 }
 
-const READY_MIX = 'readyMix:';
-
-const keyNow = (key: string): string =>
-  key.startsWith(READY_MIX) ? READY_MIX + gradeKey(key.slice(READY_MIX.length)) : key;
-
 /** Its figures stay, and it gains what now tells its goods. */
 function sourceNow(source: MaterialLine, calculation?: Calculation): MaterialLine {
-  const key = keyNow(source.key);
+  const key = keyNow(source.key, calculation?.lines);
   const { kind = source.kind, truckLoad, m2Each } = calculation?.lines.find((line) => line.key === key) ?? {};
   const grade = source.kind === 'readyMix' ? source.description.replace(/^Ready-mix concrete ?/, '') : '';
   return { ...source, key, kind, truckLoad, m2Each, grade: grade || undefined };
@@ -39,7 +34,8 @@ function billOf(old: OldProject, first: Old<'project'>, calculations: Calculatio
   const billed = { ...project.billed };
   for (const { id, billedKeys } of old.calculations) {
     const present = new Set(lines.filter((item) => item.calculationId === id).map(({ source }) => source?.key));
-    const offered = billedKeys?.map(keyNow) ?? byId.get(id)?.lines.map(({ key }) => key) ?? [];
+    const now = byId.get(id)?.lines ?? [];
+    const offered = billedKeys?.map((key) => keyNow(key, now)) ?? now.map(({ key }) => key);
     if (billed[id]) billed[id] = { deleted: offered.filter((key) => !present.has(key)) };
   }
   return { ...project, billed };

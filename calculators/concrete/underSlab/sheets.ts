@@ -5,7 +5,9 @@ import { length, shortLength, text, usually } from '@/calculators/fields/build';
 import { sizeText } from '@/calculators/fields/labels';
 import type { MeasureField } from '@/calculators/fields/types';
 import { figureText, wholeFigure } from '@/calculators/figures';
+import { sidesKey } from '@/calculators/materialLines';
 import { LIMITS } from '@/constants/limits';
+import { gradeKey } from '@/functions/concrete/grades';
 import { layMembrane, layMesh, type Plan } from '@/functions/concrete/underSlab';
 import { sumOf } from '@/functions/measure/arithmetic';
 import { settle } from '@/functions/measure/rounding';
@@ -67,17 +69,19 @@ function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
     order(slabs, { basis }) {
       const writer = writerFor(basis);
       const mark = basis.decimalMark;
-      const bySize = new Map<string, Laid[]>();
+      const byGoods = new Map<string, Laid[]>();
       for (const laid of slabs) {
-        const { reading } = laid;
-        const size =
-          `${reading.texts[type.key]} ${sizeText(reading, long, mark)} × ${sizeText(reading, wide, mark)}`.trim();
-        bySize.set(size, [...(bySize.get(size) ?? []), laid]);
+        const { texts, values } = laid.reading;
+        const lineKey = [key, sidesKey([values[long], values[wide]]), gradeKey(texts[type.key])].join(':');
+        byGoods.set(lineKey, [...(byGoods.get(lineKey) ?? []), laid]);
       }
-      return [...bySize].map(([size, alike]) => {
-        const description = `${title} ${size}`;
+      return [...byGoods].map(([lineKey, alike]) => {
+        const { reading } = alike[0];
+        const grade = reading.texts[type.key] || undefined;
+        const sides = [long, wide].map((one) => sizeText(reading, one, mark)).join(' × ');
+        const description = [title, grade, sides].filter(Boolean).join(' ');
         const exact = sumOf(alike, (laid) => layOver(laid)[0]);
-        const figure = wholeFigure(`${key}:${size}`, description, exact, noun, mark);
+        const figure = wholeFigure(lineKey, description, exact, noun, mark);
         const steps = (): Step[] => [
           ...alike.map((laid) => {
             const [taken, spell] = layOver(laid);
@@ -90,11 +94,11 @@ function sheetLayer({ key, title, noun, sizes, lay }: Goods): Layer {
             result: figureText(figure),
           },
         ];
-        const { texts, values } = alike[0].reading;
-        const goods = { size, grade: texts[type.key] || undefined, m2Each: values[long] * values[wide] };
+        const memberIds = alike.map(({ slab }) => slab.memberId);
+        const goods = { grade, m2Each: reading.values[long] * reading.values[wide] };
         return {
           figure,
-          line: { key: figure.key, kind: key, description, quantity: figure.value, unit: noun, ...goods },
+          line: { key: lineKey, memberIds, kind: key, description, quantity: figure.value, unit: noun, ...goods },
           steps,
         };
       });

@@ -2,6 +2,7 @@ import { shortLength } from '@/calculators/fields/build';
 import { sizeText, dimensioner } from '@/calculators/fields/labels';
 import { WASTAGE } from '@/calculators/fields/shared';
 import { wholeFigure } from '@/calculators/figures';
+import { sidesKey } from '@/calculators/materialLines';
 import { areaFigure, lineOf } from '@/calculators/plain/measures';
 import { RECTANGLE } from '@/calculators/plain/shapes/straight';
 import type { FormCalculator } from '@/calculators/types';
@@ -39,7 +40,7 @@ export const FLOORING: FormCalculator = {
     const [floor, tile] = [length * width, tileLength * tileWidth];
     const headline = wholeFigure('tiles', 'Flooring', tilesNeeded(floor, tile, wastage), 'tile', basis.decimalMark);
     const size = ['tileLength', 'tileWidth'].map((key) => sizeText(reading, key, basis.decimalMark)).join(' × ');
-    const key = `tiles:${[tileLength, tileWidth].map((side) => Math.round(side * 1000)).join('x')}`;
+    const key = `tiles:${sidesKey([tileLength, tileWidth])}`;
     return ok({
       headline,
       figures: [

@@ -3,6 +3,7 @@ import { entryFor } from '@/calculators/fields/entries';
 import { dimensioner, shortText } from '@/calculators/fields/labels';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { wholeFigure } from '@/calculators/figures';
+import { sidesKey } from '@/calculators/materialLines';
 import { areaFigure, lineOf, volumeFigure } from '@/calculators/plain/measures';
 import { mortarFields, mortarToBuy } from '@/calculators/plain/mortar';
 import { doubtOpenings, openingFields, openingOutlines, openingsArea } from '@/calculators/plain/openings';
@@ -31,7 +32,7 @@ function unitOf({ values, texts }: Reading, basis: Basis): Omit<MasonryUnit, 'no
   const sizes = (): string => size.map((side) => shortText(side, basis)).join(' × ');
   return (
     listed(texts.unit) ?? {
-      value: size.join('x'),
+      value: sidesKey(size),
       label: `Masonry unit ${sizes()}`,
       noun: 'unit',
       size,
