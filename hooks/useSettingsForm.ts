@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { readFields } from '@/calculators/fields/read';
 import type { Field, Reading } from '@/calculators/fields/types';
 import { settingOf, settingsFields } from '@/calculators/records/settings';
@@ -68,6 +69,9 @@ export function useSettingsForm(): SettingsForm {
     writeSoon(PENDING, write);
     if (fields.some((field) => field.key === key && field.kind === 'choice')) void flushPending(PENDING);
   }
+
+  // The next screen must not start work on the old settings.
+  useFocusEffect(useCallback(() => () => void flushPending(PENDING), []));
 
   return { fields, reading, change, error, retry: () => void write() };
 }

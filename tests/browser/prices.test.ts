@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DOUBLE_TAP } from '@/constants/touch';
 import { assertTidy } from '@/tests/support/audit';
 import { FRESH_BASIS } from '@/calculators/basis';
 import { editJob } from '@/calculators/job/editJob';
@@ -37,6 +38,8 @@ test('a house asks once for each goods, and a second house asks for nothing', ()
       assert.equal(await app.field('Rate').inputValue(), '');
       await app.fill({ Rate });
       if (goods === 'Rebar') await assertTidy(app);
+      // The last sheet's button stood in the same place.
+      await app.page.waitForTimeout(DOUBLE_TAP.ms);
       await app.control('Save rate').dblclick({ delay: 40 });
     }
     await app.page.getByRole('dialog').waitFor({ state: 'detached' });

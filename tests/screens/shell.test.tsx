@@ -1,4 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
+import { useSettings } from '@/stores/settings';
 import { control, field, fill, launch, press, restart, screen, total } from '@/tests/support/app';
 
 describe('the shared calculator screen', () => {
@@ -60,4 +61,11 @@ it('leads from a link to no page back to the calculators', async () => {
   await press('Go back');
   expect(control('Slab')).toBeOnTheScreen();
   expect(screen.queryByText('This page cannot be opened')).toBeNull();
+});
+
+it('applies a setting as soon as its tab is left', async () => {
+  await launch('/settings');
+  await press('₹');
+  await press('Library');
+  expect(useSettings.getState().settings.currency).toBe('₹');
 });

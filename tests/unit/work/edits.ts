@@ -111,7 +111,7 @@ export const JOB_EDITS = {
   importSchedule({ plan, pick }) {
     const [name, each, mm] = [pick(['', '', 'Lintel']), pick(['3', '8']), pick(['1800', '15000'])];
     const file = `Member,Size,Qty,Shape code,Length (mm)\n${name},H12,${each},00,${mm}`;
-    const joined = !name && plan.members.find(({ shape, typed }) => !shape && !typed.name);
+    const joined = plan.members.find(({ shape, typed }) => (typed.name ?? '') === name && (name || !shape));
     const member = joined || planMember('', undefined, name ? { name, count: '1' } : { count: '1' });
     if (!joined) plan.members.push(member);
     member.marks.push({ size: '12 mm', A: `${mm} mm`, each, ...(Number(member.typed.count) > 1 && { members: '1' }) });
